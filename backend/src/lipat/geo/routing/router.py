@@ -1,0 +1,100 @@
+"""Shortest motorcycle distances and routes."""
+
+import hashlib
+from collections.abc import Sequence
+from itertools import pairwise
+from threading import Lock
+
+import numpy as np
+from cachetools import LRUCache, cachedmethod
+from scipy.sparse.csgraph import dijkstra
+
+from lipat.domain.point import Point
+from lipat.geo.distance import measure_great_circles, stack_points
+from lipat.geo.routing.arcs import Arcs, append_source_node, build_matrix
+from lipat.geo.routing.edges import list_entries, list_exits, measure_within_edge
+from lipat.geo.routing.snapping import EdgeSnapper, Snaps
+from lipat.geo.routing.tracing import PathTracer
+from lipat.geo.storage import Hierarchy, RoadNetwork
+from lipat.geo.types import BoolArray, Bounds, FloatArray, IndexArray, Route
+
+DISTANCE_CACHE_BYTES = 16 * 2**20
+CACHE_ENTRY_OVERHEAD_BYTES = 600
+CACHED_ROUTE_POINT_COUNT = 50_000
+UNREACHABLE = -1
+
+
+class Router:
+    """A distance includes the straight gap between each end and its nearest road."""
+
+    def __init__(self, network: RoadNetwork, hierarchy: Hierarchy, bounds: Bounds) -> None:
+        self._network = network
+        self._bounds = bounds
+        self._snapper = EdgeSnapper(network)
+        self._tracer = PathTracer(network)
+        upward_arcs = Arcs(hierarchy.upward_tails, hierarchy.upward_heads, hierarchy.upward_lengths)
+        self._upward_matrix = build_matrix(upward_arcs, network.count_nodes())
+        self._downward_levels = [
+            Arcs(hierarchy.downward_tails[level], hierarchy.downward_heads[level], hierarchy.downward_lengths[level])
+            for level in (slice(start, stop) for start, stop in pairwise(hierarchy.level_offsets))
+        ]
+        self._distance_cache: LRUCache[tuple[Point, int, bytes], IndexArray] = LRUCache(
+            DISTANCE_CACHE_BYTES, lambda distances: distances.nbytes + CACHE_ENTRY_OVERHEAD_BYTES
+        )
+        self._route_cache: LRUCache[object, Route | None] = LRUCache(
+            CACHED_ROUTE_POINT_COUNT, lambda route: len(route.polyline) if route else 1
+        )
+        self._cache_lock = Lock()
+
+    def measure_distances(self, origin: Point, destinations: Sequence[Point], limit_meters: int) -> list[int | None]:
+        if not destinations or not self._bounds.contains_point(origin):
+            return [None] * len(destinations)
+        # A digest keeps thousands of destinations out of each cache key.
+        key = (origin, limit_meters, hashlib.sha256(stack_points(destinations).tobytes()).digest())
+        with self._cache_lock:
+            distances = self._distance_cache.get(key)
+        if distances is None:
+            distances = self._compute_distances(origin, destinations, limit_meters)
+            with self._cache_lock:
+                self._distance_cache[key] = distances
+        return [None if distance == UNREACHABLE else distance for distance in distances.tolist()]
+
+    @cachedmethod(lambda self: self._route_cache, lock=lambda self: self._cache_lock)
+    def find_route(self, origin: Point, destination: Point) -> Route | None:
+        if not self._bounds.contains_point(origin) or not self._bounds.contains_point(destination):
+            return None
+        distance_meters = int(self._compute_distances(origin, [destination], np.inf)[0])
+        source, target = self._snapper.snap_points([origin]), self._snapper.snap_points([destination])
+        if _is_off_road_trip(source, target)[0]:
+            return Route(distance_meters, [origin, destination])
+        return Route(distance_meters, self._tracer.trace_path(source, target, distance_meters + 1))
+
+    def _compute_distances(self, origin: Point, destinations: Sequence[Point], limit_meters: float) -> IndexArray:
+        inside_indices = [index for index, point in enumerate(destinations) if self._bounds.contains_point(point)]
+        source = self._snapper.snap_points([origin])
+        targets = self._snapper.snap_points([destinations[index] for index in inside_indices])
+
+        # The extra meter admits a distance that rounds down to limit_meters.
+        node_distances = self._measure_node_distances(source, limit_meters + 1)
+        entry_nodes, entry_lengths = list_entries(self._network, targets)
+        via_nodes = (node_distances[entry_nodes] + entry_lengths).min(axis=0)
+        meters = np.minimum(via_nodes, measure_within_edge(self._network, source, targets)) + source.gaps + targets.gaps
+        is_off_road = _is_off_road_trip(source, targets)
+        meters[is_off_road] = measure_great_circles(source.positions, targets.positions[is_off_road])
+
+        distances = np.full(len(destinations), UNREACHABLE, dtype=np.int32)
+        distances[inside_indices] = np.where(meters.round() <= limit_meters, meters.round(), UNREACHABLE)
+        return distances
+
+    def _measure_node_distances(self, source: Snaps, limit_meters: float) -> FloatArray:
+        """Run Dijkstra over the small core, then relax the contracted nodes one level at a time (PHAST)."""
+        matrix = append_source_node(self._upward_matrix, *list_exits(self._network, source))
+        distances: FloatArray = dijkstra(matrix, indices=matrix.shape[0] - 1, limit=limit_meters)
+        for level in self._downward_levels:
+            np.minimum.at(distances, level.heads, distances.take(level.tails) + level.lengths)
+        return distances
+
+
+def _is_off_road_trip(source: Snaps, targets: Snaps) -> BoolArray:
+    """Neighbors within a gated estate are nearer to each other than to the road network."""
+    return measure_great_circles(source.positions, targets.positions) <= source.gaps + targets.gaps

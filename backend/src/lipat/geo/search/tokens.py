@@ -1,0 +1,2 @@
+def tokenize_text(text: str) -> list[str]:
+    return text.lower().split()

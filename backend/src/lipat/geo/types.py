@@ -1,0 +1,72 @@
+from dataclasses import dataclass
+from enum import StrEnum
+from typing import NamedTuple
+
+import numpy as np
+from numpy.typing import NDArray
+
+from lipat.domain.point import Point
+
+FloatArray = NDArray[np.float64]
+IndexArray = NDArray[np.int32]
+BoolArray = NDArray[np.bool_]
+
+
+class PlaceKind(StrEnum):
+    CITY = "city"
+    TOWN = "town"
+    DISTRICT = "district"
+    NEIGHBORHOOD = "neighborhood"
+    STREET = "street"
+    CAMPUS = "campus"
+    SCHOOL = "school"
+    MALL = "mall"
+    MARKET = "market"
+    HOSPITAL = "hospital"
+    STATION = "station"
+    TERMINAL = "terminal"
+    AIRPORT = "airport"
+    ESTATE = "estate"
+    HOTEL = "hotel"
+    WORSHIP = "worship"
+    PARK = "park"
+    SPORTS = "sports"
+    ATTRACTION = "attraction"
+    OFFICE = "office"
+    FOOD = "food"
+    SHOP = "shop"
+    OTHER = "other"
+
+
+LOCALITY_KINDS = frozenset({PlaceKind.CITY, PlaceKind.TOWN, PlaceKind.DISTRICT, PlaceKind.NEIGHBORHOOD})
+
+
+@dataclass(frozen=True, slots=True)
+class Bounds:
+    south: float
+    west: float
+    north: float
+    east: float
+
+    def contains_point(self, point: Point) -> bool:
+        return self.south <= point.lat <= self.north and self.west <= point.lng <= self.east
+
+
+class District(NamedTuple):
+    name: str
+    center: Point
+
+
+@dataclass(frozen=True, slots=True)
+class Place:
+    name: str
+    district: str
+    kind: PlaceKind
+    lat: float
+    lng: float
+
+
+@dataclass(frozen=True, slots=True)
+class Route:
+    distance_meters: int
+    polyline: list[Point]
