@@ -1,0 +1,117 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { radii, sizes, spacing, type ColorName } from '../../constants/theme';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTheme } from '../../hooks/useTheme';
+import { Icon, type IconName } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+
+type ButtonColors = { foreground: ColorName; background?: ColorName; border?: ColorName };
+
+const VARIANT_COLORS = {
+  accent: { foreground: 'onAccent', background: 'accent' },
+  primary: { foreground: 'onPrimary', background: 'primary' },
+  outline: { foreground: 'link', background: 'surface', border: 'border' },
+  danger: { foreground: 'danger', background: 'surface', border: 'border' },
+  destructive: { foreground: 'onDanger', background: 'danger' },
+  link: { foreground: 'link' },
+} satisfies Record<string, ButtonColors>;
+
+type ButtonVariant = keyof typeof VARIANT_COLORS;
+
+export type ButtonAction = { label: string; onPress: () => void; icon?: IconName };
+
+type ButtonProps = ButtonAction & {
+  variant?: ButtonVariant;
+  size?: 'regular' | 'small';
+  trailingIcon?: IconName;
+  isPending?: boolean;
+  /** Disables the button and is displayed below it. */
+  disabledReason?: string | null;
+  /** Disables the button when the screen already shows the reason. */
+  isDisabled?: boolean;
+  requiresConnection?: boolean;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+function getButtonColors(variant: ButtonVariant, isDisabled: boolean): ButtonColors {
+  if (!isDisabled) return VARIANT_COLORS[variant];
+  return { foreground: 'textMuted', background: variant === 'link' ? undefined : 'skeleton' };
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'accent',
+  size = 'regular',
+  icon,
+  trailingIcon,
+  isPending = false,
+  disabledReason,
+  isDisabled = false,
+  requiresConnection = false,
+  accessibilityLabel = label,
+  style,
+}: ButtonProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isOnline = useIsOnline();
+
+  const reason = requiresConnection && !isOnline ? t('common.offline.actionUnavailable') : disabledReason;
+  const isUnavailable = isDisabled || Boolean(reason);
+  const isSmall = size === 'small' || variant === 'link';
+  const iconSize = isSmall ? 18 : 20;
+  const { foreground, background, border } = getButtonColors(variant, isUnavailable);
+
+  return (
+    <View style={[styles.container, style]}>
+      <Touchable
+        aria-label={accessibilityLabel}
+        aria-busy={isPending}
+        accessibilityHint={reason ?? undefined}
+        disabled={isUnavailable || isPending}
+        onPress={() => onPress()}
+        style={[
+          styles.button,
+          isSmall && styles.small,
+          variant === 'link' && styles.link,
+          background && { backgroundColor: colors[background] },
+          border && { borderWidth: 1.5, borderColor: colors[border] },
+        ]}
+      >
+        <View style={[styles.content, isPending && styles.hidden]}>
+          {icon && <Icon name={icon} size={iconSize} color={foreground} />}
+          <Text variant={isSmall ? 'bodyStrong' : 'strong'} color={foreground} align="center">
+            {label}
+          </Text>
+          {trailingIcon && <Icon name={trailingIcon} size={iconSize} color={foreground} />}
+        </View>
+        {isPending && <ActivityIndicator aria-hidden color={colors[foreground]} style={StyleSheet.absoluteFill} />}
+      </Touchable>
+      {reason ? (
+        <Text variant="caption" color="textMuted" align="center">
+          {reason}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.xs, maxWidth: '100%' },
+  button: {
+    minHeight: sizes.button,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.full,
+    justifyContent: 'center',
+  },
+  small: { minHeight: sizes.touchTarget },
+  link: { paddingHorizontal: 0 },
+  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  hidden: { opacity: 0 },
+});

@@ -1,0 +1,103 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { Button } from '../buttons/Button';
+import { useContentBottomPadding } from '../layout/useBottomInset';
+import { useRefreshControl } from '../layout/useRefreshControl';
+import { Column } from '../primitives/Flex';
+import { ListCell } from './ListCell';
+import { QueryFallback } from './QueryFallback';
+import { SkeletonList } from './Skeleton';
+
+type PagedListProps<Item> = {
+  /** An infinite query whose `data` is the flattened items of its pages. */
+  query: UseInfiniteQueryResult<Item[], unknown>;
+  renderItem: (item: Item) => ReactNode;
+  empty: ReactElement;
+  header?: ReactNode;
+  skeleton?: ReactNode;
+  variant?: 'cards' | 'rows';
+  /** Consecutive items with an equal label form one group under that label. */
+  getGroupLabel?: (item: Item) => string;
+  getItemKey?: (item: Item) => string;
+};
+
+function NextPageStatus({ query }: { query: UseInfiniteQueryResult<unknown, unknown> }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  if (query.isFetchingNextPage) {
+    return <ActivityIndicator aria-label={t('common.loading')} color={colors.link} style={styles.spinner} />;
+  }
+  if (!query.isFetchNextPageError) return null;
+  return <Button variant="link" icon="refresh" label={t('common.retry')} onPress={query.fetchNextPage} />;
+}
+
+export function PagedList<Item extends { id: string | number }>({
+  query,
+  renderItem,
+  empty,
+  header,
+  variant = 'cards',
+  skeleton = <SkeletonList variant={variant} />,
+  getGroupLabel,
+  getItemKey = (item) => String(item.id),
+}: PagedListProps<Item>) {
+  const paddingBottom = useContentBottomPadding();
+  const refreshControl = useRefreshControl(query.refetch);
+  const items = query.data ?? [];
+
+  function renderCell({ item, index }: ListRenderItemInfo<Item>): ReactElement {
+    const groupLabel = getGroupLabel?.(item);
+    const isInGroup = (neighbor?: Item) => neighbor !== undefined && getGroupLabel?.(neighbor) === groupLabel;
+    return (
+      <ListCell
+        variant={variant}
+        groupLabel={groupLabel}
+        isFirstInGroup={!isInGroup(items[index - 1])}
+        isLastInGroup={!isInGroup(items[index + 1])}
+      >
+        {renderItem(item)}
+      </ListCell>
+    );
+  }
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderCell}
+      keyExtractor={getItemKey}
+      ListHeaderComponent={
+        header ? (
+          <Column gap="md" style={styles.header}>
+            {header}
+          </Column>
+        ) : null
+      }
+      ListEmptyComponent={query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />}
+      ListFooterComponent={<NextPageStatus query={query} />}
+      onEndReached={loadNextPage}
+      refreshControl={refreshControl}
+      // When enabled, an item inserted at index 0 is positioned above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      tabIndex={0}
+      contentContainerStyle={{ ...styles.content, paddingBottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingTop: spacing.lg, paddingHorizontal: spacing.gutter },
+  header: { paddingBottom: spacing.md },
+  spinner: { padding: spacing.md },
+});

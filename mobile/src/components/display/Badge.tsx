@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+
+import { radii, spacing, tones, type Tone } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { Row } from '../primitives/Flex';
+import { Icon, type IconName } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+
+type BadgeProps = {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+  /** Uses the surface color as the background, for a badge inside a tinted card. */
+  isOnTint?: boolean;
+  minWidth?: number;
+};
+
+export function Badge({ label, tone = 'neutral', icon, isOnTint = false, minWidth }: BadgeProps) {
+  const { colors } = useTheme();
+  const { foreground, background } = tones[tone];
+  return (
+    <Row
+      gap="xs"
+      justify="center"
+      style={[styles.badge, { minWidth, backgroundColor: colors[isOnTint ? 'surface' : background] }]}
+    >
+      {icon && <Icon name={icon} size={14} color={foreground} />}
+      <Text variant="captionStrong" color={foreground}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { maxWidth: '100%', paddingHorizontal: 10, paddingVertical: spacing.xs, borderRadius: radii.full },
+});

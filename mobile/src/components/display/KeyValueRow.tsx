@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, type ColorName } from '../../constants/theme';
+import { Text } from '../primitives/Text';
+
+type KeyValueRowProps = {
+  label: string;
+  value: ReactNode;
+  /** Displayed below `label`, for example a fee's calculation. */
+  hint?: string;
+  valueColor?: ColorName;
+  isTotal?: boolean;
+};
+
+export function KeyValueRow({ label, value, hint, valueColor, isTotal = false }: KeyValueRowProps) {
+  return (
+    <View style={[styles.row, { alignItems: hint ? 'flex-start' : 'center' }]}>
+      <View style={styles.labels}>
+        <Text variant={isTotal ? 'strong' : 'body'} color={isTotal ? 'text' : 'textMuted'}>
+          {label}
+        </Text>
+        {hint ? (
+          <Text variant="caption" color="textMuted">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+      {typeof value === 'string' || typeof value === 'number' ? (
+        <Text variant={isTotal ? 'heading' : 'bodyStrong'} color={valueColor}>
+          {value}
+        </Text>
+      ) : (
+        value
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: '30%' },
+});

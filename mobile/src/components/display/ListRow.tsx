@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { sizes, spacing, type ColorName, type TextVariant, type Tone } from '../../constants/theme';
+import { Row } from '../primitives/Flex';
+import { Icon, type IconName } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+import { IconCircle } from './IconCircle';
+
+/** `value` and `trailing` wrap below the title when it would be narrower than this at a font scale of 1. */
+const MIN_TITLE_WIDTH = 88;
+
+export type ListRowContent = {
+  title: string;
+  subtitle?: ReactNode;
+  icon?: IconName;
+  tone?: Tone;
+  leading?: ReactNode;
+};
+
+type ListRowProps = ListRowContent & {
+  titleVariant?: TextVariant;
+  titleColor?: ColorName;
+  subtitleColor?: ColorName;
+  subtitleLines?: number;
+  value?: string;
+  valueColor?: ColorName;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  hasChevron?: boolean;
+  accessibilityLabel?: string;
+};
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  titleVariant = 'bodyStrong',
+  titleColor,
+  subtitleColor = 'textMuted',
+  subtitleLines,
+  value,
+  valueColor,
+  trailing,
+  onPress,
+  hasChevron = Boolean(onPress) && !value && !trailing,
+  accessibilityLabel,
+}: ListRowProps) {
+  const { fontScale } = useWindowDimensions();
+  const content = (
+    <Row gap="md" style={styles.row}>
+      {icon ? <IconCircle name={icon} tone={tone} /> : leading}
+      <View style={styles.body}>
+        <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+          <Text variant={titleVariant} color={titleColor}>
+            {title}
+          </Text>
+          {typeof subtitle === 'string' ? (
+            <Text variant="caption" color={subtitleColor} numberOfLines={subtitleLines}>
+              {subtitle}
+            </Text>
+          ) : (
+            subtitle
+          )}
+        </View>
+        {value ? (
+          <Text variant="bodyStrong" color={valueColor}>
+            {value}
+          </Text>
+        ) : null}
+        {trailing}
+      </View>
+      {hasChevron && <Icon name="chevron-forward" color="textMuted" />}
+    </Row>
+  );
+
+  if (!onPress) return content;
+  return (
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.touchTarget },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  titles: { flexGrow: 1, flexShrink: 1 },
+});

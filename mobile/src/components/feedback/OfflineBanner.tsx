@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { spacing } from '../../constants/theme';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { createStyles } from '../../hooks/useTheme';
+import { Row } from '../primitives/Flex';
+import { Icon } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+
+type OfflineBannerProps = {
+  message?: string;
+  /** Distance that the banner extends behind the preceding view, to fill that view's rounded corners. */
+  topOverlap?: number;
+};
+
+export function OfflineBanner({ message, topOverlap = 0 }: OfflineBannerProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  if (isOnline) return null;
+  return (
+    <Row
+      role="alert"
+      aria-live="polite"
+      style={[styles.banner, { marginTop: -topOverlap, paddingTop: topOverlap + spacing.sm }]}
+    >
+      <Icon name="cloud-offline-outline" size={18} color="warning" />
+      <Text color="warning" maxFontSizeMultiplier={1.4}>
+        <Text variant="bodyStrong" color="warning" maxFontSizeMultiplier={1.4}>
+          {t('common.offline.title')}
+        </Text>{' '}
+        {message ?? t('common.offline.savedData')}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  banner: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm, backgroundColor: colors.accentTint },
+}));

@@ -1,0 +1,32 @@
+import { Toaster as SonnerToaster } from 'sonner-native';
+
+import { radii, shadows, typography } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { Icon } from '../primitives/Icon';
+
+export function Toaster() {
+  const { colors, isDark } = useTheme();
+  return (
+    <SonnerToaster
+      theme={isDark ? 'dark' : 'light'}
+      position="top-center"
+      visibleToasts={2}
+      icons={{
+        success: <Icon name="checkmark-circle" color="success" />,
+        error: <Icon name="alert-circle" color="danger" />,
+        info: <Icon name="notifications" color="link" />,
+      }}
+      toastOptions={{
+        style: {
+          backgroundColor: colors.surface,
+          borderRadius: radii.card,
+          borderWidth: 1,
+          borderColor: colors.border,
+          boxShadow: shadows.floating,
+        },
+        titleStyle: { ...typography.bodyStrong, fontWeight: 'normal', color: colors.text },
+        descriptionStyle: { ...typography.caption, color: colors.textMuted },
+      }}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../buttons/IconButton';
+import { triggerHaptic } from '../feedback/haptics';
+import { Row } from '../primitives/Flex';
+import { Text } from '../primitives/Text';
+
+type StepperProps = {
+  label: string;
+  value: number;
+  onChange: (value: number) => void;
+  min: number;
+  max: number;
+  step?: number;
+  formatValue?: (value: number) => string;
+};
+
+export function Stepper({ label, value, onChange, min, max, step = 1, formatValue = String }: StepperProps) {
+  const { t } = useTranslation();
+
+  function changeValue(delta: number): void {
+    // Rounding removes the floating-point error of a fractional `step`.
+    const nextValue = Number((value + delta).toFixed(2));
+    triggerHaptic('selection');
+    onChange(Math.min(max, Math.max(min, nextValue)));
+  }
+
+  return (
+    <Row>
+      <IconButton
+        icon="remove"
+        label={t('common.field.decrease', { label })}
+        isDisabled={value <= min}
+        onPress={() => changeValue(-step)}
+      />
+      <Text variant="heading" align="center" aria-live="polite" style={{ minWidth: 32 }}>
+        {formatValue(value)}
+      </Text>
+      <IconButton
+        icon="add"
+        label={t('common.field.increase', { label })}
+        isDisabled={value >= max}
+        onPress={() => changeValue(step)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { durations, opacities, radii, sizes, spacing, type ColorName } from '../../constants/theme';
+import { createStyles, useTheme } from '../../hooks/useTheme';
+import { ListRow, type ListRowContent } from '../display/ListRow';
+import { triggerHaptic } from '../feedback/haptics';
+import { Touchable } from '../primitives/Touchable';
+
+const THUMB_SIZE = 24;
+const THUMB_TRANSLATION = 20;
+const TRACK_PADDING = 3;
+
+type SwitchState = { value: boolean; onValueChange: (value: boolean) => void; isDisabled?: boolean };
+type SwitchProps = SwitchState & { label: string };
+type SwitchControlProps = SwitchProps & { hint?: string; style?: StyleProp<ViewStyle>; children: ReactNode };
+type SwitchRowProps = SwitchState & ListRowContent & { isOnHeader?: boolean };
+
+function SwitchTrack({ value, activeColor = 'switchTrack' }: { value: boolean; activeColor?: ColorName }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(value ? THUMB_TRANSLATION : 0, { duration: durations.fast }) }],
+  }));
+  return (
+    <View style={[styles.track, { backgroundColor: colors[value ? activeColor : 'borderStrong'] }]}>
+      <Animated.View style={[styles.thumb, thumbStyle]} />
+    </View>
+  );
+}
+
+function SwitchControl({ label, hint, value, onValueChange, isDisabled, style, children }: SwitchControlProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={hint}
+      disabled={isDisabled}
+      onPress={() => {
+        triggerHaptic('selection');
+        onValueChange(!value);
+      }}
+      style={[styles.control, isDisabled && styles.disabled, style]}
+    >
+      {children}
+    </Touchable>
+  );
+}
+
+export function Switch(props: SwitchProps) {
+  return (
+    <SwitchControl {...props}>
+      <SwitchTrack value={props.value} />
+    </SwitchControl>
+  );
+}
+
+export function SwitchRow({ value, onValueChange, isDisabled, isOnHeader = false, ...content }: SwitchRowProps) {
+  const styles = useStyles();
+  return (
+    <SwitchControl
+      label={content.title}
+      hint={typeof content.subtitle === 'string' ? content.subtitle : undefined}
+      value={value}
+      onValueChange={onValueChange}
+      isDisabled={isDisabled}
+      style={isOnHeader && styles.headerPanel}
+    >
+      <ListRow
+        {...content}
+        {...(isOnHeader && { titleColor: 'onPrimary', subtitleColor: 'onPrimaryMuted' })}
+        trailing={<SwitchTrack value={value} activeColor={isOnHeader ? 'accent' : undefined} />}
+      />
+    </SwitchControl>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  control: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  disabled: { opacity: opacities.disabled },
+  track: {
+    width: THUMB_SIZE + THUMB_TRANSLATION + 2 * TRACK_PADDING,
+    padding: TRACK_PADDING,
+    borderRadius: radii.full,
+  },
+  thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: radii.full, backgroundColor: colors.onPrimary },
+  headerPanel: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+    borderRadius: radii.card,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, sizes, spacing } from '../../constants/theme';
+import { createStyles } from '../../hooks/useTheme';
+import { IconButton } from '../buttons/IconButton';
+import { Column, Row } from '../primitives/Flex';
+import { Text } from '../primitives/Text';
+
+const MAX_FONT_SCALE = 1.5;
+
+type StackHeaderProps = {
+  title: string;
+  subtitle?: string;
+  trailing?: ReactNode;
+  /** Replaces the default `navigation.goBack()`. */
+  onBack?: () => void;
+  hasBackButton?: boolean;
+  children?: ReactNode;
+};
+
+export function StackHeader({ title, subtitle, trailing, onBack, hasBackButton = true, children }: StackHeaderProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+
+  return (
+    <Column
+      gap="md"
+      style={[styles.header, { paddingTop: insets.top + spacing.md }, Boolean(children) && styles.rounded]}
+    >
+      <Row gap="md" style={styles.titleRow}>
+        {hasBackButton && (
+          <IconButton
+            variant="header"
+            icon="arrow-back"
+            label={t('common.back')}
+            onPress={onBack ?? navigation.goBack}
+          />
+        )}
+        <Column flex={1}>
+          <Text
+            role="heading"
+            variant="heading"
+            color="onPrimary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="onPrimaryMuted" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {trailing}
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  header: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md, backgroundColor: colors.header },
+  rounded: { paddingBottom: spacing.lg, borderBottomLeftRadius: radii.sheet, borderBottomRightRadius: radii.sheet },
+  titleRow: { minHeight: sizes.touchTarget },
+}));

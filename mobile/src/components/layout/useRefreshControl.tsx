@@ -1,0 +1,32 @@
+import { useState, type ReactElement } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
+
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTheme } from '../../hooks/useTheme';
+
+/** Tracks its own state, so that the indicator appears for a pull gesture and not for a background refetch. */
+export function useRefreshControl(onRefresh?: () => unknown): ReactElement<RefreshControlProps> | undefined {
+  const { colors } = useTheme();
+  const isOnline = useIsOnline();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  if (!onRefresh) return undefined;
+
+  const refreshContent = async (): Promise<void> => {
+    setIsRefreshing(true);
+    try {
+      await onRefresh();
+    } finally {
+      setIsRefreshing(false);
+    }
+  };
+
+  return (
+    <RefreshControl
+      refreshing={isRefreshing && isOnline}
+      onRefresh={refreshContent}
+      tintColor={colors.link}
+      colors={[colors.link]}
+      progressBackgroundColor={colors.surface}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+import type { ColorName } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+type IconProps = { name: IconName; size?: number; color?: ColorName };
+
+export function Icon({ name, size = 20, color = 'text' }: IconProps) {
+  const { colors } = useTheme();
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}
