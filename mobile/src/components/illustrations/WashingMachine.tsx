@@ -13,8 +13,17 @@ const ROTATION_DURATION_MS = 2800;
 export function WashingMachineBody() {
   return (
     <>
-      <Ellipse cx="80" cy="130" rx="66" ry="6" fill={palette.shadow} opacity=".18" />
-      <Rect x="40" y="16" width="84" height="112" rx="14" fill={palette.white} />
+      <Ellipse cx="80" cy="130" rx="66" ry="6" fill={palette.shadow} opacity=".1" />
+      <Rect
+        x="40"
+        y="16"
+        width="84"
+        height="112"
+        rx="14"
+        fill={palette.white}
+        stroke={palette.slateTint}
+        strokeWidth="2"
+      />
       <Path d="M40 30a14 14 0 0 1 14-14h56a14 14 0 0 1 14 14v11H40z" fill={palette.slateTint} />
       <Rect x="50" y="25" width="24" height="8" rx="4" fill={palette.slateLight} />
       <Circle cx="109" cy="29" r="6" fill={palette.amber} />
@@ -23,7 +32,7 @@ export function WashingMachineBody() {
       <Circle cx="82" cy="83" r="25" fill={palette.slateDark} />
       <Rect x="8" y="116" width="44" height="12" rx="6" fill={palette.slateLight} />
       <Rect x="11" y="104" width="38" height="12" rx="6" fill={palette.amber} />
-      <Rect x="14" y="92" width="32" height="12" rx="6" fill={palette.amberTint} />
+      <Rect x="14" y="92" width="32" height="12" rx="6" fill={palette.sky} />
       <G stroke={palette.slateLight} strokeWidth="2">
         <Circle cx="141" cy="46" r="9" />
         <Circle cx="137" cy="20" r="5" />
