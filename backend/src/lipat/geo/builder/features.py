@@ -35,8 +35,12 @@ class NamedFeature:
     kind: PlaceKind
     geometry: BaseGeometry
     prominence: float
+    # A mapped center, such as a city's main square, which overrides the center of `geometry`.
+    center: Point | None = None
 
     def find_center(self) -> Point:
+        if self.center:
+            return self.center
         centroid = self.geometry.centroid
         center = centroid if self.geometry.intersects(centroid) else self.geometry.representative_point()
         return Point(round(center.y, COORDINATE_DECIMALS), round(center.x, COORDINATE_DECIMALS))

@@ -9,10 +9,11 @@ import shapely
 from scipy.sparse import coo_array
 from scipy.sparse.csgraph import connected_components
 
+from lipat.domain.point import Point
 from lipat.geo.builder.features import NamedFeature, Road
 from lipat.geo.builder.prominence import STREET_PROMINENCE
 from lipat.geo.distance import METERS_PER_DEGREE
-from lipat.geo.search.tokens import tokenize_text
+from lipat.geo.search.tokens import join_words, tokenize_text
 from lipat.geo.types import PlaceKind
 
 STREET_GAP_METERS = 400
@@ -42,7 +43,7 @@ def merge_landmarks(landmarks: Sequence[NamedFeature]) -> list[NamedFeature]:
 def merge_localities(localities: Sequence[NamedFeature]) -> list[NamedFeature]:
     """Kinds stay apart, since a district often contains a neighborhood of the same name."""
     return [
-        _merge_cluster(cluster)
+        replace(_merge_cluster(cluster), center=_find_mapped_center(cluster))
         for kind in PlaceKind
         for cluster in _cluster_features([item for item in localities if item.kind is kind], LOCALITY_GAP_METERS)
     ]
@@ -54,11 +55,15 @@ def _merge_cluster(cluster: list[NamedFeature]) -> NamedFeature:
     return replace(primary, names=tuple(names))
 
 
+def _find_mapped_center(cluster: list[NamedFeature]) -> Point | None:
+    return next((feature.find_center() for feature in cluster if feature.geometry.area == 0), None)
+
+
 def _cluster_features(features: Sequence[NamedFeature], gap_meters: float) -> Iterator[list[NamedFeature]]:
     """Group the features that have one normalized name and are chained by gaps of at most `gap_meters`."""
     features_by_name = defaultdict(list)
     for feature in features:
-        features_by_name["".join(tokenize_text(feature.names[0])).removeprefix("jalan")].append(feature)
+        features_by_name[join_words(tokenize_text(feature.names[0])).removeprefix("jalan")].append(feature)
     for group in features_by_name.values():
         if len(group) == 1:
             yield group

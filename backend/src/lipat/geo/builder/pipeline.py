@@ -12,6 +12,7 @@ from lipat.geo.builder.contraction import contract_network
 from lipat.geo.builder.districts import build_district_grid
 from lipat.geo.builder.features import NamedFeature, RegionFeatures, convert_point
 from lipat.geo.builder.network import build_network
+from lipat.geo.builder.osm_reader import read_extract
 from lipat.geo.builder.output import replace_directory
 from lipat.geo.builder.places import build_places
 from lipat.geo.builder.prominence import PLACE_PROMINENCE
@@ -56,7 +57,7 @@ def build_region(
 
 
 def _read_features(source: Path, name: str | None) -> RegionFeatures:
-    features = read_source_directory(source)
+    features = read_source_directory(source) if source.is_dir() else read_extract(source)
     name = name or features.name
     city = NamedFeature((name,), PlaceKind.CITY, convert_point(features.center), PLACE_PROMINENCE[PlaceKind.CITY])
     has_city = any(features.name in locality.names for locality in features.localities)

@@ -1,10 +1,18 @@
 """How well known each kind of place is, from 0 to 1. It orders search results, suggestions and map labels."""
 
+import math
+
+from shapely.geometry.base import BaseGeometry
+
 from lipat.geo.builder.features import RoadKind
-from lipat.geo.types import PlaceKind
+from lipat.geo.distance import METERS_PER_DEGREE
+from lipat.geo.types import LOCALITY_KINDS, PlaceKind
 
 MAJOR_PROMINENCE = 0.6
 MEDIUM_PROMINENCE = 0.3
+MAX_AREA_BONUS = 0.25
+MAX_BONUS_AREA_SQUARE_METERS = 50_000
+ALTERNATIVE_NAME_BONUS = 0.12
 
 PLACE_PROMINENCE = {
     PlaceKind.CITY: 1.0,
@@ -41,3 +49,12 @@ STREET_PROMINENCE: dict[RoadKind, float] = {
     "service": 0.15,
     "path": 0.1,
 }
+
+
+def estimate_prominence(kind: PlaceKind, geometry: BaseGeometry, name_count: int) -> float:
+    """A landmark is better known when it is large or has several names."""
+    if kind in LOCALITY_KINDS:
+        return PLACE_PROMINENCE[kind]
+    area_ratio = min(geometry.area * METERS_PER_DEGREE**2 / MAX_BONUS_AREA_SQUARE_METERS, 1)
+    name_bonus = ALTERNATIVE_NAME_BONUS if name_count > 1 else 0
+    return PLACE_PROMINENCE[kind] + MAX_AREA_BONUS * math.sqrt(area_ratio) + name_bonus

@@ -1,16 +1,57 @@
+"""Ranks places by text match, prominence and proximity."""
+
 from collections.abc import Sequence
 
+import numpy as np
+
 from lipat.domain.point import Point
+from lipat.geo.distance import measure_great_circles, stack_points
+from lipat.geo.search.query import parse_query
+from lipat.geo.search.scoring import NameScorer
 from lipat.geo.storage import PlaceRecord
-from lipat.geo.types import Place
+from lipat.geo.types import LOCALITY_KINDS, FloatArray, IndexArray, Place, PlaceKind
+
+PROMINENCE_WEIGHT = 0.15
+PROXIMITY_WEIGHT = 0.1
+HALF_PROXIMITY_METERS = 3_000
+SUGGESTION_POOL_SIZE = 200
 
 
 class PlaceSearch:
     def __init__(self, records: Sequence[PlaceRecord]) -> None:
         self._places = [record.place for record in records]
+        self._positions = stack_points([Point(place.lat, place.lng) for place in self._places])
+        self._prominences = np.array([record.prominence for record in records])
+        self._scorer = NameScorer(records)
+        excluded_kinds = {*LOCALITY_KINDS, PlaceKind.STREET}
+        landmark_indices = [index for index, place in enumerate(self._places) if place.kind not in excluded_kinds]
+        landmark_indices.sort(key=lambda index: -records[index].prominence)
+        self._suggestion_pool = np.array(landmark_indices[:SUGGESTION_POOL_SIZE], dtype=np.int32)
 
-    def search_places(self, query: str, near: Point, limit: int) -> list[Place]:
-        return [place for place in self._places if query.lower() in place.name.lower()][:limit]
+    def search_places(self, text: str, near: Point, limit: int) -> list[Place]:
+        query = parse_query(text)
+        if not query.words:
+            return []
+        indices, text_scores = self._scorer.score_names(query)
+        bonuses = PROMINENCE_WEIGHT * self._prominences[indices] + PROXIMITY_WEIGHT * self._score_proximity(
+            indices, near
+        )
+        return self._select_best(indices, text_scores + bonuses, limit)
 
     def suggest_places(self, near: Point, limit: int) -> list[Place]:
-        return self._places[:limit]
+        indices = self._suggestion_pool
+        return self._select_best(indices, self._prominences[indices] + self._score_proximity(indices, near), limit)
+
+    def _score_proximity(self, indices: IndexArray, near: Point) -> FloatArray:
+        distances = measure_great_circles(np.array(near), self._positions.take(indices, axis=0))
+        return HALF_PROXIMITY_METERS / (HALF_PROXIMITY_METERS + distances)
+
+    def _select_best(self, indices: IndexArray, scores: FloatArray, limit: int) -> list[Place]:
+        """Of the places that would look identical in a result list, keep the best."""
+        places: dict[tuple[str, str, PlaceKind], Place] = {}
+        for index in indices[np.argsort(-scores)]:
+            if len(places) >= limit:
+                break
+            place = self._places[index]
+            places.setdefault((place.name, place.district, place.kind), place)
+        return list(places.values())

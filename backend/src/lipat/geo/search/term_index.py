@@ -1,0 +1,72 @@
+"""An inverted index of names. A term is a word, a run of adjacent words written as one, or a name's initials."""
+
+from bisect import bisect_left
+from collections import defaultdict
+from collections.abc import Iterable, Iterator, Sequence
+from string import ascii_lowercase
+from typing import NamedTuple
+
+import numpy as np
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from lipat.geo.types import IndexArray
+
+MAX_CHARACTER = chr(0x10FFFF)
+SIMILAR_TERM_COUNT = 10
+
+
+class Occurrence(NamedTuple):
+    term: str
+    name_index: int
+    # Bit i is set when the term covers word i of the name.
+    word_mask: int
+    # The shortest prefix of the term that reaches its last word.
+    min_prefix_length: int
+
+
+class Postings(NamedTuple):
+    name_indices: IndexArray
+    word_masks: IndexArray
+
+
+class TermIndex:
+    def __init__(self, occurrences: Iterable[Occurrence]) -> None:
+        rows_by_term: defaultdict[str, list[int]] = defaultdict(list)
+        for occurrence in occurrences:
+            rows_by_term[occurrence.term] += occurrence[1:]
+        self._terms = sorted(rows_by_term)
+        self._term_set = frozenset(self._terms)
+        values = np.fromiter((value for term in self._terms for value in rows_by_term[term]), np.int32)
+        self._name_indices, self._word_masks, self._min_prefix_lengths = values.reshape(-1, 3).T.copy()
+        self._offsets = np.cumsum([0, *(len(rows_by_term[term]) // 3 for term in self._terms)])
+
+    def find_exact(self, term: str) -> Postings:
+        start = bisect_left(self._terms, term)
+        stop = start + 1 if term in self._term_set else start
+        rows = slice(self._offsets[start], self._offsets[stop])
+        return Postings(self._name_indices[rows], self._word_masks[rows])
+
+    def find_prefixed(self, prefix: str) -> Postings:
+        terms = self._slice_terms(prefix)
+        rows = slice(self._offsets[terms.start], self._offsets[terms.stop])
+        is_match = self._min_prefix_lengths[rows] <= len(prefix)
+        return Postings(self._name_indices[rows][is_match], self._word_masks[rows][is_match])
+
+    def find_similar(self, term: str, max_edit_count: int) -> Iterator[tuple[Postings, int]]:
+        """Yield the postings and edit count of the nearest other terms.
+
+        A scan covers the terms with the same first letter; an edit of that letter is enumerated instead.
+        """
+        candidates = self._terms[self._slice_terms(term[0])]
+        matches = process.extract(
+            term, candidates, scorer=OSA.distance, score_cutoff=max_edit_count, limit=SIMILAR_TERM_COUNT
+        )
+        edit_counts = {match: int(edit_count) for match, edit_count, _ in matches}
+        variants = {term[1:], term[1] + term[0] + term[2:]}
+        variants.update(letter + suffix for letter in ascii_lowercase for suffix in (term, term[1:]))
+        edit_counts |= dict.fromkeys(sorted(variants & self._term_set), 1)
+        return ((self.find_exact(match), edit_count) for match, edit_count in edit_counts.items() if match != term)
+
+    def _slice_terms(self, prefix: str) -> slice:
+        return slice(bisect_left(self._terms, prefix), bisect_left(self._terms, prefix + MAX_CHARACTER))

@@ -1,0 +1,17 @@
+import tomllib
+from importlib.resources import files
+
+from pydantic import BaseModel
+
+from lipat.geo.types import PlaceKind
+
+
+class Vocabulary(BaseModel):
+    optional_words: list[str]
+    category_words: list[str]
+    kind_words: dict[PlaceKind, list[str]]
+    synonyms: dict[str, list[str]]
+    spellings: dict[str, str]
+
+
+VOCABULARY = Vocabulary(**tomllib.loads((files("lipat.geo.search") / "vocabulary.toml").read_text("utf-8")))
