@@ -20,13 +20,16 @@ const COLOR_PAIRS: { foreground: ColorName; background: ColorName }[] = [
   { foreground: 'onDanger', background: 'danger' },
 ];
 
+function getLinearChannel(hexColor: string, offset: number) {
+  const channel = parseInt(hexColor.slice(offset, offset + 2), 16) / 255;
+  return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
+}
+
 /** Implements the WCAG 2.2 definition of relative luminance. */
-function getRelativeLuminance(hexColor: string) {
-  const [red, green, blue] = [1, 3, 5].map((offset) => {
-    const channel = parseInt(hexColor.slice(offset, offset + 2), 16) / 255;
-    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
-  });
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+function getRelativeLuminance(color: string) {
+  return (
+    0.2126 * getLinearChannel(color, 1) + 0.7152 * getLinearChannel(color, 3) + 0.0722 * getLinearChannel(color, 5)
+  );
 }
 
 function getContrastRatio(firstColor: string, secondColor: string) {

@@ -1,11 +1,12 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { getPageItems } from '../../queries/cursorQuery';
 import { Button } from '../buttons/Button';
 import { useContentBottomPadding } from '../layout/useBottomInset';
 import { useRefreshControl } from '../layout/useRefreshControl';
@@ -15,8 +16,7 @@ import { QueryFallback } from './QueryFallback';
 import { SkeletonList } from './Skeleton';
 
 type PagedListProps<Item> = {
-  /** An infinite query whose `data` is the flattened items of its pages. */
-  query: UseInfiniteQueryResult<Item[], unknown>;
+  query: UseInfiniteQueryResult<InfiniteData<{ items: Item[]; nextCursor: string | null }>, unknown>;
   renderItem: (item: Item) => ReactNode;
   empty: ReactElement;
   header?: ReactNode;
@@ -49,7 +49,7 @@ export function PagedList<Item extends { id: string | number }>({
 }: PagedListProps<Item>) {
   const paddingBottom = useContentBottomPadding();
   const refreshControl = useRefreshControl(query.refetch);
-  const items = query.data ?? [];
+  const items = useMemo(() => getPageItems(query.data), [query.data]);
 
   function renderCell({ item, index }: ListRenderItemInfo<Item>): ReactElement {
     const groupLabel = getGroupLabel?.(item);

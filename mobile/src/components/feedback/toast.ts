@@ -1,6 +1,6 @@
 import { toast } from 'sonner-native';
 
-import { getErrorMessage } from '../../services/api/errors';
+import { showRequestErrorToast } from '../../services/api/errors';
 import { triggerHaptic } from './haptics';
 
 type InfoToastOptions = { description?: string; onPress?: () => void };
@@ -17,5 +17,6 @@ export function showInfoToast(message: string, options?: InfoToastOptions): void
 /** `error` is a thrown value or an already translated message. */
 export function showErrorToast(error: unknown): void {
   triggerHaptic('error');
-  toast.error(typeof error === 'string' ? error : getErrorMessage(error));
+  if (typeof error === 'string') toast.error(error);
+  else showRequestErrorToast(error);
 }

@@ -43,14 +43,16 @@ export function TabBar({ state, descriptors, navigation, insets, icons, centerAc
       <TabBarBackground width={width} height={BAR_HEIGHT + insets.bottom} hasNotch={Boolean(centerAction)} />
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
-          const { title = route.name, tabBarBadge = 0 } = descriptors[route.key].options;
+          const { title = route.name, tabBarBadge = 0 } = descriptors[route.key]?.options ?? {};
+          const icon = icons[route.name];
+          if (!icon) throw new Error(`TabBar icons has no entry for route "${route.name}"`);
           const isSelected = index === state.index;
           return (
             <Fragment key={route.key}>
               {centerAction && index === state.routes.length / 2 && <View style={{ width: centerWidth }} />}
               <TabBarItem
                 label={title}
-                icon={icons[route.name]}
+                icon={icon}
                 badgeCount={Number(tabBarBadge)}
                 isSelected={isSelected}
                 onPress={() => selectTab(route, isSelected)}

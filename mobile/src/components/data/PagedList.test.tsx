@@ -1,0 +1,80 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { renderScreen, setOnline } from '../../../test';
+import { createCursorQueryOptions } from '../../queries/cursorQuery';
+import { Text } from '../primitives/Text';
+import { PagedList } from './PagedList';
+
+type Item = { id: string; day: string };
+
+const FIRST_ITEM = { id: 'LP-0001', day: 'Today' };
+
+function buildResponse(items: Item[], nextCursor: string | null = null) {
+  return { data: { items, nextCursor } };
+}
+
+async function renderList(fetchPage: jest.Mock) {
+  function List() {
+    const query = useInfiniteQuery({ ...createCursorQueryOptions<Item>(['items'], fetchPage), retry: false });
+    return (
+      <PagedList
+        query={query}
+        renderItem={(item) => <Text>{item.id}</Text>}
+        getGroupLabel={(item) => item.day}
+        empty={<Text>No orders yet</Text>}
+      />
+    );
+  }
+  await renderScreen(List);
+}
+
+test('shows the skeleton while the first page loads', async () => {
+  await renderList(jest.fn(() => new Promise(() => {})));
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
+
+test('shows the empty state for a page with no items', async () => {
+  await renderList(jest.fn().mockResolvedValue(buildResponse([])));
+
+  expect(await screen.findByText('No orders yet')).toBeVisible();
+});
+
+test('loads the items when a failed request is retried', async () => {
+  await renderList(
+    jest
+      .fn()
+      .mockRejectedValueOnce(new Error('HTTP 500'))
+      .mockResolvedValue(buildResponse([FIRST_ITEM])),
+  );
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByText('LP-0001')).toBeVisible();
+});
+
+test('shows the offline state when no page is cached', async () => {
+  await setOnline(false);
+
+  await renderList(jest.fn());
+
+  expect(screen.getByRole('heading', { name: 'No connection' })).toBeVisible();
+});
+
+test('labels a group once when it spans two pages', async () => {
+  const secondPage = buildResponse([
+    { id: 'LP-0002', day: 'Today' },
+    { id: 'LP-0003', day: 'Yesterday' },
+  ]);
+  await renderList(
+    jest
+      .fn()
+      .mockResolvedValueOnce(buildResponse([FIRST_ITEM], 'page-2'))
+      .mockResolvedValue(secondPage),
+  );
+
+  await screen.findByText('LP-0003');
+
+  expect(screen.getAllByRole('heading').map((heading) => heading.props.children)).toEqual(['Today', 'Yesterday']);
+});

@@ -1,0 +1,54 @@
+import { act, render, screen } from '@testing-library/react-native';
+
+import { synchronizeServerClock } from '../../services/serverClock';
+import { Countdown } from './Countdown';
+
+const DEADLINE = '2027-01-11T03:15:00Z';
+
+function advanceSeconds(seconds: number) {
+  act(() => jest.advanceTimersByTime(seconds * 1000));
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: Date.parse('2027-01-11T03:00:00Z') });
+  synchronizeServerClock('Mon, 11 Jan 2027 03:00:00 GMT');
+});
+
+afterEach(() => jest.useRealTimers());
+
+test('a countdown re-renders only itself', () => {
+  const Parent = jest.fn(() => <Countdown deadline={DEADLINE} />);
+  render(<Parent />);
+
+  advanceSeconds(3);
+
+  expect(screen.getByText('14:57')).toBeVisible();
+  expect(Parent).toHaveBeenCalledTimes(1);
+});
+
+test('uses the server time when the device clock is 5 minutes slow', () => {
+  synchronizeServerClock('Mon, 11 Jan 2027 03:05:00 GMT');
+
+  render(<Countdown deadline={DEADLINE} />);
+
+  expect(screen.getByText('10:00')).toBeVisible();
+});
+
+test('stops at zero and calls onExpire once', () => {
+  const onExpire = jest.fn();
+  render(<Countdown deadline={DEADLINE} onExpire={onExpire} />);
+
+  advanceSeconds(900);
+  advanceSeconds(5);
+
+  expect(screen.getByText('0:00')).toBeVisible();
+  expect(onExpire).toHaveBeenCalledTimes(1);
+});
+
+test('restarts when an expired deadline is replaced', () => {
+  render(<Countdown deadline="2027-01-11T02:00:00Z" />);
+
+  screen.rerender(<Countdown deadline={DEADLINE} />);
+
+  expect(screen.getByText('15:00')).toBeVisible();
+});

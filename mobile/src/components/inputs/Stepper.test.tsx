@@ -1,0 +1,21 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+
+import { Stepper } from './Stepper';
+
+test('adds a fractional step without a floating-point error', async () => {
+  const onChange = jest.fn();
+  render(<Stepper label="weight" value={4.1} step={0.1} min={0.5} max={50} onChange={onChange} />);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Increase weight' }));
+
+  expect(onChange).toHaveBeenCalledWith(4.2);
+});
+
+test.each([
+  [1, 'Decrease pieces'],
+  [9, 'Increase pieces'],
+])('at the bound %d disables "%s"', (value, name) => {
+  render(<Stepper label="pieces" value={value} min={1} max={9} onChange={jest.fn()} />);
+
+  expect(screen.getByRole('button', { name })).toBeDisabled();
+});
