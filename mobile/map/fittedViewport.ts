@@ -1,0 +1,34 @@
+import { type FitBoundsOptions, latLngBounds, type Map as LeafletMap } from 'leaflet';
+
+import type { MapInsets, MapScene } from '../src/components/map/messages';
+
+const MAX_FIT_ZOOM = 16;
+
+/** Leaves room for a marker and its label inside `insets`. */
+function getPadding(insets: MapInsets): FitBoundsOptions {
+  return { paddingTopLeft: [56, insets.top + 24], paddingBottomRight: [56, insets.bottom + 48] };
+}
+
+/** Keeps a scene's markers and route in view. Returns the function that applies a scene. */
+export function createFittedViewport(map: LeafletMap): (scene: MapScene) => void {
+  let bounds = map.getBounds();
+  let padding: FitBoundsOptions = {};
+  let selectedId: string | undefined;
+
+  const fitContent = () => map.fitBounds(bounds, { ...padding, maxZoom: MAX_FIT_ZOOM, animate: false });
+  map.on('resize', fitContent);
+
+  return ({ markers, route, insets }) => {
+    if (markers.length + route.length === 0) return;
+    const sceneBounds = latLngBounds([...markers, ...route]);
+    padding = getPadding(insets);
+    // A change that moves nothing, such as a selection, must not undo the user's own zoom.
+    if (!sceneBounds.equals(bounds)) {
+      bounds = sceneBounds;
+      fitContent();
+    }
+    const selectedMarker = markers.find((marker) => marker.isSelected);
+    if (selectedMarker && selectedMarker.id !== selectedId) map.panInside(selectedMarker, padding);
+    selectedId = selectedMarker?.id;
+  };
+}

@@ -1,0 +1,50 @@
+import { divIcon, DomUtil, type Marker, marker as createLeafletMarker } from 'leaflet';
+
+import type { MapMarker } from '../src/components/map/messages';
+import { sendMessage } from './bridge';
+
+const MARKER_SIZE = 44;
+const ICON_PATHS: Record<MapMarker['kind'], string> = {
+  home: 'M12 2.8 1.8 12l1.3 1.4L4.5 12.2V20a1 1 0 0 0 1 1h4v-6h5v6h4a1 1 0 0 0 1-1v-7.8l1.4 1.2 1.3-1.4z',
+  shop: 'M5 3h14l3 6a2.5 2.5 0 0 1-5 0 2.5 2.5 0 0 1-5 0 2.5 2.5 0 0 1-5 0 2.5 2.5 0 0 1-5 0zM4 13h16v8h-3v-6h-3v6H4zm3 2v3h4v-3z',
+  courier: 'M12 3l7.5 17.5L12 17l-7.5 3.5z',
+};
+
+function createMarkerElement({ kind, label, isSelected }: MapMarker): HTMLElement {
+  const element = DomUtil.create('div', `marker marker-${kind}`);
+  element.classList.toggle('marker-selected', isSelected === true);
+  element.innerHTML = `<svg viewBox="0 0 24 24" aria-hidden="true"><path d="${ICON_PATHS[kind]}"/></svg>`;
+  // `label` is user input, so it must never be parsed as HTML.
+  if (label) DomUtil.create('span', 'marker-label', element).textContent = label;
+  return element;
+}
+
+export function createMarker(marker: MapMarker): Marker {
+  return createLeafletMarker(marker, {
+    icon: divIcon({ html: createMarkerElement(marker), className: '', iconSize: [MARKER_SIZE, MARKER_SIZE] }),
+    zIndexOffset: marker.isSelected ? 2000 : marker.kind === 'shop' ? 0 : 1000,
+    // A marker without a label has no accessible name to offer as a button.
+    keyboard: Boolean(marker.label),
+  }).on('click', () => sendMessage({ type: 'markerPressed', markerId: marker.id }));
+}
+
+function isOverlapping(first: DOMRect, second: DOMRect): boolean {
+  return (
+    first.left < second.right && second.left < first.right && first.top < second.bottom && second.top < first.bottom
+  );
+}
+
+/** Hides each label that would cover a marker or another label. The selected marker keeps its label. */
+export function hideOverlappingLabels(): void {
+  const occupiedBoxes = [...document.querySelectorAll('.marker, .marker-selected .marker-label')].map((element) =>
+    element.getBoundingClientRect(),
+  );
+  const labels = [...document.querySelectorAll<HTMLElement>('.marker:not(.marker-selected) .marker-label')].map(
+    (element) => ({ element, box: element.getBoundingClientRect() }),
+  );
+  for (const { element, box } of labels) {
+    const isHidden = occupiedBoxes.some((occupiedBox) => isOverlapping(box, occupiedBox));
+    element.style.visibility = isHidden ? 'hidden' : 'visible';
+    if (!isHidden) occupiedBoxes.push(box);
+  }
+}
