@@ -1,0 +1,23 @@
+import secrets
+
+# Without 0, O, 1, I and L, which are confused on a handwritten bag label.
+ORDER_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
+ORDER_CODE_PREFIX = "LP-"
+MIN_ORDER_CODE_LENGTH = 4
+MAX_DELIVERY_CODE_ATTEMPTS = 5
+
+
+def generate_order_code(collision_count: int) -> str:
+    """Return a random code such as `LP-4K7Q`. Codes grow longer as the short ones run out."""
+    length = MIN_ORDER_CODE_LENGTH + collision_count
+    return ORDER_CODE_PREFIX + "".join(secrets.choice(ORDER_CODE_ALPHABET) for _ in range(length))
+
+
+def normalize_order_code(text: str) -> str:
+    """Return the code that `text` means, so that `4k7q` and `lp 4K7Q` both give `LP-4K7Q`."""
+    characters = "".join(character for character in text.upper() if character.isalnum())
+    return ORDER_CODE_PREFIX + characters.removeprefix("LP")
+
+
+def generate_delivery_code() -> str:
+    return f"{secrets.randbelow(10_000):04d}"

@@ -1,0 +1,27 @@
+from enum import StrEnum
+
+
+class PlaceKind(StrEnum):
+    CITY = "city"
+    TOWN = "town"
+    DISTRICT = "district"
+    NEIGHBORHOOD = "neighborhood"
+    STREET = "street"
+    CAMPUS = "campus"
+    SCHOOL = "school"
+    MALL = "mall"
+    MARKET = "market"
+    HOSPITAL = "hospital"
+    STATION = "station"
+    TERMINAL = "terminal"
+    AIRPORT = "airport"
+    ESTATE = "estate"
+    HOTEL = "hotel"
+    WORSHIP = "worship"
+    PARK = "park"
+    SPORTS = "sports"
+    ATTRACTION = "attraction"
+    OFFICE = "office"
+    FOOD = "food"
+    SHOP = "shop"
+    OTHER = "other"

@@ -1,0 +1,19 @@
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from lipat.domain.audit import AuditAction
+from lipat.models.base import Entity, Rupiah
+
+
+class AuditEntry(Entity):
+    __tablename__ = "audit_entries"
+    __table_args__ = (Index(None, "created_at", "id"),)
+
+    operator_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    action: Mapped[AuditAction]
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    order_id: Mapped[UUID | None] = mapped_column(ForeignKey("orders.id"), index=True)
+    amount: Mapped[Rupiah | None]
+    note: Mapped[str | None]

@@ -1,0 +1,5 @@
+from fastapi import APIRouter
+
+from lipat.schemas.events import Resource
+
+router = APIRouter(tags=[Resource.COMPLAINTS])

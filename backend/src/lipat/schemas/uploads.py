@@ -1,0 +1,5 @@
+from lipat.schemas.base import Schema
+
+
+class UploadResponse(Schema):
+    url: str

@@ -1,0 +1,38 @@
+"""Adds work to the operators' queue and records its outcome."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import update
+from sqlalchemy.dialects.postgresql import insert
+
+from lipat.domain.queue import QueueKind, QueueOutcome
+from lipat.domain.users import Role
+from lipat.models.queue import QueueItem
+from lipat.models.user import User
+from lipat.schemas.events import Resource
+from lipat.services.events import publish_change
+from lipat.services.unit_of_work import UnitOfWork
+
+
+async def open_queue_item(
+    uow: UnitOfWork, kind: QueueKind, subject_id: UUID, *, user_id: UUID, due_at: datetime, order_id: UUID | None = None
+) -> None:
+    """Queue `subject_id` unless it is queued already. The item with the earliest `due_at` is listed first."""
+    await uow.session.execute(
+        insert(QueueItem)
+        .values(kind=kind, subject_id=subject_id, user_id=user_id, order_id=order_id, due_at=due_at, created_at=uow.now)
+        .on_conflict_do_nothing()
+    )
+    publish_change(uow, Role.OPERATOR, Resource.QUEUE)
+
+
+async def close_queue_item(
+    uow: UnitOfWork, subject_id: UUID, outcome: QueueOutcome, operator: User | None = None, note: str | None = None
+) -> None:
+    await uow.session.execute(
+        update(QueueItem)
+        .where(QueueItem.subject_id == subject_id, QueueItem.closed_at.is_(None))
+        .values(closed_at=uow.now, outcome=outcome, operator_id=operator.id if operator else None, note=note)
+    )
+    publish_change(uow, Role.OPERATOR, Resource.QUEUE)

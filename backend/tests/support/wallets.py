@@ -1,0 +1,2 @@
+async def credit_balance(runtime, user, amount):
+    pass
