@@ -35,7 +35,7 @@ class Region:
             records = [storage.PLACE_RECORD_ADAPTER.validate_json(line) for line in lines]
         self._grid = DistrictGrid(manifest.districts, manifest.bounds, tables.district_grid)
         self._locator = PlaceLocator([record.place for record in records], tables, self._grid)
-        self._search = PlaceSearch(records)
+        self._search = PlaceSearch(records, self._locator)
 
     def contains_point(self, point: Point) -> bool:
         return self.bounds.contains_point(point)

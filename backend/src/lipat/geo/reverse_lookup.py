@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
+import numpy as np
 from scipy.spatial import KDTree
 
 from lipat.domain.point import Point
@@ -37,6 +38,12 @@ class PlaceLocator:
     def find_nearest_place(self, point: Point) -> Place | None:
         distance_meters, anchor = self._anchor_tree.query(self._scale * point)
         return self._describe_anchor(anchor) if distance_meters <= NEAREST_PLACE_LIMIT_METERS else None
+
+    def find_nearest_section(self, place_index: int, point: Point) -> Place:
+        """Return the street at `place_index`, positioned where it is nearest to `point`."""
+        start, stop = self._tables.anchor_places.searchsorted(np.array([place_index, place_index + 1], dtype=np.int32))
+        distances = np.linalg.norm((self._tables.anchor_positions[start:stop] - point) * self._scale, axis=1)
+        return self._describe_anchor(start + distances.argmin())
 
     def _describe_anchor(self, anchor: int) -> Place:
         point = Point(*self._tables.anchor_positions[anchor].tolist())

@@ -1,42 +1,15 @@
 from dataclasses import dataclass
-from enum import StrEnum
 from typing import NamedTuple
 
 import numpy as np
 from numpy.typing import NDArray
 
+from lipat.domain.place_kind import PlaceKind
 from lipat.domain.point import Point
 
 FloatArray = NDArray[np.float64]
 IndexArray = NDArray[np.int32]
 BoolArray = NDArray[np.bool_]
-
-
-class PlaceKind(StrEnum):
-    CITY = "city"
-    TOWN = "town"
-    DISTRICT = "district"
-    NEIGHBORHOOD = "neighborhood"
-    STREET = "street"
-    CAMPUS = "campus"
-    SCHOOL = "school"
-    MALL = "mall"
-    MARKET = "market"
-    HOSPITAL = "hospital"
-    STATION = "station"
-    TERMINAL = "terminal"
-    AIRPORT = "airport"
-    ESTATE = "estate"
-    HOTEL = "hotel"
-    WORSHIP = "worship"
-    PARK = "park"
-    SPORTS = "sports"
-    ATTRACTION = "attraction"
-    OFFICE = "office"
-    FOOD = "food"
-    SHOP = "shop"
-    OTHER = "other"
-
 
 LOCALITY_KINDS = frozenset({PlaceKind.CITY, PlaceKind.TOWN, PlaceKind.DISTRICT, PlaceKind.NEIGHBORHOOD})
 

@@ -9,9 +9,9 @@ from lipat.geo.routing.arcs import Arcs, add_reverse_arcs, concatenate_arcs, ded
 from lipat.geo.storage import Hierarchy, RoadNetwork
 from lipat.geo.types import BoolArray
 
-ROUND_COUNT = 24
+ROUND_COUNT = 32
 # Incoming plus outgoing arcs. Above it, a node's shortcuts cost more search time than its removal saves.
-MAX_CONTRACTED_DEGREE = 16
+MAX_CONTRACTED_DEGREE = 24
 
 
 def contract_network(network: RoadNetwork) -> Hierarchy:

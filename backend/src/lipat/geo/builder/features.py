@@ -7,8 +7,9 @@ from zoneinfo import ZoneInfo
 import shapely
 from shapely.geometry.base import BaseGeometry
 
+from lipat.domain.place_kind import PlaceKind
 from lipat.domain.point import Point
-from lipat.geo.types import Bounds, FloatArray, PlaceKind
+from lipat.geo.types import Bounds, FloatArray
 
 RoadKind = Literal["motorway", "trunk", "primary", "secondary", "tertiary", "minor", "service", "path"]
 AreaKind = Literal["built_up", "forest", "industrial", "airport", "commercial", "campus", "hospital", "park", "water"]

@@ -9,12 +9,12 @@ import shapely
 from scipy.sparse import coo_array
 from scipy.sparse.csgraph import connected_components
 
+from lipat.domain.place_kind import PlaceKind
 from lipat.domain.point import Point
 from lipat.geo.builder.features import NamedFeature, Road
 from lipat.geo.builder.prominence import STREET_PROMINENCE
 from lipat.geo.distance import METERS_PER_DEGREE
 from lipat.geo.search.tokens import join_words, tokenize_text
-from lipat.geo.types import PlaceKind
 
 STREET_GAP_METERS = 400
 LANDMARK_GAP_METERS = 100

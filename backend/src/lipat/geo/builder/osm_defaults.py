@@ -4,10 +4,11 @@ from zoneinfo import ZoneInfo
 
 import shapely
 
+from lipat.domain.place_kind import PlaceKind
 from lipat.domain.point import Point
 from lipat.geo.builder.features import NamedFeature, Road, convert_point
 from lipat.geo.distance import METERS_PER_DEGREE, measure_great_circles, stack_points
-from lipat.geo.types import Bounds, PlaceKind
+from lipat.geo.types import Bounds
 
 BOUNDS_MARGIN_DEGREES = 0.001
 CITY_CENTER_RADIUS_METERS = 3_000

@@ -11,6 +11,7 @@ from osmium.osm import Area, Node, Way
 from shapely.geometry.base import BaseGeometry
 
 from lipat.geo.builder import osm_defaults, osm_tags
+from lipat.geo.builder.aliases import add_confirmed_acronyms
 from lipat.geo.builder.features import NamedFeature, RegionFeatures, Road, Shape
 from lipat.geo.builder.merging import merge_landmarks, merge_localities
 from lipat.geo.builder.motorcycle_profile import is_routable, read_direction
@@ -56,8 +57,9 @@ class FeatureCollector:
                 self.shapes.append(Shape("areas", kind, polygon))
 
     def _add_place(self, tags: Mapping[str, str], geometry: BaseGeometry) -> None:
-        if (names := read_names(tags)) and (kind := classify_tags(tags, osm_tags.PLACE_RULES)):
-            names = tuple(name.removeprefix(osm_tags.LOCALITY_PREFIXES.get(kind, "")) for name in names)
+        if (names := read_names(tags)) and (kind := osm_tags.classify_place(tags)):
+            if prefix_pattern := osm_tags.LOCALITY_PREFIX_PATTERNS.get(kind):
+                names = tuple(prefix_pattern.sub("", name) for name in names)
             self.places.append(NamedFeature(names, kind, geometry, estimate_prominence(kind, geometry, len(names))))
 
 
@@ -85,7 +87,7 @@ def read_extract(path: Path) -> RegionFeatures:
         roads=collector.roads,
         localities=localities,
         districts=osm_defaults.select_districts(localities),
-        landmarks=landmarks,
+        landmarks=add_confirmed_acronyms(landmarks),
         shapes=collector.shapes,
     )
 

@@ -4,8 +4,8 @@ import re
 from collections.abc import Mapping
 from typing import TypeVar
 
+from lipat.domain.place_kind import PlaceKind
 from lipat.geo.builder.features import AreaKind, RoadKind
-from lipat.geo.types import PlaceKind
 
 Kind = TypeVar("Kind")
 # A rule is (key, values, kind). The first matching rule applies.
@@ -16,7 +16,13 @@ NAME_KEYS = ("name", "name:id", "alt_name", "short_name", "loc_name", "old_name"
 # Names such as "RW 02", "Blok C" and "12" recur in every neighborhood and identify nothing.
 NONSPECIFIC_NAME_PATTERN = re.compile(r"(?:(?:rt|rw)[\W\d]*)+|(?:blok )?[a-z]?[\W\d]*", re.IGNORECASE)
 # A boundary is named "Kota Bandung" where its center node is named "Bandung".
-LOCALITY_PREFIXES = {PlaceKind.CITY: "Kota ", PlaceKind.DISTRICT: "Kecamatan ", PlaceKind.NEIGHBORHOOD: "Kelurahan "}
+LOCALITY_PREFIX_PATTERNS = {
+    PlaceKind.CITY: re.compile(r"^Kota "),
+    PlaceKind.DISTRICT: re.compile(r"^(?:Kecamatan|Kec\.) "),
+    PlaceKind.NEIGHBORHOOD: re.compile(r"^(?:Kelurahan|Kel\.|Desa|Ds\.) "),
+}
+# In Indonesia, admin_level 5 is a kota or kabupaten, 6 a kecamatan, and 7 a kelurahan or desa.
+KINDS_BY_ADMIN_LEVEL = {"5": PlaceKind.CITY, "6": PlaceKind.DISTRICT, "7": PlaceKind.NEIGHBORHOOD}
 
 ROAD_RULES: list[Rule[RoadKind]] = [
     ("highway", {"residential", "living_street", "unclassified", "road"}, "minor"),
@@ -49,10 +55,6 @@ AREA_RULES: list[Rule[AreaKind]] = [
 
 PLACE_RULES: list[Rule[PlaceKind | None]] = [
     ("place", {"city"}, PlaceKind.CITY),
-    # In Indonesia, level 5 is a kota or kabupaten, 6 a kecamatan, and 7 a kelurahan or desa.
-    ("admin_level", {"5"}, PlaceKind.CITY),
-    ("admin_level", {"6"}, PlaceKind.DISTRICT),
-    ("admin_level", {"7"}, PlaceKind.NEIGHBORHOOD),
     ("place", {"town"}, PlaceKind.TOWN),
     ("place", {"subdistrict", "district", "borough"}, PlaceKind.DISTRICT),
     ("place", {"village", "suburb", "quarter"}, PlaceKind.NEIGHBORHOOD),
@@ -93,6 +95,12 @@ PLACE_RULES: list[Rule[PlaceKind | None]] = [
 def classify_tags(tags: Mapping[str, str], rules: list[Rule[Kind]]) -> Kind | None:
     matches = (kind for key, values, kind in rules if key in tags and (values is ANY_VALUE or tags[key] in values))
     return next(matches, None)
+
+
+def classify_place(tags: Mapping[str, str]) -> PlaceKind | None:
+    if tags.get("boundary") == "administrative":
+        return KINDS_BY_ADMIN_LEVEL.get(tags.get("admin_level", ""))
+    return classify_tags(tags, PLACE_RULES)
 
 
 def read_names(tags: Mapping[str, str]) -> tuple[str, ...]:

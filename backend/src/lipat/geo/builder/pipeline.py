@@ -7,6 +7,7 @@ from zoneinfo import ZoneInfo, available_timezones
 
 import numpy as np
 
+from lipat.domain.place_kind import PlaceKind
 from lipat.geo import storage
 from lipat.geo.builder.contraction import contract_network
 from lipat.geo.builder.districts import build_district_grid
@@ -20,7 +21,6 @@ from lipat.geo.builder.source_reader import read_source_directory
 from lipat.geo.builder.tiles import write_tiles
 from lipat.geo.errors import RegionError
 from lipat.geo.reverse_lookup import DistrictGrid
-from lipat.geo.types import PlaceKind
 
 REPORTED_STREET_COUNT = 10
 

@@ -3,13 +3,14 @@
 import numpy as np
 import shapely
 
+from lipat.domain.place_kind import PlaceKind
 from lipat.domain.point import Point
 from lipat.geo.builder.features import NamedFeature, RegionFeatures, extract_positions
 from lipat.geo.builder.merging import merge_streets
 from lipat.geo.distance import METERS_PER_DEGREE, stack_points
 from lipat.geo.reverse_lookup import DistrictGrid
 from lipat.geo.storage import LookupTables, PlaceRecord
-from lipat.geo.types import LOCALITY_KINDS, Place, PlaceKind
+from lipat.geo.types import LOCALITY_KINDS, Place
 
 ANCHOR_SPACING_DEGREES = 30 / METERS_PER_DEGREE
 # Addresses often name an adjacent locality, so each one extends past its boundary or its center.

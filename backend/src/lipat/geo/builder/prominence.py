@@ -4,9 +4,10 @@ import math
 
 from shapely.geometry.base import BaseGeometry
 
+from lipat.domain.place_kind import PlaceKind
 from lipat.geo.builder.features import RoadKind
 from lipat.geo.distance import METERS_PER_DEGREE
-from lipat.geo.types import LOCALITY_KINDS, PlaceKind
+from lipat.geo.types import LOCALITY_KINDS
 
 MAJOR_PROMINENCE = 0.6
 MEDIUM_PROMINENCE = 0.3

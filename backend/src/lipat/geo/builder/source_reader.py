@@ -6,13 +6,13 @@ from pathlib import Path
 import shapely
 from pydantic import ValidationError
 
+from lipat.domain.place_kind import PlaceKind
 from lipat.domain.point import Point
 from lipat.geo.builder.features import NamedFeature, RegionFeatures, Road, Shape, convert_point
 from lipat.geo.builder.noding import connect_roads
 from lipat.geo.builder.prominence import MAJOR_PROMINENCE, PLACE_PROMINENCE
 from lipat.geo.builder.source_schema import PointTable, RegionSource, StreetTable
 from lipat.geo.errors import RegionError
-from lipat.geo.types import PlaceKind
 
 
 def read_source_directory(directory: Path) -> RegionFeatures:

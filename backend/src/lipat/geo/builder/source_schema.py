@@ -5,15 +5,22 @@ from zoneinfo import ZoneInfo
 
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field, model_validator
 
+from lipat.domain.place_kind import PlaceKind
 from lipat.domain.point import Point
 from lipat.geo.builder.features import AreaKind, RoadKind
-from lipat.geo.types import Bounds, PlaceKind
+from lipat.geo.types import Bounds
 
 
 def _validate_position(point: Point) -> Point:
     if not (abs(point.lat) <= 90 and abs(point.lng) <= 180):
         raise ValueError(f"{list(point)} is not a valid [lat, lng]")
     return point
+
+
+def _validate_line(points: list[Point]) -> list[Point]:
+    if len(set(points)) < 2:
+        raise ValueError("a line needs at least 2 distinct positions")
+    return points
 
 
 Position = Annotated[Point, AfterValidator(_validate_position)]
@@ -39,7 +46,7 @@ class LandmarkTable(PointTable):
 
 class LineTable(Table):
     name: str | None = None
-    points: list[Position] = Field(min_length=2)
+    points: Annotated[list[Position], AfterValidator(_validate_line)]
 
 
 class StreetTable(LineTable):

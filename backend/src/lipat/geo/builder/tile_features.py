@@ -6,9 +6,10 @@ from dataclasses import dataclass
 import shapely
 from shapely.geometry.base import BaseGeometry
 
+from lipat.domain.place_kind import PlaceKind
 from lipat.geo.builder.features import NamedFeature, RegionFeatures, Shape, convert_point
 from lipat.geo.builder.prominence import MAJOR_PROMINENCE, MEDIUM_PROMINENCE
-from lipat.geo.types import LOCALITY_KINDS, PlaceKind
+from lipat.geo.types import LOCALITY_KINDS
 
 MIN_ZOOM = 9
 MAX_ZOOM = 14

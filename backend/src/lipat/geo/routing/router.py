@@ -2,7 +2,7 @@
 
 import hashlib
 from collections.abc import Sequence
-from itertools import pairwise
+from itertools import compress, pairwise
 from threading import Lock
 
 import numpy as np
@@ -21,6 +21,7 @@ from lipat.geo.types import BoolArray, Bounds, FloatArray, IndexArray, Route
 DISTANCE_CACHE_BYTES = 16 * 2**20
 CACHE_ENTRY_OVERHEAD_BYTES = 600
 CACHED_ROUTE_POINT_COUNT = 50_000
+CACHED_DESTINATION_LIST_COUNT = 32
 UNREACHABLE = -1
 
 
@@ -38,53 +39,67 @@ class Router:
             Arcs(hierarchy.downward_tails[level], hierarchy.downward_heads[level], hierarchy.downward_lengths[level])
             for level in (slice(start, stop) for start, stop in pairwise(hierarchy.level_offsets))
         ]
-        self._distance_cache: LRUCache[tuple[Point, int, bytes], IndexArray] = LRUCache(
+        self._distance_cache: LRUCache[object, IndexArray] = LRUCache(
             DISTANCE_CACHE_BYTES, lambda distances: distances.nbytes + CACHE_ENTRY_OVERHEAD_BYTES
         )
         self._route_cache: LRUCache[object, Route | None] = LRUCache(
             CACHED_ROUTE_POINT_COUNT, lambda route: len(route.polyline) if route else 1
         )
+        self._snap_cache: LRUCache[object, tuple[BoolArray, Snaps]] = LRUCache(CACHED_DESTINATION_LIST_COUNT)
         self._cache_lock = Lock()
 
     def measure_distances(self, origin: Point, destinations: Sequence[Point], limit_meters: int) -> list[int | None]:
         if not destinations or not self._bounds.contains_point(origin):
             return [None] * len(destinations)
         # A digest keeps thousands of destinations out of each cache key.
-        key = (origin, limit_meters, hashlib.sha256(stack_points(destinations).tobytes()).digest())
-        with self._cache_lock:
-            distances = self._distance_cache.get(key)
-        if distances is None:
-            distances = self._compute_distances(origin, destinations, limit_meters)
-            with self._cache_lock:
-                self._distance_cache[key] = distances
+        digest = hashlib.sha256(stack_points(destinations).tobytes()).digest()
+        distances = self._compute_distances(origin, destinations, digest, limit_meters)
         return [None if distance == UNREACHABLE else distance for distance in distances.tolist()]
 
     @cachedmethod(lambda self: self._route_cache, lock=lambda self: self._cache_lock)
     def find_route(self, origin: Point, destination: Point) -> Route | None:
         if not self._bounds.contains_point(origin) or not self._bounds.contains_point(destination):
             return None
-        distance_meters = int(self._compute_distances(origin, [destination], np.inf)[0])
         source, target = self._snapper.snap_points([origin]), self._snapper.snap_points([destination])
+        distance_meters = int(self._measure_snapped_distances(source, target, np.inf)[0])
         if _is_off_road_trip(source, target)[0]:
             return Route(distance_meters, [origin, destination])
         return Route(distance_meters, self._tracer.trace_path(source, target, distance_meters + 1))
 
-    def _compute_distances(self, origin: Point, destinations: Sequence[Point], limit_meters: float) -> IndexArray:
-        inside_indices = [index for index, point in enumerate(destinations) if self._bounds.contains_point(point)]
-        source = self._snapper.snap_points([origin])
-        targets = self._snapper.snap_points([destinations[index] for index in inside_indices])
+    @cachedmethod(
+        lambda self: self._distance_cache,
+        key=lambda _self, origin, _destinations, digest, limit_meters: (origin, digest, limit_meters),
+        lock=lambda self: self._cache_lock,
+    )
+    def _compute_distances(
+        self, origin: Point, destinations: Sequence[Point], digest: bytes, limit_meters: int
+    ) -> IndexArray:
+        is_inside, targets = self._snap_destinations(destinations, digest)
+        meters = self._measure_snapped_distances(self._snapper.snap_points([origin]), targets, limit_meters)
+        distances = np.full(len(destinations), UNREACHABLE, dtype=np.int32)
+        distances[is_inside] = np.where(meters <= limit_meters, meters, UNREACHABLE)
+        return distances
 
+    @cachedmethod(
+        lambda self: self._snap_cache,
+        key=lambda _self, _destinations, digest: digest,
+        lock=lambda self: self._cache_lock,
+    )
+    def _snap_destinations(self, destinations: Sequence[Point], _digest: bytes) -> tuple[BoolArray, Snaps]:
+        is_inside = [self._bounds.contains_point(point) for point in destinations]
+        return np.array(is_inside), self._snapper.snap_points(list(compress(destinations, is_inside)))
+
+    def _measure_snapped_distances(self, source: Snaps, targets: Snaps, limit_meters: float) -> FloatArray:
+        """Return whole meters, which are exact up to `limit_meters` and upper bounds past it."""
         # The extra meter admits a distance that rounds down to limit_meters.
         node_distances = self._measure_node_distances(source, limit_meters + 1)
         entry_nodes, entry_lengths = list_entries(self._network, targets)
         via_nodes = (node_distances[entry_nodes] + entry_lengths).min(axis=0)
-        meters = np.minimum(via_nodes, measure_within_edge(self._network, source, targets)) + source.gaps + targets.gaps
+        meters: FloatArray = np.minimum(via_nodes, measure_within_edge(self._network, source, targets))
+        meters += source.gaps + targets.gaps
         is_off_road = _is_off_road_trip(source, targets)
         meters[is_off_road] = measure_great_circles(source.positions, targets.positions[is_off_road])
-
-        distances = np.full(len(destinations), UNREACHABLE, dtype=np.int32)
-        distances[inside_indices] = np.where(meters.round() <= limit_meters, meters.round(), UNREACHABLE)
-        return distances
+        return meters.round()
 
     def _measure_node_distances(self, source: Snaps, limit_meters: float) -> FloatArray:
         """Run Dijkstra over the small core, then relax the contracted nodes one level at a time (PHAST)."""

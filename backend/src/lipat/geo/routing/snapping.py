@@ -57,7 +57,7 @@ class EdgeSnapper:
         with self._cache_lock:
             segments = np.array([self._segment_cache.get(point, -1) for point in points], dtype=np.int32)
             missing_indices = np.flatnonzero(segments < 0)
-            if missing_points := [points[index] for index in missing_indices]:
+            if missing_points := [points[index] for index in missing_indices.tolist()]:
                 segments[missing_indices] = self._find_nearest_segments(stack_points(missing_points))
                 self._segment_cache.update(zip(missing_points, segments[missing_indices].tolist(), strict=True))
         return segments

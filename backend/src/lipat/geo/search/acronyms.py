@@ -2,8 +2,9 @@
 
 from collections.abc import Iterator, Sequence
 
-from lipat.geo.search.tokens import CATEGORY_WORDS, DISTINCTIVE_WEIGHT, OPTIONAL_WORDS, weigh_word
+from lipat.geo.search.tokens import CATEGORY_WORDS, DISTINCTIVE_WEIGHT, OPTIONAL_WORDS, STREET_WORDS, weigh_word
 
+MIN_ACRONYM_PROMINENCE = 0.35
 MIN_INITIALS_LENGTH = 3
 MIN_SYLLABLE_LENGTH = 2
 
@@ -20,16 +21,29 @@ def list_initials(words: Sequence[str]) -> Iterator[tuple[str, list[int]]]:
 
 def list_syllable_starts(words: Sequence[str]) -> set[int]:
     """Return the indices of the words at which a syllabic acronym may start."""
-    return {0, next((index for index, word in enumerate(words) if weigh_word(word) == DISTINCTIVE_WEIGHT), 0)}
+    distinctive_index = next((index for index, word in enumerate(words) if weigh_word(word) == DISTINCTIVE_WEIGHT), 0)
+    return {distinctive_index} if words[0] in STREET_WORDS else {0, distinctive_index}
 
 
 def is_syllabic_acronym(acronym: str, words: Sequence[str]) -> bool:
-    """Return whether `acronym` joins a prefix of the first word with prefixes of later words, in order."""
-    return any(
-        words[0].startswith(acronym[:length])
-        and any(
-            words[index].startswith(acronym[length:]) or is_syllabic_acronym(acronym[length:], words[index:])
-            for index in range(1, len(words))
-        )
-        for length in range(MIN_SYLLABLE_LENGTH, len(acronym) - 1)
-    )
+    """Return whether `acronym` joins a prefix of the first word with syllables of later words, in order."""
+    return any(_continues_acronym(remainder, words[1:]) for remainder in _list_remainders(acronym, words[0]))
+
+
+def _continues_acronym(text: str, words: Sequence[str]) -> bool:
+    """A syllable starts a word, except that the last may end one: "Soetta" is Soekarno-Hatta."""
+    for index, word in enumerate(words):
+        if word.startswith(text) or word.endswith(text):
+            return True
+        for remainder in _list_remainders(text, word):
+            if word.endswith(remainder) or _continues_acronym(remainder, words[index + 1 :]):
+                return True
+    return False
+
+
+def _list_remainders(text: str, word: str) -> list[str]:
+    """Return what remains of `text` after each syllable that starts both `text` and `word`."""
+    if not word.startswith(text[:MIN_SYLLABLE_LENGTH]):
+        return []
+    lengths = range(MIN_SYLLABLE_LENGTH, len(text) - MIN_SYLLABLE_LENGTH + 1)
+    return [text[length:] for length in lengths if word.startswith(text[:length])]

@@ -2,9 +2,11 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Iterator, Sequence
+from threading import Lock
 from typing import NamedTuple
 
 import numpy as np
+from cachetools import LRUCache, cachedmethod
 
 from lipat.geo.search.acronyms import MIN_SYLLABLE_LENGTH, is_syllabic_acronym, list_initials, list_syllable_starts
 from lipat.geo.search.query import Query
@@ -12,15 +14,16 @@ from lipat.geo.search.term_index import Occurrence, Postings, TermIndex
 from lipat.geo.search.tokens import DISTINCTIVE_WEIGHT, join_words, list_spans, normalize_spelling, weigh_word
 
 EXACT_QUALITY = 1.0
-INITIALS_QUALITY = 0.9
+INITIALS_QUALITY = 0.93
 TYPED_PREFIX_QUALITY = 0.87
-SYLLABIC_ACRONYM_QUALITY = 0.82
+SYLLABIC_ACRONYM_QUALITY = 0.8
 ABBREVIATION_QUALITY = 0.7
-QUALITY_BY_EDIT_COUNT = {1: 0.8, 2: 0.66}
+QUALITY_BY_EDIT_COUNT = {1: 0.82, 2: 0.66}
 
-MIN_FUZZY_LENGTH = 4
-MIN_TWO_EDIT_LENGTH = 8
+MIN_VARIANT_LENGTH = 5
+MIN_TWO_EDIT_LENGTH = 7
 MAX_ACRONYM_LENGTH = 8
+CACHED_WORD_COUNT = 5_000
 
 
 class Match(NamedTuple):
@@ -48,6 +51,8 @@ class NameMatcher:
             for index in acronym_name_indices
             for initials, word_indices in list_initials(names[index])
         )
+        self._acronym_cache: LRUCache[object, Postings] = LRUCache(CACHED_WORD_COUNT)
+        self._cache_lock = Lock()
         self._names_by_syllable = defaultdict(list)
         for index in acronym_name_indices:
             for start in list_syllable_starts(words := names[index]):
@@ -68,19 +73,27 @@ class NameMatcher:
         return sorted((match for match in matches if match.postings.name_indices.size), key=lambda match: match.quality)
 
     def _match_inexact(self, word: str) -> Iterator[tuple[float, Postings]]:
-        is_known = self._terms.find_exact(word).name_indices.size > 0
-        if not is_known or len(word) == 1:
+        if word not in self._terms or len(word) == 1:
             yield ABBREVIATION_QUALITY, self._terms.find_prefixed(word)
-        if weigh_word(word) < DISTINCTIVE_WEIGHT:
-            return
-        yield INITIALS_QUALITY, self._initials.find_exact(word)
-        if len(word) < MIN_FUZZY_LENGTH:
-            return
-        yield SYLLABIC_ACRONYM_QUALITY, self._find_syllabic_acronyms(word)
-        max_edit_count = 2 if len(word) >= MIN_TWO_EDIT_LENGTH and not is_known else 1
-        for postings, edit_count in self._terms.find_similar(word, max_edit_count):
-            yield QUALITY_BY_EDIT_COUNT[edit_count], postings
+        if weigh_word(word) == DISTINCTIVE_WEIGHT:
+            yield INITIALS_QUALITY, self._initials.find_exact(word)
+            yield SYLLABIC_ACRONYM_QUALITY, self._find_syllabic_acronyms(word)
+            for term, edit_count in self._find_corrections(word):
+                yield QUALITY_BY_EDIT_COUNT[edit_count], self._terms.find_exact(term)
 
+    def _find_corrections(self, word: str) -> list[tuple[str, int]]:
+        """An unknown word is probably a typo; a known word may only have a variant spelling."""
+        if word in self._terms:
+            return (
+                self._terms.find_similar(word, max_edit_count=1, prefix_length=2)
+                if len(word) >= MIN_VARIANT_LENGTH
+                else []
+            )
+        max_edit_count = 2 if len(word) >= MIN_TWO_EDIT_LENGTH else 1
+        corrections = self._terms.find_similar(word, max_edit_count, prefix_length=1)
+        return corrections + [(term, 1) for term in self._terms.find_first_letter_edits(word)]
+
+    @cachedmethod(lambda self: self._acronym_cache, lock=lambda self: self._cache_lock)
     def _find_syllabic_acronyms(self, word: str) -> Postings:
         candidates = (
             self._names_by_syllable.get(word[:MIN_SYLLABLE_LENGTH], []) if len(word) <= MAX_ACRONYM_LENGTH else []

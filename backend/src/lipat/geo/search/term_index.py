@@ -2,7 +2,7 @@
 
 from bisect import bisect_left
 from collections import defaultdict
-from collections.abc import Iterable, Iterator, Sequence
+from collections.abc import Iterable
 from string import ascii_lowercase
 from typing import NamedTuple
 
@@ -41,6 +41,9 @@ class TermIndex:
         self._name_indices, self._word_masks, self._min_prefix_lengths = values.reshape(-1, 3).T.copy()
         self._offsets = np.cumsum([0, *(len(rows_by_term[term]) // 3 for term in self._terms)])
 
+    def __contains__(self, term: str) -> bool:
+        return term in self._term_set
+
     def find_exact(self, term: str) -> Postings:
         start = bisect_left(self._terms, term)
         stop = start + 1 if term in self._term_set else start
@@ -53,20 +56,17 @@ class TermIndex:
         is_match = self._min_prefix_lengths[rows] <= len(prefix)
         return Postings(self._name_indices[rows][is_match], self._word_masks[rows][is_match])
 
-    def find_similar(self, term: str, max_edit_count: int) -> Iterator[tuple[Postings, int]]:
-        """Yield the postings and edit count of the nearest other terms.
-
-        A scan covers the terms with the same first letter; an edit of that letter is enumerated instead.
-        """
-        candidates = self._terms[self._slice_terms(term[0])]
+    def find_similar(self, term: str, max_edit_count: int, prefix_length: int) -> list[tuple[str, int]]:
+        """Return the nearest terms that share the first `prefix_length` letters of `term`, with their edit counts."""
+        candidates = self._terms[self._slice_terms(term[:prefix_length])]
         matches = process.extract(
             term, candidates, scorer=OSA.distance, score_cutoff=max_edit_count, limit=SIMILAR_TERM_COUNT
         )
-        edit_counts = {match: int(edit_count) for match, edit_count, _ in matches}
-        variants = {term[1:], term[1] + term[0] + term[2:]}
-        variants.update(letter + suffix for letter in ascii_lowercase for suffix in (term, term[1:]))
-        edit_counts |= dict.fromkeys(sorted(variants & self._term_set), 1)
-        return ((self.find_exact(match), edit_count) for match, edit_count in edit_counts.items() if match != term)
+        return [(match, int(edit_count)) for match, edit_count, _ in matches if edit_count]
+
+    def find_first_letter_edits(self, term: str) -> list[str]:
+        variants = {letter + suffix for letter in ascii_lowercase for suffix in (term, term[1:])}
+        return sorted({term[1:], term[1] + term[0] + term[2:], *variants} & self._term_set)
 
     def _slice_terms(self, prefix: str) -> slice:
         return slice(bisect_left(self._terms, prefix), bisect_left(self._terms, prefix + MAX_CHARACTER))

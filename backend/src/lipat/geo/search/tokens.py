@@ -10,13 +10,14 @@ MAX_JOINED_WORD_COUNT = 3
 
 DISTINCTIVE_WEIGHT = 1.0
 NUMBER_WEIGHT = 0.6
+TWO_LETTER_WEIGHT = 0.4
 CATEGORY_WEIGHT = 0.3
 OPTIONAL_WEIGHT = 0.15
 
 WORD_PATTERN = re.compile(r"[^\W\d_]+|\d+")
 # Apostrophes and combining accents.
 IGNORED_CHARACTER_PATTERN = re.compile(r"['’`\u0300-\u036f]")
-REPEATED_LETTER_PATTERN = re.compile(r"([a-z])\1+")
+DOUBLE_LETTER_PATTERN = re.compile(r"([a-z])\1")
 SPELLING_PATTERN = re.compile("|".join(VOCABULARY.spellings))
 
 ROMAN_NUMERALS = {
@@ -39,7 +40,7 @@ def normalize_spelling(word: str) -> str:
     if word.isdigit():
         return word.lstrip("0") or "0"
     modern_word = SPELLING_PATTERN.sub(lambda match: VOCABULARY.spellings[match[0]], word)
-    return REPEATED_LETTER_PATTERN.sub(lambda match: match[1], modern_word)
+    return DOUBLE_LETTER_PATTERN.sub(lambda match: match[1], modern_word)
 
 
 def tokenize_text(text: str) -> list[str]:
@@ -62,6 +63,7 @@ def list_spans(words: Sequence[str]) -> Iterator[slice]:
             yield slice(start, stop)
 
 
+STREET_WORDS = frozenset({"jalan", "gang"})
 OPTIONAL_WORDS = frozenset(map(normalize_spelling, VOCABULARY.optional_words))
 CATEGORY_WORDS = frozenset(VOCABULARY.category_words).union(*VOCABULARY.kind_words.values())
 
@@ -72,4 +74,6 @@ def weigh_word(word: str) -> float:
         return NUMBER_WEIGHT
     if word in OPTIONAL_WORDS or len(word) == 1:
         return OPTIONAL_WEIGHT
+    if len(word) == 2:
+        return TWO_LETTER_WEIGHT
     return CATEGORY_WEIGHT if word in CATEGORY_WORDS else DISTINCTIVE_WEIGHT

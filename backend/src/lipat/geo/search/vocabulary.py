@@ -3,7 +3,7 @@ from importlib.resources import files
 
 from pydantic import BaseModel
 
-from lipat.geo.types import PlaceKind
+from lipat.domain.place_kind import PlaceKind
 
 
 class Vocabulary(BaseModel):
