@@ -1,0 +1,17 @@
+import '../src/polyfills';
+
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+
+import { App } from '../App';
+import { createDeviceAdapters } from '../src/services/adapters/device';
+import { configureReachability } from '../src/services/connectivity';
+import { getBrowserApiUrl, getDeviceApiUrl } from './apiUrl';
+import { createBrowserAdapters } from './browser/adapters';
+
+const adapters =
+  Platform.OS === 'web' ? createBrowserAdapters(getBrowserApiUrl()) : createDeviceAdapters(getDeviceApiUrl());
+
+configureReachability(adapters.apiUrl);
+registerRootComponent(() => createElement(App, { adapters }));

@@ -1,0 +1,30 @@
+const transformedPackages = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@bugsnag',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'sonner-native',
+  'uuid',
+  'standard-navigation',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/**/*.test.ts?(x)'],
+    clearMocks: true,
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/nativeMocks.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transform: { '\\.pmtiles$': 'jest-expo/src/preset/assetFileTransformer.js' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${transformedPackages.join('|')}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  })),
+};

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { renderScreen } from '../../../test';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { Button } from '../buttons/Button';
+import { DiscardSheet } from './DiscardSheet';
+
+function FormScreen({ route }: { route: { params: { isDirty: boolean } } }) {
+  const navigation = useNavigation();
+  const guard = useDiscardGuard(route.params.isDirty);
+  return (
+    <>
+      <Button label="Back" onPress={navigation.goBack} />
+      <Button label="Save" onPress={guard.allowLeave} />
+      <DiscardSheet guard={guard} />
+    </>
+  );
+}
+
+test.each([
+  ['leaves an unchanged form without asking', false, ['Back'], 'Previous'],
+  ['stays on a changed form after "Keep editing"', true, ['Back', 'Keep editing'], 'Subject'],
+  ['leaves a changed form after "Discard"', true, ['Back', 'Discard'], 'Previous'],
+  ['leaves a saved form without asking', true, ['Save', 'Back'], 'Previous'],
+])('%s', async (_name, isDirty, buttonNames, expectedRouteName) => {
+  const { getCurrentRoute } = await renderScreen(FormScreen, { params: { isDirty } });
+
+  for (const name of buttonNames) await userEvent.press(screen.getByRole('button', { name }));
+
+  expect(getCurrentRoute().name).toBe(expectedRouteName);
+});

@@ -1,0 +1,36 @@
+export const app = {
+  errors: {
+    timeout: 'This is taking too long. Check your connection and try again.',
+    unreachable: "We can't reach Lipat. Check your connection and try again.",
+    unexpected: 'Something went wrong on our side. Please try again.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your orders and balance are safe. Go back to the start and try again.',
+    restart: 'Back to start',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    message: "What you entered here hasn't been saved.",
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  dateTimePicker: { confirm: 'Done' },
+  tabs: {
+    Home: 'Home',
+    Orders: 'Orders',
+    NewOrder: 'New order',
+    Wallet: 'Wallet',
+    Profile: 'Profile',
+    Incoming: 'Incoming',
+    Board: 'Board',
+    Earnings: 'Earnings',
+    Shop: 'Shop',
+    Jobs: 'Jobs',
+    ActiveJobs: 'Active',
+    Queue: 'Queue',
+    OrderSearch: 'Orders',
+    People: 'People',
+    Reports: 'Reports',
+  },
+};

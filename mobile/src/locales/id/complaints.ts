@@ -1,0 +1,3 @@
+import type { complaints as english } from '../en/complaints';
+
+export const complaints: typeof english = {};

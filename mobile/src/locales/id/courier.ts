@@ -1,0 +1,3 @@
+import type { courier as english } from '../en/courier';
+
+export const courier: typeof english = {};

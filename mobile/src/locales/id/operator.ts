@@ -1,0 +1,3 @@
+import type { operator as english } from '../en/operator';
+
+export const operator: typeof english = {};

@@ -1,0 +1,38 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { configQueryOptions } from '../queries/config';
+import { LaunchScreen } from '../screens/app/LaunchScreen';
+import { getMeOptions } from '../services/api/generated/@tanstack/react-query.gen';
+import { useSessionStore } from '../store/session';
+import { authScreens } from './groups/auth';
+import { deferIncomingLinks } from './linking';
+import { SessionProvider } from './SessionProvider';
+import { StackNavigator } from './StackNavigator';
+import { UserNavigator } from './UserNavigator';
+
+const skipInitialUrl = () => null;
+
+function SignedOutNavigator() {
+  useEffect(() => deferIncomingLinks(), []);
+  return <StackNavigator screens={authScreens} getInitialUrl={skipInitialUrl} />;
+}
+
+export function RootNavigator() {
+  const token = useSessionStore((state) => state.token);
+  // Dates depend on the region's UTC offset, so signed-in screens wait for the configuration.
+  const configQuery = useQuery(configQueryOptions);
+  if (!token) return <SignedOutNavigator />;
+  if (!configQuery.data) return <LaunchScreen query={configQuery} />;
+  return <SignedInNavigator token={token} />;
+}
+
+function SignedInNavigator({ token }: { token: string }) {
+  const userQuery = useQuery(getMeOptions());
+  if (!userQuery.data) return <LaunchScreen query={userQuery} />;
+  return (
+    <SessionProvider key={userQuery.data.id} token={token} user={userQuery.data}>
+      <UserNavigator user={userQuery.data} />
+    </SessionProvider>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ScreenGroup } from '../types';
+
+export type OperatorParamList = Record<never, never>;
+
+export const operatorScreens: ScreenGroup = {};

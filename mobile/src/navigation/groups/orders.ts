@@ -1,0 +1,9 @@
+import type { ScreenGroup } from '../types';
+
+export type OrdersParamList = {
+  /** Each role registers its own screen under this name, with the path `orders/:orderId`. */
+  OrderDetail: { orderId: string };
+  RateOrder: { orderId: string };
+};
+
+export const ordersScreens: ScreenGroup = {};

@@ -1,0 +1,7 @@
+import type { ScreenGroup } from '../types';
+
+export type PartnerParamList = {
+  ShopSetup: undefined;
+};
+
+export const partnerScreens: ScreenGroup = {};

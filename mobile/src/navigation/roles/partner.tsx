@@ -1,0 +1,28 @@
+import { ProfileScreen } from '../../screens/account/ProfileScreen';
+import { BoardScreen } from '../../screens/partner/BoardScreen';
+import { IncomingScreen } from '../../screens/partner/IncomingScreen';
+import { ShopScreen } from '../../screens/partner/ShopScreen';
+import { EarningsScreen } from '../../screens/wallet/EarningsScreen';
+import { complaintsScreens } from '../groups/complaints';
+import { partnerScreens } from '../groups/partner';
+import { walletScreens } from '../groups/wallet';
+import { getTabPaths, TabNavigator, type TabDefinition } from '../TabNavigator';
+import type { RoleNavigation } from '../types';
+import { sharedScreens } from './shared';
+
+const TABS: TabDefinition[] = [
+  { name: 'Incoming', component: IncomingScreen, icon: 'file-tray', path: 'incoming' },
+  { name: 'Board', component: BoardScreen, icon: 'albums', path: 'board' },
+  { name: 'Earnings', component: EarningsScreen, icon: 'stats-chart', path: 'earnings' },
+  { name: 'Shop', component: ShopScreen, icon: 'storefront', path: 'shop' },
+  { name: 'Profile', component: ProfileScreen, icon: 'person', path: 'profile' },
+];
+
+function PartnerTabs() {
+  return <TabNavigator tabs={TABS} />;
+}
+
+export const partnerNavigation: RoleNavigation = {
+  tabs: { component: PartnerTabs, screens: getTabPaths(TABS) },
+  screens: { ...sharedScreens, ...partnerScreens, ...walletScreens, ...complaintsScreens },
+};

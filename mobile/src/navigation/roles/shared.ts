@@ -1,0 +1,6 @@
+import { accountScreens } from '../groups/account';
+import { messagingScreens } from '../groups/messaging';
+import { photosScreens } from '../groups/photos';
+import type { ScreenGroup } from '../types';
+
+export const sharedScreens: ScreenGroup = { ...accountScreens, ...messagingScreens, ...photosScreens };

@@ -1,0 +1,45 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+
+import type { ResourceChangedEvent } from '../services/api/generated';
+import { checkReachability } from '../services/connectivity';
+import type { AppSocket } from '../services/socket';
+import { invalidateTags, queryClient } from './queryClient';
+
+/** Keeps `socket` connected while online and invalidates queries on its events. Returns the stop function. */
+export function startLiveUpdates(socket: AppSocket): () => void {
+  // The server does not replay events that were emitted while the socket was disconnected.
+  const handleConnect = () => void queryClient.invalidateQueries();
+  const handleOrderStatus = () => void invalidateTags('orders', 'jobs');
+  const handleResourceChanged = ({ resource }: ResourceChangedEvent) => void invalidateTags(resource);
+
+  function handleConnectionLoss(): void {
+    // An inactive socket was refused or closed by the server: GET /me then reports revocation or suspension.
+    if (socket.active) checkReachability();
+    else void invalidateTags('account');
+  }
+
+  function updateConnection(): void {
+    if (!onlineManager.isOnline()) socket.disconnect();
+    else if (!socket.active) socket.connect();
+  }
+
+  socket.on('connect', handleConnect);
+  socket.on('connect_error', handleConnectionLoss);
+  socket.on('disconnect', handleConnectionLoss);
+  socket.on('order:status', handleOrderStatus);
+  socket.on('resource:changed', handleResourceChanged);
+  const unsubscribeOnline = onlineManager.subscribe(updateConnection);
+  const unsubscribeFocus = focusManager.subscribe(updateConnection);
+  updateConnection();
+
+  return () => {
+    unsubscribeOnline();
+    unsubscribeFocus();
+    socket.off('connect', handleConnect);
+    socket.off('connect_error', handleConnectionLoss);
+    socket.off('disconnect', handleConnectionLoss);
+    socket.off('order:status', handleOrderStatus);
+    socket.off('resource:changed', handleResourceChanged);
+    socket.disconnect();
+  };
+}

@@ -1,0 +1,3 @@
+export function ActiveJobsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function IncomingScreen() {
+  return null;
+}

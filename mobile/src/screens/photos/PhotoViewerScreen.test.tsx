@@ -1,0 +1,29 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { renderScreen } from '../../../test';
+import { PhotoViewerScreen } from './PhotoViewerScreen';
+
+const renderViewer = () => renderScreen(PhotoViewerScreen, { params: { url: '/uploads/scale' } });
+
+test('requests the photo with the bearer token', async () => {
+  await renderViewer();
+  expect(screen.getByLabelText('Photo').props.source).toEqual([
+    { uri: 'https://api.test/uploads/scale', headers: { Authorization: 'Bearer token-user-1' } },
+  ]);
+});
+
+test('loads the photo again after a failure', async () => {
+  await renderViewer();
+  fireEvent(screen.getByLabelText('Photo'), 'error', { nativeEvent: { error: 'offline' } });
+  expect(screen.getByRole('alert')).toHaveTextContent("We couldn't load this photo.");
+
+  await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(screen.getByLabelText('Photo')).toBeOnTheScreen();
+});
+
+test('the close button returns to the previous screen', async () => {
+  const { getCurrentRoute } = await renderViewer();
+  await userEvent.press(screen.getByRole('button', { name: 'Close photo' }));
+  expect(getCurrentRoute().name).toBe('Previous');
+});

@@ -1,0 +1,49 @@
+import { AxiosError, isAxiosError, isCancel } from 'axios';
+import { get, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { toast } from 'sonner-native';
+
+import { i18n } from '../../locales';
+import type { ErrorResponse } from './generated';
+
+export type ApiError = ErrorResponse & { status: number };
+
+/** Returns the API's error body, or undefined for a timeout, a network error or a proxy's error page. */
+export function getApiError(error: unknown): ApiError | undefined {
+  if (!isAxiosError<ErrorResponse | undefined>(error) || !error.response?.data?.code) return undefined;
+  return { ...error.response.data, status: error.response.status };
+}
+
+/** Returns user-facing text in the current language. */
+export function getErrorMessage(error: unknown): string {
+  const apiError = getApiError(error);
+  if (apiError) return apiError.message;
+  if (!isAxiosError(error) || error.response) return i18n.t('app.errors.unexpected');
+  return i18n.t(error.code === AxiosError.ETIMEDOUT ? 'app.errors.timeout' : 'app.errors.unreachable');
+}
+
+function showMessageToast(message: string): void {
+  // The id replaces a visible toast that has the same message.
+  toast.error(message, { id: message });
+}
+
+export function showRequestErrorToast(error: unknown): void {
+  if (!isCancel(error)) showMessageToast(getErrorMessage(error));
+}
+
+/**
+ * Sets each field error on its form field and shows the rest as toasts.
+ * `fieldNames` maps a request body field to a form field that has a different name.
+ */
+export function showFormErrors<Values extends FieldValues>(
+  error: unknown,
+  form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
+  fieldNames: Record<string, FieldPath<Values>> = {},
+): void {
+  const fieldErrors = Object.entries(getApiError(error)?.fields ?? {});
+  if (fieldErrors.length === 0) showRequestErrorToast(error);
+  fieldErrors.forEach(([bodyField, message], index) => {
+    const formField = fieldNames[bodyField] ?? (bodyField as FieldPath<Values>);
+    if (get(form.getValues(), formField) === undefined) showMessageToast(message);
+    else form.setError(formField, { type: 'server', message }, { shouldFocus: index === 0 });
+  });
+}

@@ -1,0 +1,7 @@
+import type { Handlers } from '../types';
+
+export function createAccountState() {
+  return {};
+}
+
+export const accountHandlers: Handlers = {};

@@ -1,0 +1,7 @@
+import type { Handlers } from '../types';
+
+export function createBookingState() {
+  return {};
+}
+
+export const bookingHandlers: Handlers = {};

@@ -1,0 +1,7 @@
+import type { Handlers } from '../types';
+
+export function createChatState() {
+  return {};
+}
+
+export const chatHandlers: Handlers = {};

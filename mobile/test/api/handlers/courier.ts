@@ -1,0 +1,7 @@
+import type { Handlers } from '../types';
+
+export function createCourierState() {
+  return {};
+}
+
+export const courierHandlers: Handlers = {};

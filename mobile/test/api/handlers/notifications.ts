@@ -1,0 +1,7 @@
+import type { Handlers } from '../types';
+
+export function createNotificationsState() {
+  return {};
+}
+
+export const notificationsHandlers: Handlers = {};

@@ -1,0 +1,7 @@
+import type { Handlers } from '../types';
+
+export function createOrdersState() {
+  return {};
+}
+
+export const ordersHandlers: Handlers = {};

@@ -1,0 +1,7 @@
+import type { Handlers } from '../types';
+
+export function createPartnerState() {
+  return {};
+}
+
+export const partnerHandlers: Handlers = {};

@@ -1,0 +1,7 @@
+import type { Handlers } from '../types';
+
+export function createWalletState() {
+  return {};
+}
+
+export const walletHandlers: Handlers = {};
