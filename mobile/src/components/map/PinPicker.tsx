@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { radii, shadows, spacing } from '../../constants/theme';
+import { useCurrentLocation } from '../../hooks/useCurrentLocation';
+import { createStyles } from '../../hooks/useTheme';
+import type { Point } from '../../utils/point';
+import { IconButton } from '../buttons/IconButton';
+import { Text } from '../primitives/Text';
+import { LocationFailureNotice } from './LocationFailureNotice';
+import { MapView } from './MapView';
+import type { MapInsets } from './messages';
+
+type PinPickerProps = { point: Point; onChange: (point: Point) => void; insets?: MapInsets };
+
+export function PinPicker({ point, onChange, insets }: PinPickerProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { requestLocation, isLocating, failure } = useCurrentLocation();
+
+  async function moveToCurrentLocation(): Promise<void> {
+    const currentPoint = await requestLocation();
+    if (currentPoint) onChange(currentPoint);
+  }
+
+  return (
+    <MapView accessibilityLabel={t('address.map.pinPicker')} pin={point} onPinMove={onChange} insets={insets}>
+      {failure ? (
+        <LocationFailureNotice failure={failure} />
+      ) : (
+        <View style={styles.hint}>
+          <Text variant="captionStrong" align="center" aria-live="polite">
+            {t(isLocating ? 'address.location.locating' : 'address.map.dragHint')}
+          </Text>
+        </View>
+      )}
+      <IconButton
+        variant="floating"
+        icon="locate"
+        label={t('address.location.use')}
+        isDisabled={isLocating}
+        onPress={moveToCurrentLocation}
+        style={styles.locateButton}
+      />
+    </MapView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  hint: {
+    alignSelf: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+    pointerEvents: 'none',
+  },
+  locateButton: { position: 'absolute', right: spacing.gutter, bottom: spacing.xxl },
+}));

@@ -1,0 +1,4 @@
+declare module '*.pmtiles' {
+  const moduleId: number;
+  export default moduleId;
+}

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Footer, ListRow, Notice } from '../../components';
+import { PinPicker } from '../../components/map/PinPicker';
+import { useConfig } from '../../queries/config';
+import { useNearestPlace } from '../../queries/places';
+import { getApiError } from '../../services/api/errors';
+import type { Point, SelectedPlace } from '../../utils/point';
+
+type PinStepProps = { initialPlace: SelectedPlace; onConfirm: (place: SelectedPlace) => void };
+
+export function PinStep({ initialPlace, onConfirm }: PinStepProps) {
+  const { t } = useTranslation();
+  const city = useConfig()?.region.name;
+  const [movedPoint, setMovedPoint] = useState<Point>();
+  const { data: nearestPlace, error, isFetching } = useNearestPlace(movedPoint ?? initialPlace);
+  const place = movedPoint
+    ? { ...movedPoint, name: nearestPlace?.name ?? '', district: nearestPlace?.district ?? '' }
+    : initialPlace;
+
+  return (
+    <>
+      <PinPicker point={place} onChange={setMovedPoint} />
+      <Footer>
+        {getApiError(error)?.code === 'outside_region' ? (
+          <Notice
+            tone="warning"
+            title={t('address.pin.outsideTitle')}
+            message={t('address.pin.outsideMessage', { city })}
+          />
+        ) : (
+          <ListRow
+            icon="location"
+            titleVariant="strong"
+            title={place.name || t('address.pin.unnamed')}
+            subtitle={place.district || nearestPlace?.district}
+          />
+        )}
+        <Button
+          label={t('address.pin.confirm')}
+          isPending={movedPoint !== undefined && isFetching}
+          onPress={() => onConfirm(place)}
+        />
+      </Footer>
+    </>
+  );
+}
