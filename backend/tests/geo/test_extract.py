@@ -92,3 +92,7 @@ def test_landmark_outranks_the_neighbor_named_after_its_acronym(extract_region):
 
 def test_government_office_with_an_admin_level_is_not_a_locality(extract_region):
     assert extract_region.search_places("kantor bupati", None, 5)[0].kind is PlaceKind.OFFICE
+
+
+def test_place_with_only_a_name_gets_its_kind_from_the_first_word(extract_region):
+    assert extract_region.search_places("udayana", None, 5)[0].kind is PlaceKind.CAMPUS

@@ -85,11 +85,22 @@ PLACE_RULES: list[Rule[PlaceKind | None]] = [
     ("shop", ANY_VALUE, PlaceKind.SHOP),
     ("building", {"school", "kindergarten"}, PlaceKind.SCHOOL),
     ("building", {"mosque", "church", "temple"}, PlaceKind.WORSHIP),
-    *(
-        (key, ANY_VALUE, PlaceKind.OTHER)
-        for key in ("amenity", "building", "craft", "healthcare", "historic", "landuse", "leisure", "tourism")
-    ),
+    *((key, ANY_VALUE, None) for key in ("junction", "railway", "waterway")),
+    ("man_made", {"surveillance", "communications_tower"}, None),
+    ("name", ANY_VALUE, PlaceKind.OTHER),
 ]
+
+# For a place whose tags do not state its kind.
+KINDS_BY_FIRST_WORD = {
+    "Universitas": PlaceKind.CAMPUS,
+    "Institut": PlaceKind.CAMPUS,
+    "Politeknik": PlaceKind.CAMPUS,
+    "Apartemen": PlaceKind.ESTATE,
+    "Perumahan": PlaceKind.ESTATE,
+    "Hotel": PlaceKind.HOTEL,
+    "Masjid": PlaceKind.WORSHIP,
+    "Pasar": PlaceKind.MARKET,
+}
 
 
 def classify_tags(tags: Mapping[str, str], rules: list[Rule[Kind]]) -> Kind | None:
@@ -100,7 +111,8 @@ def classify_tags(tags: Mapping[str, str], rules: list[Rule[Kind]]) -> Kind | No
 def classify_place(tags: Mapping[str, str]) -> PlaceKind | None:
     if tags.get("boundary") == "administrative":
         return KINDS_BY_ADMIN_LEVEL.get(tags.get("admin_level", ""))
-    return classify_tags(tags, PLACE_RULES)
+    kind = classify_tags(tags, PLACE_RULES)
+    return KINDS_BY_FIRST_WORD.get(tags["name"].partition(" ")[0], kind) if kind is PlaceKind.OTHER else kind
 
 
 def read_names(tags: Mapping[str, str]) -> tuple[str, ...]:
