@@ -2,6 +2,10 @@
 
 from enum import StrEnum
 
+MIN_UNIT_PRICE = 1_000
+MAX_UNIT_PRICE = 1_000_000
+MAX_TURNAROUND_HOURS = 14 * 24
+
 
 class ServiceKind(StrEnum):
     WASH_FOLD = "wash_fold"

@@ -1,15 +1,18 @@
 """Weekly opening hours and the pickup slots inside them. Every datetime here is in the region's time zone."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from datetime import datetime, time, timedelta
+from functools import cache
 from typing import NamedTuple
 
 from typing_extensions import TypedDict
 
 SLOT_DURATION = timedelta(hours=1)
 CLOSING_MARGIN = timedelta(hours=1)
+MIN_OPEN_DURATION = SLOT_DURATION + CLOSING_MARGIN
 MIN_BOOKING_LEAD = timedelta(minutes=30)
 MAX_BOOKING_LEAD = timedelta(days=7)
+ONE_DAY = timedelta(days=1)
 
 
 class OpeningDay(TypedDict):
@@ -40,7 +43,7 @@ class Slot(NamedTuple):
 
 
 def get_opening_status(hours: Sequence[OpeningDay], now: datetime) -> OpeningStatus:
-    for start, end in _list_open_intervals(hours, now):
+    for start, end in _iterate_open_intervals(hours, now):
         if now < start:
             return OpeningStatus(False, start)
         if now < end:
@@ -51,31 +54,49 @@ def get_opening_status(hours: Sequence[OpeningDay], now: datetime) -> OpeningSta
 
 def list_slots(hours: Sequence[OpeningDay], now: datetime) -> list[Slot]:
     """Return the slots of the booking period. One that is under way or starts too soon is listed as unavailable."""
-    slots = []
-    for interval in _list_open_intervals(hours, now):
+    return list(_iterate_slots(hours, now))
+
+
+def find_earliest_slot(hours: Sequence[OpeningDay], now: datetime) -> datetime | None:
+    return next((slot.start for slot in _iterate_slots(hours, now) if slot.is_available), None)
+
+
+def measure_open_duration(day: OpeningDay) -> timedelta:
+    duration = _parse_time_of_day(day["closes"]) - _parse_time_of_day(day["opens"])
+    return duration if day["closes"] > day["opens"] else duration + ONE_DAY
+
+
+def _iterate_slots(hours: Sequence[OpeningDay], now: datetime) -> Iterator[Slot]:
+    for interval in _iterate_open_intervals(hours, now):
         start = interval.start
-        while start + SLOT_DURATION + CLOSING_MARGIN <= interval.end and start <= now + MAX_BOOKING_LEAD:
+        while start + MIN_OPEN_DURATION <= interval.end and start <= now + MAX_BOOKING_LEAD:
             if start + SLOT_DURATION > now:
-                slots.append(Slot(start, is_available=start >= now + MIN_BOOKING_LEAD))
+                yield Slot(start, is_available=start >= now + MIN_BOOKING_LEAD)
             start += SLOT_DURATION
-    return slots
 
 
-def _list_open_intervals(hours: Sequence[OpeningDay], now: datetime) -> list[OpenInterval]:
-    """Return the merged intervals from yesterday, which may run overnight, until past the booking period."""
+def _iterate_open_intervals(hours: Sequence[OpeningDay], now: datetime) -> Iterator[OpenInterval]:
+    """Yield the merged intervals from yesterday, which may run overnight, until past the booking period."""
     hours_by_weekday = {day["weekday"]: day for day in hours}
-    intervals: list[OpenInterval] = []
+    today = datetime.combine(now, time.min, now.tzinfo)
+    interval = None
     for day_offset in range(-1, MAX_BOOKING_LEAD.days + 2):
-        date = now.date() + timedelta(days=day_offset)
-        day = hours_by_weekday.get(date.weekday())
+        midnight = today + day_offset * ONE_DAY
+        day = hours_by_weekday.get(midnight.weekday())
         if day is None:
             continue
-        start = datetime.combine(date, time.fromisoformat(day["opens"]), now.tzinfo)
-        end = datetime.combine(date, time.fromisoformat(day["closes"]), now.tzinfo)
-        if end <= start:
-            end += timedelta(days=1)
-        if intervals and start <= intervals[-1].end:
-            intervals[-1] = OpenInterval(intervals[-1].start, max(intervals[-1].end, end))
-        else:
-            intervals.append(OpenInterval(start, end))
-    return intervals
+        start = midnight + _parse_time_of_day(day["opens"])
+        end = start + measure_open_duration(day)
+        if interval and start <= interval.end:
+            start, end = interval.start, max(interval.end, end)
+        elif interval:
+            yield interval
+        interval = OpenInterval(start, end)
+    if interval:
+        yield interval
+
+
+@cache
+def _parse_time_of_day(text: str) -> timedelta:
+    parsed = time.fromisoformat(text)
+    return timedelta(hours=parsed.hour, minutes=parsed.minute)

@@ -1,14 +1,14 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from lipat.domain.catalog import ServiceKind, ServiceUnit
 from lipat.domain.opening_hours import OpeningDay
 from lipat.domain.point import Point
-from lipat.domain.pricing import divide_half_up
+from lipat.domain.ratings import calculate_rating_avg
 from lipat.models.base import Entity, Rupiah
 from lipat.models.user import User
 
@@ -23,6 +23,8 @@ class Partner(Entity):
     photo_url: Mapped[str | None]
     lat: Mapped[float | None]
     lng: Mapped[float | None]
+    position_version: Mapped[int] = mapped_column(BigInteger, Identity(), index=True)
+    """Renewed when the pin moves, so that the column's maximum tells a worker whether its positions are current."""
     address_text: Mapped[str] = mapped_column(default="")
     hours: Mapped[list[OpeningDay]] = mapped_column(JSONB, default=list)
     is_open: Mapped[bool] = mapped_column(default=False)
@@ -38,13 +40,14 @@ class Partner(Entity):
 
     @property
     def rating_avg(self) -> float:
-        return divide_half_up(self.rating_sum * 10, self.rating_count) / 10 if self.rating_count else 0
+        return calculate_rating_avg(self.rating_sum, self.rating_count)
 
 
 class Service(Entity):
     __tablename__ = "services"
+    __table_args__ = (UniqueConstraint("partner_id", "kind", "is_express"),)
 
-    partner_id: Mapped[UUID] = mapped_column(ForeignKey("partners.id"), index=True)
+    partner_id: Mapped[UUID] = mapped_column(ForeignKey("partners.id"))
     kind: Mapped[ServiceKind]
     is_express: Mapped[bool] = mapped_column(default=False)
     unit: Mapped[ServiceUnit]
@@ -68,3 +71,5 @@ class Review(Entity):
     stars: Mapped[int]
     comment: Mapped[str | None]
     hidden_at: Mapped[datetime | None]
+
+    customer: Mapped[User] = relationship(lazy="raise", innerjoin=True)

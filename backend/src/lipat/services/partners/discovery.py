@@ -1,0 +1,98 @@
+"""The laundries near an address, by distance and then rating."""
+
+import json
+from bisect import bisect_left, bisect_right
+from datetime import datetime
+from functools import lru_cache
+from typing import Any, NamedTuple
+
+from sqlalchemy import any_, bindparam, select, true
+
+from lipat.domain.opening_hours import get_opening_status
+from lipat.domain.point import Point
+from lipat.domain.pricing import calculate_delivery_fee
+from lipat.domain.ratings import calculate_rating_avg, calculate_rating_tenths
+from lipat.models.partner import Partner, Service
+from lipat.schemas.base import Page
+from lipat.schemas.opening_hours import OpeningStatusResponse
+from lipat.schemas.partners import PartnerListRequest, PartnerSummary
+from lipat.services.partners.positions import NearbyShops, find_nearby_shops
+from lipat.services.partners.profiles import HOURS_JSON, IS_PUBLIC
+from lipat.services.partners.ranking import SortKey, decode_cursor, select_page
+from lipat.services.unit_of_work import UnitOfWork
+
+CHEAPEST_SERVICE = (
+    select(Service.kind, Service.unit, Service.unit_price, Service.turnaround_hours)
+    .where(Service.partner_id == Partner.id, Service.active)
+    .order_by(Service.unit_price, Service.turnaround_hours)
+    .limit(1)
+    .lateral()
+)
+SUMMARY_QUERY = (
+    select(Partner.id, Partner.name, Partner.photo_url, Partner.rating_sum, Partner.rating_count)
+    .add_columns(Partner.lat, Partner.lng, Partner.is_open, HOURS_JSON, CHEAPEST_SERVICE)
+    .join(CHEAPEST_SERVICE, true())
+    .where(Partner.id == any_(bindparam("shop_ids")), IS_PUBLIC)
+)
+# Read with each page, so that a few hidden shops do not cost a second query.
+SPARE_SHOP_COUNT = 4
+
+
+class ListedShop(NamedTuple):
+    sort_key: SortKey
+    distance_tenths: int
+    columns: dict[str, Any]
+
+
+async def list_partners(uow: UnitOfWork, request: PartnerListRequest) -> Page[PartnerSummary]:
+    nearby = await find_nearby_shops(uow, Point(request.lat, request.lng))
+    shops, next_cursor = select_page(await _fetch_next_shops(uow, nearby, request), request)
+    minute = uow.local_now.replace(second=0, microsecond=0)
+    items = [_describe_shop(shop, minute) for shop in shops]
+    return Page[PartnerSummary].model_validate({"items": items, "next_cursor": next_cursor})
+
+
+async def _fetch_next_shops(uow: UnitOfWork, nearby: NearbyShops, request: PartnerListRequest) -> list[ListedShop]:
+    """Read outward from the cursor until there is more than a page of listed shops, or none is left in range."""
+    previous_key = decode_cursor(request.cursor)
+    distances = nearby.distances_tenths
+    start = bisect_left(distances, previous_key[0]) if previous_key else 0
+    batch_size = request.limit + SPARE_SHOP_COUNT
+    shops: list[ListedShop] = []
+    while len(shops) <= request.limit and start < len(distances):
+        # A batch includes every shop at its last distance, because the rating decides the order among them.
+        stop = bisect_right(distances, distances[start : start + batch_size][-1])
+        batch = await _fetch_shops(uow, NearbyShops(nearby.ids[start:stop], distances[start:stop]))
+        shops += [shop for shop in batch if shop.sort_key > previous_key]
+        start, batch_size = stop, batch_size * 2
+    return shops
+
+
+async def _fetch_shops(uow: UnitOfWork, batch: NearbyShops) -> list[ListedShop]:
+    distance_by_id = dict(zip(batch.ids, batch.distances_tenths, strict=True))
+    result = await uow.session.execute(SUMMARY_QUERY, {"shop_ids": batch.ids})
+    column_names = list(result.keys())
+    shops = []
+    for row in result.all():
+        columns = dict(zip(column_names, row, strict=True))
+        distance_tenths = distance_by_id[columns["id"]]
+        rating_tenths = calculate_rating_tenths(columns["rating_sum"], columns["rating_count"])
+        shops.append(ListedShop((distance_tenths, -rating_tenths, columns["id"].int), distance_tenths, columns))
+    return shops
+
+
+def _describe_shop(shop: ListedShop, minute: datetime) -> dict[str, Any]:
+    columns = shop.columns
+    return columns | {
+        "rating_avg": calculate_rating_avg(columns["rating_sum"], columns["rating_count"]),
+        "opening_status": _get_cached_status(columns["hours_json"], minute),
+        "distance_km": shop.distance_tenths / 10,
+        "delivery_fee": calculate_delivery_fee(shop.distance_tenths),
+        "lowest_price": columns,
+    }
+
+
+@lru_cache(maxsize=2048)
+def _get_cached_status(hours_json: str, minute: datetime) -> OpeningStatusResponse:
+    """Opening hours are whole minutes, so the status cannot change within `minute`."""
+    return OpeningStatusResponse.model_validate(get_opening_status(json.loads(hours_json), minute))

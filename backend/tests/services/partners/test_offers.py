@@ -1,0 +1,75 @@
+import pytest
+
+from lipat.domain.catalog import ServiceKind, ServiceUnit
+from tests.geo.fixture_region import locate_point
+
+REQUEST = locate_point(0)._asdict() | {"kind": "wash_fold", "estimatedKg": 4}
+
+
+@pytest.fixture
+async def competing_shops(factory):
+    for name, distance_km, stars, unit_price, turnaround_hours in [
+        ("Nearest", 1, 2, 8_000, 48),
+        ("Cheapest", 2, 3, 7_000, 72),
+        ("Fastest", 3, 4, 12_000, 6),
+        ("Best rated", 8, 5, 6_000, 24),
+    ]:
+        owner = await factory.create_partner(distance_km, name=name, rating_sum=stars, rating_count=1)
+        await factory.update_entity(owner.service, unit_price=unit_price, turnaround_hours=turnaround_hours)
+
+
+@pytest.mark.usefixtures("competing_shops")
+@pytest.mark.parametrize(
+    ("sort", "expected"),
+    [
+        ("price", ["Cheapest", "Nearest", "Best rated", "Fastest"]),
+        ("ready_time", ["Fastest", "Best rated", "Nearest", "Cheapest"]),
+        ("rating", ["Best rated", "Fastest", "Cheapest", "Nearest"]),
+        ("distance", ["Nearest", "Cheapest", "Fastest", "Best rated"]),
+    ],
+)
+async def test_offers_are_sorted_by_the_chosen_criterion(customer, sort, expected):
+    offers = await customer.list_items("/offers", **REQUEST, sort=sort)
+
+    assert [offer["partner"]["name"] for offer in offers] == expected
+
+
+@pytest.mark.usefixtures("competing_shops")
+async def test_the_second_page_continues_after_the_first(customer):
+    first_page = await customer.get_json("/offers", **REQUEST, limit=2)
+
+    offers = await customer.list_items("/offers", **REQUEST, cursor=first_page["nextCursor"])
+
+    assert [offer["total"] for offer in offers] == [39_000, 53_000]
+
+
+async def test_the_total_includes_the_minimum_weight_and_the_delivery_fee(factory, customer):
+    await factory.create_partner(5)
+
+    [offer] = await customer.list_items("/offers", **REQUEST | {"estimatedKg": 2})
+
+    assert (offer["subtotal"], offer["deliveryFee"], offer["total"]) == (21_000, 9_000, 30_000)
+
+
+async def test_a_per_item_service_is_priced_by_the_item_count(factory, customer, partner):
+    await factory.create_service(partner, kind=ServiceKind.SHOES, unit=ServiceUnit.ITEM, unit_price=35_000)
+
+    [offer] = await customer.list_items("/offers", **REQUEST | {"kind": "shoes", "estimatedItemCount": 2})
+
+    assert offer["total"] == 75_000
+
+
+async def test_the_ready_time_follows_the_first_open_slot(factory, customer):
+    await factory.create_partner(hours=[{"weekday": 1, "opens": "08:00", "closes": "17:00"}])
+
+    [offer] = await customer.list_items("/offers", **REQUEST)
+
+    assert offer["earliestSlotStart"] == "2080-01-02T08:00:00+07:00"
+    assert offer["earliestReadyAt"] == "2080-01-03T09:00:00+07:00"
+
+
+@pytest.mark.parametrize("values", [{"is_open": False}, {"hours": []}, {"distance_km": 11}])
+async def test_a_shop_that_cannot_be_booked_has_no_offer(factory, customer, values):
+    await factory.create_partner(**values)
+
+    assert await customer.list_items("/offers", **REQUEST) == []
