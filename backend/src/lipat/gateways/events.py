@@ -17,13 +17,30 @@ def get_role_room(role: Role) -> str:
     return f"role:{role}"
 
 
+def get_session_room(session_id: UUID) -> str:
+    return f"session:{session_id}"
+
+
+class ClientManager(socketio.AsyncManager):  # type: ignore[misc]
+    """Disconnects the sockets of a room when it is closed. python-socketio can only disconnect by socket id."""
+
+    async def close_room(self, room: str, namespace: str) -> None:
+        for socket_id, _ in list(self.get_participants(namespace, room)):
+            await self.server.disconnect(socket_id, namespace)
+        await super().close_room(room, namespace)
+
+
+class RedisClientManager(socketio.AsyncRedisManager, ClientManager):  # type: ignore[misc]
+    """`AsyncRedisManager` relays `close_room` to every worker, where it calls `ClientManager.close_room`."""
+
+
 class EventPublisher:
     """Sends Socket.IO events. With `redis_url` they reach the sockets of every worker."""
 
     def __init__(self, redis_url: str | None = None) -> None:
         self.server = socketio.AsyncServer(
             async_mode="asgi",
-            client_manager=socketio.AsyncRedisManager(redis_url) if redis_url else None,
+            client_manager=RedisClientManager(redis_url) if redis_url else ClientManager(),
             # Polling bypasses the size limit and needs sticky sessions.
             transports=["websocket"],
             # Concurrent handlers would reorder one sender's messages.
@@ -37,3 +54,6 @@ class EventPublisher:
         # Socket.IO treats an empty recipient list as a broadcast.
         if rooms:
             await self.server.emit(name, payload.model_dump(mode="json"), to=list(rooms))
+
+    async def disconnect_room(self, room: str) -> None:
+        await self.server.close_room(room)

@@ -14,6 +14,7 @@ class Notification(Entity):
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
         Index("ix_notifications_unread", "user_id", postgresql_where=text("NOT read")),
+        Index(None, "sender_id", "order_id", postgresql_where=text("sender_id IS NOT NULL")),
     )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
@@ -22,4 +23,6 @@ class Notification(Entity):
     order_id: Mapped[UUID | None]
     transaction_id: Mapped[UUID | None]
     complaint_id: Mapped[UUID | None]
+    sender_id: Mapped[UUID | None]
+    """The author of the chat message that the notification announces."""
     read: Mapped[bool]

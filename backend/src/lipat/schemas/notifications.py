@@ -13,5 +13,11 @@ class NotificationResponse(Schema):
     order_id: UUID | None
     transaction_id: UUID | None
     complaint_id: UUID | None
+    sender_id: UUID | None
+    """Set for a chat message: the other user of the thread."""
     read: bool
     created_at: datetime
+
+
+class UnreadNotificationsResponse(Schema):
+    unread_count: int

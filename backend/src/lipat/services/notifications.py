@@ -1,10 +1,17 @@
 from uuid import UUID
 
+from sqlalchemy import ColumnElement, func, select, update
+
+from lipat.errors import NotFoundError
 from lipat.locales import Language, format_message
 from lipat.models.notification import Notification
 from lipat.models.user import User
+from lipat.schemas.base import Page
+from lipat.schemas.events import Resource
 from lipat.schemas.notifications import NotificationResponse
-from lipat.services.events import publish_event
+from lipat.schemas.pagination import PageRequest
+from lipat.services.events import publish_change, publish_event
+from lipat.services.pagination import fetch_page
 from lipat.services.unit_of_work import UnitOfWork
 
 
@@ -17,6 +24,7 @@ async def notify_user(
     order_id: UUID | None = None,
     transaction_id: UUID | None = None,
     complaint_id: UUID | None = None,
+    sender_id: UUID | None = None,
 ) -> None:
     """Store and publish the notification whose title and body are under `[notifications.<kind>]` in the catalogs."""
     user = await uow.session.get_one(User, user_id)
@@ -30,10 +38,38 @@ async def notify_user(
             order_id=order_id,
             transaction_id=transaction_id,
             complaint_id=complaint_id,
+            sender_id=sender_id,
             read=False,
         )
     )
     publish_event(uow, [user_id], "notification:new", serialize_notification(notification, user.language))
+
+
+async def list_notifications(
+    uow: UnitOfWork, user: User, page: PageRequest, language: Language
+) -> Page[NotificationResponse]:
+    query = select(Notification).where(Notification.user_id == user.id)
+    notifications, next_cursor = await fetch_page(uow, query, Notification.created_at, page)
+    return Page(items=[serialize_notification(item, language) for item in notifications], next_cursor=next_cursor)
+
+
+async def count_unread_notifications(uow: UnitOfWork, user: User) -> int:
+    query = select(func.count()).where(Notification.user_id == user.id, ~Notification.read)
+    return (await uow.session.scalars(query)).one()
+
+
+async def mark_notification_read(uow: UnitOfWork, user: User, notification_id: UUID) -> None:
+    notification = await uow.session.get(Notification, notification_id)
+    if notification is None or notification.user_id != user.id:
+        raise NotFoundError("not_found")
+    await mark_notifications_read(uow, user, Notification.id == notification_id)
+
+
+async def mark_notifications_read(uow: UnitOfWork, user: User, *conditions: ColumnElement[bool]) -> None:
+    await uow.session.execute(
+        update(Notification).where(Notification.user_id == user.id, ~Notification.read, *conditions).values(read=True)
+    )
+    publish_change(uow, user.id, Resource.NOTIFICATIONS)
 
 
 def serialize_notification(notification: Notification, language: Language) -> NotificationResponse:
@@ -47,6 +83,7 @@ def serialize_notification(notification: Notification, language: Language) -> No
         order_id=notification.order_id,
         transaction_id=notification.transaction_id,
         complaint_id=notification.complaint_id,
+        sender_id=notification.sender_id,
         read=notification.read,
         created_at=notification.created_at,
     )

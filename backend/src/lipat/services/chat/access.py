@@ -1,0 +1,47 @@
+"""Who may read and write which thread."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, or_
+
+from lipat.domain.chat import ChatState, get_chat_state
+from lipat.domain.users import Role, UserStatus
+from lipat.errors import NotFoundError
+from lipat.models.chat import ChatMessage
+from lipat.models.order import Order
+from lipat.models.user import User
+from lipat.services.orders.access import ORDER_QUERY, match_party
+from lipat.services.unit_of_work import UnitOfWork
+
+CHAT_ROLES = (Role.CUSTOMER, Role.PARTNER, Role.COURIER)
+
+
+def match_participant(user_id: UUID) -> ColumnElement[bool]:
+    return or_(ChatMessage.sender_id == user_id, ChatMessage.recipient_id == user_id)
+
+
+async def get_chat_order(uow: UnitOfWork, user: User, order_id: UUID) -> Order:
+    """Return the order if `user` is one of its parties or, like a released courier, has messages in it."""
+    has_messages = exists().where(ChatMessage.order_id == order_id, match_participant(user.id))
+    order = await uow.session.scalar(ORDER_QUERY.where(Order.id == order_id, or_(match_party(user), has_messages)))
+    if order is None:
+        raise NotFoundError("order_not_found")
+    return order
+
+
+def get_peer_ids(order: Order, user: User) -> set[UUID]:
+    """Return the users with whom `user` can start a thread."""
+    if user.id not in order.party_ids:
+        return set()
+    if user.role is Role.COURIER:
+        return {order.customer_id, order.partner_user_id}
+    return order.party_ids - {user.id}
+
+
+def get_thread_state(uow: UnitOfWork, order: Order, user: User, peer: User) -> ChatState:
+    state = get_chat_state(order.accepted_at, order.closed_at, uow.now)
+    if state is not ChatState.OPEN:
+        return state
+    if peer.id not in get_peer_ids(order, user) or peer.deleted_at is not None:
+        return ChatState.PARTY_REMOVED
+    return ChatState.SUSPENDED if user.status is UserStatus.SUSPENDED else ChatState.OPEN
