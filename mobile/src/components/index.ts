@@ -26,6 +26,7 @@ export { ErrorNotice, Notice } from './feedback/Notice';
 export { OfflineBanner } from './feedback/OfflineBanner';
 export { showErrorToast, showInfoToast, showSuccessToast } from './feedback/toast';
 export { Toaster } from './feedback/Toaster';
+export { useAnnouncement } from './feedback/useAnnouncement';
 export { Illustration, type IllustrationName } from './illustrations/Illustration';
 export { Logo } from './illustrations/Logo';
 export { ServiceIllustration, ServiceTile } from './illustrations/ServiceIllustration';

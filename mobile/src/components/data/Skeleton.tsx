@@ -9,7 +9,7 @@ import { Card } from '../display/Card';
 import { Column, Row } from '../primitives/Flex';
 
 const PULSE_DURATION_MS = 800;
-const PULSE_MIN_OPACITY = 0.55;
+const PULSE_MIN_OPACITY = 0.65;
 
 type SkeletonProps = { height: number; width?: DimensionValue; radius?: number };
 

@@ -12,20 +12,21 @@ type BadgeProps = {
   icon?: IconName;
   /** Uses the surface color as the background, for a badge inside a tinted card. */
   isOnTint?: boolean;
-  minWidth?: number;
+  /** Keeps the width constant while the digits of `label` change. */
+  hasTabularDigits?: boolean;
 };
 
-export function Badge({ label, tone = 'neutral', icon, isOnTint = false, minWidth }: BadgeProps) {
+export function Badge({ label, tone = 'neutral', icon, isOnTint = false, hasTabularDigits = false }: BadgeProps) {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
   return (
     <Row
       gap="xs"
       justify="center"
-      style={[styles.badge, { minWidth, backgroundColor: colors[isOnTint ? 'surface' : background] }]}
+      style={[styles.badge, { backgroundColor: colors[isOnTint ? 'surface' : background] }]}
     >
       {icon && <Icon name={icon} size={14} color={foreground} />}
-      <Text variant="captionStrong" color={foreground}>
+      <Text variant="captionStrong" color={foreground} style={hasTabularDigits && styles.tabularDigits}>
         {label}
       </Text>
     </Row>
@@ -34,4 +35,5 @@ export function Badge({ label, tone = 'neutral', icon, isOnTint = false, minWidt
 
 const styles = StyleSheet.create({
   badge: { maxWidth: '100%', paddingHorizontal: 10, paddingVertical: spacing.xs, borderRadius: radii.full },
+  tabularDigits: { fontVariant: ['tabular-nums'] },
 });

@@ -6,8 +6,6 @@ import { Badge } from './Badge';
 
 const TICK_INTERVAL_MS = 1000;
 const URGENT_THRESHOLD_SECONDS = 180;
-/** Fits `mm:ss`, so that proportional digits do not shift the adjacent layout on each tick. */
-const BADGE_MIN_WIDTH = 76;
 
 type CountdownProps = {
   /** An ISO 8601 string or epoch milliseconds, on the server's clock. */
@@ -38,7 +36,7 @@ function CountdownTimer({ deadline, onExpire, children }: CountdownProps) {
   const time = formatCountdown(secondsLeft);
   if (children) return children(time, secondsLeft);
   const tone = secondsLeft < URGENT_THRESHOLD_SECONDS ? 'danger' : 'warning';
-  return <Badge icon="timer-outline" label={time} tone={tone} minWidth={BADGE_MIN_WIDTH} />;
+  return <Badge icon="timer-outline" label={time} tone={tone} hasTabularDigits />;
 }
 
 /** Owns its timer state, so that a tick does not re-render the parent. A new `deadline` resets that state. */

@@ -7,6 +7,7 @@ import { Button, type ButtonAction } from '../buttons/Button';
 import { Column, Row } from '../primitives/Flex';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle',
@@ -21,10 +22,11 @@ type NoticeProps = { message: string; title?: string; tone?: Tone; icon?: IconNa
 export function Notice({ message, title, tone = 'neutral', icon = DEFAULT_ICONS[tone], action }: NoticeProps) {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
+
       align="flex-start"
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >

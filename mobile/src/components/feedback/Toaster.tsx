@@ -1,8 +1,11 @@
+import { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { Toaster as SonnerToaster } from 'sonner-native';
 
 import { radii, shadows, typography } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon } from '../primitives/Icon';
+
+const TOAST_ANIMATION = { enter: FadeInUp, exit: FadeOutUp };
 
 export function Toaster() {
   const { colors, isDark } = useTheme();
@@ -10,6 +13,7 @@ export function Toaster() {
     <SonnerToaster
       theme={isDark ? 'dark' : 'light'}
       position="top-center"
+      animation={TOAST_ANIMATION}
       visibleToasts={2}
       icons={{
         success: <Icon name="checkmark-circle" color="success" />,
@@ -18,10 +22,10 @@ export function Toaster() {
       }}
       toastOptions={{
         style: {
-          backgroundColor: colors.surface,
+          backgroundColor: isDark ? colors.primaryTint : colors.surface,
           borderRadius: radii.card,
           borderWidth: 1,
-          borderColor: colors.border,
+          borderColor: isDark ? colors.borderStrong : colors.border,
           boxShadow: shadows.floating,
         },
         titleStyle: { ...typography.bodyStrong, fontWeight: 'normal', color: colors.text },

@@ -38,7 +38,12 @@ function ReasonForm({ reasons = [], fieldLabel, onConfirm, children, ...sheetPro
   }
 
   return (
-    <ConfirmSheet hasCancelButton={false} {...sheetProps} onConfirm={submitReason}>
+    <ConfirmSheet
+      hasCancelButton={false}
+      closesOnBackdropPress={customReason === ''}
+      {...sheetProps}
+      onConfirm={submitReason}
+    >
       {children}
       {reasons.length > 0 && (
         <Column role="radiogroup">

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,10 +20,20 @@ export type SheetProps = {
   message?: string;
   /** Stays visible below the scrolling content and above the keyboard. */
   footer?: ReactNode;
+  /** When false, a backdrop press dismisses only the keyboard. */
+  closesOnBackdropPress?: boolean;
   children?: ReactNode;
 };
 
-export function Sheet({ isVisible, onClose, title, message, footer, children }: SheetProps) {
+export function Sheet({
+  isVisible,
+  onClose,
+  title,
+  message,
+  footer,
+  closesOnBackdropPress = true,
+  children,
+}: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -46,7 +56,12 @@ export function Sheet({ isVisible, onClose, title, message, footer, children }: 
       navigationBarTranslucent
     >
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.backdrop}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={closesOnBackdropPress ? onClose : Keyboard.dismiss}
+          style={StyleSheet.absoluteFill}
+        />
         <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, insetStyle, slideStyle]}>
           <Row justify="space-between" style={styles.header}>
             <Text role="heading" variant="heading">

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '../../hooks/useTheme';
 
@@ -33,6 +33,15 @@ export function TabBarBackground({ width, height, hasNotch }: TabBarBackgroundPr
   return (
     <View aria-hidden style={styles.background}>
       <Svg width={width} height={height}>
+        {hasNotch && (
+          <Rect
+            x={width / 2 - NOTCH_HALF_WIDTH}
+            y={STROKE_WIDTH}
+            width={2 * NOTCH_HALF_WIDTH}
+            height={NOTCH_DEPTH}
+            fill={colors.background}
+          />
+        )}
         <Path d={`${topEdgePath} V${height} H0 Z`} fill={colors.surface} />
         <Path d={topEdgePath} fill="none" stroke={colors.accent} strokeWidth={STROKE_WIDTH} />
       </Svg>

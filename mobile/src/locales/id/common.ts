@@ -41,8 +41,8 @@ export const common: typeof englishCommon = {
     textRequired: 'Tulis keterangan singkat dulu, ya.',
   },
   offline: {
-    title: 'Kamu sedang offline.',
-    savedData: 'Ini data yang terakhir tersimpan.',
+    title: 'Kamu offline.',
+    savedData: 'Ini data terakhirmu.',
     actionUnavailable: 'Tersedia saat kamu online lagi',
     stateTitle: 'Tidak ada koneksi',
     stateMessage: 'Cek Wi-Fi atau data selulermu. Halaman ini dimuat begitu kamu online lagi.',
