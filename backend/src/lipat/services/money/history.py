@@ -1,0 +1,98 @@
+"""Reads wallet transactions."""
+
+from uuid import UUID
+
+from sqlalchemy import Select, select
+from sqlalchemy.orm import joinedload
+
+from lipat.domain.catalog import ServiceUnit
+from lipat.domain.payments import ChargeState
+from lipat.domain.users import Role
+from lipat.domain.wallet import BANK_NAME_BY_CODE, DEBIT_TYPES, TransactionState
+from lipat.errors import NotFoundError
+from lipat.models.order import Order
+from lipat.models.partner import Partner
+from lipat.models.payment import Charge
+from lipat.models.user import User
+from lipat.models.wallet import WalletTxn
+from lipat.schemas.base import Page
+from lipat.schemas.wallet import TransactionOrder, TransactionResponse
+from lipat.schemas.wallet_requests import TransactionListRequest
+from lipat.services.pagination import fetch_page
+from lipat.services.unit_of_work import UnitOfWork
+
+TRANSACTION_QUERY: Select[WalletTxn] = select(WalletTxn).options(
+    joinedload(WalletTxn.charge).load_only(Charge.state, Charge.checkout_url),
+    joinedload(WalletTxn.order)
+    .load_only(
+        Order.code, Order.service_kind, Order.unit, Order.estimated_quantity, Order.weight_tenths, Order.item_count
+    )
+    .joinedload(Order.partner, innerjoin=False)
+    .load_only(Partner.name),
+)
+"""Transactions with what `serialize_transaction` reads."""
+
+
+async def get_transaction(uow: UnitOfWork, reader: User, transaction_id: UUID) -> WalletTxn:
+    transaction = await uow.session.scalar(
+        TRANSACTION_QUERY.where(WalletTxn.id == transaction_id).execution_options(populate_existing=True)
+    )
+    if transaction is None or (transaction.user_id != reader.id and reader.role is not Role.OPERATOR):
+        raise NotFoundError("transaction_not_found")
+    return transaction
+
+
+async def list_transactions(uow: UnitOfWork, user: User, request: TransactionListRequest) -> Page[TransactionResponse]:
+    query = TRANSACTION_QUERY.where(WalletTxn.user_id == user.id)
+    if request.type:
+        query = query.where(WalletTxn.type.in_(request.type))
+    if request.state:
+        query = query.where(WalletTxn.state == request.state)
+    transactions, next_cursor = await fetch_page(uow, query, WalletTxn.created_at, request)
+    return Page(items=[serialize_transaction(transaction) for transaction in transactions], next_cursor=next_cursor)
+
+
+def serialize_transaction(transaction: WalletTxn) -> TransactionResponse:
+    charge = transaction.charge
+    return TransactionResponse(
+        id=transaction.id,
+        user_id=transaction.user_id,
+        type=transaction.type,
+        amount=transaction.amount,
+        signed_amount=-transaction.amount if transaction.type in DEBIT_TYPES else transaction.amount,
+        method=transaction.method,
+        state=transaction.state,
+        reference=transaction.reference,
+        order=_serialize_order(transaction.order) if transaction.order else None,
+        complaint_id=transaction.complaint_id,
+        bank_code=transaction.bank_code,
+        bank_name=BANK_NAME_BY_CODE[transaction.bank_code] if transaction.bank_code else None,
+        account_number=transaction.account_number,
+        account_holder=transaction.account_holder,
+        receipt_photo_url=transaction.receipt_photo_url,
+        checkout_url=charge.checkout_url if charge and charge.state is ChargeState.PENDING else None,
+        is_late_credit=_is_late_credit(transaction),
+        original_transaction_id=transaction.original_transaction_id,
+        failure_reason=transaction.failure_reason,
+        note=transaction.note,
+        expires_at=transaction.expires_at,
+        settled_at=transaction.settled_at,
+        created_at=transaction.created_at,
+    )
+
+
+def _is_late_credit(transaction: WalletTxn) -> bool:
+    if transaction.charge is None:
+        return transaction.original_transaction_id is not None
+    return transaction.charge.state is ChargeState.CREDITED and transaction.state is TransactionState.DONE
+
+
+def _serialize_order(order: Order) -> TransactionOrder:
+    return TransactionOrder(
+        id=order.id,
+        code=order.code,
+        shop_name=order.partner.name,
+        service_kind=order.service_kind,
+        unit=order.unit,
+        quantity=order.quantity / 10 if order.unit is ServiceUnit.KG else order.quantity,
+    )
