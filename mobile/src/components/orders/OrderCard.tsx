@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useFormat } from '../../hooks/useFormat';
+import { useUnreadMessageCounter } from '../../queries/chat';
+import type { OrderSummary } from '../../services/api/generated';
+import { Badge } from '../display/Badge';
+import { Card } from '../display/Card';
+import { ListRow } from '../display/ListRow';
+import { ServiceTile } from '../illustrations/ServiceIllustration';
+import { Column, Row } from '../primitives/Flex';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+import { OrderStatusBadge } from './OrderStatusBadge';
+import { joinDetails, useOrderText } from './useOrderText';
+
+type OrderCardProps = {
+  order: OrderSummary;
+  title: string;
+  onPress: () => void;
+  /** Rendered outside the pressable area, so it may contain buttons. */
+  footer?: ReactNode;
+  children?: ReactNode;
+};
+
+function OrderTotal({ order }: { order: OrderSummary }) {
+  const { t } = useTranslation();
+  const { formatRupiah } = useFormat();
+  const wasPaid = order.payment.state === 'paid' || order.payment.state === 'refunded';
+  if (order.closeReason && !wasPaid) {
+    return (
+      <Text variant="caption" color="textMuted">
+        {t('orders.price.notCharged')}
+      </Text>
+    );
+  }
+  return (
+    <Column align="flex-end">
+      <Text variant="bodyStrong">{formatRupiah(order.total)}</Text>
+      {!order.weighedAt && (
+        <Text variant="caption" color="textMuted">
+          {t('orders.price.estimate')}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+export function OrderCard({ order, title, onPress, footer, children }: OrderCardProps) {
+  const { t } = useTranslation();
+  const { formatDay } = useFormat();
+  const { formatService, formatOrderQuantity } = useOrderText();
+  const countUnread = useUnreadMessageCounter();
+  const unreadCount = countUnread(order.id);
+
+  return (
+    <Card padding="none" gap="none">
+      <Touchable onPress={() => onPress()} style={styles.summary}>
+        <Row justify="space-between" isWrapping>
+          <Text variant="captionStrong" color="textMuted">
+            {joinDetails(order.code, formatDay(order.createdAt))}
+          </Text>
+          <OrderStatusBadge order={order} />
+        </Row>
+        <ListRow
+          leading={<ServiceTile kind={order.serviceKind} />}
+          title={title}
+          titleVariant="strong"
+          subtitle={joinDetails(formatService(order), formatOrderQuantity(order))}
+          trailing={<OrderTotal order={order} />}
+        />
+        {children}
+        {unreadCount > 0 && (
+          <Row>
+            <Badge tone="warning" icon="chatbubble" label={t('orders.unreadMessages', { count: unreadCount })} />
+          </Row>
+        )}
+      </Touchable>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormat } from '../../hooks/useFormat';
+import { KeyValueRow } from '../display/KeyValueRow';
+import { Divider } from '../primitives/Divider';
+import { Column, Row } from '../primitives/Flex';
+import { Text } from '../primitives/Text';
+import { usePriceHints, type Price } from './usePriceHints';
+
+type PriceBreakdownProps = {
+  price: Price;
+  totalLabel?: string;
+  /** Displayed struck through, before the total. */
+  previousTotal?: number;
+  /** The estimated or measured weight, which is named when the minimum charge applies. */
+  weightKg?: number | null;
+};
+
+export function PriceBreakdown({ price, totalLabel, previousTotal, weightKg }: PriceBreakdownProps) {
+  const { t } = useTranslation();
+  const { formatRupiah, formatDistance, formatQuantity } = useFormat();
+  const hints = usePriceHints(price, weightKg);
+  const quantity = formatQuantity(price.billableQuantity, { kind: price.serviceKind, unit: price.unit });
+
+  return (
+    <Column gap="sm">
+      <KeyValueRow
+        label={`${quantity} × ${formatRupiah(price.unitPrice)}`}
+        hint={hints.subtotal}
+        value={formatRupiah(price.subtotal)}
+      />
+      <KeyValueRow
+        label={t('orders.price.delivery', { distance: formatDistance(price.distanceKm) })}
+        hint={hints.delivery}
+        value={formatRupiah(price.deliveryFee)}
+      />
+      <KeyValueRow
+        label={t('orders.price.insurance')}
+        hint={hints.insurance}
+        value={price.insured ? formatRupiah(price.insuranceFee) : t('orders.price.notInsured')}
+      />
+      <Divider />
+      <KeyValueRow
+        isTotal
+        label={totalLabel ?? t('common.total')}
+        value={
+          <Row align="baseline" isWrapping style={styles.totals}>
+            {previousTotal !== undefined && (
+              <Text
+                color="textMuted"
+                aria-label={t('orders.price.previousTotal', { amount: formatRupiah(previousTotal) })}
+                style={styles.previousTotal}
+              >
+                {formatRupiah(previousTotal)}
+              </Text>
+            )}
+            <Text variant="heading">{formatRupiah(price.total)}</Text>
+          </Row>
+        }
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { maxWidth: '100%' },
+  previousTotal: { textDecorationLine: 'line-through' },
+});

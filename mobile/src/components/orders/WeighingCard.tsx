@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../hooks/useFormat';
+import type { OrderSummary } from '../../services/api/generated';
+import { Card } from '../display/Card';
+import { ListRow } from '../display/ListRow';
+import { PhotoThumbnail } from '../photos/PhotoThumbnail';
+import { PaymentBadge } from './PaymentBadge';
+import { useOrderText } from './useOrderText';
+
+/** Renders nothing until `order` is weighed. */
+export function WeighingCard({ order }: { order: OrderSummary }) {
+  const { t } = useTranslation();
+  const { formatRupiah } = useFormat();
+  const { formatLoad } = useOrderText();
+  if (!order.scalePhotoUrl) return null;
+
+  return (
+    <Card padding="md">
+      <ListRow
+        leading={<PhotoThumbnail url={order.scalePhotoUrl} label={t('orders.weighing.photo')} width={76} height={56} />}
+        title={formatLoad(order)}
+        subtitle={t(order.insured ? 'orders.weighing.insured' : 'orders.weighing.notInsured', {
+          total: formatRupiah(order.total),
+        })}
+        trailing={<PaymentBadge state={order.payment.state} />}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,10 @@
+import type { CloseReason, OrderStatus } from '../../services/api/generated';
+
+export type StatusFields = { status: OrderStatus; closeReason?: CloseReason | null };
+
+export type DisplayStatus = OrderStatus | 'closed';
+
+/** The API also reports `completed` for an order that was closed without a delivery. */
+export function getDisplayStatus({ status, closeReason }: StatusFields): DisplayStatus {
+  return status === 'completed' && closeReason ? 'closed' : status;
+}

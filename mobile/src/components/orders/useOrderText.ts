@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../hooks/useFormat';
+import type { OrderSummary } from '../../services/api/generated';
+import { getDisplayStatus, type StatusFields } from './displayStatus';
+
+type Measurement = Pick<OrderSummary, 'weightKg' | 'itemCount' | 'garmentCount'>;
+
+export function joinDetails(...details: (string | null | undefined | false)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+export function useOrderText() {
+  const { t } = useTranslation();
+  const { formatQuantity, formatWeight } = useFormat();
+
+  function formatService({ serviceKind, isExpress }: Pick<OrderSummary, 'serviceKind' | 'isExpress'>): string {
+    const service = t(`common.services.${serviceKind}`);
+    return isExpress ? t('orders.expressService', { service }) : service;
+  }
+
+  function formatEstimate({ estimatedKg, estimatedItemCount, serviceKind, unit }: OrderSummary): string {
+    return formatQuantity(estimatedKg ?? estimatedItemCount ?? 0, { kind: serviceKind, unit });
+  }
+
+  /** `4.2 kg` or `2 pairs`; `about 4 kg` before weighing. */
+  function formatOrderQuantity(order: OrderSummary, { weightKg, itemCount }: Measurement = order): string {
+    const { serviceKind: kind, unit } = order;
+    if (unit === 'item') return itemCount ? formatQuantity(itemCount, { kind, unit }) : formatEstimate(order);
+    return weightKg ? formatWeight(weightKg) : t('orders.aboutQuantity', { quantity: formatEstimate(order) });
+  }
+
+  /** `4.2 kg · 18 pieces`. */
+  function formatLoad(order: OrderSummary, measurement: Measurement = order): string {
+    const count = measurement.garmentCount;
+    return joinDetails(formatOrderQuantity(order, measurement), count !== null && t('common.pieces', { count }));
+  }
+
+  function formatStatus(order: StatusFields): string {
+    return t(`orders.statuses.${getDisplayStatus(order)}`);
+  }
+
+  return { formatService, formatEstimate, formatOrderQuantity, formatLoad, formatStatus };
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../hooks/useFormat';
+import { useConfig } from '../../queries/config';
+import type { PricePreviewResponse, PricingConfig } from '../../services/api/generated';
+
+/** The fields that a quote, a price preview and an order share. */
+export type Price = Omit<PricePreviewResponse, 'requiresApproval'>;
+
+type PriceHints = { subtotal?: string; delivery?: string; insurance?: string };
+
+/** Describes how the server calculated each amount of `price`. Empty until the config has loaded. */
+export function usePriceHints(price: Price, weightKg: number | null | undefined): PriceHints {
+  const { t } = useTranslation();
+  const { formatRupiah, formatDistance, formatQuantity } = useFormat();
+  const pricing = useConfig()?.pricing;
+  const service = { kind: price.serviceKind, unit: price.unit };
+
+  function describeMinimum({ minBillableKg }: PricingConfig): string | undefined {
+    if (price.unit !== 'kg' || price.billableQuantity > minBillableKg) return undefined;
+    const minimum = formatQuantity(minBillableKg, service);
+    if (!weightKg || weightKg >= minBillableKg) return t('orders.price.minimum', { minimum });
+    return t('orders.price.minimumForWeight', { minimum, weight: formatQuantity(weightKg, service) });
+  }
+
+  function describeDelivery({ includedDistanceKm, baseDeliveryFee, deliveryFeePerKm }: PricingConfig): string {
+    const extraDistanceKm = price.distanceKm - includedDistanceKm;
+    if (extraDistanceKm <= 0) return t('orders.price.flatDelivery', { distance: formatDistance(includedDistanceKm) });
+    return `${formatRupiah(baseDeliveryFee)} + ${formatDistance(extraDistanceKm)} × ${formatRupiah(deliveryFeePerKm)}`;
+  }
+
+  function describeInsurance({ insurancePercent, minInsuranceFee }: PricingConfig): string | undefined {
+    if (!price.insured) return undefined;
+    const calculation = t('orders.price.insuranceCalculation', {
+      percent: insurancePercent,
+      subtotal: formatRupiah(price.subtotal),
+      minimum: formatRupiah(minInsuranceFee),
+    });
+    return `${calculation}\n${t('orders.price.insuranceCover', { amount: formatRupiah(price.payoutLimit) })}`;
+  }
+
+  if (!pricing) return {};
+  return {
+    subtotal: describeMinimum(pricing),
+    delivery: describeDelivery(pricing),
+    insurance: describeInsurance(pricing),
+  };
+}

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Card, Column, Row, Text } from '../../../components';
+import { joinDetails } from '../../../components/orders/useOrderText';
+import type { OrderSummary } from '../../../services/api/generated';
+import { PhaseIllustration } from './PhaseIllustration';
+import { PhaseProgress } from './PhaseProgress';
+import { useOrderPhase } from './useOrderPhase';
+
+export function ActiveOrderCard({ order }: { order: OrderSummary }) {
+  const navigation = useNavigation();
+  const { phase, title, message } = useOrderPhase(order);
+  return (
+    <Card variant="primary" onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}>
+      <Row>
+        <Column flex={1} gap="sm">
+          <Column>
+            <Text variant="strong" color="onPrimary">
+              {title}
+            </Text>
+            <Text variant="caption" color="onPrimaryMuted">
+              {joinDetails(order.code, message)}
+            </Text>
+          </Column>
+          <PhaseProgress phase={phase} isOnHeader />
+        </Column>
+        <PhaseIllustration phase={phase} width={88} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import type { IllustrationName } from '../../../components';
+import { getDisplayStatus } from '../../../components/orders/displayStatus';
+import type { OrderSummary } from '../../../services/api/generated';
+
+export const STEPS = ['booked', 'pickup', 'cleaning', 'return', 'done'] as const;
+
+/** `step` is null for an order that ended without a delivery. */
+type PhaseAppearance = { step: (typeof STEPS)[number] | null; illustration: IllustrationName };
+
+/** A phase is an order status, subdivided where the customer needs a different message. */
+export const PHASES = {
+  requested: { step: 'booked', illustration: 'waiting' },
+  accepted: { step: 'booked', illustration: 'booked' },
+  courier_assigned: { step: 'pickup', illustration: 'pickup' },
+  pickup_arrived: { step: 'pickup', illustration: 'pickup' },
+  approval_pending: { step: 'pickup', illustration: 'weighing' },
+  reweigh_requested: { step: 'pickup', illustration: 'weighing' },
+  payment_due: { step: 'pickup', illustration: 'wallet' },
+  payment_pending: { step: 'pickup', illustration: 'wallet' },
+  picked_up: { step: 'pickup', illustration: 'pickup' },
+  at_partner: { step: 'cleaning', illustration: 'cleaning' },
+  washing: { step: 'cleaning', illustration: 'cleaning' },
+  ironing: { step: 'cleaning', illustration: 'cleaning' },
+  cleaning_late: { step: 'cleaning', illustration: 'cleaning' },
+  ready: { step: 'return', illustration: 'done' },
+  return_assigned: { step: 'return', illustration: 'return' },
+  out_for_delivery: { step: 'return', illustration: 'return' },
+  return_arrived: { step: 'return', illustration: 'return' },
+  delivered: { step: 'done', illustration: 'done' },
+  completed: { step: 'done', illustration: 'done' },
+  cancelled: { step: null, illustration: 'cancelled' },
+  declined: { step: null, illustration: 'cancelled' },
+  closed: { step: null, illustration: 'cancelled' },
+} satisfies Record<string, PhaseAppearance>;
+
+export type OrderPhase = keyof typeof PHASES;
+
+export function getOrderPhase(order: OrderSummary, currentTime: number): OrderPhase {
+  const status = getDisplayStatus(order);
+  switch (status) {
+    case 'courier_assigned':
+      if (order.priceApproval === 'pending') return 'approval_pending';
+      if (order.priceApproval === 'reweigh_requested') return 'reweigh_requested';
+      return order.arrivedAt ? 'pickup_arrived' : status;
+    case 'picked_up':
+      if (order.payment.state === 'pending') return 'payment_pending';
+      return order.payment.paidAt ? status : 'payment_due';
+    case 'at_partner':
+    case 'washing':
+      if (order.readyBy && Date.parse(order.readyBy) < currentTime) return 'cleaning_late';
+      return status === 'washing' && order.serviceKind === 'iron_only' ? 'ironing' : status;
+    case 'ready':
+      return order.leg ? 'return_assigned' : status;
+    case 'out_for_delivery':
+      return order.arrivedAt ? 'return_arrived' : status;
+    default:
+      return status;
+  }
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../../hooks/useFormat';
+import type { OrderSummary } from '../../../services/api/generated';
+import { getServerTime } from '../../../services/serverClock';
+import { getOrderPhase, type OrderPhase } from './phases';
+
+export function getFirstName(fullName: string): string {
+  return fullName.replace(/\s.*/, '');
+}
+
+export function useOrderPhase(order: OrderSummary): { phase: OrderPhase; title: string; message: string } {
+  const { t } = useTranslation();
+  const { formatDay, formatDayTime, formatSlot, formatTime } = useFormat();
+  const { courier, readyBy, deliveredAt, closedAt } = order;
+  const phase = getOrderPhase(order, getServerTime());
+  const dayOptions = { isMidSentence: true };
+
+  const message = t(`orders.phases.${phase}.message`, {
+    shop: order.partner.name,
+    courier: courier ? getFirstName(courier.name) : t('common.roles.courier'),
+    slot: formatSlot(order.slotStart, dayOptions),
+    readyDay: readyBy && formatDay(readyBy, dayOptions),
+    readyTime: readyBy && formatTime(readyBy),
+    deliveryTime: deliveredAt && formatDayTime(deliveredAt, dayOptions),
+    closeTime: closedAt && formatDayTime(closedAt),
+  });
+  return { phase, title: t(`orders.phases.${phase}.title`), message };
+}
