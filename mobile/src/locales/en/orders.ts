@@ -106,6 +106,7 @@ export const orders = {
     filterLabel: 'Filter orders',
     filters: { all: 'All', active: 'In progress', done: 'Done', cancelled: 'Cancelled' },
     bookPickup: 'Book a pickup',
+    rate: 'Rate',
     empty: {
       all: { title: 'No orders yet', message: 'Book a pickup, and a courier will collect your laundry at your door.' },
       active: { title: 'Nothing in progress', message: 'Basket filling up? Book a pickup and follow every step here.' },
@@ -171,6 +172,7 @@ export const orders = {
     reorder: 'Order again',
     chooseAnother: 'Choose another laundry',
     chat: 'Chat',
+    chatWithUnread: 'Chat ({{unreadCount}})',
     receipt: 'View receipt',
     complain: 'Report a problem',
     reviewPrice: 'Review the new price',

@@ -108,6 +108,7 @@ export const orders: typeof english = {
     filterLabel: 'Saring pesanan',
     filters: { all: 'Semua', active: 'Diproses', done: 'Selesai', cancelled: 'Batal' },
     bookPickup: 'Pesan penjemputan',
+    rate: 'Beri nilai',
     empty: {
       all: { title: 'Belum ada pesanan', message: 'Pesan penjemputan, dan kurir akan mengambil cucianmu di rumah.' },
       active: {
@@ -182,6 +183,7 @@ export const orders: typeof english = {
     reorder: 'Pesan lagi',
     chooseAnother: 'Pilih laundry lain',
     chat: 'Chat',
+    chatWithUnread: 'Chat ({{unreadCount}})',
     receipt: 'Lihat struk',
     complain: 'Ajukan keluhan',
     reviewPrice: 'Periksa harga baru',

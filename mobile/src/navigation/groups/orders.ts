@@ -1,3 +1,5 @@
+import { OrderDetailScreen } from '../../screens/customer/orders/OrderDetailScreen';
+import { RateOrderScreen } from '../../screens/customer/orders/RateOrderScreen';
 import type { ScreenGroup } from '../types';
 
 export type OrdersParamList = {
@@ -6,4 +8,7 @@ export type OrdersParamList = {
   RateOrder: { orderId: string };
 };
 
-export const ordersScreens: ScreenGroup = {};
+export const ordersScreens: ScreenGroup = {
+  OrderDetail: { component: OrderDetailScreen, path: 'orders/:orderId' },
+  RateOrder: { component: RateOrderScreen, path: 'orders/:orderId/rate' },
+};

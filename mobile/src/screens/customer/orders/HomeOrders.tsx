@@ -7,6 +7,7 @@ import { getPageItems } from '../../../queries/cursorQuery';
 import { ACTIVE_STATUSES, useOrders } from '../../../queries/orders';
 import type { OrderSummary } from '../../../services/api/generated';
 import { ActiveOrderCard } from './ActiveOrderCard';
+import { useNavigationActions } from './useNavigationActions';
 
 const MAX_ACTIVE_CARD_COUNT = 2;
 
@@ -17,16 +18,15 @@ function compareByUrgency(first: OrderSummary, second: OrderSummary): number {
 
 function ReorderCard({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { label, onPress } = useNavigationActions(order).reorder;
   const { formatService, formatOrderQuantity } = useOrderText();
-  const repeatOrder = () => navigation.navigate('NewOrder', { partnerId: order.partnerId, sourceOrderId: order.id });
   return (
     <Card padding="md" accessibilityLabel={t('orders.home.lastOrder')}>
       <ListRow
         leading={<ServiceTile kind={order.serviceKind} />}
         title={order.partner.name}
         subtitle={joinDetails(formatService(order), formatOrderQuantity(order))}
-        trailing={<Button variant="outline" size="small" label={t('orders.actions.reorder')} onPress={repeatOrder} />}
+        trailing={<Button variant="outline" size="small" label={label} onPress={onPress} />}
       />
     </Card>
   );

@@ -1,0 +1,68 @@
+import type { CloseReason, OrderSummary } from '../../../services/api/generated';
+
+const PARTNER_CLOSE_REASONS: (CloseReason | null)[] = ['partner_declined', 'partner_timeout', 'partner_cancelled'];
+
+/** The server opens both chat and complaints when the partner accepts. */
+export function hasChat({ allowedActions }: OrderSummary): boolean {
+  return allowedActions.includes('complain');
+}
+
+function getAvailability(order: OrderSummary) {
+  const { allowedActions, closeReason, deliveredAt, payment } = order;
+  const wasRefusedByPartner = PARTNER_CLOSE_REASONS.includes(closeReason);
+  return {
+    approve: allowedActions.includes('approve_price'),
+    reweigh: allowedActions.includes('request_reweigh'),
+    pay: allowedActions.includes('pay'),
+    continuePayment: payment.state === 'pending',
+    rate: allowedActions.includes('review'),
+    confirm: allowedActions.includes('complete'),
+    chooseAnother: wasRefusedByPartner,
+    reorder: Boolean(deliveredAt ?? closeReason) && !wasRefusedByPartner,
+    receipt: Boolean(payment.paidAt),
+    chat: hasChat(order),
+    complain: allowedActions.includes('complain'),
+    cancel: allowedActions.includes('cancel'),
+  };
+}
+
+export type CustomerAction = keyof ReturnType<typeof getAvailability>;
+
+type ActionLayout = {
+  primary: CustomerAction | undefined;
+  /** The row of footer buttons below `primary`. */
+  secondary: CustomerAction[];
+  /** The remaining actions, listed at the end of the screen. */
+  overflow: CustomerAction[];
+};
+
+/** In priority order. */
+const PRIMARY_ACTIONS: CustomerAction[] = [
+  'approve',
+  'pay',
+  'continuePayment',
+  'rate',
+  'confirm',
+  'chooseAnother',
+  'reorder',
+];
+
+function listSecondaryCandidates({ status, allowedActions }: OrderSummary, primary?: CustomerAction): CustomerAction[] {
+  if (primary === 'approve') return ['reweigh', 'cancel'];
+  if (status === 'delivered') return ['complain', 'confirm'];
+  if (primary === 'rate') return ['reorder'];
+  // The delivery code fills the footer during the return leg.
+  if (primary || status === 'out_for_delivery') return [];
+  return [allowedActions.includes('cancel') ? 'cancel' : 'complain', 'chat'];
+}
+
+/** Assigns each action that `order` offers to exactly one position on the detail screen. */
+export function getActionLayout(order: OrderSummary): ActionLayout {
+  const availability = getAvailability(order);
+  const primary = PRIMARY_ACTIONS.find((action) => availability[action]);
+  const remainingActions = (Object.keys(availability) as CustomerAction[]).filter(
+    (action) => availability[action] && action !== primary,
+  );
+  const secondary = listSecondaryCandidates(order, primary).filter((action) => remainingActions.includes(action));
+  return { primary, secondary, overflow: remainingActions.filter((action) => !secondary.includes(action)) };
+}
