@@ -1,6 +1,8 @@
+import { useShopOrderCounts } from '../../queries/shop';
 import { ProfileScreen } from '../../screens/account/ProfileScreen';
 import { BoardScreen } from '../../screens/partner/BoardScreen';
 import { IncomingScreen } from '../../screens/partner/IncomingScreen';
+import { useIncomingOrderAlarm } from '../../screens/partner/orders/useIncomingOrderAlarm';
 import { ShopScreen } from '../../screens/partner/ShopScreen';
 import { EarningsScreen } from '../../screens/wallet/EarningsScreen';
 import { complaintsScreens } from '../groups/complaints';
@@ -19,7 +21,10 @@ const TABS: TabDefinition[] = [
 ];
 
 function PartnerTabs() {
-  return <TabNavigator tabs={TABS} />;
+  const incomingCount = useShopOrderCounts().data?.requested ?? 0;
+  // The tabs stay mounted under every stack screen, so the alarm sounds throughout the app.
+  useIncomingOrderAlarm(incomingCount > 0);
+  return <TabNavigator tabs={TABS} badgeCounts={{ Incoming: incomingCount }} />;
 }
 
 export const partnerNavigation: RoleNavigation = {

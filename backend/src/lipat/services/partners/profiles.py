@@ -22,7 +22,8 @@ from lipat.services.distances import measure_shop_distances
 from lipat.services.pagination import fetch_page
 from lipat.services.unit_of_work import UnitOfWork
 
-IS_PUBLIC = Partner.lat.is_not(None) & Partner.owner.has((User.status == UserStatus.ACTIVE) & User.deleted_at.is_(None))
+OWNER_STATUS = select(User.status).where(User.id == Partner.owner_user_id).scalar_subquery()
+IS_PUBLIC = Partner.lat.is_not(None) & (OWNER_STATUS == UserStatus.ACTIVE)
 # As text, the hours are hashable, so a list evaluates them once for all the shops that share them.
 HOURS_JSON = Partner.hours.cast(Text).label("hours_json")
 

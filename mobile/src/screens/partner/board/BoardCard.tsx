@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Column, Icon, ListRow, Row, ServiceTile } from '../../../components';
+import { joinDetails, useOrderText } from '../../../components/orders/useOrderText';
+import type { OrderSummary } from '../../../services/api/generated';
+import { getFirstName } from '../../../utils/getFirstName';
+import { CustomerNote } from '../orders/CustomerNote';
+import { DueBadge } from '../orders/DueBadge';
+import { ReturnCourierBadge } from './ReturnCourierBadge';
+
+type BoardCardProps = { order: OrderSummary; hasHandle: boolean; children?: ReactNode };
+
+export function BoardCard({ order, hasHandle, children }: BoardCardProps) {
+  const { t } = useTranslation();
+  const { formatService, formatLoad } = useOrderText();
+  const navigation = useNavigation();
+  return (
+    <Card padding="md" gap="sm" accessibilityLabel={order.code}>
+      <Row gap="md">
+        <Column flex={1}>
+          <ListRow
+            leading={<ServiceTile kind={order.serviceKind} />}
+            title={joinDetails(order.code, getFirstName(order.customer.name))}
+            titleVariant="strong"
+            subtitle={joinDetails(formatService(order), formatLoad(order), order.insured && t('partner.order.insured'))}
+            onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+            hasChevron={false}
+          />
+        </Column>
+        {hasHandle && <Icon name="reorder-three-outline" size={24} color="textMuted" />}
+      </Row>
+      {order.notes && <CustomerNote text={order.notes} />}
+      <Row justify="space-between" isWrapping>
+        {order.status === 'ready' ? (
+          <ReturnCourierBadge courier={order.courier} />
+        ) : (
+          order.readyBy && <DueBadge readyBy={order.readyBy} />
+        )}
+        {children}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,22 @@
+import { useWindowDimensions } from 'react-native';
+
+import { spacing } from '../../../constants/theme';
+
+export const BOARD_STATUSES = ['at_partner', 'washing', 'ready'] as const;
+
+export type BoardStatus = (typeof BOARD_STATUSES)[number];
+
+export const COLUMN_GAP = spacing.md;
+export const COLUMN_PADDING = spacing.sm;
+
+const MAX_COLUMN_WIDTH = 400;
+const NEXT_COLUMN_VISIBLE_FRACTION = 0.1;
+
+/** Returns a width that leaves the edge of the next column visible. */
+export function useColumnWidth(): number {
+  const { width } = useWindowDimensions();
+  return Math.min(
+    MAX_COLUMN_WIDTH,
+    Math.round(width * (1 - NEXT_COLUMN_VISIBLE_FRACTION)) - spacing.gutter - COLUMN_GAP,
+  );
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, ButtonRow, showSuccessToast } from '../../../components';
+import { useAcceptOrder } from '../../../queries/shopOrders';
+import type { OrderSummary } from '../../../services/api/generated';
+
+export function AnswerButtons({ order: { id, code }, onDecline }: { order: OrderSummary; onDecline: () => void }) {
+  const { t } = useTranslation();
+  const accept = useAcceptOrder();
+  return (
+    <ButtonRow>
+      <Button
+        variant="outline"
+        label={t('partner.incoming.decline')}
+        accessibilityLabel={t('partner.incoming.declineOrder', { code })}
+        onPress={onDecline}
+      />
+      <Button
+        label={t('partner.incoming.accept')}
+        accessibilityLabel={t('partner.incoming.acceptOrder', { code })}
+        onPress={() =>
+          accept.mutate(id, { onSuccess: () => showSuccessToast(t('partner.incoming.accepted', { code })) })
+        }
+        isPending={accept.isPending || accept.isSuccess}
+        requiresConnection
+      />
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,26 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '../../../components';
+import { useFormat } from '../../../hooks/useFormat';
+import { getServerTime } from '../../../services/serverClock';
+
+const TICK_INTERVAL_MS = 30_000;
+
+export function DueBadge({ readyBy }: { readyBy: string }) {
+  const { t } = useTranslation();
+  const { formatDate, formatDay, formatDurationFromNow, formatTime } = useFormat();
+  const [currentTime, setCurrentTime] = useState(getServerTime);
+
+  useEffect(() => {
+    const intervalId = setInterval(() => setCurrentTime(getServerTime()), TICK_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, []);
+
+  if (Date.parse(readyBy) < currentTime) {
+    return <Badge tone="danger" label={t('partner.board.late', { duration: formatDurationFromNow(readyBy) })} />;
+  }
+  const isDueToday = formatDate(readyBy) === formatDate(currentTime);
+  const time = isDueToday ? formatTime(readyBy) : formatDay(readyBy, { isMidSentence: true });
+  return <Badge tone={isDueToday ? 'warning' : 'neutral'} label={t('partner.board.due', { time })} />;
+}

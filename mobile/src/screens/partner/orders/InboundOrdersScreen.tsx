@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, KeyValueRow, PagedList, Screen, StackHeader } from '../../../components';
+import { OrderCard } from '../../../components/orders/OrderCard';
+import { useFormat } from '../../../hooks/useFormat';
+import type { ScreenProps } from '../../../navigation/types';
+import { useOrders } from '../../../queries/orders';
+
+export function InboundOrdersScreen({ navigation }: ScreenProps<'InboundOrders'>) {
+  const { t } = useTranslation();
+  const { formatSlot } = useFormat();
+  return (
+    <Screen header={<StackHeader title={t('partner.inbound.title')} />}>
+      <PagedList
+        query={useOrders({ status: ['accepted', 'courier_assigned', 'picked_up'], sort: 'oldest' })}
+        empty={
+          <EmptyState
+            illustration="pickup"
+            title={t('partner.inbound.emptyTitle')}
+            message={t('partner.inbound.emptyMessage')}
+          />
+        }
+        renderItem={(order) => (
+          <OrderCard
+            order={order}
+            title={order.customer.name}
+            onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+          >
+            <KeyValueRow label={t('partner.incoming.pickup')} value={formatSlot(order.slotStart)} />
+          </OrderCard>
+        )}
+      />
+    </Screen>
+  );
+}

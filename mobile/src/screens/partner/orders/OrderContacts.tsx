@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, Card, ListRow, Row } from '../../../components';
+import { CallButton } from '../../../components/chat/CallButton';
+import { ChatButton } from '../../../components/chat/ChatButton';
+import { joinDetails } from '../../../components/orders/useOrderText';
+import type { OrderSummary } from '../../../services/api/generated';
+
+export function OrderContacts({ order: { id, customer, courier, address, allowedActions } }: { order: OrderSummary }) {
+  const { t } = useTranslation();
+  // Chat and problem reports both open when the order is accepted.
+  const hasChat = allowedActions.includes('report_problem');
+  return (
+    <Card isDivided>
+      <ListRow
+        leading={<Avatar name={customer.name} photoUrl={customer.photoUrl} />}
+        title={customer.name}
+        subtitle={joinDetails(t('common.roles.customer'), address.district)}
+        trailing={hasChat && <ChatButton orderId={id} recipientId={customer.id} recipientName={customer.name} />}
+      />
+      {courier && (
+        <ListRow
+          leading={<Avatar name={courier.name} photoUrl={courier.photoUrl} />}
+          title={courier.name}
+          subtitle={joinDetails(t('common.roles.courier'), courier.vehiclePlate)}
+          trailing={
+            <Row>
+              {courier.phone && <CallButton name={courier.name} phone={courier.phone} />}
+              <ChatButton orderId={id} recipientId={courier.id} recipientName={courier.name} />
+            </Row>
+          }
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,29 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { buildUser, fakeApi, renderScreen } from '../../../../test';
+import { buildOrderInStatus } from '../../../../test/factories/orders';
+import { OrderHistoryScreen } from './OrderHistoryScreen';
+
+const user = buildUser({ role: 'partner' });
+
+test('an order is listed by its customer and opens its detail', async () => {
+  fakeApi.state.orders = [buildOrderInStatus('completed')];
+  const { getCurrentRoute } = await renderScreen(OrderHistoryScreen, { user });
+
+  await userEvent.press(await screen.findByRole('button', { name: /Rina Wulandari/ }));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'OrderDetail', params: { orderId: 'order-1' } });
+});
+
+test('searches for the trimmed text within the chosen statuses', async () => {
+  await renderScreen(OrderHistoryScreen, { user });
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'Finished' }));
+  await userEvent.paste(screen.getByLabelText('Order code or customer name'), ' 9zzz ');
+
+  await screen.findByText('No matching order');
+  expect(fakeApi.getRequests('listOrders').at(-1)?.query).toEqual({
+    status: ['delivered', 'completed'],
+    query: '9zzz',
+  });
+});

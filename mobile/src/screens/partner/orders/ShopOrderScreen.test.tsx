@@ -1,0 +1,61 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { buildUser, fakeApi, fakeDevice, renderScreen } from '../../../../test';
+import { buildOrderInStatus } from '../../../../test/factories/orders';
+import type { OrderResponse } from '../../../services/api/generated';
+import { ShopOrderScreen } from './ShopOrderScreen';
+
+function renderOrder(order: OrderResponse) {
+  fakeApi.state.orders = [order];
+  return renderScreen(ShopOrderScreen, { user: buildUser({ role: 'partner' }), params: { orderId: order.id } });
+}
+
+async function submitGarmentCount(text: string): Promise<void> {
+  await userEvent.press(await screen.findByRole('button', { name: 'Count pieces' }));
+  await userEvent.paste(screen.getByLabelText('Number of pieces'), text);
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+}
+
+test('a garment count that differs from the pickup count is flagged', async () => {
+  await renderOrder(buildOrderInStatus('at_partner'));
+
+  await submitGarmentCount(' 17 ');
+
+  expect(await screen.findByText('The two counts differ. We have told the customer.')).toBeOnTheScreen();
+  expect(fakeApi.getRequests('countGarments')[0]?.body).toEqual({ garmentCount: 17 });
+});
+
+test('a fractional garment count is refused beside the field', async () => {
+  await renderOrder(buildOrderInStatus('at_partner'));
+
+  await submitGarmentCount('1,5');
+
+  expect(await screen.findByText('Enter a whole number, such as 18.')).toBeOnTheScreen();
+  expect(fakeApi.getRequests('countGarments')).toEqual([]);
+});
+
+test('an accepted order is cancelled with a reason', async () => {
+  await renderOrder(buildOrderInStatus('accepted'));
+
+  await userEvent.press(await screen.findByRole('button', { name: /Cancel this order/ }));
+  await userEvent.press(screen.getByRole('radio', { name: 'A machine is out of order' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Cancel order' }));
+
+  await waitFor(() => expect(fakeDevice.toastMessages).toEqual(['LP-4K7Q cancelled']));
+  expect(fakeApi.getRequests('cancelOrder')[0]?.body).toEqual({ reason: 'A machine is out of order' });
+});
+
+test('an order at the shop offers its next step and no cancellation', async () => {
+  await renderOrder(buildOrderInStatus('washing'));
+
+  expect(await screen.findByRole('button', { name: 'Mark ready' })).toBeOnTheScreen();
+  expect(screen.queryByText('Cancel this order')).toBeNull();
+});
+
+test('opens the problem report for the order', async () => {
+  const { getCurrentRoute } = await renderOrder(buildOrderInStatus('washing', { allowedActions: ['report_problem'] }));
+
+  await userEvent.press(await screen.findByRole('button', { name: /Report a problem/ }));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'ReportProblem', params: { orderId: 'order-1' } });
+});

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Footer, ListRow, QueryView, Screen, ScrollBody, StackHeader } from '../../../components';
+import { CloseNotice } from '../../../components/orders/CloseNotice';
+import { OrderPriceCard } from '../../../components/orders/OrderPriceCard';
+import { OrderStatusBadge } from '../../../components/orders/OrderStatusBadge';
+import { OrderTimeline } from '../../../components/orders/OrderTimeline';
+import type { ScreenProps } from '../../../navigation/types';
+import { useOrder, type Order } from '../../../queries/orders';
+import { AnswerButtons } from './AnswerButtons';
+import { GarmentCountCard } from './GarmentCountCard';
+import { OrderContacts } from './OrderContacts';
+import { RefusalSheet, type RefusalAction } from './RefusalSheet';
+import { useNextStep } from './useNextStep';
+import { WorkSummaryCard } from './WorkSummaryCard';
+
+function OrderContent({ order, onRefresh }: { order: Order; onRefresh: () => Promise<unknown> }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const nextStep = useNextStep(order);
+  const [refusalAction, setRefusalAction] = useState<RefusalAction | null>(null);
+
+  return (
+    <>
+      <ScrollBody onRefresh={onRefresh}>
+        <CloseNotice order={order} />
+        <WorkSummaryCard order={order} />
+        <GarmentCountCard order={order} />
+        <OrderContacts order={order} />
+        <OrderTimeline order={order} />
+        {!order.closeReason && <OrderPriceCard order={order} />}
+        {order.allowedActions.includes('report_problem') && (
+          <Card>
+            <ListRow
+              icon="flag-outline"
+              title={t('partner.order.reportProblem')}
+              onPress={() => navigation.navigate('ReportProblem', { orderId: order.id })}
+            />
+          </Card>
+        )}
+        {order.allowedActions.includes('cancel') && (
+          <Button variant="danger" label={t('partner.cancel.open')} onPress={() => setRefusalAction('cancel')} />
+        )}
+      </ScrollBody>
+      {order.allowedActions.includes('accept') && (
+        <Footer>
+          <AnswerButtons order={order} onDecline={() => setRefusalAction('decline')} />
+        </Footer>
+      )}
+      {nextStep.label && (
+        <Footer>
+          <Button
+            label={nextStep.label}
+            trailingIcon="arrow-forward"
+            onPress={nextStep.advanceOrder}
+            isPending={nextStep.isPending}
+            requiresConnection
+          />
+        </Footer>
+      )}
+      {refusalAction && <RefusalSheet action={refusalAction} order={order} onClose={() => setRefusalAction(null)} />}
+    </>
+  );
+}
+
+export function ShopOrderScreen({ route }: ScreenProps<'OrderDetail'>) {
+  const { t } = useTranslation();
+  const query = useOrder(route.params.orderId);
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={query.data?.code ?? t('partner.order.title')}
+          subtitle={query.data?.customer.name}
+          trailing={query.data && <OrderStatusBadge order={query.data} />}
+        />
+      }
+    >
+      <QueryView query={query}>{(order) => <OrderContent order={order} onRefresh={query.refetch} />}</QueryView>
+    </Screen>
+  );
+}

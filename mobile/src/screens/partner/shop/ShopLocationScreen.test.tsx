@@ -1,0 +1,30 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { buildUser, fakeApi, FakeApiError, renderScreen } from '../../../../test';
+import { sendMapMessage } from '../../../../test/mapPage';
+import { ShopLocationScreen } from './ShopLocationScreen';
+
+const user = buildUser({ role: 'partner' });
+
+test('moving the pin saves the new position and keeps the address', async () => {
+  const point = { lat: -6.9, lng: 107.62 };
+  const { getCurrentRoute } = await renderScreen(ShopLocationScreen, { user });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Move pin' }));
+  await sendMapMessage('Map with a movable pin', { type: 'pinMoved', point });
+  await userEvent.press(await screen.findByRole('button', { name: 'Confirm location', busy: false }));
+  await userEvent.press(screen.getByRole('button', { name: 'Save location' }));
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
+  expect(fakeApi.getRequests('updateShop')[0]?.body).toEqual({ ...point, addressText: 'Jl. Surapati No. 88' });
+});
+
+test('shows the refusal of a pin outside the region beside the address', async () => {
+  const message = 'That location is outside Bandung.';
+  fakeApi.failOnce('updateShop', new FakeApiError(422, { message, fields: { lat: message } }));
+  await renderScreen(ShopLocationScreen, { user });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Save location' }));
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});

@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  ButtonRow,
+  Footer,
+  FormTextField,
+  QueryView,
+  Screen,
+  ScrollBody,
+  StackHeader,
+} from '../../../components';
+import { DiscardSheet } from '../../../components/forms/DiscardSheet';
+import { MapView } from '../../../components/map/MapView';
+import { PlaceSearch } from '../../../components/map/PlaceSearch';
+import { useShop, useUpdateShop } from '../../../queries/shop';
+import { showFormErrors } from '../../../services/api/errors';
+import type { ShopResponse } from '../../../services/api/generated';
+import type { SelectedPlace } from '../../../utils/point';
+import { PinStep } from '../../address/PinStep';
+import { MediaCard } from './MediaCard';
+import { useEditorExit } from './useEditorExit';
+
+type Step = { name: 'search'; place?: SelectedPlace } | { name: 'pin' | 'details'; place: SelectedPlace };
+
+function getFirstStep({ lat, lng, addressText }: ShopResponse): Step {
+  if (lat === null || lng === null) return { name: 'search' };
+  return { name: 'details', place: { lat, lng, name: addressText, district: '' } };
+}
+
+function LocationSteps({ shop }: { shop: ShopResponse }) {
+  const { t } = useTranslation();
+  const update = useUpdateShop();
+  const [step, setStep] = useState(() => getFirstStep(shop));
+  const form = useForm({ defaultValues: { addressText: shop.addressText } });
+  const hasMoved = step.place !== undefined && (step.place.lat !== shop.lat || step.place.lng !== shop.lng);
+  const { guard, leaveAfterSave } = useEditorExit(form.formState.isDirty || hasMoved);
+
+  function selectPlace(place: SelectedPlace): void {
+    form.setValue('addressText', [place.name, place.district].filter(Boolean).join(', '));
+    setStep({ name: 'pin', place });
+  }
+
+  const submitForm = form.handleSubmit(({ addressText }) =>
+    update.mutate(
+      { addressText, lat: step.place?.lat, lng: step.place?.lng },
+      { onSuccess: leaveAfterSave, onError: (error) => showFormErrors(error, form, { lat: 'addressText' }) },
+    ),
+  );
+
+  return (
+    <>
+      {step.name === 'search' && <PlaceSearch near={step.place} onSelect={selectPlace} />}
+      {step.name === 'pin' && (
+        <PinStep initialPlace={step.place} onConfirm={(place) => setStep({ name: 'details', place })} />
+      )}
+      {step.name === 'details' && (
+        <>
+          <ScrollBody>
+            <MediaCard
+              media={<MapView accessibilityLabel={t('partner.location.map')} pin={step.place} isInteractive={false} />}
+            >
+              <ButtonRow>
+                <Button
+                  variant="outline"
+                  size="small"
+                  label={t('address.form.movePin')}
+                  onPress={() => setStep({ ...step, name: 'pin' })}
+                />
+                <Button
+                  variant="outline"
+                  size="small"
+                  label={t('partner.location.search')}
+                  onPress={() => setStep({ ...step, name: 'search' })}
+                />
+              </ButtonRow>
+            </MediaCard>
+            <FormTextField
+              control={form.control}
+              name="addressText"
+              rules={{ required: t('common.field.required') }}
+              label={t('partner.location.address')}
+              hint={t('partner.location.addressHint')}
+              autoComplete="street-address"
+              autoCapitalize="words"
+              returnKeyType="done"
+              onSubmitEditing={submitForm}
+            />
+          </ScrollBody>
+          <Footer>
+            <Button
+              label={t('partner.location.save')}
+              onPress={submitForm}
+              isPending={update.isPending}
+              requiresConnection
+            />
+          </Footer>
+        </>
+      )}
+      <DiscardSheet guard={guard} />
+    </>
+  );
+}
+
+export function ShopLocationScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<StackHeader title={t('partner.location.editorTitle')} />}>
+      <QueryView query={useShop()}>{(shop) => <LocationSteps shop={shop} />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { buildUser, fakeApi, renderScreen } from '../../../../test';
+import { ShopProfileScreen } from './ShopProfileScreen';
+
+test('saves the name with the uploaded photo', async () => {
+  const { getCurrentRoute } = await renderScreen(ShopProfileScreen, { user: buildUser({ role: 'partner' }) });
+
+  await userEvent.paste(await screen.findByLabelText('Shop name'), 'Dago Wangi');
+  await userEvent.press(screen.getByRole('button', { name: 'Add photo: Shop photo' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Take photo' }));
+  await screen.findByText('Uploaded');
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
+  expect(fakeApi.getRequests('updateShop')[0]?.body).toEqual({ name: 'Dago Wangi', photoUrl: '/uploads/photo-1' });
+});
