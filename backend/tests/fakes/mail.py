@@ -7,3 +7,6 @@ class FakeMailer:
 
     async def send_mail(self, mail: Mail) -> None:
         self.sent_mails.append(mail)
+
+    async def check_connection(self) -> None:
+        pass

@@ -1,0 +1,74 @@
+from sqlalchemy import select
+
+from lipat.domain.accounts import DeletionBlockerKind
+from lipat.domain.orders.states import ACTIVE_STATUSES
+from lipat.domain.queue import QueueKind
+from lipat.domain.wallet import TransactionState
+from lipat.errors import ConflictError
+from lipat.models.order import Order
+from lipat.models.queue import QueueItem
+from lipat.models.user import User
+from lipat.models.wallet import WalletTxn
+from lipat.schemas.pagination import DEFAULT_PAGE_SIZE
+from lipat.schemas.users import DeletionBlocker
+from lipat.services.accounts.erasure import erase_personal_data
+from lipat.services.accounts.users import lock_user, match_own_orders
+from lipat.services.money.ledger import get_balance, lock_wallet
+from lipat.services.unit_of_work import UnitOfWork
+
+COMPLAINT_QUEUE_KINDS = (QueueKind.COMPLAINT, QueueKind.CLAIM, QueueKind.PROBLEM_REPORT)
+
+
+async def list_deletion_blockers(uow: UnitOfWork, user: User) -> list[DeletionBlocker]:
+    """Return at most `DEFAULT_PAGE_SIZE` blockers of each kind."""
+    blockers = [
+        *await _list_active_orders(uow, user),
+        *await _list_open_complaints(uow, user),
+        *await _list_pending_transactions(uow, user),
+    ]
+    if balance := await get_balance(uow, user.id):
+        blockers.append(DeletionBlocker(kind=DeletionBlockerKind.BALANCE, id=user.id, amount=balance))
+    return blockers
+
+
+async def delete_account(uow: UnitOfWork, user: User) -> None:
+    user = await lock_user(uow, user.id)
+    # The erasure updates these orders, and an order is always locked before a wallet.
+    await uow.session.execute(
+        select(Order.id).where(match_own_orders(user)).order_by(Order.id).with_for_update(key_share=True)
+    )
+    await lock_wallet(uow, user.id)
+    if blockers := await list_deletion_blockers(uow, user):
+        raise ConflictError(f"deletion_blocked_by_{blockers[0].kind}")
+    await erase_personal_data(uow, user)
+
+
+async def _list_active_orders(uow: UnitOfWork, user: User) -> list[DeletionBlocker]:
+    rows = await uow.session.execute(
+        select(Order.id, Order.code)
+        .where(match_own_orders(user), Order.status.in_(ACTIVE_STATUSES))
+        .order_by(Order.created_at, Order.id)
+        .limit(DEFAULT_PAGE_SIZE)
+    )
+    return [DeletionBlocker(kind=DeletionBlockerKind.ACTIVE_ORDER, id=id, order_code=code) for id, code in rows]
+
+
+async def _list_open_complaints(uow: UnitOfWork, user: User) -> list[DeletionBlocker]:
+    rows = await uow.session.execute(
+        select(QueueItem.subject_id, Order.code)
+        .join(Order)
+        .where(QueueItem.user_id == user.id, QueueItem.kind.in_(COMPLAINT_QUEUE_KINDS), QueueItem.closed_at.is_(None))
+        .order_by(QueueItem.due_at, QueueItem.id)
+        .limit(DEFAULT_PAGE_SIZE)
+    )
+    return [DeletionBlocker(kind=DeletionBlockerKind.OPEN_COMPLAINT, id=id, order_code=code) for id, code in rows]
+
+
+async def _list_pending_transactions(uow: UnitOfWork, user: User) -> list[DeletionBlocker]:
+    rows = await uow.session.execute(
+        select(WalletTxn.id, WalletTxn.amount)
+        .where(WalletTxn.user_id == user.id, WalletTxn.state == TransactionState.PENDING)
+        .order_by(WalletTxn.created_at, WalletTxn.id)
+        .limit(DEFAULT_PAGE_SIZE)
+    )
+    return [DeletionBlocker(kind=DeletionBlockerKind.PENDING_TRANSACTION, id=id, amount=amount) for id, amount in rows]

@@ -1,0 +1,101 @@
+from uuid import uuid4
+
+from lipat.domain.queue import QueueKind
+from lipat.models.queue import QueueItem
+from lipat.services.queue import open_queue_item
+from tests.support.client import read_error, read_json
+from tests.support.wallets import post_topup, post_withdrawal
+
+
+async def list_blockers(client):
+    return await client.list_items("/me/deletion-blockers")
+
+
+async def test_a_balance_blocks_deletion(customer):
+    assert read_error(await customer.delete("/me")) == (409, "deletion_blocked_by_balance")
+
+
+async def test_an_active_order_blocks_each_of_its_parties(orders, customer, partner, courier):
+    await orders.create_order("courier_assigned")
+
+    errors = {read_error(await client.delete("/me")) for client in (customer, partner, courier)}
+
+    assert errors == {(409, "deletion_blocked_by_active_order")}
+
+
+async def test_a_pending_topup_blocks_deletion(factory):
+    customer = await factory.create_customer(balance=0)
+    await post_topup(customer)
+
+    assert read_error(await customer.delete("/me")) == (409, "deletion_blocked_by_pending_transaction")
+
+
+async def test_a_pending_withdrawal_of_the_whole_balance_blocks_deletion(customer):
+    await post_withdrawal(customer, 20_000)
+
+    assert read_error(await customer.delete("/me")) == (409, "deletion_blocked_by_pending_transaction")
+
+
+async def test_an_open_complaint_blocks_deletion(orders, customer, runtime):
+    order = await orders.create_order("completed")
+    async with runtime.begin_work() as uow:
+        await open_queue_item(
+            uow, QueueKind.COMPLAINT, uuid4(), user_id=customer.user.id, order_id=order["id"], due_at=uow.now
+        )
+
+    assert read_error(await customer.delete("/me")) == (409, "deletion_blocked_by_open_complaint")
+
+
+async def test_each_blocker_is_listed_with_its_subject(orders, customer):
+    order = await orders.create_order()
+    topup = read_json(await post_topup(customer))
+
+    assert await list_blockers(customer) == [
+        {"kind": "active_order", "id": order["id"], "orderCode": order["code"], "amount": None},
+        {"kind": "pending_transaction", "id": topup["id"], "orderCode": None, "amount": 50_000},
+        {"kind": "balance", "id": str(customer.user.id), "orderCode": None, "amount": 20_000},
+    ]
+
+
+async def test_the_orders_of_others_do_not_block_an_operator(orders, operator):
+    await orders.create_order()
+
+    assert await list_blockers(operator) == []
+
+
+async def test_a_deleted_account_has_no_session_and_cannot_sign_in(accounts):
+    client = await accounts.sign_up()
+
+    await client.delete("/me")
+
+    assert read_error(await client.get("/me")) == (401, "unauthenticated")
+    assert read_error(await accounts.post_sign_in()) == (401, "credentials_incorrect")
+
+
+async def test_the_phone_of_a_deleted_account_can_sign_up_again(accounts):
+    await (await accounts.sign_up()).delete("/me")
+
+    assert (await accounts.post_sign_up()).status_code == 201
+
+
+async def test_a_deleted_applicant_leaves_the_queue(accounts, factory):
+    await (await accounts.sign_up(role="partner")).delete("/me")
+
+    assert await factory.list_entities(QueueItem, closed_at=None) == []
+
+
+async def test_an_operator_cannot_find_or_reinstate_a_deleted_account(accounts, operator):
+    client = await accounts.sign_up()
+    await client.delete("/me")
+
+    assert await operator.list_items("/operator/people", role="customer") == []
+    assert (await operator.post(f"/operator/people/{client.user_id}/reinstate")).status_code == 404
+
+
+async def test_a_deleted_shop_is_not_listed(partner, customer):
+    position = {"lat": customer.address.lat, "lng": customer.address.lng}
+    assert len(await customer.list_items("/partners", **position)) == 1
+
+    await partner.delete("/me")
+
+    assert await customer.list_items("/partners", **position) == []
