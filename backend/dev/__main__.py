@@ -25,6 +25,7 @@ cli.command("export-api")(write_api_files)
 def serve_api(reset: bool = False, reload: bool = False) -> None:
     """Start the server with stand-ins, on a database that is created and seeded if it is absent."""
     settings = Settings()
+    _build_missing_region()
     prepare_database(settings, reset=reset)
     print(f"\nServer: http://localhost:{settings.port}\n\nTest logins:")
     for login in LOGINS:
@@ -46,6 +47,7 @@ def serve_api(reset: bool = False, reload: bool = False) -> None:
 @cli.command("reset")
 def reset_database() -> None:
     """Replace the development database with a freshly seeded one."""
+    _build_missing_region()
     prepare_database(Settings(), reset=True)
 
 
@@ -59,11 +61,14 @@ def build_region(source: Path, name: str | None = None, time_zone: str | None = 
 @cli.command("prepare-region")
 def prepare_region() -> None:
     """Copy the region's tiles into the app, after building the default region if there is none."""
-    tiles_path = Settings().region_directory / TILES_FILE_NAME
-    if not tiles_path.exists():
-        production_cli.build_region(DEFAULT_REGION_SOURCE)
+    _build_missing_region()
     APP_ASSET_DIRECTORY.mkdir(parents=True, exist_ok=True)
-    shutil.copy2(tiles_path, APP_ASSET_DIRECTORY)
+    shutil.copy2(Settings().region_directory / TILES_FILE_NAME, APP_ASSET_DIRECTORY)
+
+
+def _build_missing_region() -> None:
+    if not (Settings().region_directory / TILES_FILE_NAME).exists():
+        production_cli.build_region(DEFAULT_REGION_SOURCE)
 
 
 if __name__ == "__main__":

@@ -1,56 +1,48 @@
-from passlib.context import CryptContext
+"""Seeds an invented week in Bandung through the real services."""
 
-from dev.accounts import LOGINS
+from dataclasses import replace
+from datetime import UTC, datetime, timedelta
+
+from sqlalchemy import update
+
+from dev.seed.current_orders import seed_current_orders
+from dev.seed.main_customer import seed_main_customer
+from dev.seed.marketplace import Marketplace
+from dev.seed.order_script import ReplayClock
+from dev.seed.past_orders import seed_past_orders
+from dev.seed.people import seed_couriers, seed_customers, seed_operators
+from dev.seed.queue import seed_queue
+from dev.seed.shops import seed_shops
 from lipat.config import Settings
-from lipat.domain.catalog import ServiceKind, ServiceUnit
-from lipat.domain.users import Role, UserStatus
 from lipat.gateways.registry import create_gateways
 from lipat.geo.region import load_region
-from lipat.models.address import Address
-from lipat.models.partner import Partner, Service
-from lipat.models.user import User
+from lipat.models.notification import Notification
 from lipat.services.unit_of_work import Runtime
+from tests.fakes.mail import FakeMailer
+from tests.fakes.payment_gateway import FakePaymentGateway
+
+UNREAD_PERIOD = timedelta(minutes=90)
 
 
 async def seed_week(settings: Settings) -> None:
-    runtime = Runtime(settings, create_gateways(settings), load_region(settings.region_directory))
+    clock = ReplayClock(present=datetime.now(UTC))
+    gateways = replace(create_gateways(settings), clock=clock, mailer=FakeMailer(), payment=FakePaymentGateway())
+    runtime = Runtime(settings, gateways, load_region(settings.region_directory))
     async with runtime.begin_work() as uow:
-        for i, login in enumerate(LOGINS):
-            h = CryptContext(["bcrypt_sha256"], bcrypt_sha256__rounds=4).hash(login.password)
-            user = await uow.insert_entity(
-                User(
-                    role=login.role,
-                    status=UserStatus.ACTIVE,
-                    name=login.identifier.split("@")[0].title(),
-                    email=login.identifier,
-                    phone=f"+628125550010{i}",
-                    password_hash=h,
-                    vehicle_plate="D 4821 ABK" if login.role is Role.COURIER else None,
-                )
-            )
-            if login.role is Role.CUSTOMER:
-                uow.add_entity(
-                    Address(user_id=user.id, label="Home", text="Jl. Dipati Ukur No. 35", lat=-6.8915, lng=107.617)
-                )
-            if login.role is Role.PARTNER:
-                shop = await uow.insert_entity(
-                    Partner(
-                        owner_user_id=user.id,
-                        name=["Dago Bersih", "Kiloan Melati"][i % 2],
-                        lat=-6.899,
-                        lng=107.627,
-                        address_text="Jl. Surapati No. 88",
-                        is_open=True,
-                        hours=[{"weekday": d, "opens": "00:00", "closes": "00:00"} for d in range(7)],
-                    )
-                )
-                uow.add_entity(
-                    Service(
-                        partner_id=shop.id,
-                        kind=ServiceKind.WASH_FOLD,
-                        unit=ServiceUnit.KG,
-                        unit_price=7000,
-                        turnaround_hours=24,
-                    )
-                )
+        clock.rewind_time(days=30)
+        operators = await seed_operators(uow)
+        marketplace = Marketplace(
+            clock=clock,
+            operators=operators,
+            customers=await seed_customers(uow),
+            couriers=await seed_couriers(uow, operators[0]),
+            shops=await seed_shops(uow, operators[0]),
+        )
+        await seed_past_orders(uow, marketplace)
+        await seed_main_customer(uow, marketplace)
+        await seed_queue(uow, marketplace)
+        await seed_current_orders(uow, marketplace)
+        await uow.session.execute(
+            update(Notification).where(Notification.created_at < clock.present - UNREAD_PERIOD).values(read=True)
+        )
     await runtime.engine.dispose()

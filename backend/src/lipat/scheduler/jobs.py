@@ -1,4 +1,4 @@
-"""Periodic work. Each job finds its due rows in the database, so every worker may run it and a restart loses nothing."""
+"""Periodic work. Each job finds its due rows in the database, so any worker may run it and a restart loses nothing."""
 
 from collections.abc import Awaitable, Callable
 from datetime import UTC, datetime

@@ -1,3 +1,4 @@
+import re
 import secrets
 
 # Without 0, O, 1, I and L, which are confused on a handwritten bag label.
@@ -15,7 +16,7 @@ def generate_order_code(collision_count: int) -> str:
 
 def normalize_order_code(text: str) -> str:
     """Return the code that `text` means, so that `4k7q` and `lp 4K7Q` both give `LP-4K7Q`."""
-    characters = "".join(character for character in text.upper() if character.isalnum())
+    characters = re.sub(r"[\s#–-]", "", text.upper())
     return ORDER_CODE_PREFIX + characters.removeprefix("LP")
 
 

@@ -23,6 +23,14 @@ def upgrade() -> None:
             sa.Enum("pending", "active", "suspended", name="userstatus", native_enum=False, length=40),
             nullable=False,
         ),
+        sa.Column("status_note", sa.Text(), nullable=True),
+        sa.Column(
+            "application_status",
+            sa.Enum(
+                "draft", "submitted", "rejected", "approved", name="applicationstatus", native_enum=False, length=40
+            ),
+            nullable=True,
+        ),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=True),
         sa.Column("email", sa.Text(), nullable=True),
@@ -37,11 +45,23 @@ def upgrade() -> None:
         sa.Column("vehicle_plate", sa.Text(), nullable=True),
         sa.Column("is_online", sa.Boolean(), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "to_tsvector('simple', regexp_replace(name || ' ' || coalesce(email, '') || ' ' || coalesce(phone, ''), '\\W|_', ' ', 'g'))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
     )
     op.create_index(op.f("ix_users_created_at_id"), "users", ["created_at", "id"], unique=False)
+    op.create_index(op.f("ix_users_role_created_at_id"), "users", ["role", "created_at", "id"], unique=False)
+    op.create_index(op.f("ix_users_search_vector"), "users", ["search_vector"], unique=False, postgresql_using="gin")
+    op.create_index(op.f("ix_users_status_created_at_id"), "users", ["status", "created_at", "id"], unique=False)
     op.create_table(
         "addresses",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -87,9 +107,17 @@ def upgrade() -> None:
         sa.Column("order_id", sa.Uuid(), nullable=True),
         sa.Column("transaction_id", sa.Uuid(), nullable=True),
         sa.Column("complaint_id", sa.Uuid(), nullable=True),
+        sa.Column("sender_id", sa.Uuid(), nullable=True),
         sa.Column("read", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_sender_id_order_id"),
+        "notifications",
+        ["sender_id", "order_id"],
+        unique=False,
+        postgresql_where=sa.text("sender_id IS NOT NULL"),
     )
     op.create_index(
         "ix_notifications_unread", "notifications", ["user_id"], unique=False, postgresql_where=sa.text("NOT read")
@@ -97,6 +125,22 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_notifications_user_id_created_at_id"), "notifications", ["user_id", "created_at", "id"], unique=False
     )
+    op.create_table(
+        "one_time_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("identifier", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("replaceable_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_one_time_codes_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_one_time_codes")),
+        sa.UniqueConstraint("identifier", name=op.f("uq_one_time_codes_identifier")),
+    )
+    op.create_index(op.f("ix_one_time_codes_expires_at"), "one_time_codes", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_one_time_codes_user_id"), "one_time_codes", ["user_id"], unique=False)
     op.create_table(
         "partners",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -106,6 +150,7 @@ def upgrade() -> None:
         sa.Column("photo_url", sa.Text(), nullable=True),
         sa.Column("lat", sa.Double(), nullable=True),
         sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("position_version", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("address_text", sa.Text(), nullable=False),
         sa.Column("hours", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("is_open", sa.Boolean(), nullable=False),
@@ -115,6 +160,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_partners")),
         sa.UniqueConstraint("owner_user_id", name=op.f("uq_partners_owner_user_id")),
     )
+    op.create_index(op.f("ix_partners_position_version"), "partners", ["position_version"], unique=False)
     op.create_table(
         "uploads",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -124,6 +170,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_uploads")),
     )
     op.create_index(op.f("ix_uploads_owner_id"), "uploads", ["owner_id"], unique=False)
+    op.create_table(
+        "wallets",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("balance", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint("balance >= 0", name=op.f("ck_wallets_balance_not_negative")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_wallets_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_wallets")),
+    )
     op.create_table(
         "services",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -151,8 +205,8 @@ def upgrade() -> None:
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(["partner_id"], ["partners.id"], name=op.f("fk_services_partner_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_services")),
+        sa.UniqueConstraint("partner_id", "kind", "is_express", name=op.f("uq_services_partner_id_kind_is_express")),
     )
-    op.create_index(op.f("ix_services_partner_id"), "services", ["partner_id"], unique=False)
     op.create_table(
         "orders",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -394,6 +448,75 @@ def upgrade() -> None:
     op.create_index(op.f("ix_audit_entries_created_at_id"), "audit_entries", ["created_at", "id"], unique=False)
     op.create_index(op.f("ix_audit_entries_order_id"), "audit_entries", ["order_id"], unique=False)
     op.create_table(
+        "charges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ref", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "succeeded",
+                "failed",
+                "abandoned",
+                "credited",
+                name="chargestate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("checkout_url", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_poll_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_charges_order_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_charges_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_charges")),
+        sa.UniqueConstraint("ref", name=op.f("uq_charges_ref")),
+    )
+    op.create_index(
+        op.f("ix_charges_next_poll_at"),
+        "charges",
+        ["next_poll_at"],
+        unique=False,
+        postgresql_where=sa.text("next_poll_at IS NOT NULL"),
+    )
+    op.create_index(
+        "uq_charges_pending_order", "charges", ["order_id"], unique=True, postgresql_where=sa.text("state = 'pending'")
+    )
+    op.create_table(
+        "chat_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("image_url", sa.Text(), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_chat_messages_order_id")),
+        sa.ForeignKeyConstraint(["recipient_id"], ["users.id"], name=op.f("fk_chat_messages_recipient_id")),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_chat_messages_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_messages")),
+        sa.UniqueConstraint(
+            "sender_id", "order_id", "client_id", name=op.f("uq_chat_messages_sender_id_order_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_chat_messages_order_id_created_at_id"), "chat_messages", ["order_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        "ix_chat_messages_unread",
+        "chat_messages",
+        ["recipient_id", "order_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_table(
         "courier_jobs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -426,6 +549,12 @@ def upgrade() -> None:
         ["due_at", "id"],
         unique=False,
         postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_table(
+        "open_chats",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_open_chats_order_id")),
+        sa.PrimaryKeyConstraint("order_id", name=op.f("pk_open_chats")),
     )
     op.create_table(
         "order_events",
@@ -516,6 +645,24 @@ def upgrade() -> None:
         sa.Column("wallet_amount", sa.BigInteger(), nullable=False),
         sa.Column("external_amount", sa.BigInteger(), nullable=False),
         sa.Column("external_ref", sa.Text(), nullable=True),
+        sa.Column("checkout_url", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "declined",
+                "cancelled",
+                "expired",
+                "operator_rejected",
+                name="failurereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("refunded_amount", sa.BigInteger(), nullable=False),
+        sa.Column("claim_payout_amount", sa.BigInteger(), nullable=False),
         sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_payments_order_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
         sa.UniqueConstraint("order_id", name=op.f("uq_payments_order_id")),
@@ -627,9 +774,125 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_upload_attachments_order_id"), "upload_attachments", ["order_id"], unique=False)
     op.create_index(op.f("ix_upload_attachments_upload_id"), "upload_attachments", ["upload_id"], unique=False)
+    op.create_table(
+        "wallet_transactions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "topup",
+                "payment",
+                "refund",
+                "claim_payout",
+                "earning",
+                "withdrawal",
+                name="transactiontype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("external", "bank_transfer", "internal", name="transactionmethod", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum("pending", "done", "rejected", name="transactionstate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("settled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "declined",
+                "cancelled",
+                "expired",
+                "operator_rejected",
+                name="failurereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("charge_id", sa.Uuid(), nullable=True),
+        sa.Column("complaint_id", sa.Uuid(), nullable=True),
+        sa.Column("original_transaction_id", sa.Uuid(), nullable=True),
+        sa.Column("bank_code", sa.Text(), nullable=True),
+        sa.Column("account_number", sa.Text(), nullable=True),
+        sa.Column("account_holder", sa.Text(), nullable=True),
+        sa.Column("receipt_photo_url", sa.Text(), nullable=True),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_wallet_transactions_amount_positive")),
+        sa.ForeignKeyConstraint(["charge_id"], ["charges.id"], name=op.f("fk_wallet_transactions_charge_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_wallet_transactions_order_id")),
+        sa.ForeignKeyConstraint(
+            ["original_transaction_id"],
+            ["wallet_transactions.id"],
+            name=op.f("fk_wallet_transactions_original_transaction_id"),
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_wallet_transactions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_wallet_transactions")),
+        sa.UniqueConstraint("original_transaction_id", name=op.f("uq_wallet_transactions_original_transaction_id")),
+        sa.UniqueConstraint("reference", name=op.f("uq_wallet_transactions_reference")),
+    )
+    op.create_index(op.f("ix_wallet_transactions_charge_id"), "wallet_transactions", ["charge_id"], unique=False)
+    op.create_index(
+        op.f("ix_wallet_transactions_created_at_id"), "wallet_transactions", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_wallet_transactions_expires_at"),
+        "wallet_transactions",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("expires_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_wallet_transactions_order_id"), "wallet_transactions", ["order_id"], unique=False)
+    op.create_index(
+        "ix_wallet_transactions_pending",
+        "wallet_transactions",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("state = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_wallet_transactions_user_id_created_at_id"),
+        "wallet_transactions",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_wallet_transactions_user_id_type_created_at_id"),
+        "wallet_transactions",
+        ["user_id", "type", "created_at", "id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_wallet_transactions_user_id_type_created_at_id"), table_name="wallet_transactions")
+    op.drop_index(op.f("ix_wallet_transactions_user_id_created_at_id"), table_name="wallet_transactions")
+    op.drop_index(
+        "ix_wallet_transactions_pending",
+        table_name="wallet_transactions",
+        postgresql_where=sa.text("state = 'pending'"),
+    )
+    op.drop_index(op.f("ix_wallet_transactions_order_id"), table_name="wallet_transactions")
+    op.drop_index(
+        op.f("ix_wallet_transactions_expires_at"),
+        table_name="wallet_transactions",
+        postgresql_where=sa.text("expires_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_wallet_transactions_created_at_id"), table_name="wallet_transactions")
+    op.drop_index(op.f("ix_wallet_transactions_charge_id"), table_name="wallet_transactions")
+    op.drop_table("wallet_transactions")
     op.drop_index(op.f("ix_upload_attachments_upload_id"), table_name="upload_attachments")
     op.drop_index(op.f("ix_upload_attachments_order_id"), table_name="upload_attachments")
     op.drop_table("upload_attachments")
@@ -649,6 +912,7 @@ def downgrade() -> None:
     op.drop_table("payments")
     op.drop_index(op.f("ix_order_events_order_id"), table_name="order_events")
     op.drop_table("order_events")
+    op.drop_table("open_chats")
     op.drop_index(
         op.f("ix_courier_jobs_due_at_id"), table_name="courier_jobs", postgresql_where=sa.text("state = 'open'")
     )
@@ -656,6 +920,14 @@ def downgrade() -> None:
         op.f("ix_courier_jobs_courier_id"), table_name="courier_jobs", postgresql_where=sa.text("state = 'assigned'")
     )
     op.drop_table("courier_jobs")
+    op.drop_index("ix_chat_messages_unread", table_name="chat_messages", postgresql_where=sa.text("read_at IS NULL"))
+    op.drop_index(op.f("ix_chat_messages_order_id_created_at_id"), table_name="chat_messages")
+    op.drop_table("chat_messages")
+    op.drop_index("uq_charges_pending_order", table_name="charges", postgresql_where=sa.text("state = 'pending'"))
+    op.drop_index(
+        op.f("ix_charges_next_poll_at"), table_name="charges", postgresql_where=sa.text("next_poll_at IS NOT NULL")
+    )
+    op.drop_table("charges")
     op.drop_index(op.f("ix_audit_entries_order_id"), table_name="audit_entries")
     op.drop_index(op.f("ix_audit_entries_created_at_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
@@ -671,13 +943,22 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_orders_courier_id_created_at_id"), table_name="orders")
     op.drop_index(op.f("ix_orders_address_id"), table_name="orders")
     op.drop_table("orders")
-    op.drop_index(op.f("ix_services_partner_id"), table_name="services")
     op.drop_table("services")
+    op.drop_table("wallets")
     op.drop_index(op.f("ix_uploads_owner_id"), table_name="uploads")
     op.drop_table("uploads")
+    op.drop_index(op.f("ix_partners_position_version"), table_name="partners")
     op.drop_table("partners")
+    op.drop_index(op.f("ix_one_time_codes_user_id"), table_name="one_time_codes")
+    op.drop_index(op.f("ix_one_time_codes_expires_at"), table_name="one_time_codes")
+    op.drop_table("one_time_codes")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_index("ix_notifications_unread", table_name="notifications", postgresql_where=sa.text("NOT read"))
+    op.drop_index(
+        op.f("ix_notifications_sender_id_order_id"),
+        table_name="notifications",
+        postgresql_where=sa.text("sender_id IS NOT NULL"),
+    )
     op.drop_table("notifications")
     op.drop_table("idempotency_keys")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
@@ -685,5 +966,8 @@ def downgrade() -> None:
     op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_addresses_user_id"), table_name="addresses")
     op.drop_table("addresses")
+    op.drop_index(op.f("ix_users_status_created_at_id"), table_name="users")
+    op.drop_index(op.f("ix_users_search_vector"), table_name="users", postgresql_using="gin")
+    op.drop_index(op.f("ix_users_role_created_at_id"), table_name="users")
     op.drop_index(op.f("ix_users_created_at_id"), table_name="users")
     op.drop_table("users")

@@ -21,7 +21,7 @@ async def list_orders(uow: UnitOfWork, user: User, request: OrderListRequest) ->
     if request.query:
         query = query.where(
             or_(
-                Order.code.startswith(normalize_order_code(request.query)),
+                Order.code.startswith(normalize_order_code(request.query), autoescape=True),
                 Order.customer.has(User.name.icontains(request.query, autoescape=True)),
             )
         )

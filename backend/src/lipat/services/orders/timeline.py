@@ -26,8 +26,10 @@ async def record_event(
 ) -> None:
     """Append an event, whose `evidence` are `OrderEvent` columns, and move the order to `status` if one is given."""
     if status is not None and status is not order.status:
-        await clear_overdue_flag(uow, order, actor)
         order.status = status
+        # An order that missed its ready time is still late when washing starts.
+        if status is not OrderStatus.WASHING:
+            await clear_overdue_flag(uow, order, actor)
     uow.add_entity(
         OrderEvent(
             order_id=order.id,
