@@ -2,6 +2,7 @@ from datetime import date, datetime
 from uuid import UUID
 
 from lipat.domain.catalog import ServiceKind, ServiceUnit
+from lipat.domain.earnings import EarningsPeriod
 from lipat.domain.payments import FailureReason
 from lipat.domain.users import Role
 from lipat.domain.wallet import TransactionMethod, TransactionState, TransactionType
@@ -87,6 +88,7 @@ class EarningsBucket(Schema):
 
 
 class EarningsResponse(Schema):
+    period: EarningsPeriod
     start_date: date
     end_date: date
     total: int

@@ -49,8 +49,7 @@ class TopupRequest(Schema):
 
 
 class TransferReceiptRequest(Schema):
-    photo_url: PhotoUrl | None
-    """Null removes the photo."""
+    photo_url: PhotoUrl
 
 
 class WithdrawalRequest(Schema):

@@ -115,6 +115,8 @@ async def test_receipt_photo_is_shared_with_operators_only(customer, courier, op
 )
 async def test_topup_of_another_customer_is_not_found(factory, topup, method, path):
     other_customer = await factory.create_customer()
-    response = await other_customer.request(method, f"/wallet/{path.format(topup['id'])}", json={"photoUrl": None})
+    response = await other_customer.request(
+        method, f"/wallet/{path.format(topup['id'])}", json={"photoUrl": "/uploads/1"}
+    )
 
     assert read_error(response) == (404, "transaction_not_found")

@@ -25,6 +25,8 @@ type PagedListProps<Item> = {
   /** Consecutive items with an equal label form one group under that label. */
   getGroupLabel?: (item: Item) => string;
   getItemKey?: (item: Item) => string;
+  /** Replaces the refetch of `query` on a pull gesture, for a `header` with data of its own. */
+  onRefresh?: () => Promise<unknown>;
 };
 
 function NextPageStatus({ query }: { query: UseInfiniteQueryResult<unknown, unknown> }) {
@@ -46,9 +48,10 @@ export function PagedList<Item extends { id: string | number }>({
   skeleton = <SkeletonList variant={variant} />,
   getGroupLabel,
   getItemKey = (item) => String(item.id),
+  onRefresh = query.refetch,
 }: PagedListProps<Item>) {
   const paddingBottom = useContentBottomPadding();
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(onRefresh);
   const items = useMemo(() => getPageItems(query.data), [query.data]);
 
   function renderCell({ item, index }: ListRenderItemInfo<Item>): ReactElement {

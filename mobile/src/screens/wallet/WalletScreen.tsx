@@ -1,3 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, ChipGroup, EmptyState, ListRow, Screen } from '../../components';
+import { getPageItems } from '../../queries/cursorQuery';
+import { useTransactions, useWallet } from '../../queries/wallet';
+import type { TransactionType } from '../../services/api/generated';
+import { TransactionList } from './history/TransactionList';
+import { PendingTopupCard } from './topup/PendingTopupCard';
+import { WalletHeader } from './WalletHeader';
+
+const FILTERS = ['all', 'topups', 'payments', 'refunds', 'withdrawals'] as const;
+type Filter = (typeof FILTERS)[number];
+
+const TYPES_BY_FILTER: Record<Filter, TransactionType[] | undefined> = {
+  all: undefined,
+  topups: ['topup'],
+  payments: ['payment'],
+  refunds: ['refund', 'claim_payout'],
+  withdrawals: ['withdrawal'],
+};
+
 export function WalletScreen() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [filter, setFilter] = useState<Filter>('all');
+  const wallet = useWallet().data;
+  const [pendingTopup] = getPageItems(useTransactions({ type: ['topup'], state: 'pending', limit: 1 }).data);
+
+  const listHeader = (
+    <>
+      {pendingTopup && <PendingTopupCard topup={pendingTopup} />}
+      {wallet && wallet.balance > 0 && (
+        <Card>
+          <ListRow
+            icon="arrow-up"
+            title={t('wallet.withdraw')}
+            subtitle={t('wallet.withdrawHint')}
+            onPress={() => navigation.navigate('Withdraw')}
+          />
+        </Card>
+      )}
+      <ChipGroup
+        label={t('wallet.history.filter')}
+        options={FILTERS.map((value) => ({ value, label: t(`wallet.history.filters.${value}`) }))}
+        value={filter}
+        onChange={setFilter}
+      />
+    </>
+  );
+  const emptyState =
+    filter === 'all' ? (
+      <EmptyState
+        illustration="wallet"
+        title={t('wallet.history.emptyTitle')}
+        message={t('wallet.history.emptyMessage')}
+        action={{ label: t('wallet.history.firstTopup'), onPress: () => navigation.navigate('TopUp') }}
+      />
+    ) : (
+      <EmptyState
+        illustration="search"
+        title={t('wallet.history.noMatchTitle')}
+        message={t('wallet.history.noMatchMessage')}
+        action={{ label: t('wallet.history.showAll'), onPress: () => setFilter('all') }}
+        isCompact
+      />
+    );
+
+  return (
+    <Screen header={<WalletHeader wallet={wallet} />}>
+      <TransactionList types={TYPES_BY_FILTER[filter]} header={listHeader} empty={emptyState} />
+    </Screen>
+  );
 }

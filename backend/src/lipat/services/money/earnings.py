@@ -38,6 +38,7 @@ async def summarize_earnings(uow: UnitOfWork, user: User, period: EarningsPeriod
     amount_by_date = {start_date: int(amount) for start_date, amount in rows}
     order_count = await uow.session.scalar(select(func.count(WalletTxn.order_id.distinct())).where(*conditions))
     return EarningsResponse(
+        period=period,
         start_date=bucket_dates[0],
         end_date=today,
         total=sum(amount_by_date.values()),

@@ -58,11 +58,10 @@ async def cancel_topup(uow: UnitOfWork, customer: User, topup_id: UUID) -> Walle
     return await get_transaction(uow, customer, topup_id)
 
 
-async def set_transfer_receipt(uow: UnitOfWork, customer: User, topup_id: UUID, photo_url: str | None) -> WalletTxn:
+async def set_transfer_receipt(uow: UnitOfWork, customer: User, topup_id: UUID, photo_url: str) -> WalletTxn:
     topup = await lock_transfer(uow, topup_id, TransactionType.TOPUP, WalletTxn.user_id == customer.id)
     check_pending(topup)
-    if photo_url is not None:
-        await attach_photo(uow, customer, photo_url, PhotoPurpose.TRANSFER_RECEIPT, field="photoUrl")
+    await attach_photo(uow, customer, photo_url, PhotoPurpose.TRANSFER_RECEIPT, field="photoUrl")
     topup.receipt_photo_url = photo_url
     publish_change(uow, Role.OPERATOR, Resource.QUEUE)
     return await get_transaction(uow, customer, topup_id)

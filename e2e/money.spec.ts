@@ -1,0 +1,71 @@
+import type { Page } from '@playwright/test';
+
+import { topUpBalance } from './support/money';
+import { expect, test } from './support/orders';
+
+/** Presses the app's `buttonName`, then `answer` on the checkout page that it opens. */
+async function answerCheckout(page: Page, buttonName: string, answer: 'Pay' | 'Decline'): Promise<void> {
+  const checkoutPromise = page.context().waitForEvent('page');
+  await page.getByRole('button', { name: buttonName }).click();
+  const checkout = await checkoutPromise;
+  await checkout.getByRole('button', { name: answer }).click();
+  await expect(checkout.getByText('You can go back to Lipat.')).toBeVisible();
+  await checkout.close();
+}
+
+test('a declined external payment returns the applied balance', async ({ orders, openApp, server }) => {
+  const { order, customer } = await orders.arrangeOrder('weighed');
+  await topUpBalance(customer, 20_000, server.url);
+  const page = await openApp(customer, { path: `orders/${order.id}/pay` });
+  await expect(page.getByText('Balance Rp20,000')).toBeVisible();
+  await expect(page.getByText('To pay Rp14,400', { exact: true })).toBeVisible();
+
+  await answerCheckout(page, 'Pay now', 'Decline');
+
+  await expect(page.getByText('Rp20,000 is back in your balance.')).toBeVisible();
+  expect(await customer.api.getWallet()).toEqual({ balance: 20_000, heldAmount: 0 });
+});
+
+test('a payment that is pending when the app starts can be finished', async ({ orders, openApp, server }) => {
+  const { order, customer } = await orders.arrangeOrder('weighed');
+  await topUpBalance(customer, 20_000, server.url);
+  await customer.api.payOrder({ path: { id: order.id }, body: { walletAmount: 20_000 } });
+  const page = await openApp(customer, { path: `orders/${order.id}/pay` });
+
+  await answerCheckout(page, 'Open payment page', 'Pay');
+
+  await expect(page.getByRole('heading', { name: 'Paid, thank you' })).toBeVisible();
+  expect(await customer.api.getWallet()).toEqual({ balance: 0, heldAmount: 0 });
+});
+
+test('a bank top-up is pending until an operator approves it', async ({ signIn, signUp, openApp }) => {
+  const customer = await signUp();
+  const page = await openApp(customer, { path: 'wallet' });
+  await page.getByRole('button', { name: 'Top up', exact: true }).click();
+  await page.getByRole('textbox', { name: 'Amount' }).fill('Rp50.000');
+  await page.getByRole('radio', { name: 'BCA' }).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await expect(page.getByText('Pending', { exact: true }).filter({ visible: true })).toBeVisible();
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  const operator = await signIn('operator');
+  const [topup] = (await customer.api.listTransactions()).items;
+  await operator.api.approveTopup({ path: { id: topup?.id ?? '' } });
+
+  await expect(page.getByText('Rp50,000 was added to your balance.')).toBeVisible();
+  await expect(page.getByText('Rp50,000', { exact: true })).toBeVisible();
+});
+
+test('a withdrawal holds the amount until it is transferred', async ({ signUp, openApp, server }) => {
+  const customer = await signUp();
+  await topUpBalance(customer, 20_000, server.url);
+  const page = await openApp(customer, { path: 'wallet/withdraw' });
+  await page.getByRole('button', { name: 'Withdraw all' }).click();
+  await page.getByRole('radio', { name: 'BRI' }).click();
+  await page.getByRole('textbox', { name: 'Account number' }).fill('0123-4567-8901-234');
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Yes, withdraw' }).click();
+
+  await expect(page.getByText('This is on hold until we make the transfer.')).toBeVisible();
+  expect(await customer.api.getWallet()).toEqual({ balance: 0, heldAmount: 20_000 });
+});

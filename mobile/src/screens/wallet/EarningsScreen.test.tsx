@@ -1,0 +1,41 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { buildUser, fakeApi, renderScreen } from '../../../test';
+import { buildEarnings, buildOrderTransaction } from '../../../test/factories/wallet';
+import { EarningsScreen } from './EarningsScreen';
+
+const week = buildEarnings({ total: 5_000, orderCount: 2, buckets: [{ startDate: '2027-01-11', amount: 5_000 }] });
+const year = buildEarnings({
+  period: 'year',
+  startDate: '2027-01-01',
+  buckets: [{ startDate: '2027-01-01', amount: 90_000 }],
+});
+
+const renderEarnings = () => renderScreen(EarningsScreen, { user: buildUser({ role: 'courier' }) });
+
+beforeEach(() => fakeApi.setHandler('getEarnings', ({ query }) => (query?.period === 'year' ? year : week)));
+
+test('charts the last 7 days at first', async () => {
+  await renderEarnings();
+  expect(await screen.findByText('5–11 January · 2 orders')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Monday: Rp5,000')).toBeOnTheScreen();
+});
+
+test('charts a year by month', async () => {
+  await renderEarnings();
+  await userEvent.press(await screen.findByRole('radio', { name: 'This year' }));
+  expect(await screen.findByLabelText('January: Rp90,000')).toBeOnTheScreen();
+});
+
+test('lists an earning with its service and weight', async () => {
+  fakeApi.state.transactions = [buildOrderTransaction({ type: 'earning', amount: 2_500, signedAmount: 2_500 })];
+  await renderEarnings();
+  expect(await screen.findByText('Wash & fold · 4.2 kg')).toBeOnTheScreen();
+  expect(screen.getByText('+Rp2,500')).toBeOnTheScreen();
+});
+
+test('leads to a withdrawal', async () => {
+  const { getCurrentRoute } = await renderEarnings();
+  await userEvent.press(await screen.findByRole('button', { name: 'Withdraw' }));
+  expect(getCurrentRoute().name).toBe('Withdraw');
+});

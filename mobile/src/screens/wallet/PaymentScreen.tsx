@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { QueryView, Screen, StackHeader } from '../../components';
+import { useOrderText } from '../../components/orders/useOrderText';
+import type { ScreenProps } from '../../navigation/types';
+import { useOrder } from '../../queries/orders';
+import { useWallet } from '../../queries/wallet';
+import { PaymentFlow } from './payment/PaymentFlow';
+
+export function PaymentScreen({ route }: ScreenProps<'Payment'>) {
+  const { t } = useTranslation();
+  const { formatOrderQuantity } = useOrderText();
+  const orderQuery = useOrder(route.params.orderId);
+  const walletQuery = useWallet();
+  const subtitle = orderQuery.data && `${orderQuery.data.code} · ${formatOrderQuantity(orderQuery.data)}`;
+
+  return (
+    <Screen header={<StackHeader title={t('wallet.payment.title')} subtitle={subtitle} />}>
+      <QueryView query={orderQuery}>
+        {(order) => (
+          <QueryView query={walletQuery}>{({ balance }) => <PaymentFlow order={order} balance={balance} />}</QueryView>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, QueryView, Screen, StackHeader } from '../../components';
+import { useFormat } from '../../hooks/useFormat';
+import type { ScreenProps } from '../../navigation/types';
+import { useConfig } from '../../queries/config';
+import { useWallet, useWalletConfig } from '../../queries/wallet';
+import type { TransactionResponse } from '../../services/api/generated';
+import { useOpenCheckout } from './shared/useOpenCheckout';
+import { TopupForm } from './topup/TopupForm';
+
+export function TopUpScreen({ navigation, route }: ScreenProps<'TopUp'>) {
+  const { t } = useTranslation();
+  const { formatRupiah } = useFormat();
+  const wallet = useWallet().data;
+  const hasGateway = useConfig()?.hasPaymentGateway ?? false;
+  const openCheckout = useOpenCheckout();
+
+  function showTopup(topup: TransactionResponse): void {
+    navigation.replace('TransactionDetail', { transactionId: topup.id });
+    if (topup.checkoutUrl) openCheckout(topup.checkoutUrl);
+  }
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={t('wallet.topUp')}
+          subtitle={wallet && `${t('wallet.balance')} ${formatRupiah(wallet.balance)}`}
+        />
+      }
+    >
+      <QueryView query={useWalletConfig()}>
+        {(config) =>
+          hasGateway || config.topupBanks.length > 0 ? (
+            <TopupForm
+              config={config}
+              hasGateway={hasGateway}
+              suggestedAmount={route.params?.amount}
+              suggestedMethod={route.params?.method}
+              onCreated={showTopup}
+            />
+          ) : (
+            <EmptyState
+              illustration="wallet"
+              title={t('wallet.topup.unavailableTitle')}
+              message={t('wallet.topup.unavailableMessage')}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

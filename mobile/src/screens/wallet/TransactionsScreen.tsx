@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, Screen, StackHeader } from '../../components';
+import { TransactionList } from './history/TransactionList';
+import { AvailableBalanceCard } from './shared/AvailableBalanceCard';
+
+/** The wallet outside the tabs, which a suspended user does not have. */
+export function TransactionsScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<StackHeader title={t('wallet.title')} />}>
+      <TransactionList
+        header={<AvailableBalanceCard />}
+        empty={
+          <EmptyState
+            illustration="wallet"
+            title={t('wallet.history.emptyTitle')}
+            message={t('wallet.withdrawal.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { AnimatedAmount, Button, Column, Row, TabHeader, Text } from '../../components';
+import { NotificationBell } from '../../components/notifications/NotificationBell';
+import type { WalletResponse } from '../../services/api/generated';
+import { HeldAmount } from './shared/HeldAmount';
+
+export function WalletHeader({ wallet }: { wallet: WalletResponse | undefined }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <TabHeader title={t('wallet.title')} trailing={<NotificationBell />}>
+      <Row justify="space-between" isWrapping>
+        <Column>
+          <Text color="onPrimaryMuted">{t('wallet.balance')}</Text>
+          {wallet ? (
+            <>
+              <AnimatedAmount amount={wallet.balance} variant="display" color="onPrimary" />
+              <HeldAmount amount={wallet.heldAmount} color="onPrimaryMuted" />
+            </>
+          ) : (
+            <Text variant="display" color="onPrimaryMuted">
+              –
+            </Text>
+          )}
+        </Column>
+        <Button size="small" icon="add" label={t('wallet.topUp')} onPress={() => navigation.navigate('TopUp')} />
+      </Row>
+    </TabHeader>
+  );
+}

@@ -1,0 +1,59 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { buildUser, fakeApi, FakeApiError, renderScreen } from '../../../test';
+import { buildPendingTransfer } from '../../../test/factories/wallet';
+import { WithdrawScreen } from './WithdrawScreen';
+
+const pressButton = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
+
+async function withdrawBalance(): Promise<void> {
+  await pressButton('Withdraw all');
+  await userEvent.press(screen.getByRole('radio', { name: 'Mandiri' }));
+  await userEvent.paste(screen.getByLabelText('Account number'), '0012345678');
+  await pressButton('Continue');
+  await pressButton('Yes, withdraw');
+}
+
+test('withdraws the whole balance after confirmation', async () => {
+  const { getCurrentRoute } = await renderScreen(WithdrawScreen, { user: buildUser({ name: 'Budi Santoso' }) });
+  await withdrawBalance();
+  await waitFor(() => expect(getCurrentRoute().name).toBe('TransactionDetail'));
+  expect(fakeApi.getRequests('createWithdrawal')[0]?.body).toEqual({
+    amount: 20_000,
+    bankCode: '008',
+    accountNumber: '0012345678',
+    accountHolder: 'Budi Santoso',
+  });
+});
+
+test('shows a refusal beside its field and keeps the form', async () => {
+  const fields = { amount: 'That is more than your balance.' };
+  fakeApi.failOnce('createWithdrawal', new FakeApiError(409, { message: fields.amount, fields }));
+  await renderScreen(WithdrawScreen);
+  await withdrawBalance();
+  expect(await screen.findByText(fields.amount)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Account number')).toHaveDisplayValue('0012345678');
+});
+
+test('asks for a bank', async () => {
+  await renderScreen(WithdrawScreen);
+  await pressButton('Continue');
+  expect(await screen.findByText('Choose your bank.')).toBeOnTheScreen();
+});
+
+test('prefills the account of the last withdrawal that was not rejected', async () => {
+  fakeApi.state.transactions = [
+    buildPendingTransfer({ id: 'transaction-2', type: 'withdrawal', state: 'rejected', accountNumber: '99999999' }),
+    buildPendingTransfer({ type: 'withdrawal', state: 'done', accountNumber: '0012345678' }),
+  ];
+  await renderScreen(WithdrawScreen);
+  expect(await screen.findByDisplayValue('0012345678')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'BCA' })).toBeChecked();
+});
+
+test('says why an empty wallet cannot be withdrawn', async () => {
+  fakeApi.state.wallet.balance = 0;
+  await renderScreen(WithdrawScreen);
+  expect(await screen.findByRole('button', { name: 'Continue' })).toBeDisabled();
+  expect(screen.getByText('You have no balance to withdraw')).toBeOnTheScreen();
+});

@@ -1,0 +1,31 @@
+import { Column, ListRow, Text } from '../../../components';
+import type { TransactionResponse } from '../../../services/api/generated';
+import { getAmountColor, ICON_BY_TYPE, TONE_BY_STATE } from './transactionStyle';
+import { useOpenTransaction } from './useOpenTransaction';
+import { useTransactionText } from './useTransactionText';
+
+export function TransactionRow({ transaction }: { transaction: TransactionResponse }) {
+  const text = useTransactionText(transaction);
+  const openTransaction = useOpenTransaction(transaction);
+  return (
+    <ListRow
+      icon={ICON_BY_TYPE[transaction.type]}
+      title={text.title}
+      subtitle={text.source}
+      subtitleLines={2}
+      onPress={openTransaction}
+      trailing={
+        <Column align="flex-end">
+          <Text variant="bodyStrong" color={getAmountColor(transaction)}>
+            {text.amount}
+          </Text>
+          {transaction.state !== 'done' && (
+            <Text variant="captionStrong" color={TONE_BY_STATE[transaction.state]}>
+              {text.state}
+            </Text>
+          )}
+        </Column>
+      }
+    />
+  );
+}

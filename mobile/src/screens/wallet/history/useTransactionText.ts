@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../../hooks/useFormat';
+import type { TransactionResponse } from '../../../services/api/generated';
+
+export function useTransactionText(transaction: TransactionResponse) {
+  const { t } = useTranslation();
+  const { formatQuantity, formatRupiah, formatSignedRupiah } = useFormat();
+  const { type, state, order, failureReason } = transaction;
+
+  function describeSource(): string {
+    if (!order) return transaction.bankName ?? t(`wallet.methods.${transaction.method}`);
+    if (type !== 'earning') return order.shopName;
+    const quantity = formatQuantity(order.quantity, { kind: order.serviceKind, unit: order.unit });
+    return `${t(`common.services.${order.serviceKind}`)} · ${quantity}`;
+  }
+
+  return {
+    title: transaction.isLateCredit
+      ? t('wallet.transaction.lateCredit')
+      : t(`wallet.transaction.types.${type}`, { code: order?.code }),
+    source: describeSource(),
+    amount: state === 'rejected' ? formatRupiah(transaction.amount) : formatSignedRupiah(transaction.signedAmount),
+    state: failureReason ? t(`wallet.transaction.failures.${failureReason}`) : t(`wallet.transaction.states.${state}`),
+  };
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { useOrderText } from '../../../components/orders/useOrderText';
+import { useFormat } from '../../../hooks/useFormat';
+import type { Order } from '../../../queries/orders';
+
+export type ReceiptRow = { label: string; value: string; hint?: string; isTotal?: boolean };
+
+/** Returns the rows of a paid order's receipt, which the screen and the PDF both render. */
+export function useReceipt(order: Order) {
+  const { t } = useTranslation();
+  const { formatRupiah, formatQuantity, formatDistance, formatDate, formatTime } = useFormat();
+  const { formatService, formatLoad } = useOrderText();
+  const { paidAt, walletAmount, externalAmount, externalRef, refundedAmount } = order.payment;
+
+  function buildAmountRows(label: string, amount: number | null | undefined, hint?: string): ReceiptRow[] {
+    return amount ? [{ label, value: formatRupiah(amount), hint }] : [];
+  }
+
+  const billedQuantity = formatQuantity(order.billableQuantity, { kind: order.serviceKind, unit: order.unit });
+  const orderRows: ReceiptRow[] = [
+    { label: t('wallet.receipt.order'), value: order.code },
+    { label: t('wallet.receipt.paidOn'), value: paidAt ? `${formatDate(paidAt)}, ${formatTime(paidAt)}` : '' },
+    { label: t('common.roles.customer'), value: order.customer.name },
+    { label: t('common.roles.partner'), value: order.partner.name },
+    { label: t('wallet.receipt.quantity'), value: formatLoad(order) },
+  ];
+  const totalRow: ReceiptRow = { label: t('common.total'), value: formatRupiah(order.total), isTotal: true };
+  const priceRows = [
+    ...buildAmountRows(formatService(order), order.subtotal, `${billedQuantity} × ${formatRupiah(order.unitPrice)}`),
+    ...buildAmountRows(t('wallet.receipt.delivery'), order.deliveryFee, formatDistance(order.distanceKm)),
+    ...buildAmountRows(t('wallet.receipt.insurance'), order.insuranceFee),
+    totalRow,
+  ];
+  const paymentRows = [
+    ...buildAmountRows(t('wallet.methods.internal'), walletAmount),
+    ...buildAmountRows(t('wallet.methods.external'), externalAmount, externalRef ?? undefined),
+    ...buildAmountRows(t('wallet.receipt.refunded'), refundedAmount),
+  ];
+  return { sections: [orderRows, priceRows, paymentRows], paymentRows, totalRow };
+}

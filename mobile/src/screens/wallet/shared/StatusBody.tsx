@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Column, ScrollBody, Text } from '../../../components';
+import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
+import { spacing } from '../../../constants/theme';
+
+type StatusBodyProps = { illustration: ReactNode; title: string; message: string; children?: ReactNode };
+
+export function StatusBody({ illustration, title, message, children }: StatusBodyProps) {
+  useAnnouncement(title);
+  return (
+    <ScrollBody>
+      <Column align="center" gap="lg" style={styles.hero}>
+        {illustration}
+        <Column gap="xs">
+          <Text role="heading" variant="title" align="center">
+            {title}
+          </Text>
+          <Text color="textMuted" align="center">
+            {message}
+          </Text>
+        </Column>
+      </Column>
+      {children}
+    </ScrollBody>
+  );
+}
+
+const styles = StyleSheet.create({ hero: { padding: spacing.lg } });

@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  Card,
+  ChipGroup,
+  Footer,
+  FormMoneyField,
+  RadioRow,
+  ScrollBody,
+  SectionLabel,
+} from '../../../components';
+import { useFormat } from '../../../hooks/useFormat';
+import { useCreateTopup } from '../../../queries/wallet';
+import { showFormErrors } from '../../../services/api/errors';
+import type { TopupRequest, TransactionResponse, WalletConfigResponse } from '../../../services/api/generated';
+import { parseRupiah } from '../../../utils/parseRupiah';
+
+const QUICK_AMOUNTS = [20_000, 50_000, 100_000, 200_000, 300_000, 500_000];
+
+type TopupFormProps = {
+  config: WalletConfigResponse;
+  hasGateway: boolean;
+  suggestedAmount?: number;
+  suggestedMethod?: TopupRequest['method'];
+  onCreated: (topup: TransactionResponse) => void;
+};
+
+export function TopupForm({ config, hasGateway, suggestedAmount, suggestedMethod, onCreated }: TopupFormProps) {
+  const { t } = useTranslation();
+  const { formatRupiah, formatInteger } = useFormat();
+  const createTopup = useCreateTopup();
+  const form = useForm({
+    defaultValues: { amount: suggestedAmount ? formatInteger(Math.max(suggestedAmount, config.minTopupAmount)) : '' },
+  });
+  const amount = parseRupiah(useWatch({ control: form.control, name: 'amount' })) ?? 0;
+  const firstBankCode = config.topupBanks[0]?.code;
+  // An undefined bank code selects the gateway.
+  const [chosenBankCode, setChosenBankCode] = useState(suggestedMethod === 'bank_transfer' ? firstBankCode : undefined);
+  const bankCode = hasGateway ? chosenBankCode : (chosenBankCode ?? firstBankCode);
+
+  const submitForm = form.handleSubmit(() =>
+    createTopup.mutate(
+      { amount, method: bankCode ? 'bank_transfer' : 'external', bankCode },
+      { onSuccess: onCreated, onError: (error) => showFormErrors(error, form) },
+    ),
+  );
+
+  return (
+    <>
+      <ScrollBody>
+        <Card>
+          <FormMoneyField
+            control={form.control}
+            name="amount"
+            label={t('wallet.amount')}
+            rules={{ required: t('wallet.topup.amountRequired') }}
+            hint={t('wallet.topup.limits', {
+              minimum: formatRupiah(config.minTopupAmount),
+              maximum: formatRupiah(config.maxTopupAmount),
+            })}
+          />
+          <ChipGroup
+            label={t('wallet.topup.quickAmounts')}
+            options={QUICK_AMOUNTS.map((value) => ({ value, label: formatInteger(value) }))}
+            value={amount}
+            onChange={(value) => form.setValue('amount', formatInteger(value), { shouldValidate: true })}
+            isWrapping
+          />
+        </Card>
+        {hasGateway && (
+          <>
+            <SectionLabel title={t('wallet.topup.instant')} />
+            <Card>
+              <RadioRow
+                icon="qr-code-outline"
+                title={t('wallet.methods.external')}
+                subtitle={t('wallet.methods.externalHint')}
+                isSelected={bankCode === undefined}
+                onPress={() => setChosenBankCode(undefined)}
+              />
+            </Card>
+          </>
+        )}
+        {config.topupBanks.length > 0 && (
+          <>
+            <SectionLabel title={t('wallet.methods.bank_transfer')} />
+            <Card isDivided>
+              {config.topupBanks.map((bank) => (
+                <RadioRow
+                  key={bank.code}
+                  icon="business-outline"
+                  title={bank.name}
+                  subtitle={t('wallet.methods.transferHint')}
+                  isSelected={bank.code === bankCode}
+                  onPress={() => setChosenBankCode(bank.code)}
+                />
+              ))}
+            </Card>
+          </>
+        )}
+      </ScrollBody>
+      <Footer total={{ label: t('common.total'), amount }}>
+        <Button
+          label={t('common.continue')}
+          onPress={submitForm}
+          isPending={createTopup.isPending}
+          requiresConnection
+        />
+      </Footer>
+    </>
+  );
+}
