@@ -13,6 +13,7 @@ import { ServiceTile } from '../illustrations/ServiceIllustration';
 import { Column, Row } from '../primitives/Flex';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { hasEndedUnpaid } from './displayStatus';
 import { OrderStatusBadge } from './OrderStatusBadge';
 import { joinDetails, useOrderText } from './useOrderText';
 
@@ -28,8 +29,7 @@ type OrderCardProps = {
 function OrderTotal({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();
   const { formatRupiah } = useFormat();
-  const wasPaid = order.payment.state === 'paid' || order.payment.state === 'refunded';
-  if (order.closeReason && !wasPaid) {
+  if (hasEndedUnpaid(order)) {
     return (
       <Text variant="caption" color="textMuted">
         {t('orders.price.notCharged')}

@@ -5,6 +5,7 @@ import type { OrderSummary, PaymentResponse } from '../../services/api/generated
 import { Card } from '../display/Card';
 import { KeyValueRow } from '../display/KeyValueRow';
 import { Footnote } from '../feedback/Footnote';
+import { hasEndedUnpaid } from './displayStatus';
 import { PriceBreakdown } from './PriceBreakdown';
 
 function PaymentRows({ payment: { walletAmount, externalAmount, refundedAmount } }: { payment: PaymentResponse }) {
@@ -41,9 +42,7 @@ export function OrderPriceCard({ order }: { order: OrderSummary }) {
       />
       {payment.paidAt ? <PaymentRows payment={payment} /> : null}
       {!weighedAt && !closeReason && <Footnote icon="scale-outline" message={t('orders.price.finalAtPickup')} />}
-      {closeReason && !payment.paidAt && (
-        <Footnote icon="checkmark-circle-outline" message={t('orders.price.nothingCharged')} />
-      )}
+      {hasEndedUnpaid(order) && <Footnote icon="checkmark-circle-outline" message={t('orders.price.nothingCharged')} />}
     </Card>
   );
 }

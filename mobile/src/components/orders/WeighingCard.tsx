@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
 import type { OrderSummary } from '../../services/api/generated';
+import { Badge } from '../display/Badge';
 import { Card } from '../display/Card';
 import { ListRow } from '../display/ListRow';
 import { PhotoThumbnail } from '../photos/PhotoThumbnail';
+import { hasEndedUnpaid } from './displayStatus';
 import { PaymentBadge } from './PaymentBadge';
 import { useOrderText } from './useOrderText';
 
@@ -23,7 +25,13 @@ export function WeighingCard({ order }: { order: OrderSummary }) {
         subtitle={t(order.insured ? 'orders.weighing.insured' : 'orders.weighing.notInsured', {
           total: formatRupiah(order.total),
         })}
-        trailing={<PaymentBadge state={order.payment.state} />}
+        trailing={
+          hasEndedUnpaid(order) ? (
+            <Badge tone="muted" label={t('orders.price.notCharged')} />
+          ) : (
+            <PaymentBadge state={order.payment.state} />
+          )
+        }
       />
     </Card>
   );

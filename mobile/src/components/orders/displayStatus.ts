@@ -1,4 +1,4 @@
-import type { CloseReason, OrderStatus } from '../../services/api/generated';
+import type { CloseReason, OrderStatus, OrderSummary } from '../../services/api/generated';
 
 export type StatusFields = { status: OrderStatus; closeReason?: CloseReason | null };
 
@@ -7,4 +7,8 @@ export type DisplayStatus = OrderStatus | 'closed';
 /** The API also reports `completed` for an order that was closed without a delivery. */
 export function getDisplayStatus({ status, closeReason }: StatusFields): DisplayStatus {
   return status === 'completed' && closeReason ? 'closed' : status;
+}
+
+export function hasEndedUnpaid({ closeReason, payment: { state } }: OrderSummary): boolean {
+  return closeReason !== null && state !== 'paid' && state !== 'refunded';
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Card, Column, ListRow, Row } from '../../../components';
+import { Avatar, Card, Column, ListRow, Row, Text } from '../../../components';
 import { CallButton } from '../../../components/chat/CallButton';
 import { ChatButton } from '../../../components/chat/ChatButton';
 import { joinDetails } from '../../../components/orders/useOrderText';
@@ -9,23 +9,29 @@ import type { OrderCourier, OrderSummary } from '../../../services/api/generated
 import { hasChat } from './actionLayout';
 import { getFirstName } from './useOrderPhase';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function CourierRow({ order, courier }: { order: OrderSummary; courier: OrderCourier }) {
   const { t } = useTranslation();
   const { id, name, phone, photoUrl, vehiclePlate } = courier;
   const hasLeftWithBag = order.leg === 'pickup' && Boolean(order.payment.paidAt);
   const isAtDoor = order.arrivedAt !== null && !hasLeftWithBag;
   return (
-    <ListRow
-      leading={<Avatar name={name} photoUrl={photoUrl} />}
-      title={isAtDoor ? t('orders.detail.courierAtDoor', { name: getFirstName(name) }) : name}
-      subtitle={joinDetails(t('common.roles.courier'), vehiclePlate)}
-      trailing={
-        <Row>
-          {phone ? <CallButton name={name} phone={phone} /> : null}
-          <ChatButton orderId={order.id} recipientId={id} recipientName={name} />
-        </Row>
-      }
-    />
+    <Row gap="md">
+      <Avatar name={name} photoUrl={photoUrl} />
+      <Column flex={1}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {isAtDoor ? t('orders.detail.courierAtDoor', { name: getFirstName(name) }) : name}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {joinDetails(t('common.roles.courier'), vehiclePlate?.replaceAll(' ', NO_BREAK_SPACE))}
+        </Text>
+      </Column>
+      <Row>
+        {phone ? <CallButton name={name} phone={phone} /> : null}
+        <ChatButton orderId={order.id} recipientId={id} recipientName={name} />
+      </Row>
+    </Row>
   );
 }
 

@@ -58,6 +58,7 @@ export function IllustratedLayout({ order, onRefresh, footer, children }: Detail
 
 const useStyles = createStyles(({ colors }) => ({
   hero: {
+    paddingTop: spacing.xs,
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.lg,
     borderBottomLeftRadius: radii.sheet,

@@ -13,6 +13,8 @@ import { PhaseProgress } from './PhaseProgress';
 import { useOrderPhase } from './useOrderPhase';
 
 const MAP_HEIGHT_RATIO = 0.27;
+/** The order code wraps below the title when that would be narrower than this at a font scale of 1. */
+const MIN_TITLE_WIDTH = 180;
 
 /** The detail layout during a courier leg: the route between the customer and the shop, above a sheet. */
 export function MapLayout({ order, homePoint, onRefresh, footer, children }: DetailLayoutProps & { homePoint: Point }) {
@@ -21,7 +23,7 @@ export function MapLayout({ order, homePoint, onRefresh, footer, children }: Det
   const styles = useStyles();
   const navigation = useNavigation();
   const { top: topInset } = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
+  const { height: windowHeight, fontScale } = useWindowDimensions();
   const { phase, title, message } = useOrderPhase(order);
   const home = { kind: 'home', ...homePoint } as const;
   const shop = { kind: 'shop', lat: order.partner.lat, lng: order.partner.lng } as const;
@@ -39,8 +41,8 @@ export function MapLayout({ order, homePoint, onRefresh, footer, children }: Det
         <OfflineBanner />
         <ScrollBody onRefresh={onRefresh}>
           <Column gap="xs">
-            <Row justify="space-between" gap="xs" isWrapping>
-              <Text role="heading" variant="title">
+            <Row gap="xs" isWrapping>
+              <Text role="heading" variant="title" style={{ flexGrow: 1, flexBasis: MIN_TITLE_WIDTH * fontScale }}>
                 {title}
               </Text>
               <Badge label={order.code} />

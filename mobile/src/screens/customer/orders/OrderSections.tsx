@@ -27,10 +27,15 @@ export function OrderSections({ order }: { order: Order }) {
           <KeyValueRow label={t('orders.detail.yourRating')} value={<Stars rating={reviewStars} size={20} />} />
         </Card>
       )}
-      {isPriceUnconfirmed ? <ApprovalCard order={order} /> : <WeighingCard order={order} />}
-      {isPriceFirst && <OrderPriceCard order={order} />}
+      {isPriceFirst && (
+        <>
+          {isPriceUnconfirmed ? <ApprovalCard order={order} /> : <WeighingCard order={order} />}
+          <OrderPriceCard order={order} />
+        </>
+      )}
       <DeadlineCard order={order} />
       <ContactsCard order={order} />
+      {!isPriceFirst && <WeighingCard order={order} />}
       <OrderTimeline order={order} />
       {!isPriceFirst && <OrderPriceCard order={order} />}
       <SectionLabel title={t('orders.detail.booking')} />

@@ -1,5 +1,6 @@
 import type { CloseReason, OrderSummary } from '../../../services/api/generated';
 
+const MAX_SECONDARY_COUNT = 2;
 const PARTNER_CLOSE_REASONS: (CloseReason | null)[] = ['partner_declined', 'partner_timeout', 'partner_cancelled'];
 
 /** The server opens both chat and complaints when the partner accepts. */
@@ -7,8 +8,12 @@ export function hasChat({ allowedActions }: OrderSummary): boolean {
   return allowedActions.includes('complain');
 }
 
+function hasEnded({ deliveredAt, closeReason }: OrderSummary): boolean {
+  return deliveredAt !== null || closeReason !== null;
+}
+
 function getAvailability(order: OrderSummary) {
-  const { allowedActions, closeReason, deliveredAt, payment } = order;
+  const { allowedActions, closeReason, payment } = order;
   const wasRefusedByPartner = PARTNER_CLOSE_REASONS.includes(closeReason);
   return {
     approve: allowedActions.includes('approve_price'),
@@ -18,7 +23,7 @@ function getAvailability(order: OrderSummary) {
     rate: allowedActions.includes('review'),
     confirm: allowedActions.includes('complete'),
     chooseAnother: wasRefusedByPartner,
-    reorder: Boolean(deliveredAt ?? closeReason) && !wasRefusedByPartner,
+    reorder: hasEnded(order) && !wasRefusedByPartner && closeReason !== 'lost',
     receipt: Boolean(payment.paidAt),
     chat: hasChat(order),
     complain: allowedActions.includes('complain'),
@@ -47,13 +52,12 @@ const PRIMARY_ACTIONS: CustomerAction[] = [
   'reorder',
 ];
 
-function listSecondaryCandidates({ status, allowedActions }: OrderSummary, primary?: CustomerAction): CustomerAction[] {
+function listSecondaryCandidates(order: OrderSummary, primary?: CustomerAction): CustomerAction[] {
   if (primary === 'approve') return ['reweigh', 'cancel'];
-  if (status === 'delivered') return ['complain', 'confirm'];
-  if (primary === 'rate') return ['reorder'];
+  if (hasEnded(order)) return ['complain', 'confirm', 'reorder', 'receipt'];
   // The delivery code fills the footer during the return leg.
-  if (primary || status === 'out_for_delivery') return [];
-  return [allowedActions.includes('cancel') ? 'cancel' : 'complain', 'chat'];
+  if (primary || order.status === 'out_for_delivery') return [];
+  return [order.allowedActions.includes('cancel') ? 'cancel' : 'complain', 'chat'];
 }
 
 /** Assigns each action that `order` offers to exactly one position on the detail screen. */
@@ -63,6 +67,8 @@ export function getActionLayout(order: OrderSummary): ActionLayout {
   const remainingActions = (Object.keys(availability) as CustomerAction[]).filter(
     (action) => availability[action] && action !== primary,
   );
-  const secondary = listSecondaryCandidates(order, primary).filter((action) => remainingActions.includes(action));
+  const secondary = listSecondaryCandidates(order, primary)
+    .filter((action) => remainingActions.includes(action))
+    .slice(0, MAX_SECONDARY_COUNT);
   return { primary, secondary, overflow: remainingActions.filter((action) => !secondary.includes(action)) };
 }
