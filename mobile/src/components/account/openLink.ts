@@ -1,0 +1,8 @@
+import { Linking } from 'react-native';
+
+import { i18n } from '../../locales';
+import { showErrorToast } from '../feedback/toast';
+
+export function openLink(url: string): void {
+  Linking.openURL(url).catch(() => showErrorToast(i18n.t('account.linkFailed')));
+}

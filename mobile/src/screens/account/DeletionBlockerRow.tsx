@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, type IconName } from '../../components';
+import { useFormat } from '../../hooks/useFormat';
+import type { DeletionBlocker, DeletionBlockerKind } from '../../services/api/generated';
+
+export function DeletionBlockerRow({ blocker: { kind, id, orderCode, amount } }: { blocker: DeletionBlocker }) {
+  const { t } = useTranslation();
+  const { formatRupiah } = useFormat();
+  const { navigate } = useNavigation();
+  const linkByKind: Record<DeletionBlockerKind, { icon: IconName; onPress: () => void }> = {
+    active_order: { icon: 'receipt', onPress: () => navigate('OrderDetail', { orderId: id }) },
+    open_complaint: { icon: 'chatbox-ellipses', onPress: () => navigate('ComplaintDetail', { complaintId: id }) },
+    pending_transaction: { icon: 'time', onPress: () => navigate('TransactionDetail', { transactionId: id }) },
+    balance: { icon: 'wallet', onPress: () => navigate('Withdraw') },
+  };
+  return (
+    <ListRow
+      tone="warning"
+      title={t(`account.deletion.blockers.${kind}.title`, { orderCode, amount: formatRupiah(amount ?? 0) })}
+      subtitle={t(`account.deletion.blockers.${kind}.subtitle`)}
+      {...linkByKind[kind]}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../components';
+import { CodeEntry } from '../../components/account/CodeEntry';
+import { IdentifierField, NameField, NewPasswordField } from '../../components/account/AccountFields';
+import { FormScreen } from '../../components/account/FormScreen';
+import { isEmail } from '../../utils/isEmail';
+import { RoleField } from './RoleField';
+import { useSignUpForm } from './useSignUpForm';
+
+export function SignUpScreen() {
+  const { t } = useTranslation();
+  const { form, sentCode, submitForm, isPending } = useSignUpForm();
+  const { control } = form;
+  const [role, identifier] = useWatch({ control, name: ['role', 'identifier'] });
+  const needsCode = isEmail(identifier) && !sentCode;
+
+  return (
+    <FormScreen
+      title={t('auth.signUp.title')}
+      submitLabel={t(needsCode ? 'common.continue' : 'auth.signUp.submit')}
+      onSubmit={submitForm}
+      isPending={isPending}
+    >
+      {sentCode ? (
+        <CodeEntry control={control} name="oneTimeCode" sentCode={sentCode} onComplete={submitForm} />
+      ) : (
+        <>
+          <RoleField value={role} onChange={(value) => form.setValue('role', value)} />
+          <NameField control={control} name="name" onSubmitEditing={() => form.setFocus('identifier')} />
+          <IdentifierField control={control} name="identifier" onSubmitEditing={() => form.setFocus('password')} />
+          <NewPasswordField
+            control={control}
+            name="password"
+            label={t('auth.password')}
+            isOptional={needsCode}
+            onSubmitEditing={submitForm}
+          />
+          {role !== 'customer' && <Notice message={t('auth.signUp.reviewNotice')} />}
+        </>
+      )}
+    </FormScreen>
+  );
+}

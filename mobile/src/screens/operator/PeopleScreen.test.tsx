@@ -1,0 +1,45 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildUser, fakeApi, renderScreen } from '../../../test';
+import { fillField, pressButton, selectRadio } from '../../../test/forms';
+import { PeopleScreen } from './PeopleScreen';
+
+const operator = buildUser({ role: 'operator' });
+
+test('a row opens the person', async () => {
+  const { getCurrentRoute } = await renderScreen(PeopleScreen, { user: operator });
+
+  await pressButton(/Budi Santoso/);
+
+  expect(getCurrentRoute()).toEqual({ name: 'Person', params: { userId: 'courier-1' } });
+});
+
+test('the search text and both filters are sent together', async () => {
+  await renderScreen(PeopleScreen, { user: operator });
+  await screen.findByText('Budi Santoso');
+
+  await selectRadio('Courier');
+  await selectRadio('Suspended');
+  await fillField('Name, phone, e-mail or shop', ' budi ');
+
+  await waitFor(() =>
+    expect(fakeApi.getRequests('listPeople').at(-1)?.query).toEqual({
+      query: 'budi',
+      role: 'courier',
+      status: 'suspended',
+    }),
+  );
+});
+
+test('an empty result offers to clear the search', async () => {
+  fakeApi.setHandler('listPeople', ({ query }, state) => ({
+    items: query?.query ? [] : [state.person.user],
+    nextCursor: null,
+  }));
+  await renderScreen(PeopleScreen, { user: operator });
+  await fillField('Name, phone, e-mail or shop', 'nobody');
+
+  await pressButton('Show everyone');
+
+  expect(await screen.findByText('Budi Santoso')).toBeOnTheScreen();
+});
