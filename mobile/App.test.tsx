@@ -85,7 +85,7 @@ test('signing out revokes the token and closes the socket', async () => {
 
   await pressButton('Sign out');
 
-  expect(fakeApi.getRequests('logout').map(({ headers }) => headers.Authorization)).toEqual(['Bearer token-rina']);
+  expect(fakeApi.getRequests('signOut').map(({ headers }) => headers.Authorization)).toEqual(['Bearer token-rina']);
   expect(fakeSocket.connected).toBe(false);
 });
 

@@ -1,5 +1,5 @@
 import { useQueries } from '@tanstack/react-query';
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { io } from 'socket.io-client';
 
 import { buildUser, fakeApi, FakeApiError, fakeSocket, renderScreen, returnToForeground, setOnline } from '../../test';
@@ -58,6 +58,14 @@ test('a session that the server revokes is signed out', async () => {
   fakeApi.failOnce('getMe', new FakeApiError(401, { message: 'Sign in again.' }));
   await fakeSocket.disconnectFromServer();
   expect(useSessionStore.getState().token).toBeNull();
+});
+
+test('reconnects after the server closes the socket of a valid session', async () => {
+  jest.useFakeTimers();
+  await fakeSocket.disconnectFromServer();
+  await act(() => jest.runOnlyPendingTimersAsync());
+  jest.useRealTimers();
+  expect(fakeSocket.connected).toBe(true);
 });
 
 test('suspension closes the socket', async () => {

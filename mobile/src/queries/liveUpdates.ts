@@ -5,6 +5,8 @@ import { checkReachability } from '../services/connectivity';
 import type { AppSocket } from '../services/socket';
 import { invalidateTags, queryClient } from './queryClient';
 
+const RECONNECT_DELAY_MS = 2_000;
+
 /** Keeps `socket` connected while online and invalidates queries on its events. Returns the stop function. */
 export function startLiveUpdates(socket: AppSocket): () => void {
   // The server does not replay events that were emitted while the socket was disconnected.
@@ -12,10 +14,15 @@ export function startLiveUpdates(socket: AppSocket): () => void {
   const handleOrderStatus = () => void invalidateTags('orders', 'jobs');
   const handleResourceChanged = ({ resource }: ResourceChangedEvent) => void invalidateTags(resource);
 
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+
   function handleConnectionLoss(): void {
-    // An inactive socket was refused or closed by the server: GET /me then reports revocation or suspension.
-    if (socket.active) checkReachability();
-    else void invalidateTags('account');
+    if (socket.active) return checkReachability();
+    // socket.io does not reconnect after the server closes or refuses a socket, as it does on an account status
+    // change. If GET /me reports revocation or suspension, the caller stops live updates and cancels the timer.
+    void invalidateTags('account');
+    clearTimeout(reconnectTimer);
+    reconnectTimer = setTimeout(updateConnection, RECONNECT_DELAY_MS);
   }
 
   function updateConnection(): void {
@@ -33,6 +40,7 @@ export function startLiveUpdates(socket: AppSocket): () => void {
   updateConnection();
 
   return () => {
+    clearTimeout(reconnectTimer);
     unsubscribeOnline();
     unsubscribeFocus();
     socket.off('connect', handleConnect);

@@ -3,7 +3,7 @@ import { createContext, useContext } from 'react';
 import { toast } from 'sonner-native';
 
 import { createAuthorizationHeaders } from '../services/api/client';
-import { logout, type UserResponse } from '../services/api/generated';
+import { signOut as revokeSession, type UserResponse } from '../services/api/generated';
 import { getMeQueryKey } from '../services/api/generated/@tanstack/react-query.gen';
 import { resetUserStores } from '../store/createPersistedStore';
 import { useSessionStore } from '../store/session';
@@ -40,5 +40,5 @@ export function signOut(): void {
   const headers = createAuthorizationHeaders(useSessionStore.getState().token);
   clearSession();
   // Revocation is best effort, so that signing out also works offline.
-  logout({ headers }).catch(() => {});
+  revokeSession({ headers }).catch(() => {});
 }

@@ -5,6 +5,8 @@ export function buildUser(overrides: Partial<UserResponse> = {}): UserResponse {
     id: 'user-1',
     role: 'customer',
     status: 'active',
+    statusNote: null,
+    hasPassword: true,
     name: 'Rina Wulandari',
     phone: '+6281234567890',
     email: 'rina@example.com',

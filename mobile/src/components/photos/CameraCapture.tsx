@@ -58,7 +58,7 @@ export function CameraCapture({ initialFacing, onCapture, onOpenGallery }: Camer
           style={styles.shutter}
         />
         <IconButton
-          icon="camera-reverse-outline"
+          icon="sync-outline"
           label={t('photos.switchCamera')}
           onPress={() => setFacing(facing === 'back' ? 'front' : 'back')}
         />

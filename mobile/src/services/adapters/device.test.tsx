@@ -16,6 +16,7 @@ function mockCreateCacheFile(name: string, text: string) {
 }
 
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
 jest.mock('expo-secure-store', () => ({ setItemAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));

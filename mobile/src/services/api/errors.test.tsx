@@ -30,7 +30,7 @@ function FormScreen() {
 
 const pressSave = () => userEvent.press(screen.getByRole('button', { name: 'Save' }));
 
-beforeEach(() => fakeApi.setHandler('getHealth', () => ({ status: 'ok' })));
+beforeEach(() => fakeApi.setHandler('getHealth', () => ({ status: 'ok' as const })));
 
 test.each([
   ['a timeout', 'timeout', 'This is taking too long. Check your connection and try again.'],

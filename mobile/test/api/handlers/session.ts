@@ -8,6 +8,6 @@ export function createSessionState() {
 export const sessionHandlers: Handlers = {
   getMe: (_request, state) => state.user,
   getConfig: (_request, state) => state.config,
-  logout: () => {},
+  signOut: () => {},
   uploadPhoto: (_request, state) => ({ url: `/uploads/photo-${++state.uploadCount}` }),
 };
