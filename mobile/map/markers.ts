@@ -44,7 +44,8 @@ export function hideOverlappingLabels(): void {
   );
   for (const { element, box } of labels) {
     const isHidden = occupiedBoxes.some((occupiedBox) => isOverlapping(box, occupiedBox));
-    element.style.visibility = isHidden ? 'hidden' : 'visible';
+    // Unlike `visibility`, `opacity` keeps the label as the marker's accessible name.
+    element.style.opacity = isHidden ? '0' : '1';
     if (!isHidden) occupiedBoxes.push(box);
   }
 }

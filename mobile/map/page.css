@@ -67,6 +67,7 @@ body,
   text-overflow: ellipsis;
   white-space: nowrap;
   transform: translateX(-50%);
+  pointer-events: none;
 }
 
 /* The element is the dot at the center of the map; its image stands on that dot. */

@@ -15,6 +15,7 @@ const TRANSIENT_OPTIONS = {
   placeholderData: keepPreviousData,
   // A query paused while offline would keep showing the previous key's data.
   networkMode: 'always',
+  refetchOnReconnect: true,
 } as const;
 
 /** Searches near the device's last known position, or else near `fallbackPoint`. An empty `query` returns suggestions. */

@@ -28,7 +28,7 @@ export function PinPicker({ point, onChange, insets }: PinPickerProps) {
       {failure ? (
         <LocationFailureNotice failure={failure} />
       ) : (
-        <View style={styles.hint}>
+        <View style={[styles.outline, styles.hint]}>
           <Text variant="captionStrong" align="center" aria-live="polite">
             {t(isLocating ? 'address.location.locating' : 'address.map.dragHint')}
           </Text>
@@ -40,13 +40,15 @@ export function PinPicker({ point, onChange, insets }: PinPickerProps) {
         label={t('address.location.use')}
         isDisabled={isLocating}
         onPress={moveToCurrentLocation}
-        style={styles.locateButton}
+        style={[styles.outline, styles.locateButton]}
       />
     </MapView>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  // A shadow alone is invisible on the dark map.
+  outline: { borderWidth: 1, borderColor: colors.borderStrong },
   hint: {
     alignSelf: 'center',
     paddingHorizontal: spacing.md,

@@ -67,6 +67,13 @@ test('renames untouched text after the place under the moved pin', async () => {
   expect(getTextField()).toHaveDisplayValue('Jalan Dipati Ukur');
 });
 
+test('keeps the searched house number when the pin moves along the street', async () => {
+  await renderScreen(AddressFormScreen, { params: { place: { ...place, name: 'Jalan Dipati Ukur No. 35' } } });
+  await pressButton('Confirm location');
+  await movePin();
+  expect(getTextField()).toHaveDisplayValue('Jalan Dipati Ukur No. 35');
+});
+
 test('keeps typed text when the pin moves', async () => {
   await renderDetails();
   await userEvent.paste(getTextField(), 'Gang Mawar No. 3');

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Footer, ListRow, Notice } from '../../components';
+import { Button, Column, Footer, ListRow, Notice } from '../../components';
+import { appendHouseNumber } from '../../components/map/appendHouseNumber';
 import { PinPicker } from '../../components/map/PinPicker';
 import { useConfig } from '../../queries/config';
 import { useNearestPlace } from '../../queries/places';
@@ -15,33 +16,36 @@ export function PinStep({ initialPlace, onConfirm }: PinStepProps) {
   const city = useConfig()?.region.name;
   const [movedPoint, setMovedPoint] = useState<Point>();
   const { data: nearestPlace, error, isFetching } = useNearestPlace(movedPoint ?? initialPlace);
+  const nearestName = nearestPlace ? appendHouseNumber(nearestPlace, initialPlace.name) : '';
   const place = movedPoint
-    ? { ...movedPoint, name: nearestPlace?.name ?? '', district: nearestPlace?.district ?? '' }
+    ? { ...movedPoint, name: nearestName, district: nearestPlace?.district ?? '' }
     : initialPlace;
 
   return (
     <>
       <PinPicker point={place} onChange={setMovedPoint} />
       <Footer>
-        {getApiError(error)?.code === 'outside_region' ? (
-          <Notice
-            tone="warning"
-            title={t('address.pin.outsideTitle')}
-            message={t('address.pin.outsideMessage', { city })}
+        <Column gap="md">
+          {getApiError(error)?.code === 'outside_region' ? (
+            <Notice
+              tone="warning"
+              title={t('address.pin.outsideTitle')}
+              message={t('address.pin.outsideMessage', { city })}
+            />
+          ) : (
+            <ListRow
+              icon="location"
+              titleVariant="strong"
+              title={place.name || t('address.pin.unnamed')}
+              subtitle={place.district || nearestPlace?.district}
+            />
+          )}
+          <Button
+            label={t('address.pin.confirm')}
+            isPending={movedPoint !== undefined && isFetching}
+            onPress={() => onConfirm(place)}
           />
-        ) : (
-          <ListRow
-            icon="location"
-            titleVariant="strong"
-            title={place.name || t('address.pin.unnamed')}
-            subtitle={place.district || nearestPlace?.district}
-          />
-        )}
-        <Button
-          label={t('address.pin.confirm')}
-          isPending={movedPoint !== undefined && isFetching}
-          onPress={() => onConfirm(place)}
-        />
+        </Column>
       </Footer>
     </>
   );
