@@ -15,3 +15,8 @@ jest.mock('expo-image-picker', () => require('./mocks/expoImagePicker'));
 jest.mock('expo-location', () => require('./mocks/expoLocation'));
 jest.mock('sonner-native', () => require('./mocks/sonnerNative'));
 jest.mock('socket.io-client', () => ({ io: jest.fn(() => require('./FakeSocket').fakeSocket) }));
+// FlashList sets this state in an animation frame, which runs outside act().
+jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad'),
+  useOnListLoad: () => ({ isLoaded: true }),
+}));

@@ -12,11 +12,12 @@ import type { ComponentType, ReactNode } from 'react';
 import { AppProviders } from '../src/AppProviders';
 import type { Language } from '../src/locales';
 import { SessionProvider } from '../src/navigation/SessionProvider';
+import { configQueryOptions } from '../src/queries/config';
 import { queryClient } from '../src/queries/queryClient';
 import { startSession } from '../src/queries/session';
 import type { Adapters } from '../src/services/adapters/types';
 import type { UserResponse } from '../src/services/api/generated';
-import { getConfigQueryKey, getMeOptions } from '../src/services/api/generated/@tanstack/react-query.gen';
+import { getMeOptions } from '../src/services/api/generated/@tanstack/react-query.gen';
 import { startServices } from '../src/startup';
 import { usePreferencesStore } from '../src/store/preferences';
 import { useSessionStore } from '../src/store/session';
@@ -62,7 +63,7 @@ export async function renderScreen<Props>(Screen: ComponentType<Props>, options:
   const stopCacheWrites = await startServices(adapters);
   stopCacheWrites();
   usePreferencesStore.setState({ language });
-  queryClient.setQueryData(getConfigQueryKey(), fakeApi.state.config);
+  queryClient.setQueryData(configQueryOptions.queryKey, fakeApi.state.config);
   if (user) {
     fakeApi.state.user = user;
     startSession({ accessToken: `token-${user.id}`, user });

@@ -4,11 +4,15 @@ import { signOut, useCurrentUser } from '../../src/queries/session';
 
 // Minimal screens, so that tests of the app shell do not depend on any feature's requests.
 
-function TabsScreen() {
+function TabsScreen({ navigation }: ScreenProps<'Tabs'>) {
   const { name } = useCurrentUser();
   return (
     <Screen header={<Text>Signed in as {name}</Text>}>
       <Button label="Pay" onPress={jest.fn()} requiresConnection />
+      <Button
+        label="Throw render error"
+        onPress={() => navigation.navigate('OrderDetail', { orderId: 'render-error' })}
+      />
       <Button label="Sign out" onPress={signOut} />
     </Screen>
   );

@@ -6,12 +6,6 @@ import { createCursorQueryOptions } from '../../queries/cursorQuery';
 import { Text } from '../primitives/Text';
 import { PagedList } from './PagedList';
 
-// FlashList sets this state in an animation frame, which runs outside act().
-jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad'),
-  useOnListLoad: () => ({ isLoaded: true }),
-}));
-
 type Item = { id: string; day: string };
 
 const FIRST_ITEM = { id: 'LP-0001', day: 'Today' };
