@@ -10,9 +10,8 @@ export const account = {
   vehiclePlate: 'Vehicle plate',
   profile: {
     title: 'Profile',
-    memberSince: '{{role}} since {{date}}',
+    memberSince: '{{role}} · joined {{date}}',
     addPhone: 'Add phone number',
-    activity: 'Your Lipat',
     addresses: 'Saved addresses',
     complaints: 'My complaints',
     reports: 'Problems I reported',

@@ -11,9 +11,8 @@ export const account: typeof english = {
   vehiclePlate: 'Pelat nomor',
   profile: {
     title: 'Profil',
-    memberSince: '{{role}} sejak {{date}}',
+    memberSince: '{{role}} · sejak {{date}}',
     addPhone: 'Tambah nomor HP',
-    activity: 'Lipat kamu',
     addresses: 'Alamat tersimpan',
     complaints: 'Komplain saya',
     reports: 'Laporan masalah saya',

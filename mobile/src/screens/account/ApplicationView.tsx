@@ -43,7 +43,7 @@ export function ApplicationView({ application: { status, steps } }: { applicatio
     <>
       <ScrollBody onRefresh={() => invalidateTags('account')}>
         <EmptyState
-          illustration={isRejected ? 'complaints' : 'waiting'}
+          illustration={isRejected ? 'chat' : 'waiting'}
           title={t(`account.application.${status}.title`)}
           message={t(`account.application.${status}.message`)}
           isCompact

@@ -12,7 +12,7 @@ import { showFormErrors } from '../../services/api/errors';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
   const { t } = useTranslation();
-  const { hasPassword } = useCurrentUser();
+  const { hasPassword, email } = useCurrentUser();
   const form = useForm({ defaultValues: { currentPassword: '', newPassword: '' } });
   const changePassword = useChangePassword();
 
@@ -46,7 +46,9 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
         />
       )}
       <NewPasswordField control={form.control} name="newPassword" onSubmitEditing={submitForm} />
-      {hasPassword && <Footnote icon="help-circle-outline" message={t('account.security.forgotPassword')} />}
+      {hasPassword && email !== null && (
+        <Footnote icon="help-circle-outline" message={t('account.security.forgotPassword')} />
+      )}
     </FormScreen>
   );
 }

@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { fakeApi, FakeApiError, fakeDevice, renderScreen } from '../../../test';
 import { pressButton } from '../../../test/forms';
 import { useSessionStore } from '../../store/session';
+import type { DeletionBlocker } from '../../services/api/generated';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 
 const BALANCE_BLOCKER: DeletionBlocker = { kind: 'balance', id: 'user-1', amount: 20_000 };

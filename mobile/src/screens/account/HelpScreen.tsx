@@ -31,13 +31,13 @@ const TOPICS_BY_ROLE: Record<Role, Topic[]> = {
 
 function Answer({ topic }: { topic: Topic }) {
   const { t } = useTranslation();
-  const { formatRupiah, formatWeight } = useFormat();
+  const { formatQuantity, formatRupiah } = useFormat();
   const pricing = useConfig()?.pricing;
   if (!pricing) return null;
   return (
     <Text color="textMuted">
       {t(`account.faq.${topic}.answer`, {
-        minWeight: formatWeight(pricing.minBillableKg),
+        minWeight: formatQuantity(pricing.minBillableKg, { kind: 'wash_fold', unit: 'kg' }),
         baseFee: formatRupiah(pricing.baseDeliveryFee),
         approvalPercent: pricing.approvalThresholdPercent,
       })}

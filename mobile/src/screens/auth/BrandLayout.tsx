@@ -58,6 +58,7 @@ const useStyles = createStyles(({ colors }) => ({
     padding: spacing.xl,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
+    boxShadow: `0 -1px 0 ${colors.border}`,
     backgroundColor: colors.surface,
   },
 }));

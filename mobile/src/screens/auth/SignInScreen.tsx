@@ -17,7 +17,7 @@ function SignInHero() {
   const { height } = useWindowDimensions();
   return (
     <Column gap="sm" align="center" style={styles.hero}>
-      {height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION && <WashingMachine />}
+      {height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION && <WashingMachine width={height / 4} />}
       <Text color="onPrimaryMuted" align="center">
         {t('auth.tagline')}
       </Text>

@@ -52,6 +52,7 @@ export function PeopleScreen() {
         empty={
           <EmptyState
             illustration="search"
+            isCompact
             title={t('account.people.emptyTitle')}
             message={t('account.people.emptyMessage')}
             action={{ label: t('account.people.clearFilters'), onPress: clearFilters }}
