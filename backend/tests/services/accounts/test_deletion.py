@@ -1,8 +1,4 @@
-from uuid import uuid4
-
-from lipat.domain.queue import QueueKind
 from lipat.models.queue import QueueItem
-from lipat.services.queue import open_queue_item
 from tests.support.client import read_error, read_json
 from tests.support.wallets import post_topup, post_withdrawal
 
@@ -36,12 +32,9 @@ async def test_a_pending_withdrawal_of_the_whole_balance_blocks_deletion(custome
     assert read_error(await customer.delete("/me")) == (409, "deletion_blocked_by_pending_transaction")
 
 
-async def test_an_open_complaint_blocks_deletion(orders, customer, runtime):
+async def test_an_open_complaint_blocks_deletion(orders, customer):
     order = await orders.create_order("completed")
-    async with runtime.begin_work() as uow:
-        await open_queue_item(
-            uow, QueueKind.COMPLAINT, uuid4(), user_id=customer.user.id, order_id=order["id"], due_at=uow.now
-        )
+    await customer.post_json("/complaints", {"orderId": order["id"], "category": "late", "description": "A day late"})
 
     assert read_error(await customer.delete("/me")) == (409, "deletion_blocked_by_open_complaint")
 

@@ -30,6 +30,10 @@ async def order(orders, customer, courier, operator, accounts, connect_socket):
     await courier.post_json(f"{path}/deliver-to-customer", {"photoUrl": order["photoUrl"], "recipientName": "Rina"})
     await customer.post_json(f"{path}/review", {"stars": 4, "comment": "Thanks from Rina"})
     await customer.post_json(f"{path}/complete")
+    complaint = await customer.post_json(
+        "/complaints", {"orderId": order["id"], "category": "late", "description": "Rina waited all day"}
+    )
+    await operator.post_json(f"/operator/cases/{complaint['id']}/reject", {"note": "Sorry, Rina"})
     await withdraw_balance(customer, operator)
     await accounts.request_code(EMAIL)
     return order

@@ -2,11 +2,10 @@ from sqlalchemy import select
 
 from lipat.domain.accounts import DeletionBlockerKind
 from lipat.domain.orders.states import ACTIVE_STATUSES
-from lipat.domain.queue import QueueKind
 from lipat.domain.wallet import TransactionState
 from lipat.errors import ConflictError
+from lipat.models.complaint import Complaint
 from lipat.models.order import Order
-from lipat.models.queue import QueueItem
 from lipat.models.user import User
 from lipat.models.wallet import WalletTxn
 from lipat.schemas.pagination import DEFAULT_PAGE_SIZE
@@ -15,8 +14,6 @@ from lipat.services.accounts.erasure import erase_personal_data
 from lipat.services.accounts.users import lock_user, match_own_orders
 from lipat.services.money.ledger import get_balance, lock_wallet
 from lipat.services.unit_of_work import UnitOfWork
-
-COMPLAINT_QUEUE_KINDS = (QueueKind.COMPLAINT, QueueKind.CLAIM, QueueKind.PROBLEM_REPORT)
 
 
 async def list_deletion_blockers(uow: UnitOfWork, user: User) -> list[DeletionBlocker]:
@@ -55,10 +52,10 @@ async def _list_active_orders(uow: UnitOfWork, user: User) -> list[DeletionBlock
 
 async def _list_open_complaints(uow: UnitOfWork, user: User) -> list[DeletionBlocker]:
     rows = await uow.session.execute(
-        select(QueueItem.subject_id, Order.code)
-        .join(Order)
-        .where(QueueItem.user_id == user.id, QueueItem.kind.in_(COMPLAINT_QUEUE_KINDS), QueueItem.closed_at.is_(None))
-        .order_by(QueueItem.due_at, QueueItem.id)
+        select(Complaint.id, Order.code)
+        .join(Complaint.order)
+        .where(Complaint.author_id == user.id, Complaint.decided_at.is_(None))
+        .order_by(Complaint.created_at, Complaint.id)
         .limit(DEFAULT_PAGE_SIZE)
     )
     return [DeletionBlocker(kind=DeletionBlockerKind.OPEN_COMPLAINT, id=id, order_code=code) for id, code in rows]

@@ -10,6 +10,7 @@ from lipat.domain.users import Role, UserStatus
 from lipat.locales import format_message
 from lipat.models.address import Address
 from lipat.models.audit import AuditEntry
+from lipat.models.complaint import Complaint
 from lipat.models.idempotency_key import IdempotencyKey
 from lipat.models.notification import Notification
 from lipat.models.order import Order, OrderEvent
@@ -79,6 +80,9 @@ async def _erase_shop(uow: UnitOfWork, owner: User) -> None:
 
 async def _erase_text(uow: UnitOfWork, user: User) -> None:
     await uow.session.execute(update(Review).filter_by(customer_id=user.id).values(comment=None))
+    await uow.session.execute(
+        update(Complaint).filter_by(author_id=user.id).values(description="", photo_urls=[], resolution_note=None)
+    )
     for model in (QueueItem, AuditEntry):
         await uow.session.execute(update(model).filter_by(user_id=user.id).values(note=None))
 
