@@ -73,3 +73,16 @@ async def test_a_shop_that_cannot_be_booked_has_no_offer(factory, customer, valu
     await factory.create_partner(**values)
 
     assert await customer.list_items("/offers", **REQUEST) == []
+
+
+@pytest.mark.parametrize(("are_nearest_open", "expected"), [(True, 1), (False, 2)])
+async def test_shops_past_the_nearest_50_are_compared_only_when_offers_are_few(
+    factory, customer, are_nearest_open, expected
+):
+    for _ in range(50):
+        await factory.create_partner(1, is_open=are_nearest_open)
+    await factory.create_partner(2, rating_sum=5, rating_count=1)
+
+    offers = await customer.list_items("/offers", **REQUEST, sort="rating")
+
+    assert offers[0]["distanceKm"] == expected

@@ -120,7 +120,7 @@ export const partner = {
     hasLocation: 'Pin your shop on the map',
     hasHours: 'Set your opening hours',
     hasService: 'Add a service and its price',
-    hasPhoto: 'Add a photo of your shop',
+    hasPhoto: 'Name your shop and add a photo',
   },
   profile: {
     title: 'Name and photo',

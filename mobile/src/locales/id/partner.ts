@@ -26,7 +26,7 @@ export const partner: typeof english = {
     declineOrder: 'Tolak {{code}}',
     emptyTitle: 'Belum ada pesanan baru',
     emptyMessage: 'Pesanan baru muncul di sini dan berbunyi sampai kamu jawab. Waktunya 15 menit per pesanan.',
-    openBoard: 'Buka papan',
+    openBoard: 'Lihat proses cucian',
     pausedTitle: 'Pesanan sedang dijeda',
     pausedMessage: 'Pelanggan di sekitar bisa melihat laundry kamu, tapi belum bisa memesan.',
     resume: 'Mulai terima pesanan',
@@ -51,7 +51,7 @@ export const partner: typeof english = {
     closed: 'Kami tutup pada jam itu',
   },
   board: {
-    title: 'Papan pesanan',
+    title: 'Proses cucian',
     columnsLabel: 'Kolom',
     columns: { at_partner: 'Diterima', washing: 'Dicuci', ready: 'Siap' },
     emptyTitles: { at_partner: 'Belum ada cucian', washing: 'Tidak ada yang dicuci', ready: 'Belum ada yang siap' },
@@ -122,7 +122,7 @@ export const partner: typeof english = {
     hasLocation: 'Tandai tokomu di peta',
     hasHours: 'Atur jam buka',
     hasService: 'Tambah layanan dan harganya',
-    hasPhoto: 'Tambah foto toko',
+    hasPhoto: 'Beri nama dan foto toko',
   },
   profile: {
     title: 'Nama dan foto',

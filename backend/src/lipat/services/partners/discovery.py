@@ -1,10 +1,10 @@
 """The laundries near an address, by distance and then rating."""
 
 import json
-from bisect import bisect_left, bisect_right
 from datetime import datetime
 from functools import lru_cache
 from typing import Any, NamedTuple
+from uuid import UUID
 
 from sqlalchemy import any_, bindparam, select, true
 
@@ -19,6 +19,7 @@ from lipat.schemas.partners import PartnerListRequest, PartnerSummary
 from lipat.services.partners.positions import NearbyShops, find_nearby_shops
 from lipat.services.partners.profiles import HOURS_JSON, IS_PUBLIC
 from lipat.services.partners.ranking import SortKey, decode_cursor, select_page
+from lipat.services.partners.rows import Columns, fetch_rows
 from lipat.services.unit_of_work import UnitOfWork
 
 CHEAPEST_SERVICE = (
@@ -41,7 +42,7 @@ SPARE_SHOP_COUNT = 4
 class ListedShop(NamedTuple):
     sort_key: SortKey
     distance_tenths: int
-    columns: dict[str, Any]
+    columns: Columns
 
 
 async def list_partners(uow: UnitOfWork, request: PartnerListRequest) -> Page[PartnerSummary]:
@@ -55,26 +56,18 @@ async def list_partners(uow: UnitOfWork, request: PartnerListRequest) -> Page[Pa
 async def _fetch_next_shops(uow: UnitOfWork, nearby: NearbyShops, request: PartnerListRequest) -> list[ListedShop]:
     """Read outward from the cursor until there is more than a page of listed shops, or none is left in range."""
     previous_key = decode_cursor(request.cursor)
-    distances = nearby.distances_tenths
-    start = bisect_left(distances, previous_key[0]) if previous_key else 0
-    batch_size = request.limit + SPARE_SHOP_COUNT
+    min_distance_tenths = previous_key[0] if previous_key else 0
     shops: list[ListedShop] = []
-    while len(shops) <= request.limit and start < len(distances):
-        # A batch includes every shop at its last distance, because the rating decides the order among them.
-        stop = bisect_right(distances, distances[start : start + batch_size][-1])
-        batch = await _fetch_shops(uow, NearbyShops(nearby.ids[start:stop], distances[start:stop]))
-        shops += [shop for shop in batch if shop.sort_key > previous_key]
-        start, batch_size = stop, batch_size * 2
+    for distance_by_id in nearby.iterate_batches(request.limit + SPARE_SHOP_COUNT, min_distance_tenths):
+        shops += [shop for shop in await _fetch_shops(uow, distance_by_id) if shop.sort_key > previous_key]
+        if len(shops) > request.limit:
+            break
     return shops
 
 
-async def _fetch_shops(uow: UnitOfWork, batch: NearbyShops) -> list[ListedShop]:
-    distance_by_id = dict(zip(batch.ids, batch.distances_tenths, strict=True))
-    result = await uow.session.execute(SUMMARY_QUERY, {"shop_ids": batch.ids})
-    column_names = list(result.keys())
+async def _fetch_shops(uow: UnitOfWork, distance_by_id: dict[UUID, int]) -> list[ListedShop]:
     shops = []
-    for row in result.all():
-        columns = dict(zip(column_names, row, strict=True))
+    for columns in await fetch_rows(uow, SUMMARY_QUERY, shop_ids=list(distance_by_id)):
         distance_tenths = distance_by_id[columns["id"]]
         rating_tenths = calculate_rating_tenths(columns["rating_sum"], columns["rating_count"])
         shops.append(ListedShop((distance_tenths, -rating_tenths, columns["id"].int), distance_tenths, columns))

@@ -3,8 +3,9 @@
 import json
 from datetime import datetime, timedelta
 from typing import NamedTuple
+from uuid import UUID
 
-from sqlalchemy import RowMapping, any_, bindparam, select
+from sqlalchemy import any_, bindparam, select
 
 from lipat.domain.catalog import ServiceUnit
 from lipat.domain.opening_hours import SLOT_DURATION, find_earliest_slot
@@ -17,7 +18,13 @@ from lipat.schemas.partners import OfferListRequest, OfferResponse, OfferSort, P
 from lipat.services.partners.positions import find_nearby_shops
 from lipat.services.partners.profiles import HOURS_JSON, IS_PUBLIC
 from lipat.services.partners.ranking import SortKey, select_page
+from lipat.services.partners.rows import Columns, fetch_rows
 from lipat.services.unit_of_work import UnitOfWork
+
+# Pricing every shop in range of a dense area would block the worker. The comparison covers the nearest
+# `COMPARED_SHOP_COUNT` shops, and more distant ones only while it has fewer than `MIN_OFFER_COUNT` offers.
+COMPARED_SHOP_COUNT = 50
+MIN_OFFER_COUNT = 30
 
 OFFER_QUERY = (
     select(Service.id, Service.partner_id, Service.kind, Service.is_express, Service.active)
@@ -31,7 +38,7 @@ OFFER_QUERY = (
 
 class Offer(NamedTuple):
     sort_key: SortKey
-    row: RowMapping
+    row: Columns
     distance_tenths: int
     price: Price
     slot_start: datetime
@@ -40,22 +47,29 @@ class Offer(NamedTuple):
 
 async def list_offers(uow: UnitOfWork, request: OfferListRequest) -> Page[OfferResponse]:
     nearby = await find_nearby_shops(uow, Point(request.lat, request.lng))
-    distance_by_id = dict(zip(nearby.ids, nearby.distances_tenths, strict=True))
-    rows = (await uow.session.execute(OFFER_QUERY, {"kind": request.kind, "shop_ids": nearby.ids})).mappings().all()
-    slot_by_hours = {
-        hours_json: find_earliest_slot(json.loads(hours_json), uow.local_now)
-        for hours_json in {row["hours_json"] for row in rows}
-    }
-    offers = [
-        _calculate_offer(request, row, distance_by_id[row["partner_id"]], slot_start)
-        for row in rows
-        if (slot_start := slot_by_hours[row["hours_json"]])
-    ]
+    offers: list[Offer] = []
+    for distance_by_id in nearby.iterate_batches(COMPARED_SHOP_COUNT):
+        offers += await _fetch_offers(uow, request, distance_by_id)
+        if len(offers) >= MIN_OFFER_COUNT:
+            break
     page, next_cursor = select_page(offers, request)
     return Page[OfferResponse](items=[_serialize_offer(offer) for offer in page], next_cursor=next_cursor)
 
 
-def _calculate_offer(request: OfferListRequest, row: RowMapping, distance_tenths: int, slot_start: datetime) -> Offer:
+async def _fetch_offers(uow: UnitOfWork, request: OfferListRequest, distance_by_id: dict[UUID, int]) -> list[Offer]:
+    rows = await fetch_rows(uow, OFFER_QUERY, kind=request.kind, shop_ids=list(distance_by_id))
+    slot_by_hours = {
+        hours_json: find_earliest_slot(json.loads(hours_json), uow.local_now)
+        for hours_json in {row["hours_json"] for row in rows}
+    }
+    return [
+        _calculate_offer(request, row, distance_by_id[row["partner_id"]], slot_start)
+        for row in rows
+        if (slot_start := slot_by_hours[row["hours_json"]])
+    ]
+
+
+def _calculate_offer(request: OfferListRequest, row: Columns, distance_tenths: int, slot_start: datetime) -> Offer:
     quantity = round(request.estimated_kg * 10) if row["unit"] is ServiceUnit.KG else request.estimated_item_count
     price = calculate_price(PriceTerms(row["unit"], row["unit_price"], distance_tenths, insured=False), quantity)
     ready_at = slot_start + SLOT_DURATION + timedelta(hours=row["turnaround_hours"])

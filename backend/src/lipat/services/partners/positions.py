@@ -3,7 +3,8 @@
 The index holds positions only, and every use checks its version against the database, so it is never stale.
 """
 
-from collections.abc import Sequence
+from bisect import bisect_left, bisect_right
+from collections.abc import Iterator, Sequence
 from functools import lru_cache
 from typing import NamedTuple
 from uuid import UUID
@@ -30,6 +31,15 @@ class NearbyShops(NamedTuple):
 
     ids: Sequence[UUID]
     distances_tenths: Sequence[int]
+
+    def iterate_batches(self, batch_size: int, min_distance_tenths: int = 0) -> Iterator[dict[UUID, int]]:
+        """Yield distances by shop id, outward, in batches that double in size and never split equidistant shops."""
+        distances = self.distances_tenths
+        start = bisect_left(distances, min_distance_tenths)
+        while start < len(distances):
+            stop = bisect_right(distances, distances[start : start + batch_size][-1])
+            yield dict(zip(self.ids[start:stop], distances[start:stop], strict=True))
+            start, batch_size = stop, batch_size * 2
 
 
 class PositionIndex:
@@ -65,9 +75,10 @@ class PositionIndex:
 async def find_nearby_shops(uow: UnitOfWork, origin: Point) -> NearbyShops:
     """Return every shop with a pin in range of `origin`, whether or not customers may see it."""
     index = _get_position_index(uow.region)
-    version = await uow.session.scalar(VERSION_QUERY)
+    connection = await uow.session.connection()
+    version = await connection.scalar(VERSION_QUERY)
     if version != index.version:
-        rows = await uow.session.execute(POSITION_QUERY)
+        rows = await connection.execute(POSITION_QUERY)
         index.replace_positions(version, {row.id: Point(row.lat, row.lng) for row in rows})
     return index.find_nearby_shops(origin)
 

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Text, select
+from sqlalchemy import Text, bindparam, select
 from sqlalchemy.orm import joinedload
 
 from lipat.domain import opening_hours
@@ -26,6 +26,9 @@ OWNER_STATUS = select(User.status).where(User.id == Partner.owner_user_id).scala
 IS_PUBLIC = Partner.lat.is_not(None) & (OWNER_STATUS == UserStatus.ACTIVE)
 # As text, the hours are hashable, so a list evaluates them once for all the shops that share them.
 HOURS_JSON = Partner.hours.cast(Text).label("hours_json")
+
+PUBLIC_SHOP_QUERY = select(Partner).where(Partner.id == bindparam("shop_id"), IS_PUBLIC)
+SERVICE_QUERY = select(Service).where(Service.partner_id == bindparam("shop_id"))
 
 
 async def get_partner(uow: UnitOfWork, partner_id: UUID, request: PartnerRequest) -> PartnerResponse:
@@ -65,7 +68,7 @@ async def list_reviews(uow: UnitOfWork, partner_id: UUID, request: PageRequest) 
 
 async def list_services(uow: UnitOfWork, shop: Partner) -> list[Service]:
     """Return the services in the order of `ServiceKind`, each regular one before its express one."""
-    services = await uow.session.scalars(select(Service).where(Service.partner_id == shop.id))
+    services = await uow.session.scalars(SERVICE_QUERY, {"shop_id": shop.id})
     return sorted(services, key=lambda service: (list(ServiceKind).index(service.kind), service.is_express))
 
 
@@ -84,7 +87,7 @@ def describe_profile(uow: UnitOfWork, shop: Partner, services: list[Service]) ->
 
 
 async def _get_public_shop(uow: UnitOfWork, partner_id: UUID) -> Partner:
-    shop = await uow.session.scalar(select(Partner).where(Partner.id == partner_id, IS_PUBLIC))
+    shop = await uow.session.scalar(PUBLIC_SHOP_QUERY, {"shop_id": partner_id})
     if shop is None:
         raise NotFoundError("shop_not_found")
     return shop

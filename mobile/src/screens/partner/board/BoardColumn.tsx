@@ -30,12 +30,14 @@ export function BoardColumn({ status, drag }: { status: BoardStatus; drag: Board
   const orders = getPageItems(query.data).filter((order) => order.status === status);
 
   const emptyContent = query.data ? (
-    <EmptyState
-      isCompact
-      illustration={EMPTY_ILLUSTRATIONS[status]}
-      title={t(`partner.board.emptyTitles.${status}`)}
-      message={t(`partner.board.emptyMessages.${status}`)}
-    />
+    <View style={styles.emptyState}>
+      <EmptyState
+        isCompact
+        illustration={EMPTY_ILLUSTRATIONS[status]}
+        title={t(`partner.board.emptyTitles.${status}`)}
+        message={t(`partner.board.emptyMessages.${status}`)}
+      />
+    </View>
   ) : (
     <QueryFallback query={query} skeleton={<SkeletonList />} isCompact />
   );
@@ -75,5 +77,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surfaceMuted,
   },
   dropTarget: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  emptyState: { flexGrow: 1, paddingHorizontal: spacing.lg },
   cards: { flexGrow: 1, gap: spacing.sm, padding: COLUMN_PADDING - BORDER_WIDTH },
 }));

@@ -32,6 +32,7 @@ export function DraggableCard({ order, drag }: { order: OrderSummary; drag: Boar
                 onPress={advanceOrder}
                 isPending={isPending}
                 isDisabled={!isOnline}
+                style={styles.button}
               />
             )}
           </BoardCard>
@@ -41,4 +42,4 @@ export function DraggableCard({ order, drag }: { order: OrderSummary; drag: Boar
   );
 }
 
-const styles = StyleSheet.create({ dragSource: { opacity: opacities.disabled } });
+const styles = StyleSheet.create({ button: { marginLeft: 'auto' }, dragSource: { opacity: opacities.disabled } });

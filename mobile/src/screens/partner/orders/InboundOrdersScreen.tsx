@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, KeyValueRow, PagedList, Screen, StackHeader } from '../../../components';
 import { OrderCard } from '../../../components/orders/OrderCard';
+import { joinDetails } from '../../../components/orders/useOrderText';
 import { useFormat } from '../../../hooks/useFormat';
 import type { ScreenProps } from '../../../navigation/types';
 import { useOrders } from '../../../queries/orders';
@@ -26,7 +27,15 @@ export function InboundOrdersScreen({ navigation }: ScreenProps<'InboundOrders'>
             title={order.customer.name}
             onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
           >
-            <KeyValueRow label={t('partner.incoming.pickup')} value={formatSlot(order.slotStart)} />
+            {order.status !== 'picked_up' && (
+              <KeyValueRow label={t('partner.incoming.pickup')} value={formatSlot(order.slotStart)} />
+            )}
+            {order.courier && (
+              <KeyValueRow
+                label={t('common.roles.courier')}
+                value={joinDetails(order.courier.name, order.courier.vehiclePlate)}
+              />
+            )}
           </OrderCard>
         )}
       />

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Footer, ListRow, QueryView, Screen, ScrollBody, StackHeader } from '../../../components';
 import { CloseNotice } from '../../../components/orders/CloseNotice';
 import { OrderPriceCard } from '../../../components/orders/OrderPriceCard';
-import { OrderStatusBadge } from '../../../components/orders/OrderStatusBadge';
 import { OrderTimeline } from '../../../components/orders/OrderTimeline';
+import { useOrderText } from '../../../components/orders/useOrderText';
 import type { ScreenProps } from '../../../navigation/types';
 import { useOrder, type Order } from '../../../queries/orders';
 import { AnswerButtons } from './AnswerButtons';
@@ -67,14 +67,14 @@ function OrderContent({ order, onRefresh }: { order: Order; onRefresh: () => Pro
 
 export function ShopOrderScreen({ route }: ScreenProps<'OrderDetail'>) {
   const { t } = useTranslation();
+  const { formatStatus } = useOrderText();
   const query = useOrder(route.params.orderId);
   return (
     <Screen
       header={
         <StackHeader
           title={query.data?.code ?? t('partner.order.title')}
-          subtitle={query.data?.customer.name}
-          trailing={query.data && <OrderStatusBadge order={query.data} />}
+          subtitle={query.data && formatStatus(query.data)}
         />
       }
     >

@@ -2,12 +2,14 @@ import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Footer, FormTextField, QueryView, Screen, ScrollBody, StackHeader } from '../../../components';
+import { Button, Footer, FormTextField, QueryView, Screen, ScrollBody, StackHeader } from '../../../components';
 import { DiscardSheet } from '../../../components/forms/DiscardSheet';
 import { PhotoField } from '../../../components/photos/PhotoField';
 import { useShop, useUpdateShop } from '../../../queries/shop';
 import { showFormErrors } from '../../../services/api/errors';
 import type { ShopResponse } from '../../../services/api/generated';
+import { CoverImage } from './CoverImage';
+import { MediaCard } from './MediaCard';
 import { useEditorExit } from './useEditorExit';
 
 function ProfileForm({ shop }: { shop: ShopResponse }) {
@@ -33,7 +35,7 @@ function ProfileForm({ shop }: { shop: ShopResponse }) {
           autoCapitalize="words"
           returnKeyType="done"
         />
-        <Card>
+        <MediaCard media={<CoverImage photoUrl={photo.field.value} />}>
           <PhotoField
             label={t('partner.profile.photo')}
             hint={t('partner.profile.photoHint')}
@@ -42,7 +44,7 @@ function ProfileForm({ shop }: { shop: ShopResponse }) {
             onPendingChange={setIsUploading}
             error={photo.fieldState.error?.message}
           />
-        </Card>
+        </MediaCard>
       </ScrollBody>
       <Footer>
         <Button
