@@ -77,7 +77,7 @@ export const wallet = {
       wait: { title: 'We confirm it', message: 'You get a notification when it is in your balance' },
     },
     receipt: 'Transfer receipt',
-    receiptHint: 'Optional. It helps us find your transfer.',
+    receiptHint: 'Optional, for a faster check',
   },
   withdrawal: {
     all: 'Withdraw all',

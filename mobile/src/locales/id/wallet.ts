@@ -85,7 +85,7 @@ export const wallet: typeof english = {
       wait: { title: 'Kami konfirmasi', message: 'Kamu dapat notifikasi setelah saldonya masuk' },
     },
     receipt: 'Bukti transfer',
-    receiptHint: 'Opsional. Membantu kami menemukan transfermu.',
+    receiptHint: 'Opsional, agar lebih cepat dicek',
   },
   withdrawal: {
     all: 'Tarik semua',

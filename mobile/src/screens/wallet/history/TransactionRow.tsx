@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Column, ListRow, Text } from '../../../components';
 import type { TransactionResponse } from '../../../services/api/generated';
 import { getAmountColor, ICON_BY_TYPE, TONE_BY_STATE } from './transactionStyle';
@@ -16,7 +18,11 @@ export function TransactionRow({ transaction }: { transaction: TransactionRespon
       onPress={openTransaction}
       trailing={
         <Column align="flex-end">
-          <Text variant="bodyStrong" color={getAmountColor(transaction)}>
+          <Text
+            variant="bodyStrong"
+            color={getAmountColor(transaction)}
+            style={transaction.state === 'rejected' && styles.rejected}
+          >
             {text.amount}
           </Text>
           {transaction.state !== 'done' && (
@@ -29,3 +35,5 @@ export function TransactionRow({ transaction }: { transaction: TransactionRespon
     />
   );
 }
+
+const styles = StyleSheet.create({ rejected: { textDecorationLine: 'line-through' } });

@@ -40,7 +40,7 @@ export function PaymentFlow({ order, balance }: { order: Order; balance: number 
   }
 
   if (state === 'paid' || state === 'refunded') return <CompletedPayment order={order} />;
-  if (payOrder.isPending) return <ProcessingPayment />;
+  if (payOrder.isPending) return <ProcessingPayment total={order.total} />;
   if (state === 'pending') return <PendingPayment order={order} />;
   if (!order.allowedActions.includes('pay')) {
     return (

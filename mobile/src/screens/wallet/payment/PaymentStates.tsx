@@ -22,14 +22,19 @@ import { CancelButton } from '../shared/CancelButton';
 import { PendingCheckout } from '../shared/PendingCheckout';
 import { StatusBody } from '../shared/StatusBody';
 
-export function ProcessingPayment() {
+export function ProcessingPayment({ total }: { total: number }) {
   const { t } = useTranslation();
+  const { formatRupiah } = useFormat();
   return (
     <StatusBody
       illustration={<WashingMachine isSpinning />}
       title={t('wallet.payment.processingTitle')}
       message={t('wallet.payment.processingMessage')}
-    />
+    >
+      <Card>
+        <KeyValueRow isTotal label={t('common.total')} value={formatRupiah(total)} />
+      </Card>
+    </StatusBody>
   );
 }
 

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
-  ChipGroup,
   Footer,
+  Footnote,
   FormMoneyField,
   RadioRow,
   ScrollBody,
@@ -17,8 +17,7 @@ import { useCreateTopup } from '../../../queries/wallet';
 import { showFormErrors } from '../../../services/api/errors';
 import type { TopupRequest, TransactionResponse, WalletConfigResponse } from '../../../services/api/generated';
 import { parseRupiah } from '../../../utils/parseRupiah';
-
-const QUICK_AMOUNTS = [20_000, 50_000, 100_000, 200_000, 300_000, 500_000];
+import { QuickAmounts } from './QuickAmounts';
 
 type TopupFormProps = {
   config: WalletConfigResponse;
@@ -62,12 +61,9 @@ export function TopupForm({ config, hasGateway, suggestedAmount, suggestedMethod
               maximum: formatRupiah(config.maxTopupAmount),
             })}
           />
-          <ChipGroup
-            label={t('wallet.topup.quickAmounts')}
-            options={QUICK_AMOUNTS.map((value) => ({ value, label: formatInteger(value) }))}
+          <QuickAmounts
             value={amount}
             onChange={(value) => form.setValue('amount', formatInteger(value), { shouldValidate: true })}
-            isWrapping
           />
         </Card>
         {hasGateway && (
@@ -93,12 +89,13 @@ export function TopupForm({ config, hasGateway, suggestedAmount, suggestedMethod
                   key={bank.code}
                   icon="business-outline"
                   title={bank.name}
-                  subtitle={t('wallet.methods.transferHint')}
+
                   isSelected={bank.code === bankCode}
                   onPress={() => setChosenBankCode(bank.code)}
                 />
               ))}
             </Card>
+            <Footnote icon="time-outline" message={t('wallet.methods.transferHint')} />
           </>
         )}
       </ScrollBody>

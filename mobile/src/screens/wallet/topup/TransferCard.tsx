@@ -23,7 +23,7 @@ export function TransferCard({ topup, hasAmountRow = false, action }: TransferCa
         </Column>
         <Badge label={t('wallet.transaction.states.pending')} tone="warning" isOnTint />
       </Row>
-      <Card isDivided gap="sm">
+      <Card isDivided gap="sm" padding="md">
         {accountNumber ? (
           <CopyRow
             label={t('wallet.transfer.accountNumber')}
