@@ -1,5 +1,6 @@
 """Work that waits for an operator."""
 
+from dev.seed.cases import seed_cases
 from dev.seed.marketplace import Marketplace
 from dev.seed.people import register_person
 from lipat.domain.users import Role
@@ -10,6 +11,7 @@ from lipat.services.unit_of_work import UnitOfWork
 
 
 async def seed_queue(uow: UnitOfWork, marketplace: Marketplace) -> None:
+    await seed_cases(uow, marketplace)
     await _seed_transfers(uow, marketplace)
     await _seed_applications(uow, marketplace)
 

@@ -2,10 +2,12 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from lipat.domain.queue import QueueKind, QueueOutcome
 from lipat.models.base import Entity
+from lipat.models.order import Order
+from lipat.models.user import User
 
 
 class QueueItem(Entity):
@@ -16,6 +18,7 @@ class QueueItem(Entity):
         Index("uq_queue_items_open_subject", "subject_id", unique=True, postgresql_where=text("closed_at IS NULL")),
         Index(None, "due_at", "id", postgresql_where=text("closed_at IS NULL")),
         Index(None, "closed_at", "id"),
+        Index(None, "kind", "closed_at", "id"),
     )
 
     kind: Mapped[QueueKind]
@@ -29,3 +32,7 @@ class QueueItem(Entity):
     outcome: Mapped[QueueOutcome | None]
     operator_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     note: Mapped[str | None]
+
+    user: Mapped[User] = relationship(foreign_keys=[user_id], lazy="raise", innerjoin=True)
+    operator: Mapped[User | None] = relationship(foreign_keys=[operator_id], lazy="raise")
+    order: Mapped[Order | None] = relationship(lazy="raise")
