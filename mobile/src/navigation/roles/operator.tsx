@@ -1,3 +1,4 @@
+import { useQueueCounts } from '../../queries/queue';
 import { ProfileScreen } from '../../screens/account/ProfileScreen';
 import { OrderSearchScreen } from '../../screens/operator/OrderSearchScreen';
 import { PeopleScreen } from '../../screens/operator/PeopleScreen';
@@ -17,7 +18,8 @@ const TABS: TabDefinition[] = [
 ];
 
 function OperatorTabs() {
-  return <TabNavigator tabs={TABS} />;
+  const openItemCount = useQueueCounts().data?.total ?? 0;
+  return <TabNavigator tabs={TABS} badgeCounts={{ Queue: openItemCount }} />;
 }
 
 export const operatorNavigation: RoleNavigation = {

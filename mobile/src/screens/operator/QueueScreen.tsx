@@ -1,3 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, IconButton, PagedList, Row, Screen, SearchField, TabHeader } from '../../components';
+import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { invalidateTags } from '../../queries/queryClient';
+import { useQueue, useQueueCounts } from '../../queries/queue';
+import type { QueueKind } from '../../services/api/generated';
+import { DecisionSheet, type PendingDecision } from './queue/DecisionSheet';
+import { KindFilter } from './queue/KindFilter';
+import { QueueCard } from './queue/QueueCard';
+import { SearchResults } from './search/SearchResults';
+
 export function QueueScreen() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [searchText, setSearchText] = useState('');
+  const [kind, setKind] = useState<QueueKind>();
+  const [decision, setDecision] = useState<PendingDecision | null>(null);
+  const searchQuery = useDebouncedValue(searchText.trim());
+  const queueQuery = useQueue(kind);
+  const counts = useQueueCounts().data;
+  const historyAction = { label: t('operator.history.title'), onPress: () => navigation.navigate('QueueHistory') };
+
+  const header = (
+    <TabHeader
+      eyebrow={t('common.roles.operator')}
+      title={t('app.tabs.Queue')}
+      trailing={
+        <Row>
+          <IconButton variant="header" icon="time-outline" {...historyAction} />
+          <NotificationBell />
+        </Row>
+      }
+    >
+      <SearchField label={t('operator.search.label')} value={searchText} onChangeText={setSearchText} isOnHeader />
+    </TabHeader>
+  );
+  return (
+    <Screen header={header}>
+      {searchQuery ? (
+        <SearchResults query={searchQuery} onClear={() => setSearchText('')} />
+      ) : (
+        <PagedList
+          query={queueQuery}
+          onRefresh={() => invalidateTags('queue')}
+          header={<KindFilter value={kind} onChange={setKind} counts={counts} />}
+          renderItem={(item) => (
+            <QueueCard
+              item={item}
+              onSelectDecision={(name) =>
+                setDecision({ name, subjectId: item.id, userName: item.user.name, transfer: item.transfer })
+              }
+            />
+          )}
+          empty={
+            <EmptyState
+              illustration="queueClear"
+              title={t('operator.queue.emptyTitle')}
+              message={t('operator.queue.emptyMessage')}
+              action={historyAction}
+            />
+          }
+        />
+      )}
+      {decision && <DecisionSheet decision={decision} onClose={() => setDecision(null)} />}
+    </Screen>
+  );
 }

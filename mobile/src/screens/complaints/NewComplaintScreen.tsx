@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import { QueryView, Screen, StackHeader } from '../../components';
+import { joinDetails } from '../../components/orders/useOrderText';
+import type { ScreenProps } from '../../navigation/types';
+import { useOrder } from '../../queries/orders';
+import { ComplaintForm } from './ComplaintForm';
+
+/** Files a customer's complaint or claim, or a partner's or courier's problem report. */
+export function NewComplaintScreen({ route }: ScreenProps<'NewComplaint'> | ScreenProps<'ReportProblem'>) {
+  const { t } = useTranslation();
+  const orderQuery = useOrder(route.params.orderId);
+  const subtitle = orderQuery.data && joinDetails(orderQuery.data.code, orderQuery.data.partner.name);
+  return (
+    <Screen header={<StackHeader title={t('complaints.form.title')} subtitle={subtitle} />}>
+      <QueryView query={orderQuery}>{(order) => <ComplaintForm order={order} />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ComponentProps } from 'react';
+
+import { Column, ListRow, Text } from '../../components';
+
+type LogRowProps = Pick<ComponentProps<typeof ListRow>, 'icon' | 'tone' | 'title' | 'onPress'> & {
+  subject: string;
+  byline: string;
+  note: string | null;
+};
+
+/** One past action of an operator, in the queue's history or the audit log. */
+export function LogRow({ subject, byline, note, ...rowProps }: LogRowProps) {
+  const details = (
+    <Column>
+      {subject ? <Text variant="caption">{subject}</Text> : null}
+      <Text variant="caption" color="textMuted">
+        {byline}
+      </Text>
+      {note ? <Text variant="caption" color="textMuted">{`“${note}”`}</Text> : null}
+    </Column>
+  );
+  return <ListRow {...rowProps} subtitle={details} />;
+}

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, Column, ListRow, Row } from '../../components';
+import { CallButton } from '../../components/chat/CallButton';
+import { joinDetails } from '../../components/orders/useOrderText';
+import { useFormat } from '../../hooks/useFormat';
+import type { Role } from '../../services/api/generated';
+
+type Party = { id: string; role: Role; name: string; phone: string | null; photoUrl?: string | null };
+
+/** Opens the account of `party`, with a call button beside it. */
+export function PartyRow({ party: { id, role, name, phone, photoUrl } }: { party: Party }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatPhone } = useFormat();
+  return (
+    <Row>
+      <Column flex={1}>
+        <ListRow
+          leading={<Avatar name={name} photoUrl={photoUrl} />}
+          title={name}
+          subtitle={joinDetails(t(`common.roles.${role}`), phone && formatPhone(phone))}
+          onPress={() => navigation.navigate('Person', { userId: id })}
+          hasChevron={false}
+        />
+      </Column>
+      {phone ? <CallButton name={name} phone={phone} /> : null}
+    </Row>
+  );
+}

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Column, Footnote, QueryView, SectionLabel, SkeletonCard, Text } from '../../../components';
+import { PhotoThumbnail } from '../../../components/photos/PhotoThumbnail';
+import { useFormat } from '../../../hooks/useFormat';
+import { getPageItems } from '../../../queries/cursorQuery';
+import { useTranscript } from '../../../queries/operatorOrders';
+import type { TranscriptMessage } from '../../../services/api/generated';
+
+function MessageRow({ message }: { message: TranscriptMessage }) {
+  const { t } = useTranslation();
+  const { formatDayTime } = useFormat();
+  return (
+    <Column gap="xs">
+      <Text variant="captionStrong" color="link">
+        {t('operator.transcript.direction', {
+          sender: message.senderName,
+          role: t(`common.roles.${message.senderRole}`),
+          recipient: message.recipientName,
+        })}
+      </Text>
+      {message.imageUrl ? <PhotoThumbnail url={message.imageUrl} /> : null}
+      {message.body ? <Text selectable>{message.body}</Text> : null}
+      <Text variant="caption" color="textMuted">
+        {formatDayTime(message.sentAt)}
+      </Text>
+    </Column>
+  );
+}
+
+function Messages({ orderId }: { orderId: string }) {
+  const { t } = useTranslation();
+  const query = useTranscript(orderId);
+  const messages = getPageItems(query.data);
+  return (
+    <QueryView query={query} skeleton={<SkeletonCard />} isInline>
+      {() => (
+        <Card isDivided>
+          {messages.length === 0 && <Text color="textMuted">{t('operator.transcript.empty')}</Text>}
+          {messages.map((message) => (
+            <MessageRow key={message.id} message={message} />
+          ))}
+          {query.hasNextPage && (
+            <Button
+              variant="link"
+              size="small"
+              label={t('operator.transcript.more')}
+              onPress={query.fetchNextPage}
+              isPending={query.isFetchingNextPage}
+            />
+          )}
+        </Card>
+      )}
+    </QueryView>
+  );
+}
+
+/** Requests the chats only after a press, because each reading is audited. */
+export function Transcript({ orderId }: { orderId: string }) {
+  const { t } = useTranslation();
+  const [isRequested, setIsRequested] = useState(false);
+  return (
+    <>
+      <SectionLabel title={t('operator.transcript.title')} />
+      {isRequested ? (
+        <Messages orderId={orderId} />
+      ) : (
+        <Card>
+          <Footnote icon="lock-closed-outline" message={t('operator.transcript.notice')} />
+          <Button
+            variant="outline"
+            size="small"
+            icon="chatbubbles-outline"
+            label={t('operator.transcript.read')}
+            onPress={() => setIsRequested(true)}
+            requiresConnection
+          />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Avatar,
+  Badge,
+  ChipGroup,
+  EmptyState,
+  ListRow,
+  PagedList,
+  QueryView,
+  Screen,
+  SearchField,
+  StackHeader,
+} from '../../../components';
+import { joinDetails } from '../../../components/orders/useOrderText';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import type { ScreenProps } from '../../../navigation/types';
+import { useAssignableCouriers } from '../../../queries/operatorOrders';
+import { useOrder } from '../../../queries/orders';
+import type { AssignableCourier } from '../../../services/api/generated';
+import { AssignCourierSheet } from './AssignCourierSheet';
+
+const TONE_BY_STATE = { current: 'warning', online: 'success', offline: 'muted' } as const;
+
+type CourierRowProps = { courier: AssignableCourier; isCurrent: boolean; onSelect: () => void };
+
+function CourierRow({ courier, isCurrent, onSelect }: CourierRowProps) {
+  const { t } = useTranslation();
+  const presence = courier.isOnline ? 'online' : 'offline';
+  const state = isCurrent ? 'current' : presence;
+  return (
+    <ListRow
+      leading={<Avatar name={courier.name} photoUrl={courier.photoUrl} />}
+      title={courier.name}
+      subtitle={joinDetails(courier.vehiclePlate, t('operator.couriers.jobCount', { count: courier.activeJobCount }))}
+      trailing={<Badge tone={TONE_BY_STATE[state]} label={t(`operator.couriers.${state}`)} />}
+      onPress={isCurrent ? undefined : onSelect}
+    />
+  );
+}
+
+export function AssignCourierScreen({ route }: ScreenProps<'AssignCourier'>) {
+  const { t } = useTranslation();
+  const orderQuery = useOrder(route.params.orderId);
+  const [searchText, setSearchText] = useState('');
+  const [isOnline, setIsOnline] = useState<true | undefined>(true);
+  const [selectedCourier, setSelectedCourier] = useState<AssignableCourier | null>(null);
+  const couriersQuery = useAssignableCouriers({ query: useDebouncedValue(searchText.trim()), isOnline });
+  const options = [
+    { value: true, label: t('operator.couriers.online') },
+    { value: undefined, label: t('common.all') },
+  ] as const;
+
+  const header = (
+    <StackHeader title={t('operator.couriers.title')} subtitle={orderQuery.data?.code}>
+      <SearchField label={t('operator.couriers.search')} value={searchText} onChangeText={setSearchText} isOnHeader />
+    </StackHeader>
+  );
+  return (
+    <Screen header={header}>
+      <QueryView query={orderQuery}>
+        {(order) => (
+          <>
+            <PagedList
+              variant="rows"
+              query={couriersQuery}
+              header={
+                <ChipGroup
+                  label={t('operator.couriers.filter')}
+                  options={options}
+                  value={isOnline}
+                  onChange={setIsOnline}
+                />
+              }
+              renderItem={(courier) => (
+                <CourierRow
+                  courier={courier}
+                  isCurrent={courier.id === order.courierId}
+                  onSelect={() => setSelectedCourier(courier)}
+                />
+              )}
+              empty={
+                <EmptyState
+                  illustration="search"
+                  title={t('operator.couriers.emptyTitle')}
+                  message={t('operator.couriers.emptyMessage')}
+                />
+              }
+            />
+            {selectedCourier && (
+              <AssignCourierSheet order={order} courier={selectedCourier} onClose={() => setSelectedCourier(null)} />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

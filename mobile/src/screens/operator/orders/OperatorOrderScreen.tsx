@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, Footer, Notice, QueryView, Screen, ScrollBody, SkeletonCard, StackHeader } from '../../../components';
+import { ComplaintLinks } from '../../../components/complaints/ComplaintLinks';
+import { CloseNotice } from '../../../components/orders/CloseNotice';
+import { OrderStatusBadge } from '../../../components/orders/OrderStatusBadge';
+import type { ScreenProps } from '../../../navigation/types';
+import { useOperatorOrderDetails } from '../../../queries/operatorOrders';
+import { useOrder } from '../../../queries/orders';
+import { invalidateTags } from '../../../queries/queryClient';
+import { BookingCard } from '../../customer/orders/BookingCard';
+import { OrderActions } from './OrderActions';
+import { OrderEvidence } from './OrderEvidence';
+import { OrderParties } from './OrderParties';
+import { ReviewSection } from './ReviewSection';
+
+export function OperatorOrderScreen({ navigation, route }: ScreenProps<'OrderDetail'>) {
+  const { t } = useTranslation();
+  const { orderId } = route.params;
+  const orderQuery = useOrder(orderId);
+  const detailsQuery = useOperatorOrderDetails(orderId);
+  const header = (
+    <StackHeader
+      title={orderQuery.data?.code ?? t('operator.order.title')}
+      trailing={orderQuery.data && <OrderStatusBadge order={orderQuery.data} />}
+    />
+  );
+  return (
+    <Screen header={header}>
+      <QueryView query={orderQuery}>
+        {(order) => (
+          <>
+            <ScrollBody onRefresh={() => invalidateTags('orders')}>
+              {order.overdueReason && (
+                <Notice
+                  tone="danger"
+                  icon="alarm-outline"
+                  message={t(`operator.overdueReasons.${order.overdueReason}`)}
+                />
+              )}
+              <CloseNotice order={order} />
+              <BookingCard order={order} />
+              <OrderParties order={order} partnerPhone={detailsQuery.data?.partnerPhone} />
+              <QueryView query={detailsQuery} skeleton={<SkeletonCard />} isInline>
+                {({ remainingRefund, cases, review }) => (
+                  <>
+                    <OrderActions order={order} remainingRefund={remainingRefund} />
+                    <ComplaintLinks
+                      title={t('operator.evidence.cases')}
+                      complaints={cases}
+                      onOpen={(caseId) => navigation.push('Case', { caseId })}
+                    />
+                    {review && <ReviewSection order={order} review={review} />}
+                  </>
+                )}
+              </QueryView>
+              <OrderEvidence order={order} />
+            </ScrollBody>
+            {order.allowedActions.includes('assign_courier') && (
+              <Footer>
+                <Button
+                  icon="bicycle-outline"
+                  label={t(order.courier ? 'operator.order.reassign' : 'operator.order.assign')}
+                  onPress={() => navigation.navigate('AssignCourier', { orderId })}
+                  requiresConnection
+                />
+              </Footer>
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

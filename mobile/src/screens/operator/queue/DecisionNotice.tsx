@@ -1,0 +1,11 @@
+import { Notice } from '../../../components';
+import { joinDetails } from '../../../components/orders/useOrderText';
+import { useFormat } from '../../../hooks/useFormat';
+import type { QueueDecision } from '../../../services/api/generated';
+import { useOutcome } from './useOutcome';
+
+export function DecisionNotice({ decision }: { decision: QueueDecision }) {
+  const { formatDayTime } = useFormat();
+  const { summary, tone } = useOutcome(decision);
+  return <Notice tone={tone} title={summary} message={joinDetails(formatDayTime(decision.decidedAt), decision.note)} />;
+}

@@ -1,0 +1,50 @@
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+
+import { BarChart, Card, Column, Footnote, KeyValueRow, Text } from '../../../components';
+import { joinDetails } from '../../../components/orders/useOrderText';
+import type { SummaryResponse } from '../../../services/api/generated';
+
+const DAYS_PER_WEEK = 7;
+
+type DailyChartCardProps = {
+  title: string;
+  summary: SummaryResponse;
+  metric: 'revenue' | 'orderCount';
+  formatValue: (value: number) => string;
+  hint?: string;
+};
+
+export function DailyChartCard({ title, summary, metric, formatValue, hint }: DailyChartCardProps) {
+  const { t, i18n } = useTranslation();
+  const { startDate, endDate, days } = summary;
+  // These are calendar dates in the region, so unlike timestamps they take no UTC offset.
+  const formatCalendarDate = (date: string, template = 'D MMM') => dayjs(date).locale(i18n.language).format(template);
+  const bars = days.map((day) => ({
+    label: formatCalendarDate(day.bookingDate, days.length > DAYS_PER_WEEK ? 'D MMM' : 'ddd'),
+    value: day[metric],
+    accessibilityLabel: `${formatCalendarDate(day.bookingDate, 'D MMMM')}: ${formatValue(day[metric])}`,
+  }));
+  const bestDay = days.reduce((best, day) => (day[metric] > best[metric] ? day : best));
+
+  return (
+    <Card>
+      <Column>
+        <Text color="textMuted">
+          {joinDetails(title, `${formatCalendarDate(startDate)} – ${formatCalendarDate(endDate)}`)}
+        </Text>
+        <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
+          {formatValue(summary[metric])}
+        </Text>
+      </Column>
+      <BarChart label={title} bars={bars} />
+      {bestDay[metric] > 0 && (
+        <KeyValueRow
+          label={t('operator.reports.bestDay', { date: formatCalendarDate(bestDay.bookingDate) })}
+          value={formatValue(bestDay[metric])}
+        />
+      )}
+      {hint ? <Footnote icon="information-circle-outline" message={hint} /> : null}
+    </Card>
+  );
+}

@@ -1,0 +1,57 @@
+import dayjs from 'dayjs';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Column, ListRow, Text } from '../../../components';
+import { DateTimePicker } from '../../../components/forms/DateTimePicker';
+import { useExportTransactions } from '../../../queries/reports';
+
+const BOUNDS = ['startDate', 'endDate'] as const;
+
+type Bound = (typeof BOUNDS)[number];
+type DateRange = Record<Bound, string>;
+
+/** The range follows `defaultRange` until the operator picks a date. */
+export function ExportCard({ defaultRange }: { defaultRange: DateRange }) {
+  const { t, i18n } = useTranslation();
+  const [pickedDates, setPickedDates] = useState<Partial<DateRange>>({});
+  const [editedBound, setEditedBound] = useState<Bound | null>(null);
+  const csvExport = useExportTransactions();
+  const range = { startDate: defaultRange.startDate, endDate: defaultRange.endDate, ...pickedDates };
+
+  return (
+    <Card gap="sm">
+      <Text color="textMuted">{t('operator.reports.export.message')}</Text>
+      <Column>
+        {BOUNDS.map((bound) => (
+          <ListRow
+            key={bound}
+            title={t(`operator.reports.export.${bound}`)}
+            value={dayjs(range[bound]).locale(i18n.language).format('D MMM YYYY')}
+            valueColor="link"
+            onPress={() => setEditedBound(bound)}
+            hasChevron
+          />
+        ))}
+      </Column>
+      <Button
+        variant="primary"
+        icon="share-outline"
+        label={t('operator.reports.export.action')}
+        onPress={() => csvExport.mutate(range)}
+        isPending={csvExport.isPending}
+        requiresConnection
+      />
+      {editedBound && (
+        <DateTimePicker
+          mode="date"
+          title={t(`operator.reports.export.${editedBound}`)}
+          value={range[editedBound]}
+          maximumDate={defaultRange.endDate}
+          onConfirm={(date) => setPickedDates({ ...pickedDates, [editedBound]: date })}
+          onClose={() => setEditedBound(null)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import type { IconName } from '../../../components';
+import type { AuditAction } from '../../../services/api/generated';
+
+export const AUDIT_GROUPS = ['money', 'cases', 'orders', 'people'] as const;
+
+export type AuditGroup = (typeof AUDIT_GROUPS)[number];
+
+const ICON_BY_GROUP: Record<AuditGroup, IconName> = {
+  money: 'wallet-outline',
+  cases: 'chatbox-ellipses-outline',
+  orders: 'receipt-outline',
+  people: 'person-outline',
+};
+
+const GROUP_BY_ACTION: Record<AuditAction, AuditGroup> = {
+  topup_approved: 'money',
+  topup_rejected: 'money',
+  late_topup_credited: 'money',
+  withdrawal_approved: 'money',
+  withdrawal_rejected: 'money',
+  order_refunded: 'money',
+  transactions_exported: 'money',
+  case_opened: 'cases',
+  case_approved: 'cases',
+  case_rejected: 'cases',
+  chat_read: 'cases',
+  courier_assigned: 'orders',
+  order_cancelled: 'orders',
+  order_closed: 'orders',
+  review_hidden: 'orders',
+  application_approved: 'people',
+  application_rejected: 'people',
+  user_suspended: 'people',
+  user_reinstated: 'people',
+  reset_code_issued: 'people',
+};
+
+export function getActionIcon(action: AuditAction): IconName {
+  return ICON_BY_GROUP[GROUP_BY_ACTION[action]];
+}
+
+export function listGroupActions(group: AuditGroup): AuditAction[] {
+  return (Object.keys(GROUP_BY_ACTION) as AuditAction[]).filter((action) => GROUP_BY_ACTION[action] === group);
+}
