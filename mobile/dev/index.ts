@@ -9,9 +9,11 @@ import { createDeviceAdapters } from '../src/services/adapters/device';
 import { configureReachability } from '../src/services/connectivity';
 import { getBrowserApiUrl, getDeviceApiUrl } from './apiUrl';
 import { createBrowserAdapters } from './browser/adapters';
+import { FakePushGateway } from './FakePushGateway';
 
-const adapters =
+const platformAdapters =
   Platform.OS === 'web' ? createBrowserAdapters(getBrowserApiUrl()) : createDeviceAdapters(getDeviceApiUrl());
+const adapters = { ...platformAdapters, pushGateway: new FakePushGateway(platformAdapters.apiUrl) };
 
 configureReachability(adapters.apiUrl);
 registerRootComponent(() => createElement(App, { adapters }));

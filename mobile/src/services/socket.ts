@@ -1,8 +1,19 @@
 import { io, type Socket } from 'socket.io-client';
 
-import type { NotificationResponse, OrderStatusEvent, ResourceChangedEvent } from './api/generated';
+import type {
+  ChatMessageResponse,
+  MessageAckEvent,
+  MessagesReadEvent,
+  NotificationResponse,
+  OrderStatusEvent,
+  ResourceChangedEvent,
+  SendMessageRequest,
+} from './api/generated';
 
 export type ServerEvents = {
+  'message:new': (message: ChatMessageResponse) => void;
+  'message:ack': (ack: MessageAckEvent) => void;
+  'message:read': (event: MessagesReadEvent) => void;
   'order:status': (event: OrderStatusEvent) => void;
   'notification:new': (notification: NotificationResponse) => void;
   'resource:changed': (event: ResourceChangedEvent) => void;
@@ -10,6 +21,7 @@ export type ServerEvents = {
 
 type ClientEvents = {
   join: (orderId: string) => void;
+  'message:send': (request: SendMessageRequest) => void;
 };
 
 export type AppSocket = Socket<ServerEvents, ClientEvents>;

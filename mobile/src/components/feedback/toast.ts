@@ -10,8 +10,14 @@ export function showSuccessToast(message: string): void {
   toast.success(message);
 }
 
-export function showInfoToast(message: string, options?: InfoToastOptions): void {
-  toast.info(message, options);
+export function showInfoToast(message: string, { description, onPress }: InfoToastOptions = {}): void {
+  const toastId = toast.info(message, {
+    description,
+    onPress() {
+      toast.dismiss(toastId);
+      onPress?.();
+    },
+  });
 }
 
 /** `error` is a thrown value or an already translated message. */

@@ -1,1 +1,52 @@
-export const chat = {};
+export const chat = {
+  title: 'Chat',
+  chatWith: 'Chat with {{name}}',
+  call: 'Call {{name}}',
+  callFailed: 'This device cannot make calls. The number is {{phone}}.',
+  offline: 'Messages will send later.',
+  you: 'You',
+  photo: 'Photo',
+  loadEarlier: 'Load earlier messages',
+  scrollToLatest: 'Go to the latest message',
+  closesAt: 'This chat closes {{time}}.',
+  empty: { title: 'No messages yet', message: 'Send {{name}} a message or a photo about this order.' },
+  privacy: 'Each chat is between the two of you. Support reads it only if there is a complaint or a report.',
+  unavailable: 'Chat is not available',
+  composer: {
+    placeholder: 'Message',
+    send: 'Send',
+    addPhoto: 'Add a photo',
+    removePhoto: 'Remove the photo',
+    photoReady: 'Add a caption, or send it as it is.',
+    tooLong: 'This message is too long: {{length}} of {{maxLength}} characters.',
+  },
+  status: {
+    sending: 'sending',
+    failed: 'failed – retry',
+    sent: 'Sent',
+    read: 'Read',
+    rejected: 'Not sent. {{reason}}',
+  },
+  states: {
+    awaiting_acceptance: {
+      title: 'Chat is not open yet',
+      message: 'It opens as soon as the laundry accepts the order.',
+    },
+    never_accepted: { title: 'This order has no chat', message: 'The order ended before it was accepted.' },
+    expired: { title: 'This chat is read-only', message: 'Chats close 3 days after an order ends.' },
+    party_removed: { title: 'This chat is read-only', message: 'One of you is no longer on this order.' },
+    suspended: {
+      title: 'This chat is read-only',
+      message: 'You cannot send messages while your account is suspended.',
+    },
+  },
+  quickReplies: {
+    onMyWay: 'I am on my way',
+    fiveMinutes: 'About 5 minutes away',
+    atDoor: 'I am at your door',
+    needLandmark: 'Is there a landmark near you?',
+    atShop: 'I am at the shop',
+    isBagReady: 'Is the bag ready?',
+    late: 'Sorry, I am running late',
+  },
+};

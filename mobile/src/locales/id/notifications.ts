@@ -1,3 +1,16 @@
 import type { notifications as english } from '../en/notifications';
 
-export const notifications: typeof english = {};
+export const notifications: typeof english = {
+  title: 'Notifikasi',
+  unread: 'Belum dibaca',
+  unreadCount: '{{unreadCount}} belum dibaca',
+  markAllRead: 'Tandai semua sudah dibaca',
+  empty: {
+    title: 'Belum ada notifikasi',
+    customer: 'Kabar tentang pesanan dan saldomu akan muncul di sini.',
+    partner: 'Pesanan baru, pesan, dan pendapatan akan muncul di sini.',
+    courier: 'Kabar tentang tugas dan pendapatanmu akan muncul di sini.',
+    operator: 'Kabar tentang akunmu akan muncul di sini. Kasus baru masuk ke antrean.',
+    book: 'Pesan penjemputan',
+  },
+};

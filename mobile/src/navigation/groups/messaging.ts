@@ -1,3 +1,6 @@
+import { ChatScreen } from '../../screens/chat/ChatScreen';
+import { ChatThreadsScreen } from '../../screens/chat/ChatThreadsScreen';
+import { NotificationsScreen } from '../../screens/notifications/NotificationsScreen';
 import type { ScreenGroup } from '../types';
 
 export type MessagingParamList = {
@@ -6,4 +9,8 @@ export type MessagingParamList = {
   ChatThreads: { orderId: string };
 };
 
-export const messagingScreens: ScreenGroup = {};
+export const messagingScreens: ScreenGroup = {
+  Notifications: { component: NotificationsScreen, path: 'notifications' },
+  Chat: { component: ChatScreen, path: 'orders/:orderId/chat/:recipientId' },
+  ChatThreads: { component: ChatThreadsScreen, path: 'orders/:orderId/chat' },
+};

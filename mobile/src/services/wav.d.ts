@@ -1,0 +1,4 @@
+declare module '*.wav' {
+  const moduleId: number;
+  export default moduleId;
+}
