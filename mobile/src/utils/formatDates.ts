@@ -12,8 +12,8 @@ const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 /** An ISO 8601 string, epoch milliseconds or a `Date`. */
 type Timestamp = string | number | Date;
 
-/** `isMidSentence` lowercases "Today", "Tomorrow" and "Yesterday". */
-type DayOptions = { isMidSentence?: boolean };
+/** `isMidSentence` lowercases "Today", "Tomorrow" and "Yesterday"; the dayjs `template` formats every other day. */
+type DayOptions = { isMidSentence?: boolean; template?: string };
 
 type DateFormatterOptions = {
   language: keyof typeof TIME_SEPARATORS;
@@ -74,12 +74,12 @@ export function createDateFormatters({
     return formatTimeOfDay(convertToRegionTime(timestamp).format('HH:mm'));
   }
 
-  function formatDay(timestamp: Timestamp, { isMidSentence }: DayOptions = {}): string {
+  function formatDay(timestamp: Timestamp, { isMidSentence, template }: DayOptions = {}): string {
     const day = convertToRegionTime(timestamp).startOf('day');
     const today = convertToRegionTime(getCurrentTime()).startOf('day');
     const relativeDayName = getRelativeDayName(day.diff(today, 'day'));
     if (relativeDayName) return isMidSentence ? relativeDayName.toLowerCase() : relativeDayName;
-    return day.format(day.year() === today.year() ? 'ddd, D MMM' : 'D MMM YYYY');
+    return day.format(template ?? (day.year() === today.year() ? 'ddd, D MMM' : 'D MMM YYYY'));
   }
 
   function formatSlotRange(slotStart: Timestamp): string {

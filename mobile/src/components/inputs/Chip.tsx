@@ -1,3 +1,5 @@
+import type { LayoutChangeEvent } from 'react-native';
+
 import { opacities, radii, sizes, spacing } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
 import { Row } from '../primitives/Flex';
@@ -17,9 +19,10 @@ type ChipProps = ChipContent & {
   /** The chip has the role `radio` when this is defined, and `button` otherwise. */
   isSelected?: boolean;
   onPress: () => void;
+  onLayout?: (event: LayoutChangeEvent) => void;
 };
 
-export function Chip({ label, caption, icon, isSelected, isDisabled = false, onPress }: ChipProps) {
+export function Chip({ label, caption, icon, isSelected, isDisabled = false, onPress, onLayout }: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
   return (
@@ -28,6 +31,7 @@ export function Chip({ label, caption, icon, isSelected, isDisabled = false, onP
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
+      onLayout={onLayout}
       style={[
         styles.chip,
         Boolean(caption) && styles.captioned,

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, type LayoutRectangle } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { Row } from '../primitives/Flex';
@@ -26,6 +26,15 @@ export function ChipGroup<const Value>({
   isWrapping = false,
   children,
 }: ChipGroupProps<Value>) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const visibleWidth = useWindowDimensions().width - 2 * spacing.gutter;
+
+  /** Centers a preselected chip that is laid out beyond the screen's edge. */
+  function revealChip({ x, width }: LayoutRectangle): void {
+    if (x + width > visibleWidth)
+      scrollViewRef.current?.scrollTo({ x: x - (visibleWidth - width) / 2, animated: false });
+  }
+
   const chips = (
     <Row role="radiogroup" aria-label={label} align="stretch" isWrapping={isWrapping}>
       {options.map(({ value: optionValue, count, ...content }) => (
@@ -35,6 +44,7 @@ export function ChipGroup<const Value>({
           label={count === undefined ? content.label : `${content.label} ${count}`}
           isSelected={optionValue === value}
           onPress={() => onChange(optionValue)}
+          onLayout={(event) => optionValue === value && revealChip(event.nativeEvent.layout)}
         />
       ))}
       {children}
@@ -44,6 +54,7 @@ export function ChipGroup<const Value>({
   if (isWrapping) return chips;
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -164,7 +164,7 @@ export const partner: typeof english = {
     add: 'Tambah layanan',
     editTitle: 'Ubah layanan',
     empty: 'Tambahkan layananmu, dengan harga kiloan atau satuan.',
-    readyIn: 'Selesai dalam {{duration}}',
+    readyIn: 'Selesai {{duration}}',
     paused: 'Dijeda',
     kind: 'Layanan',
     speed: 'Kecepatan',

@@ -1,3 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { PagedList, QueryView, Screen, ScrollBody, SectionHeading } from '../../components';
+import { useActiveAddress } from '../../hooks/useActiveAddress';
+import { useNearbyPartners } from '../../queries/partners';
+import { invalidateTags } from '../../queries/queryClient';
+import type { AddressResponse } from '../../services/api/generated';
+import { HomeHeader } from './home/HomeHeader';
+import { ServiceGrid } from './home/ServiceGrid';
+import { HomeOrders } from './orders/HomeOrders';
+import { NoAddressState, NoPartnersState } from './partners/AddressStates';
+import { PartnerCard, PartnerCardSkeleton } from './partners/PartnerCard';
+
+function refreshHome(): Promise<void> {
+  return invalidateTags('addresses', 'notifications', 'orders', 'partners', 'wallet');
+}
+
+function HomeFeed({ address }: { address: AddressResponse }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useNearbyPartners(address);
+  const hasNoPartners = query.data?.pages[0]?.items.length === 0;
+  const header = (
+    <>
+      <HomeOrders />
+      {!hasNoPartners && (
+        <>
+          <ServiceGrid />
+          <SectionHeading
+            title={t('booking.home.nearby')}
+            action={{
+              label: t('booking.home.map'),
+              icon: 'map-outline',
+              onPress: () => navigation.navigate('PartnerMap'),
+            }}
+          />
+        </>
+      )}
+    </>
+  );
+  return (
+    <PagedList
+      query={query}
+      header={header}
+      skeleton={Array.from({ length: 4 }, (_, index) => (
+        <PartnerCardSkeleton key={index} />
+      ))}
+      empty={<NoPartnersState />}
+      renderItem={(partner) => <PartnerCard partner={partner} />}
+      onRefresh={refreshHome}
+    />
+  );
+}
+
 export function HomeScreen() {
-  return null;
+  const { address, query } = useActiveAddress();
+  return (
+    <Screen header={<HomeHeader address={address} />}>
+      {address ? (
+        <HomeFeed address={address} />
+      ) : (
+        <ScrollBody onRefresh={refreshHome}>
+          <HomeOrders />
+          <QueryView isInline query={query}>
+            {() => <NoAddressState />}
+          </QueryView>
+        </ScrollBody>
+      )}
+    </Screen>
+  );
 }

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { Row, ServiceIllustration, Text, Touchable } from '../../../components';
+import { SERVICE_KINDS } from '../../../constants/serviceKinds';
 import { radii, spacing } from '../../../constants/theme';
 import { createStyles } from '../../../hooks/useTheme';
 import type { ServiceKind } from '../../../services/api/generated';
-import { SERVICE_KINDS } from './useServiceForm';
 
 export function KindPicker({ value, onChange }: { value: ServiceKind; onChange: (kind: ServiceKind) => void }) {
   const { t } = useTranslation();

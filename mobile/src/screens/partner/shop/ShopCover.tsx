@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, ListRow } from '../../../components';
+import { CoverImage } from '../../../components/partners/CoverImage';
 import type { ShopResponse } from '../../../services/api/generated';
-import { CoverImage } from './CoverImage';
 import { MediaCard } from './MediaCard';
 
 export function ShopCover({ shop }: { shop: ShopResponse }) {

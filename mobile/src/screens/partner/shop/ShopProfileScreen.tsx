@@ -3,12 +3,12 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Footer, FormTextField, QueryView, Screen, ScrollBody, StackHeader } from '../../../components';
+import { CoverImage } from '../../../components/partners/CoverImage';
 import { DiscardSheet } from '../../../components/forms/DiscardSheet';
 import { PhotoField } from '../../../components/photos/PhotoField';
 import { useShop, useUpdateShop } from '../../../queries/shop';
 import { showFormErrors } from '../../../services/api/errors';
 import type { ShopResponse } from '../../../services/api/generated';
-import { CoverImage } from './CoverImage';
 import { MediaCard } from './MediaCard';
 import { useEditorExit } from './useEditorExit';
 

@@ -1,22 +1,12 @@
 import { useForm } from 'react-hook-form';
 
+import { DEFAULT_UNIT_BY_KIND, SERVICE_KINDS } from '../../../constants/serviceKinds';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSaveService } from '../../../queries/shop';
 import { showFormErrors } from '../../../services/api/errors';
-import type { ServiceKind, ServiceResponse, ServiceUnit } from '../../../services/api/generated';
+import type { ServiceKind, ServiceResponse } from '../../../services/api/generated';
 import { parseRupiah } from '../../../utils/parseRupiah';
 import { useEditorExit } from './useEditorExit';
-
-const USUAL_UNITS: Record<ServiceKind, ServiceUnit> = {
-  wash_fold: 'kg',
-  wash_iron: 'kg',
-  iron_only: 'kg',
-  dry_clean: 'item',
-  bedding: 'item',
-  shoes: 'item',
-};
-
-export const SERVICE_KINDS = Object.keys(USUAL_UNITS) as ServiceKind[];
 
 /** Edits `service`, or else adds a service to `priceList`, starting from a kind that it lacks. */
 export function useServiceForm(priceList: ServiceResponse[], service?: ServiceResponse) {
@@ -28,7 +18,7 @@ export function useServiceForm(priceList: ServiceResponse[], service?: ServiceRe
     defaultValues: {
       kind: initialKind,
       isExpress: service?.isExpress ?? hasRegular(initialKind),
-      unit: service?.unit ?? USUAL_UNITS[initialKind],
+      unit: service?.unit ?? DEFAULT_UNIT_BY_KIND[initialKind],
       unitPrice: service ? formatInteger(service.unitPrice) : '',
       turnaroundHours: String(service?.turnaroundHours ?? ''),
       active: service?.active ?? true,
@@ -38,7 +28,7 @@ export function useServiceForm(priceList: ServiceResponse[], service?: ServiceRe
 
   function selectKind(kind: ServiceKind): void {
     form.setValue('kind', kind);
-    form.setValue('unit', USUAL_UNITS[kind]);
+    form.setValue('unit', DEFAULT_UNIT_BY_KIND[kind]);
     form.setValue('isExpress', hasRegular(kind), { shouldValidate: true });
   }
 

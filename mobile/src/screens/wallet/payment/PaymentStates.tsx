@@ -14,13 +14,13 @@ import {
   triggerHaptic,
   WashingMachine,
 } from '../../../components';
+import { StatusBody } from '../../../components/feedback/StatusBody';
 import { useFormat } from '../../../hooks/useFormat';
 import type { Order } from '../../../queries/orders';
 import { useAbandonPayment } from '../../../queries/payments';
 import { useReceipt } from '../receipt/useReceipt';
 import { CancelButton } from '../shared/CancelButton';
 import { PendingCheckout } from '../shared/PendingCheckout';
-import { StatusBody } from '../shared/StatusBody';
 
 export function ProcessingPayment({ total }: { total: number }) {
   const { t } = useTranslation();

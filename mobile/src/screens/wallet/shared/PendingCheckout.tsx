@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Countdown, Footer, Illustration, KeyValueRow } from '../../../components';
+import { StatusBody } from '../../../components/feedback/StatusBody';
 import { useFormat } from '../../../hooks/useFormat';
-import { StatusBody } from './StatusBody';
 import { useOpenCheckout } from './useOpenCheckout';
 
 type PendingCheckoutProps = {

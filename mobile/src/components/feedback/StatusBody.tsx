@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, ScrollBody, Text } from '../../../components';
-import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
-import { spacing } from '../../../constants/theme';
+import { spacing } from '../../constants/theme';
+import { ScrollBody } from '../layout/ScrollBody';
+import { Column } from '../primitives/Flex';
+import { Text } from '../primitives/Text';
+import { useAnnouncement } from './useAnnouncement';
 
 type StatusBodyProps = { illustration: ReactNode; title: string; message: string; children?: ReactNode };
 

@@ -1,0 +1,46 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+import { listOffers, listPartners, type ListOffersData } from '../services/api/generated';
+import {
+  getPartnerOptions,
+  listOffersQueryKey,
+  listPartnerSlotsOptions,
+  listPartnersQueryKey,
+} from '../services/api/generated/@tanstack/react-query.gen';
+import type { Point } from '../utils/point';
+import { createCursorQueryOptions, getPageItems } from './cursorQuery';
+
+export function useNearbyPartners({ lat, lng }: Point) {
+  return useInfiniteQuery(
+    createCursorQueryOptions(listPartnersQueryKey({ query: { lat, lng } }), ({ cursor, signal }) =>
+      listPartners({ query: { lat, lng, cursor }, signal }),
+    ),
+  );
+}
+
+/** Keeps the previous offers of the same kind as placeholder data while another load or sort order is fetched. */
+export function useOffers(query: ListOffersData['query'], excludedPartnerId: string | undefined) {
+  return useInfiniteQuery({
+    ...createCursorQueryOptions(listOffersQueryKey({ query }), ({ cursor, signal }) =>
+      listOffers({ query: { ...query, cursor }, signal }),
+    ),
+    placeholderData: (previousData) => (getPageItems(previousData)[0]?.kind === query.kind ? previousData : undefined),
+    select: (data) => ({
+      ...data,
+      pages: data.pages.map((page) => ({
+        ...page,
+        items: page.items.filter(({ partnerId }) => partnerId !== excludedPartnerId),
+      })),
+    }),
+  });
+}
+
+/** `origin` is the point from which the distance and the delivery fee are measured. */
+export function usePartner(id: string, origin: Point | undefined) {
+  return useQuery(getPartnerOptions({ path: { id }, query: { lat: origin?.lat, lng: origin?.lng } }));
+}
+
+export function usePartnerSlots(id: string) {
+  // Availability expires within minutes, so a cached response must not preselect a slot.
+  return useQuery({ ...listPartnerSlotsOptions({ path: { id } }), select: (page) => page.items, gcTime: 0 });
+}

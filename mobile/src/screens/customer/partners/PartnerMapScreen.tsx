@@ -1,0 +1,117 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  Button,
+  Card,
+  Column,
+  ListRow,
+  QueryView,
+  Screen,
+  ScrollBody,
+  Skeleton,
+  StackHeader,
+  useBottomInset,
+} from '../../../components';
+import { MapView } from '../../../components/map/MapView';
+import type { MapMarker } from '../../../components/map/messages';
+import { radii, spacing } from '../../../constants/theme';
+import { useActiveAddress } from '../../../hooks/useActiveAddress';
+import { getPageItems } from '../../../queries/cursorQuery';
+import { useNearbyPartners } from '../../../queries/partners';
+import type { AddressResponse } from '../../../services/api/generated';
+import { ActiveAddressView, NoPartnersState } from './AddressStates';
+import { PartnerCard, PartnerCardSkeleton } from './PartnerCard';
+
+function PartnerMap({ address }: { address: AddressResponse }) {
+  const { t } = useTranslation();
+  const bottomInset = useBottomInset();
+  const query = useNearbyPartners(address);
+  const [selectedId, setSelectedId] = useState<string>();
+  const [overlayHeight, setOverlayHeight] = useState(0);
+  const partners = getPageItems(query.data);
+  const selectedPartner = partners.find(({ id }) => id === selectedId);
+
+  if (partners.length === 0) {
+    const skeleton = (
+      <>
+        <Skeleton height={360} radius={radii.card} />
+        <PartnerCardSkeleton />
+      </>
+    );
+    return (
+      <ScrollBody>
+        <QueryView isInline query={query} skeleton={skeleton}>
+          {() => <NoPartnersState />}
+        </QueryView>
+      </ScrollBody>
+    );
+  }
+
+  const homeMarker: MapMarker = { id: address.id, kind: 'home', lat: address.lat, lng: address.lng };
+  const shopMarkers = partners.map(({ id, lat, lng, name }): MapMarker => ({
+    id,
+    kind: 'shop',
+    lat,
+    lng,
+    label: name,
+    isSelected: id === selectedId,
+  }));
+  return (
+    <Column flex={1}>
+      <MapView
+        accessibilityLabel={t('booking.map.label')}
+        markers={[homeMarker, ...shopMarkers]}
+        onMarkerPress={setSelectedId}
+        insets={{ top: 0, bottom: overlayHeight }}
+      />
+      <Column
+        gap="sm"
+        onLayout={(event) => setOverlayHeight(event.nativeEvent.layout.height)}
+        style={[styles.overlay, { paddingBottom: bottomInset + spacing.lg }]}
+      >
+        {query.hasNextPage && (
+          <Button
+            variant="outline"
+            size="small"
+            label={t('booking.map.showMore')}
+            onPress={query.fetchNextPage}
+            isPending={query.isFetchingNextPage}
+            style={styles.nextPageButton}
+          />
+        )}
+        {selectedPartner ? (
+          <PartnerCard variant="elevated" partner={selectedPartner} />
+        ) : (
+          <Card variant="elevated" padding="md">
+            <ListRow icon="storefront" title={t('booking.map.hintTitle')} subtitle={t('booking.map.hintMessage')} />
+          </Card>
+        )}
+      </Column>
+    </Column>
+  );
+}
+
+export function PartnerMapScreen() {
+  const { t } = useTranslation();
+  const subtitle = useActiveAddress().address?.text;
+  return (
+    <Screen header={<StackHeader title={t('booking.home.nearby')} subtitle={subtitle} />}>
+      <ActiveAddressView>{(address) => <PartnerMap address={address} />}</ActiveAddressView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+    pointerEvents: 'box-none',
+  },
+  nextPageButton: { alignSelf: 'center' },
+});
