@@ -13,7 +13,6 @@ from dev.environment import load_environment
 from lipat import cli as production_cli
 from lipat.config import Settings
 
-DEFAULT_REGION_SOURCE = Path("backend/regions/bandung")
 TILES_FILE_NAME = "tiles.pmtiles"
 APP_ASSET_DIRECTORY = Path("mobile/assets/generated")
 
@@ -68,7 +67,7 @@ def prepare_region() -> None:
 
 def _build_missing_region() -> None:
     if not (Settings().region_directory / TILES_FILE_NAME).exists():
-        production_cli.build_region(DEFAULT_REGION_SOURCE)
+        production_cli.build_region()
 
 
 if __name__ == "__main__":

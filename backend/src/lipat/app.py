@@ -4,6 +4,7 @@ from importlib.metadata import version
 from typing import Any
 
 import socketio
+import structlog
 from fastapi import FastAPI
 from pydantic.json_schema import models_json_schema
 
@@ -18,6 +19,8 @@ from lipat.scheduler.jobs import create_scheduler
 from lipat.schemas.base import ErrorResponse
 from lipat.schemas.socket_payloads import SOCKET_PAYLOADS
 from lipat.services.unit_of_work import Runtime
+
+logger = structlog.get_logger(__name__)
 
 
 def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
@@ -47,9 +50,11 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
     scheduler = create_scheduler(runtime)
     scheduler.start()
+    logger.info("worker_started", version=app.version, host=runtime.settings.host, port=runtime.settings.port)
     yield
     scheduler.shutdown()
     await runtime.engine.dispose()
+    logger.info("worker_stopped")
 
 
 def _create_api() -> FastAPI:

@@ -1,10 +1,20 @@
+from collections.abc import Callable
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Any, Literal
 
-from pydantic import Field, SecretStr
+from pydantic import AfterValidator, BeforeValidator, Field, ImportString, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_TOKEN_SECRET_LENGTH = 32
+MIN_DISTINCT_SECRET_CHARACTERS = 10
+
+
+def reject_weak_secret(secret: SecretStr) -> SecretStr:
+    if len(secret) < MIN_TOKEN_SECRET_LENGTH or len(set(secret.get_secret_value())) < MIN_DISTINCT_SECRET_CHARACTERS:
+        raise ValueError(
+            f"it needs at least {MIN_TOKEN_SECRET_LENGTH} characters, {MIN_DISTINCT_SECRET_CHARACTERS} of them distinct"
+        )
+    return secret
 
 
 class EnvironmentSettings(BaseSettings):
@@ -12,7 +22,9 @@ class EnvironmentSettings(BaseSettings):
 
 
 class DatabaseSettings(EnvironmentSettings):
-    database_url: str
+    database_url: Annotated[
+        str, Field(pattern="^postgres(ql)?://", description="Use the form postgresql://user:password@host/database.")
+    ]
 
 
 class RegionSettings(EnvironmentSettings):
@@ -23,14 +35,18 @@ class Settings(DatabaseSettings, RegionSettings):
     """Every setting of the server, read from the environment or `.env`. See docs/configuration.md."""
 
     host: str = "127.0.0.1"
-    port: int = 8000
+    port: Annotated[int, Field(ge=1, le=65535)] = 8000
+    trusted_proxies: str = "127.0.0.1,::1"
+    log_level: Annotated[Literal["info", "warning"], BeforeValidator(str.lower)] = "info"
     worker_count: Annotated[int, Field(ge=1)] = 1
-    redis_url: str | None = None
+    redis_url: Annotated[str | None, Field(pattern="^rediss?://", description="Use the form redis://host:6379.")] = None
     database_pool_size: Annotated[int, Field(ge=2)] = 10
     upload_directory: Path = Path("var/uploads")
 
-    token_secret: Annotated[SecretStr, Field(min_length=MIN_TOKEN_SECRET_LENGTH)]
-    password_hash_rounds: Annotated[int, Field(ge=4)] = 12
+    token_secret: Annotated[
+        SecretStr, AfterValidator(reject_weak_secret), Field(description="Generate one with `openssl rand -hex 32`.")
+    ]
+    password_hash_rounds: Annotated[int, Field(ge=4, le=31)] = 12
 
     smtp_host: str = "localhost"
     smtp_port: int = 587
@@ -38,6 +54,8 @@ class Settings(DatabaseSettings, RegionSettings):
     smtp_password: SecretStr | None = None
     mail_sender: str = "Lipat <no-reply@localhost>"
 
+    payment_gateway_factory: ImportString[Callable[[], Any]] | None = None
+    """`module:function` of a function that returns a `PaymentGateway`."""
     bank_account_holder: str = "Lipat"
     bank_account_numbers: dict[str, str] = {}
     """Destination account number of top-up transfers, by bank code."""

@@ -7,7 +7,7 @@ from tests.geo.fixture_region import build_fixture_region
 
 
 def test_missing_region_names_the_build_command(tmp_path):
-    with pytest.raises(RegionError, match=r"No region exists in .* Build it with `lipat build-region FILE`"):
+    with pytest.raises(RegionError, match=r"No region exists in .* Build it with `lipat build-region`"):
         load_region(tmp_path)
 
 

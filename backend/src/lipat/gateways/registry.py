@@ -28,7 +28,7 @@ def create_gateways(settings: Settings) -> Gateways:
         clock=SystemClock(),
         events=EventPublisher(settings.redis_url),
         mailer=SmtpMailer(settings),
-        payment=None,
+        payment=settings.payment_gateway_factory() if settings.payment_gateway_factory else None,
         rate_limiter=create_rate_limiter(settings.redis_url),
         storage=PhotoStorage(settings.upload_directory),
     )

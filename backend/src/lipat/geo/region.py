@@ -15,7 +15,7 @@ from lipat.geo.routing.router import Router
 from lipat.geo.search.engine import PlaceSearch
 from lipat.geo.types import District, Place, Route
 
-BUILD_REMEDY = "Build it with `lipat build-region FILE`, or correct REGION_DIRECTORY."
+BUILD_REMEDY = "Build it with `lipat build-region`, or correct REGION_DIRECTORY."
 
 
 class Region:

@@ -6,6 +6,8 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from redis import RedisError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from lipat import errors
@@ -31,6 +33,8 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(errors.LipatError)(handle_lipat_error)
     app.exception_handler(RequestValidationError)(_handle_validation_error)
     app.exception_handler(HTTPException)(_handle_http_error)
+    app.exception_handler(RedisError)(_handle_outage)
+    app.exception_handler(PoolTimeoutError)(_handle_outage)
     app.exception_handler(Exception)(_handle_unexpected_error)
 
 
@@ -53,9 +57,18 @@ async def _handle_validation_error(request: Request, error: RequestValidationErr
 
 
 async def _handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+    # FastAPI answers 400 to any failure to read a body, including a full disk under an upload's temporary file.
+    if isinstance(error.__cause__, OSError):
+        return await _handle_outage(request, error.__cause__)
     code = "not_found" if error.status_code == HTTPStatus.NOT_FOUND else "invalid_request"
     body = describe_error(errors.LipatError(code), _get_language(request))
     return JSONResponse(body.model_dump(exclude_none=True), error.status_code, error.headers)
+
+
+async def _handle_outage(request: Request, cause: Exception) -> JSONResponse:
+    error = errors.UnavailableError("service_unavailable")
+    error.__cause__ = cause
+    return await handle_lipat_error(request, error)
 
 
 async def _handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:

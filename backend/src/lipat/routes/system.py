@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 from sqlalchemy import select
 
+from lipat.errors import UnavailableError
 from lipat.routes.dependencies import Uow
 from lipat.schemas.events import Resource
 from lipat.schemas.system import ConfigResponse, HealthResponse
@@ -18,7 +19,9 @@ async def get_health() -> HealthResponse:
 
 @router.get("/ready")
 async def get_readiness(uow: Uow) -> HealthResponse:
-    """Answer while the database is reachable."""
+    """Answer while PostgreSQL is reachable, and Redis too if it is configured."""
+    if not await uow.gateways.rate_limiter.storage.check():
+        raise UnavailableError("service_unavailable")
     await uow.session.execute(select(1))
     return HealthResponse(status="ok")
 

@@ -9,6 +9,7 @@ from sqlalchemy import select
 from lipat.domain.payments import calculate_poll_interval
 from lipat.models.payment import Charge
 from lipat.models.wallet import WalletTxn
+from lipat.services.due_rows import process_due_rows
 from lipat.services.money.charges import process_charge
 from lipat.services.money.transfers import IS_BANK_TRANSFER, expire_transfer
 from lipat.services.unit_of_work import Runtime
@@ -26,19 +27,8 @@ async def recover_charges(runtime: Runtime) -> None:
 
 
 async def expire_transfers(runtime: Runtime) -> None:
-    """Reject each bank top-up that is past its deadline. Those that another transaction holds are skipped."""
-    while True:
-        async with runtime.begin_work() as uow:
-            topup = await uow.session.scalar(
-                select(WalletTxn)
-                .where(WalletTxn.expires_at <= uow.now, IS_BANK_TRANSFER)
-                .order_by(WalletTxn.expires_at)
-                .limit(1)
-                .with_for_update(key_share=True, skip_locked=True)
-            )
-            if topup is None:
-                return
-            await expire_transfer(uow, topup)
+    """Reject each bank top-up that is past its deadline."""
+    await process_due_rows(runtime, WalletTxn, WalletTxn.expires_at, expire_transfer, IS_BANK_TRANSFER)
 
 
 async def _claim_due_charges(runtime: Runtime, cutoff: datetime) -> list[Charge]:

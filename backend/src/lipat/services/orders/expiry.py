@@ -2,11 +2,10 @@
 
 from datetime import datetime
 
-from sqlalchemy import select
-
 from lipat.domain.orders.deadlines import COURIER_SEARCH_TIMEOUT, DeadlineKind
 from lipat.domain.orders.states import CloseReason, OrderStatus, OverdueReason
 from lipat.models.order import Order
+from lipat.services.due_rows import process_due_rows
 from lipat.services.orders.locking import lock_order
 from lipat.services.orders.termination import abort_order, mark_completed
 from lipat.services.orders.timeline import clear_deadline, flag_overdue, notify_party, set_deadline
@@ -14,19 +13,7 @@ from lipat.services.unit_of_work import Runtime, UnitOfWork
 
 
 async def process_expired_deadlines(runtime: Runtime) -> None:
-    """Handle each expired order in a transaction of its own. Orders that another worker holds are skipped."""
-    while True:
-        async with runtime.begin_work() as uow:
-            order_id = await uow.session.scalar(
-                select(Order.id)
-                .where(Order.deadline_at <= uow.now)
-                .order_by(Order.deadline_at)
-                .limit(1)
-                .with_for_update(key_share=True, skip_locked=True)
-            )
-            if order_id is None:
-                return
-            await apply_expired_deadline(uow, await lock_order(uow, order_id))
+    await process_due_rows(runtime, Order, Order.deadline_at, _process_order)
 
 
 async def apply_expired_deadline(uow: UnitOfWork, order: Order) -> bool:
@@ -37,6 +24,10 @@ async def apply_expired_deadline(uow: UnitOfWork, order: Order) -> bool:
     clear_deadline(order)
     await _handle_deadline(uow, order, kind, expired_at)
     return True
+
+
+async def _process_order(uow: UnitOfWork, order: Order) -> None:
+    await apply_expired_deadline(uow, await lock_order(uow, order.id))
 
 
 async def _handle_deadline(uow: UnitOfWork, order: Order, kind: DeadlineKind, expired_at: datetime) -> None:
