@@ -34,10 +34,10 @@ async def fetch_page(
     if len(entities) <= page.limit:
         return entities, None
     last_entity = entities[page.limit - 1]
-    return entities[: page.limit], _encode_cursor(getattr(last_entity, time_column.key), last_entity.id)
+    return entities[: page.limit], encode_cursor(getattr(last_entity, time_column.key), last_entity.id)
 
 
-def _encode_cursor(time: datetime, entity_id: UUID) -> str:
+def encode_cursor(time: datetime, entity_id: UUID) -> str:
     return urlsafe_b64encode(CURSOR_ADAPTER.dump_json((time, entity_id))).decode()
 
 
