@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, test } from './support/fixtures';
-import { bookAcceptedOrder, bookOrder } from './support/orders';
+import { expect, test } from './support/orders';
 import { chooseGalleryPhoto } from './support/photos';
 
 const getMessageField = (page: Page) => page.getByRole('textbox', { name: 'Message' });
@@ -13,12 +12,10 @@ async function sendMessage(page: Page, body: string): Promise<void> {
 }
 
 test('a message sent in airplane mode shows "failed – retry" and sends after reconnecting', async ({
-  signUp,
-  signIn,
+  orders,
   openApp,
 }) => {
-  const [customer, partner] = [await signUp(), await signIn('partner')];
-  const order = await bookAcceptedOrder(customer, partner);
+  const { customer, partner, order } = await orders.arrangeOrder('accepted');
   const page = await openApp(customer, { path: `orders/${order.id}/chat/${partner.user.id}` });
   await expect(page.getByText('No messages yet')).toBeVisible();
 
@@ -33,9 +30,8 @@ test('a message sent in airplane mode shows "failed – retry" and sends after r
   expect(items.map(({ body }) => body)).toEqual(['Please use no softener']);
 });
 
-test('queued messages survive a restart and send in order from another screen', async ({ signUp, signIn, openApp }) => {
-  const [customer, partner] = [await signUp(), await signIn('partner')];
-  const order = await bookAcceptedOrder(customer, partner);
+test('queued messages survive a restart and send in order from another screen', async ({ orders, openApp }) => {
+  const { customer, partner, order } = await orders.arrangeOrder('accepted');
   const page = await openApp(customer, { path: `orders/${order.id}/chat/${partner.user.id}` });
   await expect(page.getByText('No messages yet')).toBeVisible();
   await page.context().setOffline(true);
@@ -53,9 +49,8 @@ test('queued messages survive a restart and send in order from another screen', 
   await expect.poll(listBodies).toEqual(['3', '2', '1']);
 });
 
-test('a customer and a partner exchange a photo and a reply live', async ({ signUp, signIn, openApp }) => {
-  const [customer, partner] = [await signUp(), await signIn('partner')];
-  const order = await bookAcceptedOrder(customer, partner);
+test('a customer and a partner exchange a photo and a reply live', async ({ orders, openApp }) => {
+  const { customer, partner, order } = await orders.arrangeOrder('accepted');
   const partnerPage = await openApp(partner, { path: `orders/${order.id}/chat/${customer.user.id}` });
   const customerPage = await openApp(customer, { path: `orders/${order.id}/chat/${partner.user.id}` });
   await expect(partnerPage.getByText('No messages yet')).toBeVisible();
@@ -76,16 +71,15 @@ test('a customer and a partner exchange a photo and a reply live', async ({ sign
   );
 });
 
-test('an open screen follows the chat from not open yet to read-only', async ({ signUp, signIn, openApp, server }) => {
-  const [customer, partner] = [await signUp(), await signIn('partner')];
-  const { id } = await bookOrder(customer, partner);
-  const page = await openApp(customer, { path: `orders/${id}/chat/${partner.user.id}` });
+test('an open screen follows the chat from not open yet to read-only', async ({ orders, openApp, server }) => {
+  const { customer, partner, order } = await orders.arrangeOrder('requested');
+  const page = await openApp(customer, { path: `orders/${order.id}/chat/${partner.user.id}` });
   await expect(page.getByText('Chat is not open yet')).toBeVisible();
 
-  await partner.api.acceptOrder({ path: { id } });
+  await partner.api.acceptOrder({ path: { id: order.id } });
   await sendMessage(page, 'Sorry, I have to cancel');
   await expect(page.getByRole('img', { name: 'Sent' })).toBeVisible();
-  await customer.api.cancelOrder({ path: { id }, body: {} });
+  await customer.api.cancelOrder({ path: { id: order.id }, body: {} });
   await server.advanceClock(72 * 60 * 60);
 
   await expect(page.getByText('This chat is read-only')).toBeVisible();

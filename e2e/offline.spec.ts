@@ -1,21 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { expect, test } from './support/fixtures';
 import { topUpBalance } from './support/money';
-import { bookOrder } from './support/orders';
+import { expect, test } from './support/orders';
 
 const getVisibleText = (page: Page, text: string) => page.getByText(text).filter({ visible: true }).first();
 
-test('a cold start offline shows the cached orders, balance and profile', async ({
-  signUp,
-  signIn,
-  openApp,
-  server,
-}) => {
-  const customer = await signUp('customer', 'Dewi Lestari');
-  const order = await bookOrder(customer, await signIn('partner'));
+test('a cold start offline shows the cached orders, balance and profile', async ({ orders, openApp, server }) => {
+  const { customer, order } = await orders.arrangeOrder('requested');
   await topUpBalance(customer, 50_000, server.url);
-  const expectedTextByTab = Object.entries({ Orders: order.code, Profile: 'Dewi Lestari', Wallet: 'Rp50,000' });
+  const expectedTextByTab = Object.entries({ Orders: order.code, Profile: customer.user.name, Wallet: 'Rp50,000' });
   const page = await openApp(customer);
   for (const [name, text] of expectedTextByTab) {
     await page.getByRole('tab', { name }).click();
@@ -36,15 +29,14 @@ test('a cold start offline shows the cached orders, balance and profile', async 
   }
 });
 
-test('a notification created while offline appears once after reconnecting', async ({ signUp, signIn, openApp }) => {
-  const [customer, partner] = [await signUp(), await signIn('partner')];
-  const { id } = await bookOrder(customer, partner);
+test('a notification created while offline appears once after reconnecting', async ({ orders, openApp }) => {
+  const { customer, partner, order } = await orders.arrangeOrder('requested');
   const page = await openApp(customer, { path: 'notifications' });
   await expect(page.getByText('No notifications yet')).toBeVisible();
   await page.context().setOffline(true);
   await expect(getVisibleText(page, 'You are offline.')).toBeVisible();
 
-  await partner.api.acceptOrder({ path: { id } });
+  await partner.api.acceptOrder({ path: { id: order.id } });
   await page.context().setOffline(false);
 
   await expect(page.getByRole('button', { name: /^Unread: Dago Bersih accepted your order/ })).toHaveCount(1);
