@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { topUpBalance } from './support/money';
 import { expect, test } from './support/orders';
+import { findQueueCard } from './support/queue';
 
 /** Presses the app's `buttonName`, then `answer` on the checkout page that it opens. */
 async function answerCheckout(page: Page, buttonName: string, answer: 'Pay' | 'Decline'): Promise<void> {
@@ -38,8 +39,8 @@ test('a payment that is pending when the app starts can be finished', async ({ o
   expect(await customer.api.getWallet()).toEqual({ balance: 0, heldAmount: 0 });
 });
 
-test('a bank top-up is pending until an operator approves it', async ({ signIn, signUp, openApp }) => {
-  const customer = await signUp();
+test('a bank top-up is pending until an operator approves it', async ({ signIn, orders, openApp }) => {
+  const customer = await orders.createCustomer('Tari Anggraini');
   const page = await openApp(customer, { path: 'wallet' });
   await page.getByRole('button', { name: 'Top up', exact: true }).click();
   await page.getByRole('textbox', { name: 'Amount' }).fill('Rp50.000');
@@ -48,9 +49,10 @@ test('a bank top-up is pending until an operator approves it', async ({ signIn, 
   await expect(page.getByText('Pending', { exact: true }).filter({ visible: true })).toBeVisible();
   await page.getByRole('button', { name: 'Done' }).click();
 
-  const operator = await signIn('operator');
-  const [topup] = (await customer.api.listTransactions()).items;
-  await operator.api.approveTopup({ path: { id: topup?.id ?? '' } });
+  const operatorPage = await openApp(await signIn('operator'));
+  const card = await findQueueCard(operatorPage, 'Top-ups', 'Bank top-up, Tari Anggraini');
+  await card.getByRole('button', { name: 'Approve' }).click();
+  await operatorPage.getByRole('button', { name: 'Approve top-up' }).click();
 
   await expect(page.getByText('Rp50,000 was added to your balance.')).toBeVisible();
   await expect(page.getByText('Rp50,000', { exact: true })).toBeVisible();

@@ -54,8 +54,9 @@ class FakeApi {
     if (!this.isReachable) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     const response = { config, headers: {}, statusText: '' };
     try {
-      // axios parses the string, which gives the app a copy of the state.
-      return { ...response, status: 200, data: JSON.stringify(await this.callHandler(config)) };
+      const result = await this.callHandler(config);
+      // axios parses the JSON, which gives the app a copy of the state.
+      return { ...response, status: 200, data: config.responseType === 'text' ? result : JSON.stringify(result) };
     } catch (error) {
       if (error instanceof AxiosError) throw new AxiosError(error.message, error.code, config);
       if (error instanceof FakeApiError) {

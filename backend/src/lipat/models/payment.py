@@ -32,6 +32,7 @@ class Charge(Entity):
     __tablename__ = "charges"
     __table_args__ = (
         Index("uq_charges_pending_order", "order_id", unique=True, postgresql_where=text("state = 'pending'")),
+        Index(None, "created_at"),
         Index(None, "next_poll_at", postgresql_where=text("next_poll_at IS NOT NULL")),
     )
 

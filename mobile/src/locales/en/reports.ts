@@ -40,7 +40,7 @@ export const reports = {
   },
   audit: {
     title: 'Audit log',
-    subtitle: 'Everything that the support team has done',
+    subtitle: 'Every action of the support team',
     filter: 'Subject',
     groups: { money: 'Money', cases: 'Cases', orders: 'Orders', people: 'People' },
     byOperator: 'By {{name}} at {{time}}',

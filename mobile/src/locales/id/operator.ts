@@ -137,7 +137,7 @@ export const operator: typeof english = {
     more: 'Tampilkan pesan berikutnya',
   },
   search: {
-    label: 'Kode, nomor HP, atau referensi',
+    label: 'Kode, no. HP, referensi',
     filter: 'Status',
     filters: { all: 'Semua', active: 'Berjalan', finished: 'Selesai', ended: 'Batal' },
     transfers: 'Isi saldo dan penarikan',
@@ -147,6 +147,8 @@ export const operator: typeof english = {
   },
   order: {
     title: 'Pesanan',
+    pickup: 'Jemput',
+    readyBy: 'Target siap',
     actions: 'Tindakan',
     assign: 'Tugaskan kurir',
     reassign: 'Ganti kurir',
@@ -195,8 +197,8 @@ export const operator: typeof english = {
     online: 'Online',
     offline: 'Offline',
     current: 'Saat ini',
-    jobCount_one: '{{count}} tugas aktif',
-    jobCount_other: '{{count}} tugas aktif',
+    jobCount_one: '{{count}} tugas',
+    jobCount_other: '{{count}} tugas',
     confirmTitle: 'Tugaskan {{name}}?',
     confirmMessage: 'Tugas {{code}} langsung muncul di aplikasinya.',
     replaceMessage: 'Tugas ini dicabut dari {{name}}. Kalau cuciannya sudah dibawa, atur serah terima lewat telepon.',

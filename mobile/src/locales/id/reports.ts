@@ -7,7 +7,7 @@ export const reports: typeof english = {
   orders: 'Pesanan',
   bestDay: 'Hari terbaik, {{date}}',
   acceptanceRate: 'Diterima',
-  onTimeRate: 'Siap tepat waktu',
+  onTimeRate: 'Tepat waktu',
   rateDetail_one: '{{successCount}} dari {{totalCount}} pesanan',
   rateDetail_other: '{{successCount}} dari {{totalCount}} pesanan',
   noRate: 'Belum ada pesanan',

@@ -17,23 +17,29 @@ import { DiscardSheet } from '../../components/forms/DiscardSheet';
 import { PhotoListField } from '../../components/photos/PhotoListField';
 import { useComplaints } from '../../queries/complaints';
 import { getPageItems } from '../../queries/cursorQuery';
-import type { ComplaintCategory, OrderSummary } from '../../services/api/generated';
+import type { OrderSummary } from '../../services/api/generated';
 import { ClaimCard } from './ClaimCard';
 import { useComplaintForm } from './useComplaintForm';
 
-const CATEGORIES: ComplaintCategory[] = ['damage', 'loss', 'late', 'price', 'other'];
+const CATEGORIES = [
+  { value: 'damage', icon: 'shirt-outline' },
+  { value: 'loss', icon: 'search-outline' },
+  { value: 'late', icon: 'time-outline' },
+  { value: 'price', icon: 'pricetag-outline' },
+  { value: 'other', icon: 'ellipsis-horizontal' },
+] as const;
 const MAX_PHOTO_COUNT = 5;
 
 export function ComplaintForm({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { category, photoUrls, isClaim, ...form } = useComplaintForm(order.id);
+  const { category, photoUrls, isClaim, scrollRef, ...form } = useComplaintForm(order.id);
   const earlierComplaints = getPageItems(useComplaints({ orderId: order.id }).data);
   const categoryError = category.fieldState.error?.message;
 
   return (
     <>
-      <ScrollBody>
+      <ScrollBody ref={scrollRef}>
         <ComplaintLinks
           title={t('complaints.form.earlier')}
           complaints={earlierComplaints}
@@ -42,7 +48,7 @@ export function ComplaintForm({ order }: { order: OrderSummary }) {
         <SectionLabel title={t('complaints.form.category')} />
         <ChipGroup
           label={t('complaints.form.category')}
-          options={CATEGORIES.map((value) => ({ value, label: t(`complaints.categories.${value}`) }))}
+          options={CATEGORIES.map((option) => ({ ...option, label: t(`complaints.categories.${option.value}`) }))}
           value={category.field.value}
           onChange={category.field.onChange}
           isWrapping

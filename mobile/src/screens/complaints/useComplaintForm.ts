@@ -1,13 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useRef, useState, type ComponentRef } from 'react';
+import { useController, useForm, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { showSuccessToast } from '../../components';
+import { showSuccessToast, type ScrollBody } from '../../components';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFileComplaint } from '../../queries/complaints';
 import { useCurrentUser } from '../../queries/session';
-import { showFormErrors } from '../../services/api/errors';
+import { getApiError, showFormErrors } from '../../services/api/errors';
 import type { ComplaintCategory, ComplaintKind, ComplaintResponse, Role } from '../../services/api/generated';
 
 type ComplaintValues = {
@@ -27,7 +27,8 @@ function getKind(role: Role, isClaim: boolean): ComplaintKind {
 export function useComplaintForm(orderId: string) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const form = useForm({ defaultValues: DEFAULT_VALUES });
+  const form = useForm({ defaultValues: DEFAULT_VALUES, shouldFocusError: false });
+  const scrollRef = useRef<ComponentRef<typeof ScrollBody>>(null);
   const { control } = form;
   const category = useController({
     control,
@@ -47,13 +48,25 @@ export function useComplaintForm(orderId: string) {
     navigation.dispatch(StackActions.replace('ComplaintDetail', { complaintId: id }));
   }
 
-  const submitForm = form.handleSubmit((values) => {
+  function revealInvalidField(errors: FieldErrors<ComplaintValues>): void {
+    if (errors.category) scrollRef.current?.scrollTo({ y: 0 });
+    else form.setFocus('description');
+  }
+
+  function showRefusal(error: unknown): void {
+    showFormErrors(error, form);
+    const fieldErrors = getApiError(error)?.fields;
+    if (fieldErrors?.isClaim) scrollRef.current?.scrollTo({ y: 0 });
+    if (fieldErrors?.photoUrls) scrollRef.current?.scrollToEnd();
+  }
+
+  function sendValues(values: ComplaintValues): void {
     if (values.category === null) return;
     filing.mutate(
       { orderId, category: values.category, description: values.description, photoUrls: values.photoUrls },
-      { onSuccess: showComplaint, onError: (error) => showFormErrors(error, form) },
+      { onSuccess: showComplaint, onError: showRefusal },
     );
-  });
+  }
 
   return {
     control,
@@ -65,6 +78,7 @@ export function useComplaintForm(orderId: string) {
     isUploading,
     setIsUploading,
     isSending: filing.isPending,
-    submitForm,
+    scrollRef,
+    submitForm: () => form.handleSubmit(sendValues, revealInvalidField)(),
   };
 }

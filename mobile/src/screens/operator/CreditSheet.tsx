@@ -36,7 +36,7 @@ function CreditForm({ recipientName, amountLabel, maxAmount, onConfirm, error, .
       {...sheetProps}
       error={fieldErrors.amount || fieldErrors.note ? null : error}
       onConfirm={submitCredit}
-      closesOnBackdropPress={amountText === '' && note === ''}
+      hasUnsavedInput={amountText !== '' || note !== ''}
       hasCancelButton={false}
     >
       {amountLabel !== undefined && (

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar, Column, ListRow, Row } from '../../components';
 import { CallButton } from '../../components/chat/CallButton';
-import { joinDetails } from '../../components/orders/useOrderText';
 import { useFormat } from '../../hooks/useFormat';
 import type { Role } from '../../services/api/generated';
 
@@ -14,13 +13,14 @@ export function PartyRow({ party: { id, role, name, phone, photoUrl } }: { party
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPhone } = useFormat();
+  const roleLabel = t(`common.roles.${role}`);
   return (
     <Row>
       <Column flex={1}>
         <ListRow
           leading={<Avatar name={name} photoUrl={photoUrl} />}
           title={name}
-          subtitle={joinDetails(t(`common.roles.${role}`), phone && formatPhone(phone))}
+          subtitle={phone ? `${roleLabel}\n${formatPhone(phone)}` : roleLabel}
           onPress={() => navigation.navigate('Person', { userId: id })}
           hasChevron={false}
         />

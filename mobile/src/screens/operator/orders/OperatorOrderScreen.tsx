@@ -8,9 +8,9 @@ import type { ScreenProps } from '../../../navigation/types';
 import { useOperatorOrderDetails } from '../../../queries/operatorOrders';
 import { useOrder } from '../../../queries/orders';
 import { invalidateTags } from '../../../queries/queryClient';
-import { BookingCard } from '../../customer/orders/BookingCard';
 import { OrderActions } from './OrderActions';
 import { OrderEvidence } from './OrderEvidence';
+import { OrderOverview } from './OrderOverview';
 import { OrderParties } from './OrderParties';
 import { ReviewSection } from './ReviewSection';
 
@@ -39,7 +39,7 @@ export function OperatorOrderScreen({ navigation, route }: ScreenProps<'OrderDet
                 />
               )}
               <CloseNotice order={order} />
-              <BookingCard order={order} />
+              <OrderOverview order={order} />
               <OrderParties order={order} partnerPhone={detailsQuery.data?.partnerPhone} />
               <QueryView query={detailsQuery} skeleton={<SkeletonCard />} isInline>
                 {({ remainingRefund, cases, review }) => (

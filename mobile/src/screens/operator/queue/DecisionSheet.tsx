@@ -71,7 +71,7 @@ export function DecisionSheet({ decision: { name, subjectId, userName, transfer 
     <ConfirmSheet
       {...sheetProps}
       onConfirm={() => submitDecision(approvalNote)}
-      closesOnBackdropPress={approvalNote === ''}
+      hasUnsavedInput={approvalNote !== ''}
       hasCancelButton={false}
     >
       {transfer?.type === 'withdrawal' && <PayeeCard withdrawal={transfer} />}

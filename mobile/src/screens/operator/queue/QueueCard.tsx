@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Button, Card, Footnote, ListRow, Row, ServiceTile, Text } from '../../../components';
+import { Badge, Button, Card, Footnote, KeyValueRow, ListRow, Row, ServiceTile, Text } from '../../../components';
 import { joinDetails } from '../../../components/orders/useOrderText';
 import { useFormat } from '../../../hooks/useFormat';
 import type { DecisionName } from '../../../queries/queue';
@@ -35,11 +35,12 @@ function CardBody({ item, onSelectDecision }: QueueCardProps) {
       <>
         <ListRow
           icon={icon}
-          title={joinDetails(user.name, transfer.bankName)}
-          subtitle={transfer.reference}
+          title={user.name}
+          subtitle={transfer.bankName}
           trailing={<Text variant="strong">{formatRupiah(transfer.amount)}</Text>}
           onPress={openSubject}
         />
+        <KeyValueRow label={t('wallet.transaction.reference')} value={transfer.reference} />
         {transfer.receiptPhotoUrl !== null && <Footnote icon="attach" message={t('operator.queue.hasReceipt')} />}
         <DecisionButtons
           kind={transfer.type === 'topup' ? 'topup' : 'withdrawal'}

@@ -1,0 +1,76 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { fakeApi, fakeDevice, renderScreen } from '../../../../test';
+import { OPERATOR } from '../../../../test/factories/operator';
+import { buildOrderInStatus } from '../../../../test/factories/orders';
+import { fillField, pressButton, selectRadio } from '../../../../test/forms';
+import type { OperatorOrderDetails, OrderStatus } from '../../../services/api/generated';
+import { OperatorOrderScreen } from './OperatorOrderScreen';
+
+const REVIEW = { id: 'review-1', stars: 1, comment: 'Thieves', hiddenAt: null, createdAt: '2025-01-06T04:00:00Z' };
+
+function renderOrder(status: OrderStatus, details: Partial<OperatorOrderDetails> = {}) {
+  const order = buildOrderInStatus(status);
+  fakeApi.state.orders = [order];
+  Object.assign(fakeApi.state.operatorOrderDetails, details);
+  fakeApi.setHandler('refundOrder', () => order);
+  fakeApi.setHandler('hideReview', (_request, state) => {
+    state.operatorOrderDetails.review = { ...REVIEW, hiddenAt: '2025-01-06T05:00:00Z' };
+    return order;
+  });
+  return renderScreen(OperatorOrderScreen, { user: OPERATOR, params: { orderId: order.id } });
+}
+
+test('cancels an order with a reason', async () => {
+  await renderOrder('accepted');
+  await pressButton('Cancel order');
+  await selectRadio('No courier is available');
+
+  await pressButton('Yes, cancel it');
+
+  await waitFor(() => expect(fakeDevice.toastMessages).toEqual(['Order cancelled']));
+  expect(fakeApi.getRequests('cancelOrder')[0]?.body).toEqual({ reason: 'No courier is available' });
+});
+
+test('closes a lost order with a note', async () => {
+  await renderOrder('washing');
+  await pressButton(/Close order/);
+  await selectRadio('Lost');
+  await fillField('Note to everyone on the order', 'The bag is missing');
+
+  await pressButton('Yes, close it');
+
+  await waitFor(() => expect(fakeDevice.toastMessages).toEqual(['Order closed']));
+  expect(fakeApi.getRequests('closeOrder')[0]?.body).toEqual({ closeReason: 'lost', note: 'The bag is missing' });
+});
+
+test('refunds the full remaining amount with an idempotency key', async () => {
+  await renderOrder('delivered', { remainingRefund: 24_400 });
+  await pressButton(/Refund customer/);
+  await pressButton('Full amount');
+  await fillField('Note to Rina Wulandari', 'Delivered late');
+
+  await pressButton('Send refund');
+
+  await waitFor(() => expect(fakeDevice.toastMessages).toEqual(['Refund sent']));
+  expect(fakeApi.getRequests('refundOrder')).toMatchObject([
+    { body: { amount: 24_400, note: 'Delivered late' }, headers: { 'Idempotency-Key': expect.any(String) } },
+  ]);
+});
+
+test('hides a review', async () => {
+  await renderOrder('completed', { review: REVIEW });
+  await pressButton('Hide review');
+  await selectRadio('Abusive language');
+
+  await pressButton('Yes, hide it');
+
+  expect(await screen.findByText(/It does not count in the rating\.$/)).toBeOnTheScreen();
+  expect(fakeApi.getRequests('hideReview')[0]?.body).toEqual({ note: 'Abusive language' });
+});
+
+test('an order without a courier leads to the courier list', async () => {
+  const { getCurrentRoute } = await renderOrder('accepted');
+  await pressButton('Assign a courier');
+  expect(getCurrentRoute()).toMatchObject({ name: 'AssignCourier', params: { orderId: 'order-1' } });
+});
