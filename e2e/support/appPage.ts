@@ -7,6 +7,8 @@ export type AppOptions = BrowserContextOptions & {
   path?: string;
   language?: 'en' | 'id';
   theme?: 'light' | 'dark';
+  /** Runs in the page before the bundle. */
+  initScript?: () => void;
 };
 
 type AppConnection = { apiPort: number; token: string | undefined; onConsoleProblem: (text: string) => void };
@@ -24,7 +26,7 @@ function storeInitialToken(token: string): void {
 export async function openAppPage(
   browser: Browser,
   { apiPort, token, onConsoleProblem }: AppConnection,
-  { path = '', language = 'en', theme = 'light', ...contextOptions }: AppOptions,
+  { path = '', language = 'en', theme = 'light', initScript, ...contextOptions }: AppOptions,
 ): Promise<Page> {
   const context = await browser.newContext({ locale: language, colorScheme: theme, ...contextOptions });
   // Metro's sockets would reload the page when a source file changes during a run.
@@ -32,6 +34,7 @@ export async function openAppPage(
     (url) => url.port === String(PREVIEW_PORT),
     () => {},
   );
+  if (initScript) await context.addInitScript(initScript);
   if (token) await context.addInitScript(storeInitialToken, token);
 
   const page = await context.newPage();

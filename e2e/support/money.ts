@@ -1,9 +1,13 @@
 import type { Account } from './accounts';
 
-/** Presses "Pay" on the dev gateway's checkout page. */
-async function completeCheckout(checkoutUrl: string | null | undefined, apiUrl: string): Promise<void> {
+/** Submits `status` on the dev gateway's checkout page. */
+export async function completeCheckout(
+  checkoutUrl: string | null | undefined,
+  apiUrl: string,
+  status: 'succeeded' | 'failed' = 'succeeded',
+): Promise<void> {
   if (!checkoutUrl) throw new Error('The pending charge has no checkoutUrl');
-  const body = new URLSearchParams({ status: 'succeeded' });
+  const body = new URLSearchParams({ status });
   const response = await fetch(new URL(checkoutUrl, apiUrl), { method: 'POST', body });
   if (!response.ok) throw new Error(`POST ${checkoutUrl} returned ${response.status}`);
 }

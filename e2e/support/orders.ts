@@ -12,9 +12,12 @@ const HOME_ADDRESS = {
 };
 
 type BookingOptions = { serviceKind?: ServiceKind; estimatedKg?: number; insured?: boolean; notes?: string };
-type OrderOptions = BookingOptions & Partial<OrderParties> & { weightKg?: number };
+export type OrderOptions = BookingOptions & Partial<OrderParties> & { weightKg?: number };
 
-type OrderScenario = OrderParties & { order: OrderResponse; advanceTo: (stage: OrderStage) => Promise<OrderResponse> };
+export type OrderScenario = OrderParties & {
+  order: OrderResponse;
+  advanceTo: (stage: OrderStage) => Promise<OrderResponse>;
+};
 
 async function bookOrder({ customer, partner }: OrderParties, options: BookingOptions): Promise<OrderResponse> {
   const { serviceKind = 'wash_fold', estimatedKg = 4, insured = false, notes } = options;
@@ -34,7 +37,7 @@ async function bookOrder({ customer, partner }: OrderParties, options: BookingOp
 }
 
 /** Creates users and orders through the API at `apiUrl`. */
-class OrderFactory {
+export class OrderFactory {
   constructor(private readonly apiUrl: string) {}
 
   /** Returns a new customer with a zero balance and the main customer's address. */

@@ -6,14 +6,15 @@ import { Platform } from 'react-native';
 
 import { App } from '../App';
 import { createDeviceAdapters } from '../src/services/adapters/device';
-import { configureReachability } from '../src/services/connectivity';
+import { disableNetInfoProbe } from '../src/services/connectivity';
 import { getBrowserApiUrl, getDeviceApiUrl } from './apiUrl';
 import { createBrowserAdapters } from './browser/adapters';
+import { AutomatedApp } from './browser/automation/AutomatedApp';
 import { FakePushGateway } from './FakePushGateway';
 
 const platformAdapters =
   Platform.OS === 'web' ? createBrowserAdapters(getBrowserApiUrl()) : createDeviceAdapters(getDeviceApiUrl());
 const adapters = { ...platformAdapters, pushGateway: new FakePushGateway(platformAdapters.apiUrl) };
 
-configureReachability(adapters.apiUrl);
-registerRootComponent(() => createElement(App, { adapters }));
+disableNetInfoProbe();
+registerRootComponent(() => createElement(Platform.OS === 'web' ? AutomatedApp : App, { adapters }));

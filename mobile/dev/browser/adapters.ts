@@ -33,8 +33,7 @@ export function createBrowserAdapters(apiUrl: string): Adapters {
     sharePdf: ({ fileName, html }) =>
       downloadTextFile({ fileName: `${fileName}.html`, mimeType: 'text/html', text: html }),
     shareTextFile: downloadTextFile,
-    // The autoplay policy rejects playback before the first user gesture.
-    playSound: (moduleId) => new Audio(Asset.fromModule(moduleId).uri).play().catch(() => {}),
+    playSound: (moduleId) => new Audio(Asset.fromModule(moduleId).uri).play(),
     setColorScheme(theme) {
       document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
     },

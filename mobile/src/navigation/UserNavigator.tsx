@@ -1,17 +1,17 @@
 import { useMemo } from 'react';
 
-import { AccountStatusScreen } from '../screens/account/AccountStatusScreen';
 import type { Role, UserResponse } from '../services/api/generated';
 import { consumePendingUrl } from './linking';
 import { courierNavigation } from './roles/courier';
 import { customerNavigation } from './roles/customer';
 import { operatorNavigation } from './roles/operator';
 import { partnerNavigation } from './roles/partner';
+import { accountStatusScreens } from './roles/shared';
 import { SessionEffects } from './SessionEffects';
 import { StackNavigator } from './StackNavigator';
 import type { RoleNavigation, ScreenGroup } from './types';
 
-const NAVIGATION_BY_ROLE: Record<Role, RoleNavigation> = {
+export const NAVIGATION_BY_ROLE: Record<Role, RoleNavigation> = {
   customer: customerNavigation,
   partner: partnerNavigation,
   courier: courierNavigation,
@@ -22,7 +22,7 @@ const NAVIGATION_BY_ROLE: Record<Role, RoleNavigation> = {
 function getScreens(role: Role, isActive: boolean): ScreenGroup {
   const { tabs, screens } = NAVIGATION_BY_ROLE[role];
   if (isActive) return { Tabs: tabs, ...screens };
-  return { AccountStatus: { component: AccountStatusScreen, path: 'account-status' }, ...screens };
+  return { ...accountStatusScreens, ...screens };
 }
 
 export function UserNavigator({ user: { role, status } }: { user: UserResponse }) {

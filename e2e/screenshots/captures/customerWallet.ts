@@ -1,0 +1,38 @@
+import { en } from '../../../mobile/src/locales/en';
+import { pressButton } from '../harness/steps';
+import type { Captures } from '../harness/types';
+import { arrangeAccount } from '../scenarios/accounts';
+import { addBalance, arrangeOrder, arrangeSeededOrder, failPayment, startPayment } from '../scenarios/orders';
+import { arrangeSeededTransaction, arrangeTopup } from '../scenarios/wallet';
+
+const arrangeUnpaid = arrangeOrder('customer', 'weighed', { update: addBalance });
+
+export const customerWalletCaptures: Captures = {
+  wallet: { route: 'Wallet', hasDataStates: true },
+  'wallet-empty': { route: 'Wallet', arrange: arrangeAccount('customer') },
+  transactions: { route: 'Transactions', hasDataStates: true },
+  payment: { route: 'Payment', arrange: arrangeUnpaid, hasDataStates: true },
+  'payment-no-balance': { route: 'Payment', arrange: arrangeOrder('customer', 'weighed') },
+  'payment-processing': {
+    route: 'Payment',
+    arrange: arrangeUnpaid,
+    pendingUrl: /\/pay$/,
+    steps: [pressButton(en.wallet.payment.payNow)],
+  },
+  'payment-pending': { route: 'Payment', arrange: arrangeOrder('customer', 'weighed', { update: startPayment }) },
+  'payment-failed': { route: 'Payment', arrange: arrangeOrder('customer', 'weighed', { update: failPayment }) },
+  'payment-paid': { route: 'Payment', arrange: arrangeSeededOrder('customer', 'washing') },
+  'payment-not-due': { route: 'Payment', arrange: arrangeOrder('customer', 'requested') },
+  receipt: { route: 'Receipt', arrange: arrangeSeededOrder('customer', 'delivered'), hasDataStates: true },
+  'top-up': { route: 'TopUp', hasDataStates: true },
+  'top-up-transfer': { route: 'TransactionDetail', arrange: arrangeTopup('bank_transfer'), hasDataStates: true },
+  'top-up-checkout': { route: 'TransactionDetail', arrange: arrangeTopup('external') },
+  'top-up-rejected': {
+    route: 'TransactionDetail',
+    arrange: arrangeTopup('bank_transfer', 'The amount does not match'),
+  },
+  'top-up-done': { route: 'TransactionDetail', arrange: arrangeSeededTransaction('customer', 'topup') },
+  refund: { route: 'TransactionDetail', arrange: arrangeSeededTransaction('customer', 'refund') },
+  withdraw: { route: 'Withdraw', hasDataStates: true },
+  'withdraw-invalid': { route: 'Withdraw', steps: [pressButton(new RegExp(`^${en.wallet.withdraw}$`))] },
+};

@@ -1,0 +1,50 @@
+import { en } from '../../../mobile/src/locales/en';
+import { pressButton, selectOption } from '../harness/steps';
+import type { Captures } from '../harness/types';
+import { arrangeAccount } from '../scenarios/accounts';
+import { arrangeMainShop } from '../scenarios/marketplace';
+import { arrangeOrder, arrangeSeededOrder } from '../scenarios/orders';
+import { arrangeSeededTransaction } from '../scenarios/wallet';
+
+const arrangeNewShop = arrangeAccount('partner', 'approved');
+const arrangeReceived = arrangeSeededOrder('partner', 'at_partner');
+
+export const partnerCaptures: Captures = {
+  incoming: { route: 'Incoming', hasDataStates: true },
+  'incoming-empty': { route: 'Incoming', arrange: arrangeNewShop },
+  decline: {
+    route: 'Incoming',
+    arrange: arrangeOrder('partner', 'requested'),
+    steps: [pressButton(en.partner.incoming.decline)],
+  },
+  'board-received': { route: 'Board', hasDataStates: true },
+  'board-washing': { route: 'Board', steps: [selectOption(en.partner.board.columns.washing)] },
+  'board-ready': { route: 'Board', steps: [selectOption(en.partner.board.columns.ready)] },
+  'board-empty': { route: 'Board', arrange: arrangeNewShop },
+  inbound: { route: 'InboundOrders', hasDataStates: true },
+  'inbound-empty': { route: 'InboundOrders', arrange: arrangeNewShop },
+  history: { route: 'OrderHistory', hasDataStates: true },
+  'history-empty': { route: 'OrderHistory', arrange: arrangeNewShop },
+  'order-requested': { route: 'OrderDetail', arrange: arrangeOrder('partner', 'requested') },
+  'order-received': { route: 'OrderDetail', arrange: arrangeReceived, hasDataStates: true },
+  'order-count': { route: 'OrderDetail', arrange: arrangeReceived, steps: [pressButton(en.partner.garments.count)] },
+  'order-completed': { route: 'OrderDetail', arrange: arrangeSeededOrder('partner', 'completed') },
+  'report-problem': { route: 'ReportProblem', arrange: arrangeReceived },
+  chat: { route: 'Chat', arrange: arrangeSeededOrder('partner', 'washing') },
+  notifications: { route: 'Notifications' },
+  earnings: { route: 'Earnings', hasDataStates: true },
+  'earnings-empty': { route: 'Earnings', arrange: arrangeNewShop },
+  withdrawal: { route: 'TransactionDetail', arrange: arrangeSeededTransaction('partner', 'withdrawal') },
+  shop: { route: 'Shop', hasDataStates: true },
+  'shop-empty': { route: 'Shop', arrange: arrangeNewShop },
+  'shop-setup': { route: 'ShopSetup', arrange: arrangeAccount('partner'), hasDataStates: true },
+  'shop-profile': { route: 'ShopProfile', hasDataStates: true },
+  'shop-location': { route: 'ShopLocation', hasDataStates: true },
+  'shop-hours': { route: 'ShopHours', hasDataStates: true },
+  'service-new': { route: 'ShopService' },
+  'service-edit': { route: 'ShopService', arrange: arrangeMainShop, hasDataStates: true },
+  reviews: { route: 'ShopReviews', hasDataStates: true },
+  'reviews-empty': { route: 'ShopReviews', arrange: arrangeNewShop },
+  profile: { route: 'Profile' },
+  'account-waiting': { route: 'AccountStatus', arrange: arrangeAccount('partner'), hasDataStates: true },
+};

@@ -1,0 +1,16 @@
+import { defineConfig } from '@playwright/test';
+
+import baseConfig from '../../playwright.config';
+import { FIRST_API_PORT } from '../support/ports';
+
+export default defineConfig({
+  ...baseConfig,
+  testDir: '.',
+  testIgnore: [],
+  outputDir: `../../test-results/${FIRST_API_PORT}`,
+  globalSetup: ['../support/warmBundle.ts', './harness/startServer.ts'],
+  fullyParallel: true,
+  workers: 3,
+  reporter: [['list'], ['./harness/ScreenshotReporter.ts']],
+  reportSlowTests: null,
+});
