@@ -18,7 +18,8 @@ function convertPosition(position: Location.LocationObject | null): Point | null
 function getCurrentPoint(): Promise<Point | null> {
   return new Promise((resolve) => {
     const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
+    // Android's accuracy dialog pauses the app. Declining it would refetch on focus and show the dialog again.
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false })
       .then((position) => resolve(convertPosition(position)))
       .catch(() => resolve(null))
       .finally(() => clearTimeout(timer));
@@ -32,11 +33,22 @@ export async function getLastKnownPoint(): Promise<Point | null> {
   return Location.getLastKnownPositionAsync({ maxAge: LAST_KNOWN_MAX_AGE_MS }).then(convertPosition, () => null);
 }
 
+async function readLocation(): Promise<LocationResult> {
+  const point = (await getCurrentPoint()) ?? (await getLastKnownPoint());
+  return point ? { point } : { failure: 'timeout' };
+}
+
 export async function locateDevice(): Promise<LocationResult> {
   // iOS reports the permission as denied while services are off, so services are checked first.
   if (!(await Location.hasServicesEnabledAsync())) return { failure: 'servicesOff' };
   const { granted, canAskAgain } = await Location.requestForegroundPermissionsAsync();
   if (!granted) return { failure: canAskAgain ? 'denied' : 'blocked' };
-  const point = (await getCurrentPoint()) ?? (await getLastKnownPoint());
-  return point ? { point } : { failure: 'timeout' };
+  return readLocation();
+}
+
+/** Resolves to null without the permission. It never shows a permission prompt. */
+export async function locateDeviceIfPermitted(): Promise<LocationResult | null> {
+  const { granted } = await Location.getForegroundPermissionsAsync();
+  if (!granted) return null;
+  return (await Location.hasServicesEnabledAsync()) ? readLocation() : { failure: 'servicesOff' };
 }

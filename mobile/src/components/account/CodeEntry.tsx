@@ -9,9 +9,11 @@ import { Countdown } from '../display/Countdown';
 import { showSuccessToast } from '../feedback/toast';
 import { Column, Row } from '../primitives/Flex';
 import { Sheet } from '../sheets/Sheet';
-import { CODE_LENGTH, CodeField } from './CodeField';
+import { CodeField } from './CodeField';
 import { FormIntroduction } from './FormIntroduction';
 import { SupportContacts } from './SupportContacts';
+
+const CODE_LENGTH = 6;
 
 type CodeEntryProps<Values extends FieldValues> = {
   control: Control<Values>;
@@ -53,7 +55,14 @@ export function CodeEntry<Values extends FieldValues>({ control, name, sentCode,
         message={t(isEmail(identifier) ? 'auth.code.sentToEmail' : 'auth.code.sentForPhone', { identifier })}
       />
       <Column gap="xs">
-        <CodeField ref={ref} value={value} onChange={handleChange} error={fieldState.error?.message} />
+        <CodeField
+          ref={ref}
+          label={t('auth.code.label')}
+          digitCount={CODE_LENGTH}
+          value={value}
+          onChange={handleChange}
+          error={fieldState.error?.message}
+        />
         <Row justify="space-between" isWrapping>
           <Countdown deadline={(resendCode.data ?? sentCode).resendAt}>
             {(time, secondsLeft) => (

@@ -1,5 +1,4 @@
 import { useState, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { radii, sizes } from '../../constants/theme';
@@ -9,9 +8,9 @@ import { inputStyle } from '../inputs/inputStyle';
 import { Column, Row } from '../primitives/Flex';
 import { Text } from '../primitives/Text';
 
-export const CODE_LENGTH = 6;
-
 type CodeFieldProps = {
+  label: string;
+  digitCount: number;
   value: string;
   onChange: (code: string) => void;
   error?: string;
@@ -19,17 +18,16 @@ type CodeFieldProps = {
 };
 
 /** Draws one box per digit under a single transparent input, so that paste and autofill work. */
-export function CodeField({ value, onChange, error, ref }: CodeFieldProps) {
-  const { t } = useTranslation();
+export function CodeField({ label, digitCount, value, onChange, error, ref }: CodeFieldProps) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const focusedIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : null;
+  const focusedIndex = isFocused ? Math.min(value.length, digitCount - 1) : null;
 
   // maxLength would truncate pasted text such as "Your code is 004217" before its digits are extracted.
   function handleChangeText(text: string): void {
     const digits = text.replace(/\D/g, '');
-    const isReplacement = digits.length > CODE_LENGTH && digits.startsWith(value);
-    const code = (isReplacement ? digits.slice(value.length) : digits).slice(0, CODE_LENGTH);
+    const isReplacement = digits.length > digitCount && digits.startsWith(value);
+    const code = (isReplacement ? digits.slice(value.length) : digits).slice(0, digitCount);
     if (code !== value) onChange(code);
   }
 
@@ -37,7 +35,7 @@ export function CodeField({ value, onChange, error, ref }: CodeFieldProps) {
     <Column gap="sm">
       <View>
         <Row aria-hidden>
-          {Array.from({ length: CODE_LENGTH }, (_, index) => (
+          {Array.from({ length: digitCount }, (_, index) => (
             <View
               key={index}
               style={[styles.box, index === focusedIndex && styles.focused, Boolean(error) && styles.invalid]}
@@ -50,7 +48,7 @@ export function CodeField({ value, onChange, error, ref }: CodeFieldProps) {
         </Row>
         <TextInput
           ref={ref}
-          aria-label={t('auth.code.label')}
+          aria-label={label}
           accessibilityHint={error}
           value={value}
           onChangeText={handleChangeText}

@@ -11,13 +11,20 @@ import { usePriceHints, type Price } from './usePriceHints';
 type PriceBreakdownProps = {
   price: Price;
   totalLabel?: string;
+  totalVariant?: 'heading' | 'title';
   /** Displayed struck through, before the total. */
   previousTotal?: number;
   /** The estimated or measured weight, which is named when the minimum charge applies. */
   weightKg?: number | null;
 };
 
-export function PriceBreakdown({ price, totalLabel, previousTotal, weightKg }: PriceBreakdownProps) {
+export function PriceBreakdown({
+  price,
+  totalLabel,
+  totalVariant = 'heading',
+  previousTotal,
+  weightKg,
+}: PriceBreakdownProps) {
   const { t } = useTranslation();
   const { formatRupiah, formatDistance, formatQuantity } = useFormat();
   const hints = usePriceHints(price, weightKg);
@@ -55,7 +62,7 @@ export function PriceBreakdown({ price, totalLabel, previousTotal, weightKg }: P
                 {formatRupiah(previousTotal)}
               </Text>
             )}
-            <Text variant="heading">{formatRupiah(price.total)}</Text>
+            <Text variant={totalVariant}>{formatRupiah(price.total)}</Text>
           </Row>
         }
       />

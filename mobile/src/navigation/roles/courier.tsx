@@ -1,3 +1,4 @@
+import { useActiveJobCount } from '../../queries/jobs';
 import { ProfileScreen } from '../../screens/account/ProfileScreen';
 import { ActiveJobsScreen } from '../../screens/courier/ActiveJobsScreen';
 import { JobsScreen } from '../../screens/courier/JobsScreen';
@@ -17,7 +18,7 @@ const TABS: TabDefinition[] = [
 ];
 
 function CourierTabs() {
-  return <TabNavigator tabs={TABS} />;
+  return <TabNavigator tabs={TABS} badgeCounts={{ ActiveJobs: useActiveJobCount() }} />;
 }
 
 export const courierNavigation: RoleNavigation = {

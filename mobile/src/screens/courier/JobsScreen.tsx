@@ -1,3 +1,69 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, QueryView, Screen, ScrollBody, SwitchRow, TabHeader } from '../../components';
+import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { joinDetails } from '../../components/orders/useOrderText';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useUpdateMe } from '../../queries/account';
+import { configQueryOptions } from '../../queries/config';
+import { useActiveJobCount } from '../../queries/jobs';
+import { useCurrentUser } from '../../queries/session';
+import { useJobAreaStore } from '../../store/jobArea';
+import { getFirstName } from '../../utils/getFirstName';
+import { OfferList, OfferSkeleton } from './offers/OfferList';
+
 export function JobsScreen() {
-  return null;
+  const { t } = useTranslation();
+  const courier = useCurrentUser();
+  const isConnected = useIsOnline();
+  const configQuery = useQuery(configQueryOptions);
+  const areaName = useJobAreaStore((state) => state.area?.name);
+  const jobCount = useActiveJobCount();
+  const update = useUpdateMe();
+
+  const isSwitchOn = update.isPending ? Boolean(update.variables.isOnline) : courier.isOnline;
+  const setAvailability = (isOnline: boolean) => update.mutate({ isOnline });
+  const idleText = t(isSwitchOn ? 'courier.availability.idle' : 'courier.availability.paused');
+
+  const header = (
+    <TabHeader
+      eyebrow={joinDetails(getFirstName(courier.name), courier.vehiclePlate)}
+      title={t('courier.offers.title')}
+      trailing={<NotificationBell />}
+    >
+      <SwitchRow
+        isOnHeader
+        title={t(isSwitchOn ? 'courier.availability.online' : 'courier.availability.offline')}
+        subtitle={jobCount > 0 ? t('courier.availability.jobCount', { count: jobCount }) : idleText}
+        value={isSwitchOn}
+        onValueChange={setAvailability}
+        isDisabled={!isConnected}
+      />
+    </TabHeader>
+  );
+
+  return (
+    <Screen header={header}>
+      {courier.isOnline ? (
+        <QueryView query={configQuery} skeleton={<OfferSkeleton />}>
+          {/* The key discards the scroll position and any location failure when the area changes. */}
+          {({ region }) => <OfferList key={areaName} region={region} />}
+        </QueryView>
+      ) : (
+        <ScrollBody>
+          <EmptyState
+            illustration="pickup"
+            title={t('courier.availability.emptyTitle')}
+            message={t('courier.availability.emptyMessage')}
+            action={{
+              label: t('courier.availability.goOnline'),
+              onPress: () => setAvailability(true),
+              isPending: update.isPending,
+            }}
+          />
+        </ScrollBody>
+      )}
+    </Screen>
+  );
 }

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Notice,
   Screen,
   ScrollBody,
   Skeleton,
@@ -12,8 +11,8 @@ import {
   useAnnouncement,
 } from '../../../components';
 import { QueryFallback, type QueryState } from '../../../components/data/QueryFallback';
+import { RefreshFailureNotice } from '../../../components/orders/RefreshFailureNotice';
 import { radii } from '../../../constants/theme';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { ScreenProps } from '../../../navigation/types';
 import { useOrder, type Order } from '../../../queries/orders';
 import { CancelOrderSheet } from './CancelOrderSheet';
@@ -33,19 +32,6 @@ function DetailSkeleton() {
       <SkeletonList variant="rows" />
       <SkeletonCard lineCount={2} />
     </>
-  );
-}
-
-function RefreshFailureNotice({ query }: { query: QueryState }) {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  if (!query.error || query.isFetching || !isOnline) return null;
-  return (
-    <Notice
-      tone="warning"
-      message={t('orders.detail.refreshFailed')}
-      action={{ label: t('common.retry'), onPress: query.refetch }}
-    />
   );
 }
 

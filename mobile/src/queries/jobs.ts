@@ -1,0 +1,125 @@
+import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+import {
+  acceptJob,
+  collectFromPartner,
+  deliverToCustomer,
+  deliverToPartner,
+  listActiveJobs,
+  listOpenJobs,
+  listOrders,
+  previewPrice,
+  recordArrival,
+  recordFailedDelivery,
+  releaseJob,
+  returnUnpaidBag,
+  weighOrder,
+  type DeliverRequest,
+  type MeasurementRequest,
+  type WeighRequest,
+} from '../services/api/generated';
+import {
+  listActiveJobsQueryKey,
+  listOpenJobsQueryKey,
+  listOrdersQueryKey,
+} from '../services/api/generated/@tanstack/react-query.gen';
+import type { Point } from '../utils/point';
+import { createCursorQueryOptions, getPageItems } from './cursorQuery';
+import { useOrderAction } from './orderActions';
+import { invalidateTags } from './queryClient';
+
+const INLINE_ERROR_META = { skipErrorToast: true };
+
+// Each position and measurement has its own key, which must stay out of the persisted cache.
+const TRANSIENT_OPTIONS = { gcTime: 0, placeholderData: keepPreviousData };
+
+export function useOpenJobs({ lat, lng }: Point) {
+  return useInfiniteQuery({
+    ...createCursorQueryOptions(listOpenJobsQueryKey({ query: { lat, lng } }), ({ cursor, signal }) =>
+      listOpenJobs({ query: { lat, lng, cursor }, signal }),
+    ),
+    ...TRANSIENT_OPTIONS,
+  });
+}
+
+export function useActiveJobs() {
+  return useInfiniteQuery(
+    createCursorQueryOptions(listActiveJobsQueryKey(), ({ cursor, signal }) =>
+      listActiveJobs({ query: { cursor }, signal }),
+    ),
+  );
+}
+
+export function useActiveJobCount(): number {
+  return getPageItems(useActiveJobs().data).length;
+}
+
+/** Filters by `leg`, because a status does not tell this courier's return leg from another courier's. */
+export function useFinishedJobs() {
+  return useInfiniteQuery({
+    ...createCursorQueryOptions(listOrdersQueryKey(), ({ cursor, signal }) =>
+      listOrders({ query: { cursor }, signal }),
+    ),
+    select: (data) => ({
+      ...data,
+      pages: data.pages.map((page) => ({ ...page, items: page.items.filter(({ leg }) => leg === null) })),
+    }),
+  });
+}
+
+export function usePricePreview(id: string, body: MeasurementRequest | null) {
+  return useQuery({
+    queryKey: ['pricePreview', id, body],
+    queryFn: body ? async ({ signal }) => (await previewPrice({ path: { id }, body, signal })).data : skipToken,
+    ...TRANSIENT_OPTIONS,
+    // A query paused while offline would keep showing the previous measurement's price.
+    networkMode: 'always',
+    refetchOnReconnect: true,
+  });
+}
+
+export function useAcceptJob() {
+  return useOrderAction((id: string) => acceptJob({ path: { id } }));
+}
+
+export function useReleaseJob(id: string) {
+  return useOrderAction((reason: string) => releaseJob({ path: { id }, body: { reason } }), INLINE_ERROR_META);
+}
+
+export function useRecordArrival(id: string) {
+  return useOrderAction(() => recordArrival({ path: { id } }));
+}
+
+export function useWeighOrder(id: string) {
+  return useOrderAction((body: WeighRequest) => weighOrder({ path: { id }, body }), INLINE_ERROR_META);
+}
+
+export function useReturnUnpaidBag(id: string) {
+  return useOrderAction(() => returnUnpaidBag({ path: { id } }), INLINE_ERROR_META);
+}
+
+export function useDeliverToPartner(id: string) {
+  return useOrderAction(() => deliverToPartner({ path: { id } }), INLINE_ERROR_META);
+}
+
+export function useCollectFromPartner(id: string) {
+  return useOrderAction(() => collectFromPartner({ path: { id } }), INLINE_ERROR_META);
+}
+
+export function useDeliverToCustomer(id: string) {
+  function sendProof(body: DeliverRequest) {
+    return deliverToCustomer({ path: { id }, body }).catch((error: unknown) => {
+      // A refused code decrements `deliveryCodeAttemptsLeft` without a socket event.
+      void invalidateTags('orders');
+      throw error;
+    });
+  }
+  return useOrderAction(sendProof, INLINE_ERROR_META);
+}
+
+export function useRecordFailedDelivery(id: string) {
+  return useOrderAction(
+    (reason: string) => recordFailedDelivery({ path: { id }, body: { reason } }),
+    INLINE_ERROR_META,
+  );
+}

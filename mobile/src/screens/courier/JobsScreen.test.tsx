@@ -1,0 +1,143 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { createDeferred, fakeApi, fakeDevice, fakeSocket, renderScreen } from '../../../test';
+import { buildCourier, buildJob } from '../../../test/factories/jobs';
+import { pressButton } from '../../../test/forms';
+import { useJobAreaStore } from '../../store/jobArea';
+import { JobsScreen } from './JobsScreen';
+
+const DEVICE_POINT = { lat: -6.8915, lng: 107.617 };
+const REGION_CENTER = { lat: -6.9175, lng: 107.6191 };
+const AREA = { name: 'Antapani', district: 'Antapani', lat: -6.915, lng: 107.66 };
+
+function renderJobs(options = {}) {
+  return renderScreen(JobsScreen, { user: buildCourier(), ...options });
+}
+
+function renderJobsInArea() {
+  return renderJobs({ beforeRender: () => useJobAreaStore.setState({ area: AREA }) });
+}
+
+async function expectSearchOrigin(point: object) {
+  await waitFor(() => expect(fakeApi.getRequests('listOpenJobs').at(-1)?.query).toEqual(point));
+}
+
+beforeEach(() => {
+  fakeApi.state.openJobs = [buildJob()];
+});
+
+test('shows the leg, slot, pay, distances and load of an offer', async () => {
+  await renderJobs();
+  expect(await screen.findByLabelText('Pickup from Coblong to Dago Bersih')).toHaveTextContent(
+    /10:00–11:00Rp2,500.*About 1\.2 km from you · about 4 kg.*2\.0 km by road/,
+  );
+});
+
+test('warns that the shop of a return job is closed', async () => {
+  const partnerOpening = { isWithinHours: false, changesAt: '2027-01-05T01:00:00Z' };
+  fakeApi.state.openJobs = [buildJob({ leg: 'return', partnerOpening })];
+  await renderJobs();
+  expect(await screen.findByText(/^Laundry closed, opens .*08:00$/)).toBeOnTheScreen();
+});
+
+test('opens an accepted job', async () => {
+  const { getCurrentRoute } = await renderJobs();
+  await pressButton('Accept job');
+  await waitFor(() => expect(getCurrentRoute()).toEqual({ name: 'OrderDetail', params: { orderId: 'order-1' } }));
+});
+
+test('explains and removes a job that another courier accepted first', async () => {
+  const { getCurrentRoute } = await renderJobs();
+  await screen.findByText(/from you/);
+  await expectSearchOrigin(DEVICE_POINT);
+  fakeApi.state.openJobs = [];
+
+  await pressButton('Accept job');
+
+  expect(await screen.findByText('No jobs right now')).toBeOnTheScreen();
+  expect(fakeDevice.toastMessages).toEqual(['Another courier has just taken this job.']);
+  expect(getCurrentRoute().name).toBe('Subject');
+});
+
+test('shows a job that is published while the list is open', async () => {
+  fakeApi.state.openJobs = [];
+  await renderJobs();
+  await screen.findByText('No jobs right now');
+
+  fakeApi.state.openJobs = [buildJob()];
+  await fakeSocket.emitFromServer('resource:changed', { resource: 'jobs' });
+
+  expect(await screen.findByText('Dago Bersih')).toBeOnTheScreen();
+});
+
+test('shows offers after going online', async () => {
+  await renderJobs({ user: buildCourier({ isOnline: false }) });
+  await pressButton('Go online');
+  expect(await screen.findByText('Dago Bersih')).toBeOnTheScreen();
+});
+
+test('hides offers after the switch is turned off', async () => {
+  await renderJobs();
+  await userEvent.press(screen.getByRole('switch', { name: /You are online/ }));
+  expect(await screen.findByText('Ready to ride?')).toBeOnTheScreen();
+  expect(fakeApi.getRequests('updateMe')[0]?.body).toEqual({ isOnline: false });
+});
+
+test('searches from the region center and explains the permission before any prompt', async () => {
+  fakeDevice.locationPermission = 'undetermined';
+  await renderJobs();
+  expect(await screen.findByText(/^Share your location/)).toBeOnTheScreen();
+  await expectSearchOrigin(REGION_CENTER);
+});
+
+test('searches from the device once the permission is granted', async () => {
+  fakeDevice.locationPermission = 'undetermined';
+  await renderJobs();
+  await screen.findByText(/^Share your location/);
+  fakeDevice.locationPermission = 'granted';
+
+  await pressButton('Use my location');
+
+  await expectSearchOrigin(DEVICE_POINT);
+});
+
+test('offers a typed area after the permission is denied', async () => {
+  fakeDevice.locationPermission = 'denied';
+  const { getCurrentRoute } = await renderJobs();
+  await pressButton('Use my location');
+  await screen.findByText('Location permission denied');
+
+  await pressButton('Choose an area');
+
+  expect(getCurrentRoute().name).toBe('JobArea');
+});
+
+test('searches from the region center when the device is outside the region', async () => {
+  fakeDevice.currentPoint = { lat: 52.52, lng: 13.4 };
+  await renderJobs();
+  expect(await screen.findByText(/^You are outside Bandung/)).toBeOnTheScreen();
+  await expectSearchOrigin(REGION_CENTER);
+});
+
+test('shows offers while the position request is pending', async () => {
+  const position = createDeferred<typeof DEVICE_POINT>();
+  fakeDevice.currentPoint = position.promise;
+  await renderJobs();
+
+  expect(await screen.findByText('About 1.2 km away · about 4 kg')).toBeOnTheScreen();
+
+  position.resolve(DEVICE_POINT);
+  await expectSearchOrigin(DEVICE_POINT);
+});
+
+test('prefers a typed area to the device position', async () => {
+  await renderJobsInArea();
+  expect(await screen.findByText('Around Antapani')).toBeOnTheScreen();
+  await expectSearchOrigin({ lat: AREA.lat, lng: AREA.lng });
+});
+
+test('returns from a typed area to the device position', async () => {
+  await renderJobsInArea();
+  await pressButton('Use my location');
+  await expectSearchOrigin(DEVICE_POINT);
+});

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Footer, ScrollBody, SectionLabel } from '../../components';
+import type { ScreenProps } from '../../navigation/types';
+import { CustomerSummary } from './shared/CustomerSummary';
+import { JobFormScreen, type JobFormProps } from './shared/JobFormScreen';
+import { OrderNotes } from './shared/OrderNotes';
+import { PerItemFields, PerKgFields } from './weigh/MeasurementFields';
+import { PricePreviewCard } from './weigh/PricePreviewCard';
+import { useWeighingForm } from './weigh/useWeighingForm';
+
+function WeighingForm({ order, onSuccess }: JobFormProps) {
+  const { t } = useTranslation();
+  const { control, preview, submitForm, isPending } = useWeighingForm({ order, onSuccess });
+  const [isUploading, setIsUploading] = useState(false);
+  const isPerKg = order.unit === 'kg';
+  const MeasurementFields = isPerKg ? PerKgFields : PerItemFields;
+
+  return (
+    <>
+      <ScrollBody>
+        <CustomerSummary order={order} />
+        <MeasurementFields
+          order={order}
+          control={control}
+          previewErrors={preview.fieldErrors}
+          onUploadingChange={setIsUploading}
+        />
+        <SectionLabel title={t('courier.weigh.preview')} />
+        <PricePreviewCard order={order} preview={preview} />
+        <OrderNotes order={order} />
+      </ScrollBody>
+      <Footer>
+        <Button
+          icon="checkmark-circle-outline"
+          label={t(isPerKg ? 'courier.weigh.confirmWeight' : 'courier.weigh.confirmCount')}
+          onPress={submitForm}
+          isPending={isPending}
+          disabledReason={isUploading ? t('courier.photoPending') : null}
+          requiresConnection
+        />
+      </Footer>
+    </>
+  );
+}
+
+export function WeighScreen({ route }: ScreenProps<'Weigh'>) {
+  const { t } = useTranslation();
+  return (
+    <JobFormScreen
+      orderId={route.params.orderId}
+      action="weigh"
+      title={t('courier.actions.weigh')}
+      Form={WeighingForm}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, ListRow, ServiceTile } from '../../../components';
+import { joinDetails } from '../../../components/orders/useOrderText';
+import type { OrderSummary } from '../../../services/api/generated';
+import { getJobOutcome, isPaidOutcome } from '../shared/jobPhase';
+
+export function FinishedJobRow({ order }: { order: OrderSummary }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const outcome = getJobOutcome(order);
+
+  return (
+    <ListRow
+      leading={<ServiceTile kind={order.serviceKind} />}
+      title={order.partner.name}
+      subtitle={joinDetails(order.code, order.address.district)}
+      trailing={
+        <Badge label={t(`courier.outcomes.${outcome}.label`)} tone={isPaidOutcome(outcome) ? 'success' : 'muted'} />
+      }
+      onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { useState, type ComponentType } from 'react';
+
+import { useAnnouncement } from '../../../components';
+import type { QueryState } from '../../../components/data/QueryFallback';
+import { RefreshFailureNotice } from '../../../components/orders/RefreshFailureNotice';
+import { RouteLayout } from '../../../components/orders/RouteLayout';
+import { WeighingCard } from '../../../components/orders/WeighingCard';
+import type { Order } from '../../../queries/orders';
+import type { Leg } from '../../../services/api/generated';
+import type { Point } from '../../../utils/point';
+import { getJobPhase, type JobPhase } from '../shared/jobPhase';
+import { usePhaseText } from '../shared/usePhaseText';
+import { HandoverSheet } from './HandoverSheet';
+import { JobDetails } from './JobDetails';
+import { JobFooter } from './JobFooter';
+import { JobProgress } from './JobProgress';
+import { ProblemMenuSheet } from './ProblemMenuSheet';
+import { CancelPickupSheet, FailedDeliverySheet, ReleaseSheet, ReturnUnpaidSheet } from './ProblemSheets';
+import type { JobSheetName, JobSheetProps } from './sheetProps';
+import { StopCards } from './StopCards';
+import { WaitCard } from './WaitCard';
+
+const SHEET_BY_NAME: Record<JobSheetName, ComponentType<JobSheetProps>> = {
+  handover: HandoverSheet,
+  problems: ProblemMenuSheet,
+  release: ReleaseSheet,
+  cancel: CancelPickupSheet,
+  return_unpaid: ReturnUnpaidSheet,
+  record_failed_delivery: FailedDeliverySheet,
+};
+
+type ActiveJobProps = { order: Order; leg: Leg; homePoint: Point; query: QueryState };
+
+export function ActiveJob({ order, leg, homePoint, query }: ActiveJobProps) {
+  const phase = getJobPhase(order);
+  const { title, message } = usePhaseText(order);
+  useAnnouncement(`${title}. ${message}`);
+
+  // A sheet belongs to the phase in which it was opened: a payment must close "Hand the bag back".
+  const [sheet, setSheet] = useState<{ name: JobSheetName; phase: JobPhase } | null>(null);
+  if (sheet && sheet.phase !== phase) setSheet(null);
+  const openSheet = (name: JobSheetName) => setSheet({ name, phase });
+  const OpenSheet = sheet && SHEET_BY_NAME[sheet.name];
+
+  return (
+    <>
+      <RouteLayout
+        order={order}
+        homePoint={homePoint}
+        title={title}
+        message={message}
+        onRefresh={query.refetch}
+        footer={<JobFooter order={order} onOpenSheet={openSheet} />}
+      >
+        <JobProgress leg={leg} phase={phase} />
+        <RefreshFailureNotice query={query} />
+        {leg === 'pickup' && <WeighingCard order={order} />}
+        <WaitCard order={order} onExpire={query.refetch} onOpenSheet={openSheet} />
+        <StopCards order={order} phase={phase} />
+        <JobDetails order={order} />
+      </RouteLayout>
+      {OpenSheet && <OpenSheet order={order} onOpenSheet={openSheet} onClose={() => setSheet(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Card, EmptyState, ListRow, Text, type IllustrationName } from '../../../components';
+import { CloseNotice } from '../../../components/orders/CloseNotice';
+import { useFormat } from '../../../hooks/useFormat';
+import type { OrderSummary } from '../../../services/api/generated';
+import { getFirstName } from '../../../utils/getFirstName';
+import { getJobOutcome, isPaidOutcome, type JobOutcome } from '../shared/jobPhase';
+import { JobDetails } from './JobDetails';
+
+const ILLUSTRATION_BY_OUTCOME: Record<JobOutcome, IllustrationName> = {
+  dropped_off: 'cleaning',
+  delivered: 'done',
+  cancelled: 'cancelled',
+  closed: 'cancelled',
+  reassigned: 'pickup',
+};
+
+export function ReassignedJob() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      illustration={ILLUSTRATION_BY_OUTCOME.reassigned}
+      title={t('courier.outcomes.reassigned.title')}
+      message={t('courier.outcomes.reassigned.message')}
+    />
+  );
+}
+
+export function EndedJob({ order }: { order: OrderSummary }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatSignedRupiah } = useFormat();
+  const outcome = getJobOutcome(order);
+  const names = { customer: getFirstName(order.customer.name), shop: order.partner.name };
+
+  return (
+    <>
+      <EmptyState
+        illustration={ILLUSTRATION_BY_OUTCOME[outcome]}
+        title={t(`courier.outcomes.${outcome}.title`)}
+        message={t(`courier.outcomes.${outcome}.message`, names)}
+      />
+      {isPaidOutcome(outcome) ? (
+        <Card variant="highlighted">
+          <ListRow
+            title={t('courier.outcomes.earned')}
+            trailing={<Text variant="title">{formatSignedRupiah(order.legPay)}</Text>}
+          />
+        </Card>
+      ) : (
+        <CloseNotice order={order} />
+      )}
+      <JobDetails order={order} />
+      {order.allowedActions.includes('report_problem') && (
+        <Card>
+          <ListRow
+            icon="flag-outline"
+            title={t('courier.problems.report_problem.title')}
+            onPress={() => navigation.navigate('ReportProblem', { orderId: order.id })}
+          />
+        </Card>
+      )}
+    </>
+  );
+}

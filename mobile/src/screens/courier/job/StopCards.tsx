@@ -1,0 +1,104 @@
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, Button, Card, ListRow, Notice, Row, SectionLabel, Text } from '../../../components';
+import { CallButton } from '../../../components/chat/CallButton';
+import { ChatButton } from '../../../components/chat/ChatButton';
+import { joinDetails } from '../../../components/orders/useOrderText';
+import type { OrderSummary } from '../../../services/api/generated';
+import type { Point } from '../../../utils/point';
+import { getAddressPoint, openDirections } from '../shared/directions';
+import type { JobPhase } from '../shared/jobPhase';
+import { OrderNotes } from '../shared/OrderNotes';
+
+type Stop = {
+  orderId: string;
+  userId: string;
+  name: string;
+  photoUrl: string | null;
+  addressText: string;
+  point: Point | null;
+  phone?: string | null;
+  landmark?: string | null;
+};
+
+function getCustomerStop({ id, customer, address }: OrderSummary): Stop {
+  return {
+    orderId: id,
+    userId: customer.id,
+    name: customer.name,
+    photoUrl: customer.photoUrl,
+    addressText: joinDetails(address.text, address.district),
+    point: getAddressPoint(address),
+    phone: customer.phone,
+    landmark: address.note,
+  };
+}
+
+function getShopStop({ id, partner }: OrderSummary): Stop {
+  const { ownerUserId, name, photoUrl, addressText, lat, lng } = partner;
+  return { orderId: id, userId: ownerUserId, name, photoUrl, addressText, point: { lat, lng } };
+}
+
+function ContactButtons({ stop: { orderId, userId, name, phone } }: { stop: Stop }) {
+  return (
+    <Row>
+      {phone ? <CallButton name={name} phone={phone} /> : null}
+      <ChatButton orderId={orderId} recipientId={userId} recipientName={name} />
+    </Row>
+  );
+}
+
+function CurrentStopCard({ stop }: { stop: Stop }) {
+  const { t } = useTranslation();
+  const { name, photoUrl, addressText, landmark, point } = stop;
+  return (
+    <Card>
+      <ListRow
+        leading={<Avatar name={name} photoUrl={photoUrl} />}
+        title={name}
+        titleVariant="strong"
+        subtitle={<Text>{addressText}</Text>}
+      />
+      {landmark ? <Notice tone="warning" icon="flag" message={t('courier.job.landmark', { landmark })} /> : null}
+      <Row>
+        {point && (
+          <Button
+            variant="primary"
+            size="small"
+            icon="navigate"
+            label={t('courier.job.navigate')}
+            accessibilityLabel={t('courier.job.navigateTo', { place: name })}
+            onPress={() => openDirections(point)}
+            style={{ flex: 1 }}
+          />
+        )}
+        <ContactButtons stop={stop} />
+      </Row>
+    </Card>
+  );
+}
+
+export function StopCards({ order, phase }: { order: OrderSummary; phase: JobPhase }) {
+  const { t } = useTranslation();
+  const isShopCurrent = phase === 'to_drop_off' || phase === 'to_collection';
+  const customer = getCustomerStop(order);
+  const shop = getShopStop(order);
+  const otherStop = isShopCurrent ? customer : shop;
+  const isOtherStopAhead = order.leg === 'pickup' ? !isShopCurrent : isShopCurrent;
+
+  return (
+    <>
+      <CurrentStopCard stop={isShopCurrent ? shop : customer} />
+      <OrderNotes order={order} />
+      <SectionLabel title={t(isOtherStopAhead ? 'courier.job.nextStop' : 'courier.job.previousStop')} />
+      <Card>
+        <ListRow
+          leading={<Avatar name={otherStop.name} photoUrl={otherStop.photoUrl} />}
+          title={otherStop.name}
+          subtitle={otherStop.addressText}
+          trailing={<ContactButtons stop={otherStop} />}
+        />
+      </Card>
+    </>
+  );
+}

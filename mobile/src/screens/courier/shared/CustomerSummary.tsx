@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card, IconButton, ListRow, Row } from '../../../components';
+import { CallButton } from '../../../components/chat/CallButton';
+import { joinDetails } from '../../../components/orders/useOrderText';
+import type { OrderSummary } from '../../../services/api/generated';
+import { getFirstName } from '../../../utils/getFirstName';
+import { getAddressPoint, openDirections } from './directions';
+
+export function CustomerSummary({ order: { customer, address } }: { order: OrderSummary }) {
+  const { t } = useTranslation();
+  const point = getAddressPoint(address);
+
+  return (
+    <Card>
+      <ListRow
+        title={joinDetails(getFirstName(customer.name), address.text)}
+        subtitle={address.note}
+        trailing={
+          <Row>
+            {point && (
+              <IconButton
+                icon="navigate-outline"
+                label={t('courier.job.navigateTo', { place: customer.name })}
+                onPress={() => openDirections(point)}
+              />
+            )}
+            {customer.phone ? <CallButton name={customer.name} phone={customer.phone} /> : null}
+          </Row>
+        }
+      />
+    </Card>
+  );
+}
