@@ -33,7 +33,7 @@ export function PhoneSheet({ isVisible, onSaved, onClose }: PhoneSheetProps) {
       onClose={onClose}
       isPending={updateMe.isPending}
       hasCancelButton={false}
-      closesOnBackdropPress={false}
+      hasUnsavedInput={form.formState.isDirty}
     >
       <FormTextField
         control={form.control}

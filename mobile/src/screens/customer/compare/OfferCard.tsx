@@ -42,7 +42,7 @@ export function OfferCard({ offer, isStale, onPress }: OfferCardProps) {
       <Row gap="md">
         <PartnerThumbnail photoUrl={partner.photoUrl} size={52} />
         <Column flex={1}>
-          <Row gap="xs" justify="space-between" isWrapping>
+          <Row gap="xs" align="flex-end" justify="space-between" isWrapping>
             <Text variant="strong" style={{ flexGrow: 1, flexBasis: MIN_NAME_WIDTH * fontScale }}>
               {partner.name}
             </Text>
