@@ -1,3 +1,4 @@
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./mocks/modal'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);

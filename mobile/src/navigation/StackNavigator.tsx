@@ -7,6 +7,8 @@ import { createLinkingOptions } from './linking';
 import type { ScreenGroup } from './types';
 
 const Stack = createNativeStackNavigator();
+// iOS 26 starts the back gesture anywhere on the screen by default, where it competes with map and photo drags.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 type StackNavigatorProps = {
   screens: ScreenGroup;
@@ -31,7 +33,7 @@ export function StackNavigator({ screens, getInitialUrl, children }: StackNaviga
   );
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {Object.entries(screens).map(([name, { component, options }]) => (
           <Stack.Screen key={name} name={name} component={component as ComponentType} options={options} />
         ))}

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 
 import { fakeApi, fakeDevice, renderScreen, returnToForeground } from '../../../test';
 import { PhotoField } from './PhotoField';
@@ -88,4 +89,15 @@ test('does not attach a recovered photo to another order', async () => {
   await renderScreen(ScalePhotoScreen, { adapters, params: { orderId: 'order-2' } });
   expect(screen.getByRole('button', { name: 'Add photo: Scale' })).toBeOnTheScreen();
   expect(fakeApi.getRequests('uploadPhoto')).toEqual([]);
+});
+
+test('on iOS, opens the gallery only after the sheet is dismissed', async () => {
+  let wasSheetVisible;
+  jest.mocked(launchImageLibraryAsync).mockImplementationOnce(async () => {
+    wasSheetVisible = screen.queryByRole('heading', { name: 'Scale' }) !== null;
+    return { canceled: true, assets: null };
+  });
+  await renderScreen(ScalePhotoScreen);
+  await pressButtons('Add photo: Scale', 'Choose from gallery');
+  expect(wasSheetVisible).toBe(Platform.OS !== 'ios');
 });

@@ -1,6 +1,8 @@
 import { useRoute } from '@react-navigation/native';
 import type { CameraType } from 'expo-camera';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { useGallery } from '../../hooks/useGallery';
 import { showErrorToast } from '../feedback/toast';
@@ -28,27 +30,34 @@ export function PhotoSourceSheet({
 }: PhotoSourceSheetProps) {
   const { t } = useTranslation();
   const route = useRoute();
+  const isGalleryDeferredRef = useRef(false);
 
-  function selectPhotos(uris: string[]): void {
+  function handleCapture(uri: string): void {
     onClose();
-    onSelect(uris);
+    onSelect([uri]);
   }
 
   const requesterKey = JSON.stringify([route.name, route.params, title]);
-  const launchGallery = useGallery({ requesterKey, maxCount, onSelect: selectPhotos });
+  const launchGallery = useGallery({ requesterKey, maxCount, onSelect });
+  const pickPhotos = () => void launchGallery().catch(() => showErrorToast(t('photos.unreadable')));
 
-  // The sheet stays open meanwhile, because iOS cannot present the picker from a modal that is closing.
+  // iOS can neither present the picker while this modal closes nor close this modal while the picker does,
+  // and the picker resolves before it has closed. It therefore opens only after the sheet's dismissal.
   function openGallery(): void {
-    launchGallery().catch(() => {
-      onClose();
-      showErrorToast(t('photos.unreadable'));
-    });
+    onClose();
+    if (Platform.OS === 'ios') isGalleryDeferredRef.current = true;
+    else pickPhotos();
+  }
+
+  function handleDismiss(): void {
+    if (isGalleryDeferredRef.current) pickPhotos();
+    isGalleryDeferredRef.current = false;
   }
 
   return (
-    <Sheet isVisible={isVisible} title={title} onClose={onClose}>
+    <Sheet isVisible={isVisible} title={title} onClose={onClose} onDismiss={handleDismiss}>
       <CameraPermissionGate onOpenGallery={openGallery}>
-        <CameraCapture initialFacing={facing} onCapture={(uri) => selectPhotos([uri])} onOpenGallery={openGallery} />
+        <CameraCapture initialFacing={facing} onCapture={handleCapture} onOpenGallery={openGallery} />
       </CameraPermissionGate>
     </Sheet>
   );

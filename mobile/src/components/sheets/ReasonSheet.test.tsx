@@ -1,17 +1,30 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
+import { useState } from 'react';
 
+import { renderScreen } from '../../../test';
+import { pressAndroidBack } from '../../../test/androidBack';
+import { Button } from '../buttons/Button';
 import { ReasonSheet } from './ReasonSheet';
 
-function renderSheet() {
-  const props = {
-    title: 'Decline this order?',
-    confirmLabel: 'Decline',
-    reasons: ['We are full'],
-    onConfirm: jest.fn(),
-    onClose: jest.fn(),
-  };
-  render(<ReasonSheet {...props} isVisible />);
-  return props;
+async function renderSheet() {
+  const onConfirm = jest.fn();
+  await renderScreen(function DeclineScreen() {
+    const [isVisible, setIsVisible] = useState(true);
+    return (
+      <>
+        <Button label="Reopen" onPress={() => setIsVisible(true)} />
+        <ReasonSheet
+          isVisible={isVisible}
+          title="Decline this order?"
+          confirmLabel="Decline"
+          reasons={['We are full']}
+          onConfirm={onConfirm}
+          onClose={() => setIsVisible(false)}
+        />
+      </>
+    );
+  });
+  return { onConfirm };
 }
 
 async function typeCustomReason(text: string) {
@@ -20,7 +33,7 @@ async function typeCustomReason(text: string) {
 }
 
 test('submits the selected preset reason', async () => {
-  const { onConfirm } = renderSheet();
+  const { onConfirm } = await renderSheet();
 
   await userEvent.press(screen.getByRole('radio', { name: 'We are full' }));
   await userEvent.press(screen.getByRole('button', { name: 'Decline' }));
@@ -29,7 +42,7 @@ test('submits the selected preset reason', async () => {
 });
 
 test('submits a custom reason without surrounding whitespace', async () => {
-  const { onConfirm } = renderSheet();
+  const { onConfirm } = await renderSheet();
 
   await typeCustomReason(' No water today ');
   await userEvent.press(screen.getByRole('button', { name: 'Decline' }));
@@ -38,7 +51,7 @@ test('submits a custom reason without surrounding whitespace', async () => {
 });
 
 test('requires a reason', async () => {
-  const { onConfirm } = renderSheet();
+  const { onConfirm } = await renderSheet();
 
   await userEvent.press(screen.getByRole('button', { name: 'Decline' }));
 
@@ -46,12 +59,17 @@ test('requires a reason', async () => {
   expect(onConfirm).not.toHaveBeenCalled();
 });
 
-test('has no reason selected when reopened', async () => {
-  const props = renderSheet();
+test('keeps the typed reason when discarding it is declined', async () => {
+  const { onConfirm } = await renderSheet();
   await typeCustomReason('No water today');
+  await pressAndroidBack();
+  for (const name of ['Keep editing', 'Decline']) await userEvent.press(screen.getByRole('button', { name }));
+  expect(onConfirm).toHaveBeenCalledWith('No water today');
+});
 
-  screen.rerender(<ReasonSheet {...props} isVisible={false} />);
-  screen.rerender(<ReasonSheet {...props} isVisible />);
-
-  expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+test('has no reason selected when reopened', async () => {
+  await renderSheet();
+  await typeCustomReason('No water today');
+  for (const name of ['Close', 'Discard', 'Reopen']) await userEvent.press(screen.getByRole('button', { name }));
+  expect(screen.getAllByRole('radio', { checked: false })).toHaveLength(2);
 });

@@ -40,7 +40,7 @@ function ReasonForm({ reasons = [], fieldLabel, onConfirm, children, ...sheetPro
   return (
     <ConfirmSheet
       hasCancelButton={false}
-      closesOnBackdropPress={customReason === ''}
+      hasUnsavedInput={isCustom && reason !== ''}
       {...sheetProps}
       onConfirm={submitReason}
     >

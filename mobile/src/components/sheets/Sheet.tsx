@@ -1,74 +1,79 @@
-import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform, ScrollView, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { durations, radii, spacing } from '../../constants/theme';
-import { createStyles } from '../../hooks/useTheme';
-import { IconButton } from '../buttons/IconButton';
-import { Column, Row } from '../primitives/Flex';
+import { spacing } from '../../constants/theme';
+import { Toaster } from '../feedback/Toaster';
+import { Column } from '../primitives/Flex';
 import { Text } from '../primitives/Text';
-
-const SLIDE_DISTANCE = 160;
+import { DiscardPrompt } from './DiscardPrompt';
+import { SheetPanel } from './SheetPanel';
 
 export type SheetProps = {
   isVisible: boolean;
   onClose: () => void;
+  /** iOS only: called when the sheet has faded out and another view controller can be presented. */
+  onDismiss?: () => void;
   title: string;
   message?: string;
   /** Stays visible below the scrolling content and above the keyboard. */
   footer?: ReactNode;
-  /** When false, a backdrop press dismisses only the keyboard. */
-  closesOnBackdropPress?: boolean;
+  /** Closing asks for confirmation, and a backdrop press dismisses only the keyboard. */
+  hasUnsavedInput?: boolean;
   children?: ReactNode;
 };
 
+/**
+ * To open another sheet in place of this one, unmount it instead of setting `isVisible` to false.
+ * iOS cannot present a modal while another fades out, so there only a hidden sheet fades.
+ */
 export function Sheet({
   isVisible,
   onClose,
+  onDismiss,
   title,
   message,
   footer,
-  closesOnBackdropPress = true,
+  hasUnsavedInput = false,
   children,
 }: SheetProps) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const translateY = useSharedValue(SLIDE_DISTANCE);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translateY.get() }] }));
-  const insetStyle = { marginTop: insets.top + spacing.lg, paddingBottom: insets.bottom + spacing.lg };
+  // A modal would otherwise cover a screen that a link or a notification opens.
+  const isOpen = useIsFocused() && isVisible;
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  if (isConfirmingDiscard && !(isOpen && hasUnsavedInput)) setIsConfirmingDiscard(false);
 
-  useEffect(() => {
-    translateY.set(withTiming(isVisible ? 0 : SLIDE_DISTANCE, { duration: durations.normal }));
-  }, [isVisible, translateY]);
+  function requestClose(): void {
+    if (!hasUnsavedInput) return onClose();
+    Keyboard.dismiss();
+    setIsConfirmingDiscard(true);
+  }
+
+  const activeFooter = isConfirmingDiscard ? (
+    <DiscardPrompt onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
+  ) : (
+    footer
+  );
 
   return (
     <Modal
-      visible={isVisible}
-      onRequestClose={onClose}
+      visible={isOpen}
+      onRequestClose={requestClose}
+      onDismiss={onDismiss}
       aria-label={title}
-      animationType="fade"
+      animationType={Platform.OS === 'ios' && isOpen ? 'none' : 'fade'}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
     >
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.backdrop}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={closesOnBackdropPress ? onClose : Keyboard.dismiss}
-          style={StyleSheet.absoluteFill}
-        />
-        <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, insetStyle, slideStyle]}>
-          <Row justify="space-between" style={styles.header}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            <IconButton variant="plain" icon="close" label={t('common.close')} onPress={onClose} />
-          </Row>
+      {/* An Android modal is a separate window, outside the app's gesture root and above its toaster. */}
+      <GestureHandlerRootView>
+        <SheetPanel
+          isOpen={isOpen}
+          title={title}
+          onRequestClose={requestClose}
+          onBackdropPress={hasUnsavedInput ? Keyboard.dismiss : onClose}
+        >
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
@@ -77,26 +82,19 @@ export function Sheet({
             {message ? <Text color="textMuted">{message}</Text> : null}
             {children}
           </ScrollView>
-          {footer && (
+          {activeFooter && (
             <Column gap="sm" style={styles.footer}>
-              {footer}
+              {activeFooter}
             </Column>
           )}
-        </Animated.View>
-      </KeyboardAvoidingView>
+        </SheetPanel>
+        {Platform.OS === 'android' && <Toaster />}
+      </GestureHandlerRootView>
     </Modal>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop },
-  panel: {
-    flexShrink: 1,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.surface,
-  },
-  header: { paddingTop: spacing.md, paddingLeft: spacing.gutter, paddingRight: spacing.xs },
+const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
   footer: { paddingTop: spacing.lg, paddingHorizontal: spacing.gutter },
-}));
+});

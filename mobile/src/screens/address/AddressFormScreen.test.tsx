@@ -1,6 +1,7 @@
 import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { fakeApi, FakeApiError, fakeDevice, renderScreen } from '../../../test';
+import { pressAndroidBack } from '../../../test/androidBack';
 import { buildAddress } from '../../../test/factories/address';
 import { sendMapMessage } from '../../../test/mapPage';
 import { useActiveAddressStore } from '../../store/activeAddress';
@@ -108,4 +109,12 @@ test('shows "No partners nearby" for a point outside the region', async () => {
   fakeApi.failOnce('findNearestPlace', new FakeApiError(404, { code: 'outside_region', message: 'Outside' }));
   await renderScreen(AddressFormScreen, { params: { place: { name: '', district: '', lat: -6.175, lng: 106.827 } } });
   expect(await screen.findByText('No partners nearby')).toBeOnTheScreen();
+});
+
+test('Android Back returns from moving the pin to the typed details', async () => {
+  await renderDetails();
+  await userEvent.paste(getTextField(), 'Gang Mawar No. 3');
+  await pressButton('Move pin');
+  await pressAndroidBack();
+  expect(getTextField()).toHaveDisplayValue('Gang Mawar No. 3');
 });

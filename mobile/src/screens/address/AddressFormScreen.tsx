@@ -18,7 +18,7 @@ export function AddressFormScreen({ navigation, route: { params } }: ScreenProps
   const { t } = useTranslation();
   const [step, setStep] = useState<Step>(params.address ? 'details' : 'confirmPin');
   const { form, place, changePlace, saveAddress, isDirty, isSaving } = useAddressForm(params);
-  const guard = useDiscardGuard(isDirty);
+  const guard = useDiscardGuard(isDirty, step === 'movePin' ? () => setStep('details') : undefined);
 
   function confirmPlace(confirmedPlace: SelectedPlace): void {
     changePlace(confirmedPlace);
@@ -35,11 +35,7 @@ export function AddressFormScreen({ navigation, route: { params } }: ScreenProps
     step === 'details' ? (
       <StackHeader title={t(params.address ? 'address.form.editTitle' : 'address.form.newTitle')} />
     ) : (
-      <StackHeader
-        title={t('address.pin.title')}
-        subtitle={t('address.pin.subtitle')}
-        onBack={step === 'movePin' ? () => setStep('details') : undefined}
-      />
+      <StackHeader title={t('address.pin.title')} subtitle={t('address.pin.subtitle')} />
     );
 
   return (

@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildUser, fakeApi, FakeApiError, renderScreen } from '../../../../test';
+import { pressAndroidBack } from '../../../../test/androidBack';
 import { sendMapMessage } from '../../../../test/mapPage';
 import { ShopLocationScreen } from './ShopLocationScreen';
 
@@ -27,4 +28,13 @@ test('shows the refusal of a pin outside the region beside the address', async (
   await userEvent.press(await screen.findByRole('button', { name: 'Save location' }));
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('Android Back returns from the search to the saved location', async () => {
+  await renderScreen(ShopLocationScreen, { user });
+  await userEvent.press(await screen.findByRole('button', { name: /^Search/ }));
+
+  await pressAndroidBack();
+
+  expect(screen.getByDisplayValue('Jl. Surapati No. 88')).toBeOnTheScreen();
 });

@@ -34,13 +34,21 @@ function LocationSteps({ shop }: { shop: ShopResponse }) {
   const { t } = useTranslation();
   const update = useUpdateShop();
   const [step, setStep] = useState(() => getFirstStep(shop));
+  const [confirmedPlace, setConfirmedPlace] = useState(step.place);
   const form = useForm({ defaultValues: { addressText: shop.addressText } });
   const hasMoved = step.place !== undefined && (step.place.lat !== shop.lat || step.place.lng !== shop.lng);
-  const { guard, leaveAfterSave } = useEditorExit(form.formState.isDirty || hasMoved);
+  const { guard, leaveAfterSave } = useEditorExit(
+    form.formState.isDirty || hasMoved,
+    confirmedPlace && step.name !== 'details' ? () => setStep({ name: 'details', place: confirmedPlace }) : undefined,
+  );
 
-  function selectPlace(place: SelectedPlace): void {
-    form.setValue('addressText', [place.name, place.district].filter(Boolean).join(', '));
-    setStep({ name: 'pin', place });
+  /** A searched place replaces the address text; a moved pin keeps it. */
+  function confirmPlace(place: SelectedPlace): void {
+    if (step.place && step.place !== confirmedPlace) {
+      form.setValue('addressText', [step.place.name, step.place.district].filter(Boolean).join(', '));
+    }
+    setConfirmedPlace(place);
+    setStep({ name: 'details', place });
   }
 
   const submitForm = form.handleSubmit(({ addressText }) =>
@@ -52,10 +60,10 @@ function LocationSteps({ shop }: { shop: ShopResponse }) {
 
   return (
     <>
-      {step.name === 'search' && <PlaceSearch near={step.place} onSelect={selectPlace} />}
-      {step.name === 'pin' && (
-        <PinStep initialPlace={step.place} onConfirm={(place) => setStep({ name: 'details', place })} />
+      {step.name === 'search' && (
+        <PlaceSearch near={step.place} onSelect={(place) => setStep({ name: 'pin', place })} />
       )}
+      {step.name === 'pin' && <PinStep initialPlace={step.place} onConfirm={confirmPlace} />}
       {step.name === 'details' && (
         <>
           <ScrollBody>

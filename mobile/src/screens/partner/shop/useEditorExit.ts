@@ -5,10 +5,10 @@ import { showSuccessToast } from '../../../components';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 
 /** The two ways out of an editor: `guard` confirms discarding changes, and `leaveAfterSave` skips it. */
-export function useEditorExit(isDirty: boolean) {
+export function useEditorExit(isDirty: boolean, onStepBack?: () => void) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const guard = useDiscardGuard(isDirty);
+  const guard = useDiscardGuard(isDirty, onStepBack);
 
   function leaveAfterSave(): void {
     showSuccessToast(t('partner.shop.saved'));
