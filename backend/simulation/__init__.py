@@ -1,0 +1,1 @@
+"""Drives orders through `lipat serve` while its workers, Redis and database connections fail."""
