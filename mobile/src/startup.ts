@@ -14,7 +14,7 @@ export async function startServices(adapters: Adapters): Promise<() => void> {
     onUnauthorized: clearSession,
     onNoResponse: checkReachability,
   });
-  observeConnectivity();
+  observeConnectivity(adapters.apiUrl);
   const [stopPersistence] = await Promise.all([persistQueryCache(adapters.storage), hydrateStores(adapters)]);
   return stopPersistence;
 }

@@ -11,6 +11,8 @@ import { SessionProvider } from './SessionProvider';
 import { StackNavigator } from './StackNavigator';
 import { UserNavigator } from './UserNavigator';
 
+const SUSPENDED_REFETCH_INTERVAL_MS = 15_000;
+
 const skipInitialUrl = () => null;
 
 function SignedOutNavigator() {
@@ -28,7 +30,11 @@ export function RootNavigator() {
 }
 
 function SignedInNavigator({ token }: { token: string }) {
-  const userQuery = useQuery(getMeOptions());
+  const userQuery = useQuery({
+    ...getMeOptions(),
+    // A suspended user has no socket that could report a reinstatement.
+    refetchInterval: ({ state }) => state.data?.status === 'suspended' && SUSPENDED_REFETCH_INTERVAL_MS,
+  });
   if (!userQuery.data) return <LaunchScreen query={userQuery} />;
   return (
     <SessionProvider key={userQuery.data.id} token={token} user={userQuery.data}>

@@ -1,31 +1,59 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import axios from 'axios';
 import { AppState } from 'react-native';
 
-/** Makes "online" mean that the API answers. NetInfo.configure drops listeners, so call this before Bugsnag starts. */
-export function configureReachability(apiUrl: string): void {
-  NetInfo.configure({
-    useNativeReachability: false,
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.ok,
-  });
+const PROBE_TIMEOUT_MS = 15_000;
+const PROBE_RETRY_DELAY_MS = 5_000;
+
+/** Stops NetInfo's requests to Google. NetInfo.configure drops listeners, so call this before Bugsnag starts. */
+export function disableNetInfoProbe(): void {
+  NetInfo.configure({ reachabilityShouldRun: () => false });
 }
 
 export function checkReachability(): void {
   void NetInfo.refresh();
 }
 
-/** Connects TanStack Query's online and focus managers to NetInfo and AppState. */
-export function observeConnectivity(): void {
-  onlineManager.setEventListener((setOnline) =>
-    NetInfo.addEventListener(({ isInternetReachable }) => {
-      // null means that a check is in progress, so the previous value remains valid.
-      if (isInternetReachable !== null) setOnline(isInternetReachable);
-    }),
-  );
+/**
+ * Reports whether the API answers, after each NetInfo event. NetInfo's `isInternetReachable` cannot tell:
+ * on Android each event carries the system's value, whatever `reachabilityUrl` is.
+ */
+function subscribeToReachability(apiUrl: string, setOnline: (isOnline: boolean) => void): () => void {
+  let isProbing = false;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  async function probeApi(): Promise<void> {
+    clearTimeout(retryTimer);
+    isProbing = true;
+    const isReachable = await axios.get(`${apiUrl}/health`, { timeout: PROBE_TIMEOUT_MS }).then(
+      () => true,
+      () => false,
+    );
+    isProbing = false;
+    setOnline(isReachable);
+    if (!isReachable) retryTimer = setTimeout(checkReachability, PROBE_RETRY_DELAY_MS);
+  }
+
+  const unsubscribe = NetInfo.addEventListener(({ isConnected }) => {
+    if (isConnected === false) setOnline(false);
+    else if (!isProbing) void probeApi();
+  });
+  return () => {
+    clearTimeout(retryTimer);
+    unsubscribe();
+  };
+}
+
+/** Connects TanStack Query's online and focus managers to the API's reachability and to AppState. */
+export function observeConnectivity(apiUrl: string): void {
+  onlineManager.setEventListener((setOnline) => subscribeToReachability(apiUrl, setOnline));
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+    const subscription = AppState.addEventListener('change', (state) => {
+      setFocused(state === 'active');
+      // The system blocks requests in the background, so the last probe may have failed for that reason alone.
+      if (state === 'active') checkReachability();
+    });
     return () => subscription.remove();
   });
 }

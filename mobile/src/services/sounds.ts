@@ -7,5 +7,6 @@ import type { NotificationSound } from './api/generated';
 const MODULE_ID_BY_SOUND = { default: defaultSound, chime: chimeSound, bell: bellSound };
 
 export function playNotificationSound({ playSound }: Adapters, sound: NotificationSound): void {
-  if (sound !== 'silent') void playSound(MODULE_ID_BY_SOUND[sound]);
+  // Playback fails while a phone call holds the audio session; the notification is still shown.
+  if (sound !== 'silent') playSound(MODULE_ID_BY_SOUND[sound]).catch(() => {});
 }

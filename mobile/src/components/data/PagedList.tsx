@@ -33,7 +33,14 @@ function NextPageStatus({ query }: { query: UseInfiniteQueryResult<unknown, unkn
   const { t } = useTranslation();
   const { colors } = useTheme();
   if (query.isFetchingNextPage) {
-    return <ActivityIndicator aria-label={t('common.loading')} color={colors.link} style={styles.spinner} />;
+    return (
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={t('common.loading')}
+        color={colors.link}
+        style={styles.spinner}
+      />
+    );
   }
   if (!query.isFetchNextPageError) return null;
   return <Button variant="link" icon="refresh" label={t('common.retry')} onPress={query.fetchNextPage} />;

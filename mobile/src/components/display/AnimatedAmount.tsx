@@ -28,8 +28,8 @@ export function AnimatedAmount({ amount, variant = 'title', color }: AnimatedAmo
   }));
 
   return (
-    <Animated.View style={animatedStyle}>
-      <Text variant={variant} color={color} aria-live="polite" numberOfLines={1} adjustsFontSizeToFit>
+    <Animated.View aria-live="polite" style={animatedStyle}>
+      <Text variant={variant} color={color} numberOfLines={1} adjustsFontSizeToFit>
         {formatRupiah(amount)}
       </Text>
     </Animated.View>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { IconButton } from '../buttons/IconButton';
 import { triggerHaptic } from '../feedback/haptics';
@@ -20,9 +21,10 @@ export function Stepper({ label, value, onChange, min, max, step = 1, formatValu
 
   function changeValue(delta: number): void {
     // Rounding removes the floating-point error of a fractional `step`.
-    const nextValue = Number((value + delta).toFixed(2));
+    const nextValue = Math.min(max, Math.max(min, Number((value + delta).toFixed(2))));
     triggerHaptic('selection');
-    onChange(Math.min(max, Math.max(min, nextValue)));
+    AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
+    onChange(nextValue);
   }
 
   return (
@@ -33,7 +35,7 @@ export function Stepper({ label, value, onChange, min, max, step = 1, formatValu
         isDisabled={value <= min}
         onPress={() => changeValue(-step)}
       />
-      <Text variant="heading" align="center" aria-live="polite" style={{ minWidth: 32 }}>
+      <Text variant="heading" align="center" style={{ minWidth: 32 }}>
         {formatValue(value)}
       </Text>
       <IconButton

@@ -73,7 +73,7 @@ export function MapView({
       />
       {status === 'loading' ? (
         <View style={placeholderStyle}>
-          <ActivityIndicator aria-label={t('address.map.loading')} color={colors.textMuted} />
+          <ActivityIndicator accessible accessibilityLabel={t('address.map.loading')} color={colors.textMuted} />
         </View>
       ) : (
         <View style={[styles.controls, insets]}>

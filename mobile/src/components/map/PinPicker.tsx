@@ -28,8 +28,8 @@ export function PinPicker({ point, onChange, insets }: PinPickerProps) {
       {failure ? (
         <LocationFailureNotice failure={failure} />
       ) : (
-        <View style={[styles.outline, styles.hint]}>
-          <Text variant="captionStrong" align="center" aria-live="polite">
+        <View aria-live="polite" style={[styles.outline, styles.hint]}>
+          <Text variant="captionStrong" align="center">
             {t(isLocating ? 'address.location.locating' : 'address.map.dragHint')}
           </Text>
         </View>

@@ -10,7 +10,7 @@ test.each([
   ['Chime', 'chime', 1],
   ['Silent', 'silent', 0],
 ])('choosing %s saves %s and plays %i previews', async (label, sound, playCount) => {
-  const playSound = jest.fn();
+  const playSound = jest.fn().mockResolvedValue(undefined);
   await renderScreen(SettingsScreen, { adapters: { playSound } });
 
   await selectRadio(new RegExp(label));

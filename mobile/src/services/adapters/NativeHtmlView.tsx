@@ -22,6 +22,10 @@ export function NativeHtmlView({ html, accessibilityLabel, onMessage, onError, r
       onRenderProcessGone={remountWebView}
       scrollEnabled={false}
       nestedScrollEnabled
+      overScrollMode="never"
+      setBuiltInZoomControls={false}
+      // Android would apply the system font scale to text in fixed-size boxes.
+      textZoom={100}
     />
   );
 }

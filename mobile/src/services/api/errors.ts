@@ -1,8 +1,8 @@
 import { AxiosError, isAxiosError, isCancel } from 'axios';
 import { get, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { toast } from 'sonner-native';
 
 import { i18n } from '../../locales';
+import { showToast } from '../showToast';
 import type { ErrorResponse } from './generated';
 
 export type ApiError = ErrorResponse & { status: number };
@@ -22,8 +22,7 @@ export function getErrorMessage(error: unknown): string {
 }
 
 function showMessageToast(message: string): void {
-  // The id replaces a visible toast that has the same message.
-  toast.error(message, { id: message });
+  showToast('error', message, { id: message });
 }
 
 export function showRequestErrorToast(error: unknown): void {
