@@ -380,6 +380,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_orders_courier_id_created_at_id"), "orders", ["courier_id", "created_at", "id"], unique=False
     )
+    op.create_index(op.f("ix_orders_courier_id_status"), "orders", ["courier_id", "status"], unique=False)
     op.create_index(op.f("ix_orders_created_at_id"), "orders", ["created_at", "id"], unique=False)
     op.create_index(
         op.f("ix_orders_customer_id_created_at_id"), "orders", ["customer_id", "created_at", "id"], unique=False
@@ -390,6 +391,13 @@ def upgrade() -> None:
         ["deadline_at"],
         unique=False,
         postgresql_where=sa.text("deadline_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_orders_not_completed",
+        "orders",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status <> 'completed'"),
     )
     op.create_index(
         op.f("ix_orders_partner_user_id_created_at_id"), "orders", ["partner_user_id", "created_at", "id"], unique=False
@@ -445,6 +453,9 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_audit_entries_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
     )
+    op.create_index(
+        op.f("ix_audit_entries_action_created_at_id"), "audit_entries", ["action", "created_at", "id"], unique=False
+    )
     op.create_index(op.f("ix_audit_entries_created_at_id"), "audit_entries", ["created_at", "id"], unique=False)
     op.create_index(op.f("ix_audit_entries_order_id"), "audit_entries", ["order_id"], unique=False)
     op.create_table(
@@ -477,6 +488,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_charges")),
         sa.UniqueConstraint("ref", name=op.f("uq_charges_ref")),
     )
+    op.create_index(op.f("ix_charges_created_at"), "charges", ["created_at"], unique=False)
     op.create_index(
         op.f("ix_charges_next_poll_at"),
         "charges",
@@ -516,6 +528,43 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("read_at IS NULL"),
     )
+    op.create_table(
+        "complaints",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("complaint", "claim", "problem_report", name="complaintkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "category",
+            sa.Enum("damage", "loss", "late", "price", "other", name="complaintcategory", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("photo_urls", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "in_review", "resolved", "rejected", name="complaintstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("operator_id", sa.Uuid(), nullable=True),
+        sa.Column("review_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolution_note", sa.Text(), nullable=True),
+        sa.Column("payout", sa.BigInteger(), nullable=True),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_complaints_author_id")),
+        sa.ForeignKeyConstraint(["operator_id"], ["users.id"], name=op.f("fk_complaints_operator_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_complaints_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_complaints")),
+    )
+    op.create_index(
+        op.f("ix_complaints_author_id_created_at_id"), "complaints", ["author_id", "created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_complaints_order_id"), "complaints", ["order_id"], unique=False)
     op.create_table(
         "courier_jobs",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -712,6 +761,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("closed_at IS NULL"),
     )
+    op.create_index(op.f("ix_queue_items_kind_closed_at_id"), "queue_items", ["kind", "closed_at", "id"], unique=False)
     op.create_index(op.f("ix_queue_items_order_id"), "queue_items", ["order_id"], unique=False)
     op.create_index(op.f("ix_queue_items_subject_id"), "queue_items", ["subject_id"], unique=False)
     op.create_index(
@@ -904,6 +954,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_queue_items_subject_id"), table_name="queue_items")
     op.drop_index(op.f("ix_queue_items_order_id"), table_name="queue_items")
+    op.drop_index(op.f("ix_queue_items_kind_closed_at_id"), table_name="queue_items")
     op.drop_index(
         op.f("ix_queue_items_due_at_id"), table_name="queue_items", postgresql_where=sa.text("closed_at IS NULL")
     )
@@ -920,6 +971,9 @@ def downgrade() -> None:
         op.f("ix_courier_jobs_courier_id"), table_name="courier_jobs", postgresql_where=sa.text("state = 'assigned'")
     )
     op.drop_table("courier_jobs")
+    op.drop_index(op.f("ix_complaints_order_id"), table_name="complaints")
+    op.drop_index(op.f("ix_complaints_author_id_created_at_id"), table_name="complaints")
+    op.drop_table("complaints")
     op.drop_index("ix_chat_messages_unread", table_name="chat_messages", postgresql_where=sa.text("read_at IS NULL"))
     op.drop_index(op.f("ix_chat_messages_order_id_created_at_id"), table_name="chat_messages")
     op.drop_table("chat_messages")
@@ -927,19 +981,23 @@ def downgrade() -> None:
     op.drop_index(
         op.f("ix_charges_next_poll_at"), table_name="charges", postgresql_where=sa.text("next_poll_at IS NOT NULL")
     )
+    op.drop_index(op.f("ix_charges_created_at"), table_name="charges")
     op.drop_table("charges")
     op.drop_index(op.f("ix_audit_entries_order_id"), table_name="audit_entries")
     op.drop_index(op.f("ix_audit_entries_created_at_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_action_created_at_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
     op.drop_index(op.f("ix_orders_status_created_at_id"), table_name="orders")
     op.drop_index(op.f("ix_orders_pickup_courier_id_created_at_id"), table_name="orders")
     op.drop_index(op.f("ix_orders_partner_user_id_status"), table_name="orders")
     op.drop_index(op.f("ix_orders_partner_user_id_created_at_id"), table_name="orders")
+    op.drop_index("ix_orders_not_completed", table_name="orders", postgresql_where=sa.text("status <> 'completed'"))
     op.drop_index(
         op.f("ix_orders_deadline_at"), table_name="orders", postgresql_where=sa.text("deadline_at IS NOT NULL")
     )
     op.drop_index(op.f("ix_orders_customer_id_created_at_id"), table_name="orders")
     op.drop_index(op.f("ix_orders_created_at_id"), table_name="orders")
+    op.drop_index(op.f("ix_orders_courier_id_status"), table_name="orders")
     op.drop_index(op.f("ix_orders_courier_id_created_at_id"), table_name="orders")
     op.drop_index(op.f("ix_orders_address_id"), table_name="orders")
     op.drop_table("orders")
