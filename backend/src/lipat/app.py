@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -48,6 +49,8 @@ def build_openapi_document() -> dict[str, Any]:
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
+    # Modules and the region live as long as the worker. Scanning them would make each full collection a long pause.
+    gc.freeze()
     scheduler = create_scheduler(runtime)
     scheduler.start()
     logger.info("worker_started", version=app.version, host=runtime.settings.host, port=runtime.settings.port)

@@ -3,9 +3,10 @@
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from datetime import datetime
-from typing import TypeVar
+from typing import Any, TypeVar
 
 import structlog
+from sqlalchemy import CursorResult, Executable
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lipat.config import Settings
@@ -68,6 +69,11 @@ class UnitOfWork:
         self.add_entity(entity)
         await self.session.flush()
         return entity
+
+    async def execute_statement(self, statement: Executable, **parameters: object) -> CursorResult[*tuple[Any, ...]]:
+        """Run `statement` without the ORM: pending changes are not flushed, and loaded entities are not updated."""
+        connection = await self.session.connection()
+        return await connection.execute(statement, parameters)
 
     def defer_effect(self, effect: Effect) -> None:
         """Run `effect` after the commit, and not at all after a rollback."""

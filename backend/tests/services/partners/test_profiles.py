@@ -30,6 +30,22 @@ async def test_distance_and_fee_need_a_position_in_range(customer, shop_path, po
     assert (shop["distanceKm"], shop["deliveryFee"]) == expected
 
 
+@pytest.mark.parametrize(("position_km", "expected_km"), [(5, 5), (11, None)])
+async def test_the_distance_is_the_same_after_listing_partners(customer, shop_path, position_km, expected_km):
+    position = locate_point(position_km)._asdict()
+    await customer.get_json("/partners", **position)
+
+    assert (await customer.get_json(shop_path, **position))["distanceKm"] == expected_km
+
+
+async def test_the_distance_follows_a_pin_that_moved_after_listing_partners(customer, partner, shop_path):
+    position = locate_point(5)._asdict()
+    await customer.get_json("/partners", **position)
+    await partner.patch("/partners/me", json=locate_point(2)._asdict())
+
+    assert (await customer.get_json(shop_path, **position))["distanceKm"] == 3
+
+
 async def test_the_profile_omits_paused_services(factory, customer, partner, shop_path):
     await factory.create_service(partner, kind=ServiceKind.IRON_ONLY, active=False)
 

@@ -18,9 +18,9 @@ from lipat.geo.routing.tracing import PathTracer
 from lipat.geo.storage import Hierarchy, RoadNetwork
 from lipat.geo.types import BoolArray, Bounds, FloatArray, IndexArray, Route
 
-DISTANCE_CACHE_BYTES = 16 * 2**20
+DISTANCE_CACHE_BYTES = 2**20
 CACHE_ENTRY_OVERHEAD_BYTES = 600
-CACHED_ROUTE_POINT_COUNT = 50_000
+CACHED_ROUTE_POINT_COUNT = 20_000
 CACHED_DESTINATION_LIST_COUNT = 32
 UNREACHABLE = -1
 

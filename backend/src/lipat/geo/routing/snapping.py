@@ -13,8 +13,8 @@ from lipat.geo.distance import compute_meter_scale, measure_great_circles, stack
 from lipat.geo.storage import RoadNetwork
 from lipat.geo.types import FloatArray, IndexArray
 
-CANDIDATE_SEGMENT_COUNT = 12
-CACHED_POINT_COUNT = 20_000
+CANDIDATE_VERTEX_COUNT = 16
+CACHED_POINT_COUNT = 5_000
 
 
 class Snaps(NamedTuple):
@@ -32,11 +32,11 @@ class EdgeSnapper:
 
     def __init__(self, network: RoadNetwork) -> None:
         self._network = network
-        positions = network.vertex_positions
-        self._scale = compute_meter_scale(float(positions[:, 0].mean()))
-        self._segments = np.delete(np.arange(len(positions), dtype=np.int32), network.first_vertices[1:] - 1)
-        midpoints = (positions[self._segments] + positions[self._segments + 1]) * (self._scale / 2)
-        self._midpoint_tree = KDTree(midpoints, leafsize=64, balanced_tree=False)
+        self._scale = compute_meter_scale(float(network.vertex_positions[:, 0].mean()))
+        self._is_last_vertex = np.zeros(len(network.vertex_positions), dtype=np.bool_)
+        self._is_last_vertex[network.first_vertices[1:] - 1] = True
+        # In degrees, so that the tree shares the network's array. Its candidates are then compared in meters.
+        self._vertex_tree = KDTree(network.vertex_positions, leafsize=128, balanced_tree=False)
         self._segment_cache: FIFOCache[Point, int] = FIFOCache(CACHED_POINT_COUNT)
         self._cache_lock = Lock()
 
@@ -63,9 +63,12 @@ class EdgeSnapper:
         return segments
 
     def _find_nearest_segments(self, positions: FloatArray) -> IndexArray:
-        candidate_count = min(CANDIDATE_SEGMENT_COUNT, len(self._segments))
-        _, neighbors = self._midpoint_tree.query(positions * self._scale, candidate_count)
-        candidates = self._segments[neighbors].reshape(len(positions), candidate_count)
+        vertex_count = min(CANDIDATE_VERTEX_COUNT, self._vertex_tree.n)
+        _, vertices = self._vertex_tree.query(positions, vertex_count)
+        # At either end of an edge, the vertex's only segment stands in for the missing one.
+        following_segments = np.where(self._is_last_vertex[vertices], vertices - 1, vertices)
+        preceding_segments = np.where(self._is_last_vertex[vertices - 1], vertices, vertices - 1)
+        candidates = np.hstack([following_segments, preceding_segments])
         residuals = self._project_positions(positions[:, None], candidates) - positions[:, None]
         nearest = np.linalg.norm(residuals * self._scale, axis=-1).argmin(axis=1)
         segments: IndexArray = candidates[np.arange(len(positions)), nearest]

@@ -53,7 +53,9 @@ class PathTracer:
 
     def _slice_between_nodes(self, nodes: list[int]) -> list[FloatArray]:
         network = self._network
-        edges = np.flatnonzero(np.isin(network.start_nodes, nodes) & np.isin(network.end_nodes, nodes))
+        is_on_path = np.zeros(self._matrix.shape[0], dtype=np.bool_)
+        is_on_path[nodes] = True
+        edges = np.flatnonzero(is_on_path.take(network.start_nodes) & is_on_path.take(network.end_nodes))
         vertices_by_arc = {}
         # Longest first, so that the shortest of parallel edges remains.
         for edge in edges[np.argsort(-network.lengths[edges])]:

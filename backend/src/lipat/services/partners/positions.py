@@ -3,6 +3,7 @@
 The index holds positions only, and every use checks its version against the database, so it is never stale.
 """
 
+from array import array
 from bisect import bisect_left, bisect_right
 from collections.abc import Iterator, Sequence
 from functools import lru_cache
@@ -18,8 +19,8 @@ from lipat.models.partner import Partner
 from lipat.services.distances import measure_shop_distances
 from lipat.services.unit_of_work import UnitOfWork
 
-DISTANCE_CACHE_BYTES = 16 * 2**20
-CACHE_BYTES_PER_SHOP = 16
+DISTANCE_CACHE_BYTES = 4 * 2**20
+CACHE_BYTES_PER_SHOP = 10
 CACHE_BYTES_PER_ADDRESS = 500
 
 VERSION_QUERY = select(func.max(Partner.position_version))
@@ -61,26 +62,37 @@ class PositionIndex:
             self._cache[origin] = self._measure_distances(origin)
         return self._cache[origin]
 
+    def measure_distance(self, origin: Point, shop_id: UUID, position: Point) -> int | None:
+        """Reuse the distances of the partner list from `origin`, unless the shop has moved since."""
+        nearby = self._cache.get(origin)
+        if nearby is None or self._positions.get(shop_id) != position:
+            return measure_shop_distances(self._region, origin, [position])[0]
+        return nearby.distances_tenths[nearby.ids.index(shop_id)] if shop_id in nearby.ids else None
+
     def _measure_distances(self, origin: Point) -> NearbyShops:
         distances = measure_shop_distances(self._region, origin, list(self._positions.values()))
-        in_range = [
-            (shop_id, distance)
+        distance_by_id = {
+            shop_id: distance
             for shop_id, distance in zip(self._positions, distances, strict=True)
             if distance is not None
-        ]
-        in_range.sort(key=lambda pair: pair[1])
-        return NearbyShops(tuple(shop_id for shop_id, _ in in_range), tuple(distance for _, distance in in_range))
+        }
+        ids = sorted(distance_by_id, key=distance_by_id.__getitem__)
+        return NearbyShops(tuple(ids), array("H", sorted(distance_by_id.values())))
 
 
 async def find_nearby_shops(uow: UnitOfWork, origin: Point) -> NearbyShops:
     """Return every shop with a pin in range of `origin`, whether or not customers may see it."""
     index = _get_position_index(uow.region)
-    connection = await uow.session.connection()
-    version = await connection.scalar(VERSION_QUERY)
+    version = (await uow.execute_statement(VERSION_QUERY)).scalar()
     if version != index.version:
-        rows = await connection.execute(POSITION_QUERY)
+        rows = await uow.execute_statement(POSITION_QUERY)
         index.replace_positions(version, {row.id: Point(row.lat, row.lng) for row in rows})
     return index.find_nearby_shops(origin)
+
+
+def measure_shop_distance(uow: UnitOfWork, origin: Point, shop: Partner) -> int | None:
+    """Return the road distance in tenths of a kilometer, or None if `shop` is out of range or has no pin."""
+    return _get_position_index(uow.region).measure_distance(origin, shop.id, shop.point) if shop.point else None
 
 
 async def move_shop(uow: UnitOfWork, shop: Partner, point: Point) -> None:

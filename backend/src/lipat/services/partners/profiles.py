@@ -18,8 +18,8 @@ from lipat.schemas.base import Page
 from lipat.schemas.opening_hours import OpeningStatusResponse, SlotResponse
 from lipat.schemas.pagination import PageRequest
 from lipat.schemas.partners import PartnerIdentity, PartnerRequest, PartnerResponse, ReviewResponse
-from lipat.services.distances import measure_shop_distances
 from lipat.services.pagination import fetch_page
+from lipat.services.partners.positions import measure_shop_distance
 from lipat.services.unit_of_work import UnitOfWork
 
 OWNER_STATUS = select(User.status).where(User.id == Partner.owner_user_id).scalar_subquery()
@@ -34,8 +34,8 @@ SERVICE_QUERY = select(Service).where(Service.partner_id == bindparam("shop_id")
 async def get_partner(uow: UnitOfWork, partner_id: UUID, request: PartnerRequest) -> PartnerResponse:
     shop = await _get_public_shop(uow, partner_id)
     distance_tenths = None
-    if request.lat is not None and request.lng is not None and shop.point:
-        [distance_tenths] = measure_shop_distances(uow.region, Point(request.lat, request.lng), [shop.point])
+    if request.lat is not None and request.lng is not None:
+        distance_tenths = measure_shop_distance(uow, Point(request.lat, request.lng), shop)
     return PartnerResponse(
         **describe_profile(uow, shop, [service for service in await list_services(uow, shop) if service.active]),
         distance_km=None if distance_tenths is None else distance_tenths / 10,

@@ -8,8 +8,6 @@ Columns = dict[str, Any]
 
 
 async def fetch_rows(uow: UnitOfWork, query: Executable, **parameters: object) -> list[Columns]:
-    """Run a column query on the session's connection, which skips the ORM's flush and result processing."""
-    connection = await uow.session.connection()
-    result = await connection.execute(query, parameters)
+    result = await uow.execute_statement(query, **parameters)
     column_names = list(result.keys())
     return [dict(zip(column_names, row, strict=True)) for row in result.all()]

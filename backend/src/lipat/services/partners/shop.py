@@ -1,6 +1,6 @@
 """An owner's own laundry."""
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from lipat.domain.photos import PhotoPurpose
 from lipat.domain.point import Point
@@ -15,9 +15,11 @@ from lipat.services.partners.profiles import describe_profile, list_services
 from lipat.services.unit_of_work import UnitOfWork
 from lipat.services.uploads.photos import attach_photo
 
+OWN_SHOP_QUERY = select(Partner).where(Partner.owner_user_id == bindparam("owner_id"))
+
 
 async def get_shop(uow: UnitOfWork, owner: User) -> Partner:
-    shop = await uow.session.scalar(select(Partner).where(Partner.owner_user_id == owner.id))
+    shop = await uow.session.scalar(OWN_SHOP_QUERY, {"owner_id": owner.id})
     if shop is None:
         raise NotFoundError("shop_not_found")
     return shop
