@@ -30,10 +30,13 @@ class Order(Entity):
     __table_args__ = (
         Index(None, "created_at", "id"),
         Index(None, "status", "created_at", "id"),
+        # A list of several statuses would otherwise end by scanning every completed order.
+        Index("ix_orders_not_completed", "created_at", "id", postgresql_where=text("status <> 'completed'")),
         Index(None, "customer_id", "created_at", "id"),
         Index(None, "partner_user_id", "created_at", "id"),
         Index(None, "partner_user_id", "status"),
         Index(None, "courier_id", "created_at", "id"),
+        Index(None, "courier_id", "status"),
         Index(None, "pickup_courier_id", "created_at", "id"),
         Index(None, "deadline_at", postgresql_where=text("deadline_at IS NOT NULL")),
     )
@@ -166,6 +169,10 @@ class Order(Entity):
             picked_up_at=self.picked_up_at,
             delivered_at=self.delivered_at,
         )
+
+
+QUANTITY_COLUMNS = (Order.unit, Order.estimated_quantity, Order.weight_tenths, Order.item_count)
+"""What `Order.quantity` reads, for queries that load only some columns."""
 
 
 class OrderEvent(Entity):

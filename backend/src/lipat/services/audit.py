@@ -12,6 +12,12 @@ from lipat.schemas.reports import AuditEntryResponse, AuditLogRequest
 from lipat.services.pagination import fetch_page
 from lipat.services.unit_of_work import UnitOfWork
 
+ENTRY_QUERY = select(AuditEntry).options(
+    joinedload(AuditEntry.operator).load_only(User.name),
+    joinedload(AuditEntry.user).load_only(User.name),
+    joinedload(AuditEntry.order).load_only(Order.code),
+)
+
 
 def record_audit_entry(
     uow: UnitOfWork,
@@ -29,9 +35,7 @@ def record_audit_entry(
 
 
 async def list_audit_entries(uow: UnitOfWork, request: AuditLogRequest) -> Page[AuditEntryResponse]:
-    query = select(AuditEntry).options(
-        joinedload(AuditEntry.operator), joinedload(AuditEntry.user), joinedload(AuditEntry.order).load_only(Order.code)
-    )
+    query = ENTRY_QUERY
     if request.action:
         query = query.where(AuditEntry.action.in_(request.action))
     entries, next_cursor = await fetch_page(uow, query, AuditEntry.created_at, request)

@@ -11,6 +11,8 @@ from lipat.models.user import User
 from lipat.schemas.base import Schema
 from lipat.services.unit_of_work import UnitOfWork
 
+INSERT_KEY = insert(IdempotencyKey).on_conflict_do_nothing()
+
 
 class Reservation(NamedTuple):
     resource_id: UUID
@@ -29,13 +31,10 @@ async def reserve_resource_id(
     if key is None:
         return Reservation(resource_id, is_repeated=False)
     request_digest = sha256(f"{operation} {request.model_dump_json()}".encode()).hexdigest()
-    inserted_key = await uow.session.scalar(
-        insert(IdempotencyKey)
-        .values(user_id=user.id, key=key, request_digest=request_digest, resource_id=resource_id, created_at=uow.now)
-        .on_conflict_do_nothing()
-        .returning(IdempotencyKey.key)
+    result = await uow.execute_statement(
+        INSERT_KEY, user_id=user.id, key=key, request_digest=request_digest, resource_id=resource_id, created_at=uow.now
     )
-    if inserted_key is not None:
+    if result.rowcount:
         return Reservation(resource_id, is_repeated=False)
     earlier_request = await uow.session.get_one(IdempotencyKey, (user.id, key))
     if earlier_request.request_digest != request_digest:

@@ -2,6 +2,7 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from datetime import datetime
+from typing import TypeVar
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -13,28 +14,30 @@ from lipat.schemas.fields import Timestamp
 from lipat.schemas.pagination import PageRequest
 from lipat.services.unit_of_work import EntityT, UnitOfWork
 
+RowT = TypeVar("RowT")
+TimeColumn = InstrumentedAttribute[datetime] | InstrumentedAttribute[datetime | None]
+
 CURSOR_ADAPTER = TypeAdapter(tuple[Timestamp, UUID])
 
 
 async def fetch_page(
-    uow: UnitOfWork,
-    query: Select[EntityT],
-    time_column: InstrumentedAttribute[datetime] | InstrumentedAttribute[datetime | None],
-    page: PageRequest,
-    *,
-    ascending: bool = False,
+    uow: UnitOfWork, query: Select[EntityT], time_column: TimeColumn, page: PageRequest, *, ascending: bool = False
 ) -> tuple[list[EntityT], str | None]:
     """Return one page of `query`, ordered by `time_column` and id, and the cursor of the next page."""
-    columns = (time_column, time_column.parent.entity.id)
-    if page.cursor is not None:
-        position = _decode_cursor(page.cursor)
-        query = query.where(tuple_(*columns) > position if ascending else tuple_(*columns) < position)
-    query = query.order_by(*(column if ascending else column.desc() for column in columns)).limit(page.limit + 1)
-    entities = list(await uow.session.scalars(query))
+    entities = list(await uow.session.scalars(limit_to_page(query, time_column, page, ascending=ascending)))
     if len(entities) <= page.limit:
         return entities, None
     last_entity = entities[page.limit - 1]
     return entities[: page.limit], encode_cursor(getattr(last_entity, time_column.key), last_entity.id)
+
+
+def limit_to_page(query: Select[RowT], time_column: TimeColumn, page: PageRequest, *, ascending: bool) -> Select[RowT]:
+    """Limit `query` to the rows of `page` and one more, which shows that a next page exists."""
+    columns = (time_column, time_column.parent.entity.id)
+    if page.cursor is not None:
+        position = _decode_cursor(page.cursor)
+        query = query.where(tuple_(*columns) > position if ascending else tuple_(*columns) < position)
+    return query.order_by(*(column if ascending else column.desc() for column in columns)).limit(page.limit + 1)
 
 
 def encode_cursor(time: datetime, entity_id: UUID) -> str:

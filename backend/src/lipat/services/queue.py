@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, update
 from sqlalchemy.dialects.postgresql import insert
 
 from lipat.domain.queue import QueueKind, QueueOutcome
@@ -13,6 +13,10 @@ from lipat.models.user import User
 from lipat.schemas.events import Resource
 from lipat.services.events import publish_change
 from lipat.services.unit_of_work import UnitOfWork
+
+CLOSE_ITEM = update(QueueItem).where(
+    QueueItem.subject_id == bindparam("item_subject_id"), QueueItem.closed_at.is_(None)
+)
 
 
 async def open_queue_item(
@@ -30,9 +34,8 @@ async def open_queue_item(
 async def close_queue_item(
     uow: UnitOfWork, subject_id: UUID, outcome: QueueOutcome, operator: User | None = None, note: str | None = None
 ) -> None:
-    await uow.session.execute(
-        update(QueueItem)
-        .where(QueueItem.subject_id == subject_id, QueueItem.closed_at.is_(None))
-        .values(closed_at=uow.now, outcome=outcome, operator_id=operator.id if operator else None, note=note)
+    operator_id = operator.id if operator else None
+    await uow.execute_statement(
+        CLOSE_ITEM, item_subject_id=subject_id, closed_at=uow.now, outcome=outcome, operator_id=operator_id, note=note
     )
     publish_change(uow, Role.OPERATOR, Resource.QUEUE)

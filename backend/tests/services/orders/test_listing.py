@@ -13,6 +13,13 @@ async def test_pages_list_every_order_once_newest_first(orders, customer):
     assert last_page["nextCursor"] is None
 
 
+async def test_a_couriers_pages_list_current_and_finished_legs_once_each(orders, courier):
+    codes = [(await orders.create_order(stage))["code"] for stage in ("at_partner", "delivered", "courier_assigned")]
+    first_page = await courier.get_json("/orders", limit=2)
+    last_page = await courier.get_json("/orders", limit=2, cursor=first_page["nextCursor"])
+    assert [order["code"] for order in first_page["items"] + last_page["items"]] == codes[::-1]
+
+
 async def test_orders_are_filtered_by_several_statuses(orders, customer):
     codes = [(await orders.create_order(stage))["code"] for stage in ("requested", "accepted", "picked_up")]
     assert await list_codes(customer, status=["requested", "picked_up"], sort="oldest") == [codes[0], codes[2]]

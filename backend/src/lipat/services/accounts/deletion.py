@@ -1,4 +1,4 @@
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from lipat.domain.accounts import DeletionBlockerKind
 from lipat.domain.orders.states import ACTIVE_STATUSES
@@ -14,6 +14,26 @@ from lipat.services.accounts.erasure import erase_personal_data
 from lipat.services.accounts.users import lock_user, match_own_orders
 from lipat.services.money.ledger import get_balance, lock_wallet
 from lipat.services.unit_of_work import UnitOfWork
+
+ACTIVE_ORDER_QUERY = (
+    select(Order.id, Order.code)
+    .where(Order.status.in_(ACTIVE_STATUSES))
+    .order_by(Order.created_at, Order.id)
+    .limit(DEFAULT_PAGE_SIZE)
+)
+OPEN_COMPLAINT_QUERY = (
+    select(Complaint.id, Order.code)
+    .join(Complaint.order)
+    .where(Complaint.author_id == bindparam("user_id"), Complaint.decided_at.is_(None))
+    .order_by(Complaint.created_at, Complaint.id)
+    .limit(DEFAULT_PAGE_SIZE)
+)
+PENDING_TRANSACTION_QUERY = (
+    select(WalletTxn.id, WalletTxn.amount)
+    .where(WalletTxn.user_id == bindparam("user_id"), WalletTxn.state == TransactionState.PENDING)
+    .order_by(WalletTxn.created_at, WalletTxn.id)
+    .limit(DEFAULT_PAGE_SIZE)
+)
 
 
 async def list_deletion_blockers(uow: UnitOfWork, user: User) -> list[DeletionBlocker]:
@@ -41,31 +61,15 @@ async def delete_account(uow: UnitOfWork, user: User) -> None:
 
 
 async def _list_active_orders(uow: UnitOfWork, user: User) -> list[DeletionBlocker]:
-    rows = await uow.session.execute(
-        select(Order.id, Order.code)
-        .where(match_own_orders(user), Order.status.in_(ACTIVE_STATUSES))
-        .order_by(Order.created_at, Order.id)
-        .limit(DEFAULT_PAGE_SIZE)
-    )
+    rows = await uow.execute_statement(ACTIVE_ORDER_QUERY.where(match_own_orders(user)))
     return [DeletionBlocker(kind=DeletionBlockerKind.ACTIVE_ORDER, id=id, order_code=code) for id, code in rows]
 
 
 async def _list_open_complaints(uow: UnitOfWork, user: User) -> list[DeletionBlocker]:
-    rows = await uow.session.execute(
-        select(Complaint.id, Order.code)
-        .join(Complaint.order)
-        .where(Complaint.author_id == user.id, Complaint.decided_at.is_(None))
-        .order_by(Complaint.created_at, Complaint.id)
-        .limit(DEFAULT_PAGE_SIZE)
-    )
+    rows = await uow.execute_statement(OPEN_COMPLAINT_QUERY, user_id=user.id)
     return [DeletionBlocker(kind=DeletionBlockerKind.OPEN_COMPLAINT, id=id, order_code=code) for id, code in rows]
 
 
 async def _list_pending_transactions(uow: UnitOfWork, user: User) -> list[DeletionBlocker]:
-    rows = await uow.session.execute(
-        select(WalletTxn.id, WalletTxn.amount)
-        .where(WalletTxn.user_id == user.id, WalletTxn.state == TransactionState.PENDING)
-        .order_by(WalletTxn.created_at, WalletTxn.id)
-        .limit(DEFAULT_PAGE_SIZE)
-    )
+    rows = await uow.execute_statement(PENDING_TRANSACTION_QUERY, user_id=user.id)
     return [DeletionBlocker(kind=DeletionBlockerKind.PENDING_TRANSACTION, id=id, amount=amount) for id, amount in rows]

@@ -3,7 +3,7 @@
 import re
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import ColumnElement, any_, func, or_, select
 
 from lipat.domain.orders.states import ACTIVE_STATUSES
 from lipat.domain.users import UserStatus
@@ -19,9 +19,12 @@ from lipat.services.accounts.moderation import list_person_actions
 from lipat.services.accounts.users import match_own_orders
 from lipat.services.money.ledger import get_balance
 from lipat.services.pagination import fetch_page
+from lipat.services.partners.shop import OWN_SHOP_QUERY
 from lipat.services.unit_of_work import UnitOfWork
 
 PARTIAL_PHONE_PATTERN = re.compile(r"(?:\+?62|0)?([0-9]+)")
+HIGHEST_PHONE_SUFFIX = "9" * 15
+ORDER_COUNT_QUERY = select(func.count(), func.count().filter(Order.status.in_(ACTIVE_STATUSES)))
 
 
 async def list_people(uow: UnitOfWork, request: PeopleRequest) -> Page[UserResponse]:
@@ -42,8 +45,8 @@ async def get_person(uow: UnitOfWork, operator: User, user_id: UUID) -> PersonRe
         raise NotFoundError("not_found")
     if user.deleted_at is not None:
         raise NotFoundError("account_deleted")
-    shop = await uow.session.scalar(select(Partner).where(Partner.owner_user_id == user.id))
-    order_count, active_order_count = await _count_orders(uow, user)
+    shop = await uow.session.scalar(OWN_SHOP_QUERY, {"owner_id": user.id})
+    order_count, active_order_count = (await uow.session.execute(ORDER_COUNT_QUERY.where(match_own_orders(user)))).one()
     return PersonResponse(
         user=UserResponse.model_validate(user),
         application=await get_application(uow, user) if user.status is UserStatus.PENDING else None,
@@ -56,21 +59,17 @@ async def get_person(uow: UnitOfWork, operator: User, user_id: UUID) -> PersonRe
 
 
 async def _match_search_text(uow: UnitOfWork, text: str) -> ColumnElement[bool]:
-    prefix_query = " & ".join(f"{term}:*" for term in _split_search_terms(text))
-    # Fetched first, because a subquery inside the OR would prevent the use of the text search index.
+    # Fetched first, because a subquery inside the OR would prevent the use of any index.
     owner_ids = await uow.session.scalars(
         select(Partner.owner_user_id).where(Partner.name.icontains(text, autoescape=True))
     )
-    return or_(User.search_vector.bool_op("@@")(func.to_tsquery("simple", prefix_query)), User.id.in_(owner_ids.all()))
+    return or_(_match_user_prefixes(text), User.id.in_(owner_ids.all()))
 
 
-def _split_search_terms(text: str) -> list[str]:
+def _match_user_prefixes(text: str) -> ColumnElement[bool]:
     if match := PARTIAL_PHONE_PATTERN.fullmatch(re.sub(r"[^\w+]", "", text)):
-        return [f"62{match[1]}"]
-    return re.findall(r"[^\W_]+", text)
-
-
-async def _count_orders(uow: UnitOfWork, user: User) -> tuple[int, int]:
-    query = select(func.count(), func.count().filter(Order.status.in_(ACTIVE_STATUSES))).where(match_own_orders(user))
-    order_count, active_order_count = (await uow.session.execute(query)).one()
-    return order_count, active_order_count
+        return User.phone.between(f"+62{match[1]}", f"+62{match[1]}{HIGHEST_PHONE_SUFFIX}")
+    prefix_query = " & ".join(f"{term}:*" for term in re.findall(r"[^\W_]+", text))
+    matches = select(User.id).where(User.search_vector.bool_op("@@")(func.to_tsquery("simple", prefix_query)))
+    # PostgreSQL overestimates the matches of a prefix, and without the array it scans all users in page order.
+    return User.id == any_(func.array(matches.correlate(None).scalar_subquery()))

@@ -5,7 +5,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from jose import JWTError, jwt
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 
 from lipat.errors import UnauthenticatedError
 from lipat.models.user import AuthSession, User
@@ -16,6 +16,12 @@ from lipat.services.unit_of_work import UnitOfWork
 
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
+
+SESSION_USER_QUERY = (
+    select(User)
+    .join(AuthSession)
+    .where(AuthSession.id == bindparam("session_id"), AuthSession.expires_at > bindparam("now"))
+)
 
 
 class Principal(NamedTuple):
@@ -45,9 +51,7 @@ async def authenticate_token(uow: UnitOfWork, token: str) -> Principal:
         session_id = UUID(claims["jti"])
     except (JWTError, ValueError) as error:
         raise UnauthenticatedError("unauthenticated") from error
-    user = await uow.session.scalar(
-        select(User).join(AuthSession).where(AuthSession.id == session_id, AuthSession.expires_at > uow.now)
-    )
+    user = await uow.session.scalar(SESSION_USER_QUERY, {"session_id": session_id, "now": uow.now})
     if user is None:
         raise UnauthenticatedError("unauthenticated")
     return Principal(user, session_id)

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, or_
+from sqlalchemy import ColumnElement, exists, or_, select
 
 from lipat.domain.chat import ChatState, get_chat_state
 from lipat.domain.users import Role, UserStatus
@@ -10,21 +10,20 @@ from lipat.errors import NotFoundError
 from lipat.models.chat import ChatMessage
 from lipat.models.order import Order
 from lipat.models.user import User
-from lipat.services.orders.access import ORDER_QUERY, match_party
+from lipat.services.orders.access import ORDER_BY_ID_QUERY
 from lipat.services.unit_of_work import UnitOfWork
 
 CHAT_ROLES = (Role.CUSTOMER, Role.PARTNER, Role.COURIER)
 
 
-def match_participant(user_id: UUID) -> ColumnElement[bool]:
+def match_participant(user_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
     return or_(ChatMessage.sender_id == user_id, ChatMessage.recipient_id == user_id)
 
 
 async def get_chat_order(uow: UnitOfWork, user: User, order_id: UUID) -> Order:
     """Return the order if `user` is one of its parties or, like a released courier, has messages in it."""
-    has_messages = exists().where(ChatMessage.order_id == order_id, match_participant(user.id))
-    order = await uow.session.scalar(ORDER_QUERY.where(Order.id == order_id, or_(match_party(user), has_messages)))
-    if order is None:
+    order = await uow.session.scalar(ORDER_BY_ID_QUERY, {"order_id": order_id})
+    if order is None or not (user.id in order.party_ids or await _has_messages(uow, user, order)):
         raise NotFoundError("order_not_found")
     return order
 
@@ -45,3 +44,8 @@ def get_thread_state(uow: UnitOfWork, order: Order, user: User, peer: User) -> C
     if peer.id not in get_peer_ids(order, user) or peer.deleted_at is not None:
         return ChatState.PARTY_REMOVED
     return ChatState.SUSPENDED if user.status is UserStatus.SUSPENDED else ChatState.OPEN
+
+
+async def _has_messages(uow: UnitOfWork, user: User, order: Order) -> bool:
+    query = select(exists().where(ChatMessage.order_id == order.id, match_participant(user.id)))
+    return bool(await uow.session.scalar(query))

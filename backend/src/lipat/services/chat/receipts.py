@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, func, select, tuple_, update
+from sqlalchemy import ColumnElement, and_, bindparam, exists, func, select, tuple_, update
 
 from lipat.errors import NotFoundError
 from lipat.models.chat import ChatMessage
@@ -16,24 +16,26 @@ from lipat.services.unit_of_work import UnitOfWork
 MAX_UNREAD_THREADS = 200
 
 
-def match_unread(recipient: User) -> ColumnElement[bool]:
-    return and_(ChatMessage.recipient_id == recipient.id, ChatMessage.read_at.is_(None))
+def match_unread(recipient_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
+    return and_(ChatMessage.recipient_id == recipient_id, ChatMessage.read_at.is_(None))
+
+
+UNREAD_THREAD_QUERY = (
+    select(
+        ChatMessage.order_id,
+        ChatMessage.sender_id.label("peer_id"),
+        func.count().label("unread_count"),
+        func.sum(func.count()).over().label("total_count"),
+    )
+    .where(match_unread(bindparam("user_id")))
+    .group_by(ChatMessage.order_id, ChatMessage.sender_id)
+    .order_by(func.max(ChatMessage.created_at).desc())
+    .limit(MAX_UNREAD_THREADS)
+)
 
 
 async def count_unread_messages(uow: UnitOfWork, user: User) -> UnreadMessagesResponse:
-    query = (
-        select(
-            ChatMessage.order_id,
-            ChatMessage.sender_id.label("peer_id"),
-            func.count().label("unread_count"),
-            func.sum(func.count()).over().label("total_count"),
-        )
-        .where(match_unread(user))
-        .group_by(ChatMessage.order_id, ChatMessage.sender_id)
-        .order_by(func.max(ChatMessage.created_at).desc())
-        .limit(MAX_UNREAD_THREADS)
-    )
-    rows = (await uow.session.execute(query)).all()
+    rows = (await uow.execute_statement(UNREAD_THREAD_QUERY, user_id=user.id)).all()
     return UnreadMessagesResponse(
         unread_count=rows[0].total_count if rows else 0, threads=[UnreadThread.model_validate(row) for row in rows]
     )
@@ -45,7 +47,9 @@ async def mark_messages_read(uow: UnitOfWork, user: User, last_message_id: UUID)
     if last_message is None or last_message.recipient_id != user.id:
         raise NotFoundError("not_found")
     order_id, sender_id, read_at = last_message.order_id, last_message.sender_id, uow.now
-    is_unread_in_thread = and_(match_unread(user), ChatMessage.order_id == order_id, ChatMessage.sender_id == sender_id)
+    is_unread_in_thread = and_(
+        match_unread(user.id), ChatMessage.order_id == order_id, ChatMessage.sender_id == sender_id
+    )
     is_displayed = tuple_(ChatMessage.created_at, ChatMessage.id) <= (last_message.created_at, last_message.id)
     statement = update(ChatMessage).where(is_unread_in_thread, is_displayed).values(read_at=read_at)
     message_ids = list(await uow.session.scalars(statement.returning(ChatMessage.id)))

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import case, func, select
+from sqlalchemy import BindParameter, bindparam, case, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from lipat.domain.chat import CHAT_CLOSING_DELAY
@@ -14,14 +14,25 @@ from lipat.services.chat.access import CHAT_ROLES, get_chat_order, get_peer_ids,
 from lipat.services.chat.receipts import match_unread
 from lipat.services.unit_of_work import UnitOfWork
 
+USER_ID: BindParameter[UUID] = bindparam("user_id", type_=ChatMessage.sender_id.type)
+PEER_ID = case((ChatMessage.sender_id == USER_ID, ChatMessage.recipient_id), else_=ChatMessage.sender_id)
+THREAD_QUERY = (
+    select(PEER_ID, ChatMessage, func.count().filter(match_unread(USER_ID)).over(partition_by=PEER_ID))
+    .ext(distinct_on(PEER_ID))
+    .where(ChatMessage.order_id == bindparam("order_id"), match_participant(USER_ID))
+    .order_by(PEER_ID, ChatMessage.created_at.desc(), ChatMessage.id.desc())
+)
+"""Each peer of a user in an order, with the thread's last message and unread count."""
+
 
 async def list_threads(uow: UnitOfWork, user: User, order_id: UUID) -> list[ChatThreadResponse]:
     """Return the threads that `user` has in the order and those that they can start, ordered by the peer's role."""
     order = await get_chat_order(uow, user, order_id)
-    last_messages = await _get_last_messages(uow, user, order_id)
-    unread_counts = await _get_unread_counts(uow, user, order_id)
-    peer_ids = get_peer_ids(order, user) | set(last_messages)
-    peers = await uow.session.scalars(select(User).where(User.id.in_(peer_ids)))
+    rows = (await uow.session.execute(THREAD_QUERY, {"user_id": user.id, "order_id": order_id})).all()
+    last_messages = {peer_id: ChatMessageResponse.model_validate(message) for peer_id, message, _ in rows}
+    unread_counts = {peer_id: unread_count for peer_id, _, unread_count in rows}
+    # The order's parties are in the session already, so only a former courier takes a query.
+    peers = [await uow.session.get_one(User, peer_id) for peer_id in get_peer_ids(order, user) | set(last_messages)]
     return [
         ChatThreadResponse(
             order_id=order.id,
@@ -39,28 +50,6 @@ async def list_threads(uow: UnitOfWork, user: User, order_id: UUID) -> list[Chat
 def get_public_profile(order: Order, user: User) -> Partner | User:
     """Return the source of the name and photo that others see: a partner appears as the shop."""
     return order.partner if user.role is Role.PARTNER else user
-
-
-async def _get_last_messages(uow: UnitOfWork, user: User, order_id: UUID) -> dict[UUID, ChatMessageResponse]:
-    peer_column = case((ChatMessage.sender_id == user.id, ChatMessage.recipient_id), else_=ChatMessage.sender_id).label(
-        "peer_id"
-    )
-    rows = await uow.session.execute(
-        select(peer_column, ChatMessage)
-        .ext(distinct_on(peer_column))
-        .where(ChatMessage.order_id == order_id, match_participant(user.id))
-        .order_by(peer_column, ChatMessage.created_at.desc(), ChatMessage.id.desc())
-    )
-    return {peer_id: ChatMessageResponse.model_validate(message) for peer_id, message in rows}
-
-
-async def _get_unread_counts(uow: UnitOfWork, user: User, order_id: UUID) -> dict[UUID, int]:
-    rows = await uow.session.execute(
-        select(ChatMessage.sender_id, func.count())
-        .where(ChatMessage.order_id == order_id, match_unread(user))
-        .group_by(ChatMessage.sender_id)
-    )
-    return dict(rows.all())
 
 
 def _serialize_peer(order: Order, user: User, peer: User) -> ChatPeer:

@@ -9,13 +9,19 @@ from lipat.domain.complaints import ComplaintKind
 from lipat.errors import NotFoundError
 from lipat.models.complaint import Complaint
 from lipat.models.order import Order
+from lipat.models.partner import Partner
 from lipat.models.user import User
 from lipat.schemas.base import Page
 from lipat.schemas.complaints import ComplaintListRequest, ComplaintResponse
 from lipat.services.pagination import fetch_page
 from lipat.services.unit_of_work import UnitOfWork
 
-COMPLAINT_QUERY: Select[Complaint] = select(Complaint).options(joinedload(Complaint.order).joinedload(Order.partner))
+COMPLAINT_QUERY: Select[Complaint] = select(Complaint).options(
+    joinedload(Complaint.order)
+    .load_only(Order.code, Order.service_kind, Order.customer_id)
+    .joinedload(Order.partner)
+    .load_only(Partner.name)
+)
 """Complaints with what `serialize_complaint` reads."""
 
 

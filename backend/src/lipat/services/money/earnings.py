@@ -1,7 +1,7 @@
 from datetime import datetime, time
 from uuid import UUID
 
-from sqlalchemy import Date, cast, func, select
+from sqlalchemy import Date, Text, bindparam, cast, func, select
 
 from lipat.domain.earnings import EarningsPeriod, list_bucket_dates
 from lipat.domain.wallet import TransactionState, TransactionType
@@ -11,6 +11,16 @@ from lipat.models.wallet import WalletTxn
 from lipat.schemas.wallet import EarningsBucket, EarningsResponse
 from lipat.services.money.ledger import record_transaction
 from lipat.services.unit_of_work import UnitOfWork
+
+IS_PERIOD_EARNING = (
+    (WalletTxn.user_id == bindparam("user_id"))
+    & (WalletTxn.type == TransactionType.EARNING)
+    & (WalletTxn.created_at >= bindparam("start"))
+)
+LOCAL_TIME = func.timezone(bindparam("time_zone", type_=Text), WalletTxn.created_at)
+BUCKET_DATE = cast(func.date_trunc(bindparam("bucket_unit", type_=Text), LOCAL_TIME), Date)
+BUCKET_QUERY = select(BUCKET_DATE, func.sum(WalletTxn.amount)).where(IS_PERIOD_EARNING).group_by(BUCKET_DATE)
+ORDER_COUNT_QUERY = select(func.count(WalletTxn.order_id.distinct())).where(IS_PERIOD_EARNING)
 
 
 async def credit_earnings(uow: UnitOfWork, order: Order, amounts: dict[UUID, int]) -> None:
@@ -25,23 +35,18 @@ async def credit_earnings(uow: UnitOfWork, order: Order, amounts: dict[UUID, int
 async def summarize_earnings(uow: UnitOfWork, user: User, period: EarningsPeriod) -> EarningsResponse:
     today = uow.local_now.date()
     bucket_dates = list_bucket_dates(period, today)
-    local_time = func.timezone(str(uow.region.time_zone), WalletTxn.created_at)
-    bucket_date = cast(func.date_trunc("month" if period is EarningsPeriod.YEAR else "day", local_time), Date)
-    conditions = (
-        WalletTxn.user_id == user.id,
-        WalletTxn.type == TransactionType.EARNING,
-        WalletTxn.created_at >= datetime.combine(bucket_dates[0], time.min, uow.region.time_zone),
-    )
-    rows = await uow.session.execute(
-        select(bucket_date, func.sum(WalletTxn.amount)).where(*conditions).group_by(bucket_date)
+    start = datetime.combine(bucket_dates[0], time.min, uow.region.time_zone)
+    bucket_unit = "month" if period is EarningsPeriod.YEAR else "day"
+    rows = await uow.execute_statement(
+        BUCKET_QUERY, user_id=user.id, start=start, bucket_unit=bucket_unit, time_zone=str(uow.region.time_zone)
     )
     amount_by_date = {start_date: int(amount) for start_date, amount in rows}
-    order_count = await uow.session.scalar(select(func.count(WalletTxn.order_id.distinct())).where(*conditions))
+    order_count = (await uow.execute_statement(ORDER_COUNT_QUERY, user_id=user.id, start=start)).scalar_one()
     return EarningsResponse(
         period=period,
         start_date=bucket_dates[0],
         end_date=today,
         total=sum(amount_by_date.values()),
-        order_count=order_count or 0,
+        order_count=order_count,
         buckets=[EarningsBucket(start_date=date, amount=amount_by_date.get(date, 0)) for date in bucket_dates],
     )

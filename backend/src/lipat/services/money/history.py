@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import joinedload
 
 from lipat.domain.catalog import ServiceUnit
@@ -10,7 +10,7 @@ from lipat.domain.payments import ChargeState
 from lipat.domain.users import Role
 from lipat.domain.wallet import BANK_NAME_BY_CODE, DEBIT_TYPES, TransactionState
 from lipat.errors import NotFoundError
-from lipat.models.order import Order
+from lipat.models.order import QUANTITY_COLUMNS, Order
 from lipat.models.partner import Partner
 from lipat.models.payment import Charge
 from lipat.models.user import User
@@ -24,19 +24,18 @@ from lipat.services.unit_of_work import UnitOfWork
 TRANSACTION_QUERY: Select[WalletTxn] = select(WalletTxn).options(
     joinedload(WalletTxn.charge).load_only(Charge.state, Charge.checkout_url),
     joinedload(WalletTxn.order)
-    .load_only(
-        Order.code, Order.service_kind, Order.unit, Order.estimated_quantity, Order.weight_tenths, Order.item_count
-    )
+    .load_only(Order.code, Order.service_kind, *QUANTITY_COLUMNS)
     .joinedload(Order.partner, innerjoin=False)
     .load_only(Partner.name),
 )
 """Transactions with what `serialize_transaction` reads."""
+TRANSACTION_BY_ID_QUERY = TRANSACTION_QUERY.where(WalletTxn.id == bindparam("id")).execution_options(
+    populate_existing=True
+)
 
 
 async def get_transaction(uow: UnitOfWork, reader: User, transaction_id: UUID) -> WalletTxn:
-    transaction = await uow.session.scalar(
-        TRANSACTION_QUERY.where(WalletTxn.id == transaction_id).execution_options(populate_existing=True)
-    )
+    transaction = await uow.session.scalar(TRANSACTION_BY_ID_QUERY, {"id": transaction_id})
     if transaction is None or (transaction.user_id != reader.id and reader.role is not Role.OPERATOR):
         raise NotFoundError("transaction_not_found")
     return transaction

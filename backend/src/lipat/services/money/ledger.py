@@ -5,7 +5,7 @@ Locks are taken in one order: the order, the charge, the transaction, then walle
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from lipat.domain.payments import FailureReason
@@ -16,18 +16,26 @@ from lipat.schemas.events import Resource
 from lipat.services.events import publish_change
 from lipat.services.unit_of_work import UnitOfWork
 
+NEW_BALANCE = Wallet.balance + bindparam("change")
+BALANCE_QUERY = select(Wallet.balance).where(Wallet.user_id == bindparam("owner_id"))
+# Both statements lock the wallet, and read its balance after any wait for that lock.
+CREDIT_WALLET = (
+    insert(Wallet)
+    .values(user_id=bindparam("owner_id"), balance=bindparam("change"))
+    .on_conflict_do_update(index_elements=[Wallet.user_id], set_={"balance": NEW_BALANCE})
+)
+DEBIT_WALLET = (
+    update(Wallet).where(Wallet.user_id == bindparam("owner_id"), NEW_BALANCE >= 0).values(balance=NEW_BALANCE)
+)
+
 
 async def get_balance(uow: UnitOfWork, user_id: UUID) -> int:
-    return await uow.session.scalar(select(Wallet.balance).where(Wallet.user_id == user_id)) or 0
+    return (await uow.execute_statement(BALANCE_QUERY, owner_id=user_id)).scalar() or 0
 
 
-async def lock_wallet(uow: UnitOfWork, user_id: UUID) -> Wallet:
+async def lock_wallet(uow: UnitOfWork, user_id: UUID) -> None:
     """Lock the wallet of `user_id`, after creating it if the user has none yet."""
-    query = select(Wallet).where(Wallet.user_id == user_id).with_for_update().execution_options(populate_existing=True)
-    if wallet := await uow.session.scalar(query):
-        return wallet
-    await uow.session.execute(insert(Wallet).values(user_id=user_id, balance=0).on_conflict_do_nothing())
-    return (await uow.session.scalars(query)).one()
+    await _change_balance(uow, user_id, 0)
 
 
 async def lock_transaction(uow: UnitOfWork, transaction_id: UUID, *conditions: ColumnElement[bool]) -> WalletTxn:
@@ -44,15 +52,12 @@ async def lock_transaction(uow: UnitOfWork, transaction_id: UUID, *conditions: C
 
 async def record_transaction(uow: UnitOfWork, transaction: WalletTxn, *, amount_field: str = "amount") -> WalletTxn:
     """Insert `transaction` and apply it to the balance. A debit over the balance is refused beside `amount_field`."""
-    wallet = await lock_wallet(uow, transaction.user_id)
-    if wallet.balance + transaction.balance_effect < 0:
-        raise ConflictError("balance_too_low", field=amount_field, balance=wallet.balance)
-    wallet.balance += transaction.balance_effect
+    await _change_balance(uow, transaction.user_id, transaction.balance_effect, amount_field)
     transaction.reference = transaction.reference or generate_reference()
     if transaction.state is not TransactionState.PENDING:
         transaction.settled_at = uow.now
     publish_change(uow, transaction.user_id, Resource.WALLET)
-    return await uow.insert_entity(transaction)
+    return uow.add_entity(transaction)
 
 
 async def complete_transaction(uow: UnitOfWork, transaction: WalletTxn) -> None:
@@ -75,10 +80,15 @@ def check_pending(transaction: WalletTxn) -> None:
 
 async def _settle_transaction(uow: UnitOfWork, transaction: WalletTxn, state: TransactionState) -> None:
     check_pending(transaction)
-    wallet = await lock_wallet(uow, transaction.user_id)
     pending_effect = transaction.balance_effect
     transaction.state = state
     transaction.settled_at = uow.now
     transaction.expires_at = None
-    wallet.balance += transaction.balance_effect - pending_effect
+    await _change_balance(uow, transaction.user_id, transaction.balance_effect - pending_effect)
     publish_change(uow, transaction.user_id, Resource.WALLET)
+
+
+async def _change_balance(uow: UnitOfWork, user_id: UUID, change: int, amount_field: str = "amount") -> None:
+    result = await uow.execute_statement(DEBIT_WALLET if change < 0 else CREDIT_WALLET, owner_id=user_id, change=change)
+    if result.rowcount == 0:
+        raise ConflictError("balance_too_low", field=amount_field, balance=await get_balance(uow, user_id))

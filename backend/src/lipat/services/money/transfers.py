@@ -94,9 +94,10 @@ async def get_operator_transaction(
     uow: UnitOfWork, operator: User, transaction_id: UUID
 ) -> OperatorTransactionResponse:
     transaction = await get_transaction(uow, operator, transaction_id)
+    owner = await uow.session.get_one(User, transaction.user_id)
     return OperatorTransactionResponse(
-        **dict(serialize_transaction(transaction)),
-        user=TransactionOwner.model_validate(await uow.session.get_one(User, transaction.user_id)),
+        **vars(serialize_transaction(transaction)),
+        user=TransactionOwner.model_validate(owner),
         can_credit_late=await _can_credit_late(uow, transaction),
     )
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import exists, func, select, update
+from sqlalchemy import bindparam, exists, func, select, update
 
 from lipat.domain.wallet import BANK_NAME_BY_CODE, DEBIT_TYPES, MAX_TOPUP_AMOUNT, MIN_TOPUP_AMOUNT, TransactionState
 from lipat.models.wallet import Wallet, WalletTxn
@@ -9,15 +9,14 @@ from lipat.services.unit_of_work import UnitOfWork
 
 BANKS = [Bank(code=code, name=name) for code, name in BANK_NAME_BY_CODE.items()]
 IS_PENDING = WalletTxn.state == TransactionState.PENDING
+HELD_AMOUNT_QUERY = select(func.coalesce(func.sum(WalletTxn.amount), 0)).where(
+    WalletTxn.user_id == Wallet.user_id, IS_PENDING, WalletTxn.type.in_(DEBIT_TYPES)
+)
+WALLET_QUERY = select(Wallet.balance, HELD_AMOUNT_QUERY.scalar_subquery()).where(Wallet.user_id == bindparam("user_id"))
 
 
 async def get_wallet(uow: UnitOfWork, user_id: UUID) -> WalletResponse:
-    held_amount_query = select(func.coalesce(func.sum(WalletTxn.amount), 0)).where(
-        WalletTxn.user_id == user_id, IS_PENDING, WalletTxn.type.in_(DEBIT_TYPES)
-    )
-    result = await uow.session.execute(
-        select(Wallet.balance, held_amount_query.scalar_subquery()).where(Wallet.user_id == user_id)
-    )
+    result = await uow.execute_statement(WALLET_QUERY, user_id=user_id)
     balance, held_amount = result.one_or_none() or (0, 0)
     return WalletResponse(balance=balance, held_amount=held_amount)
 

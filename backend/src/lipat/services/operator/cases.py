@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import joinedload
 
 from lipat.domain.audit import AuditAction
@@ -16,7 +16,7 @@ from lipat.models.user import User
 from lipat.schemas.events import Resource
 from lipat.schemas.queue import CaseApprovalRequest, CaseResponse, QueueUser
 from lipat.services.audit import record_audit_entry
-from lipat.services.complaints.history import COMPLAINT_QUERY, serialize_complaint
+from lipat.services.complaints.history import serialize_complaint
 from lipat.services.events import publish_change
 from lipat.services.money.refunds import get_remaining_payout, get_remaining_refund, pay_claim, refund_order
 from lipat.services.notifications import notify_user
@@ -24,14 +24,17 @@ from lipat.services.orders.locking import lock_order
 from lipat.services.queue import close_queue_item
 from lipat.services.unit_of_work import UnitOfWork
 
-CASE_QUERY: Select[Complaint] = COMPLAINT_QUERY.options(
-    joinedload(Complaint.order).joinedload(Order.payment), joinedload(Complaint.author), joinedload(Complaint.operator)
+CASE_QUERY: Select[Complaint] = (
+    select(Complaint)
+    .options(joinedload(Complaint.order).options(joinedload(Order.partner), joinedload(Order.payment)))
+    .options(joinedload(Complaint.author), joinedload(Complaint.operator))
+    .where(Complaint.id == bindparam("case_id"))
+    .execution_options(populate_existing=True)
 )
-"""Complaints with what `serialize_case` reads."""
 
 
 async def get_case(uow: UnitOfWork, case_id: UUID) -> Complaint:
-    complaint = await uow.session.scalar(CASE_QUERY.filter_by(id=case_id).execution_options(populate_existing=True))
+    complaint = await uow.session.scalar(CASE_QUERY, {"case_id": case_id})
     if complaint is None:
         raise NotFoundError("complaint_not_found")
     return complaint
@@ -78,7 +81,7 @@ def serialize_case(complaint: Complaint) -> CaseResponse:
         ComplaintKind.PROBLEM_REPORT: 0,
     }
     return CaseResponse(
-        **dict(serialize_complaint(complaint)),
+        **vars(serialize_complaint(complaint)),
         author=QueueUser.model_validate(complaint.author),
         max_amount=max_amount_by_kind[complaint.kind],
         operator_id=complaint.operator.id if complaint.operator else None,

@@ -1,6 +1,6 @@
 from collections import Counter
 
-from sqlalchemy import or_, select
+from sqlalchemy import any_, bindparam, or_, select
 
 from lipat.domain.orders.states import JobState
 from lipat.domain.users import Role, UserStatus
@@ -11,6 +11,10 @@ from lipat.schemas.operator_orders import AssignableCourier, CourierSearchReques
 from lipat.services.pagination import fetch_page
 from lipat.services.unit_of_work import UnitOfWork
 
+JOB_HOLDER_QUERY = select(CourierJob.courier_id).where(
+    CourierJob.state == JobState.ASSIGNED, CourierJob.courier_id == any_(bindparam("courier_ids"))
+)
+
 
 async def list_assignable_couriers(uow: UnitOfWork, request: CourierSearchRequest) -> Page[AssignableCourier]:
     query = select(User).filter_by(role=Role.COURIER, status=UserStatus.ACTIVE)
@@ -20,12 +24,9 @@ async def list_assignable_couriers(uow: UnitOfWork, request: CourierSearchReques
         columns = (User.name, User.vehicle_plate)
         query = query.where(or_(*(column.icontains(request.query, autoescape=True) for column in columns)))
     couriers, next_cursor = await fetch_page(uow, query, User.created_at, request)
-    job_holder_ids = await uow.session.scalars(
-        select(CourierJob.courier_id).where(
-            CourierJob.state == JobState.ASSIGNED, CourierJob.courier_id.in_([courier.id for courier in couriers])
-        )
+    job_counts = Counter(
+        await uow.session.scalars(JOB_HOLDER_QUERY, {"courier_ids": [courier.id for courier in couriers]})
     )
-    job_counts = Counter(job_holder_ids)
     items = [
         AssignableCourier(
             id=courier.id,

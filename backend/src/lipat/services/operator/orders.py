@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from lipat.domain.audit import AuditAction
 from lipat.errors import ConflictError, NotFoundError
@@ -22,17 +22,21 @@ from lipat.services.orders.reviews import adjust_rating
 from lipat.services.orders.timeline import notify_party, publish_order
 from lipat.services.unit_of_work import UnitOfWork
 
+REVIEW_QUERY = select(Review).where(Review.order_id == bindparam("order_id"))
+ORDER_COMPLAINT_QUERY = (
+    COMPLAINT_QUERY.where(Complaint.order_id == bindparam("order_id"))
+    .order_by(Complaint.created_at.desc())
+    .limit(MAX_PAGE_SIZE)
+)
+
 
 async def get_order_details(uow: UnitOfWork, operator: User, order_id: UUID) -> OperatorOrderDetails:
     order = await get_order(uow, operator, order_id)
-    owner = await uow.session.get_one(User, order.partner_user_id)
-    review = await uow.session.scalar(select(Review).filter_by(order_id=order.id))
-    complaints = await uow.session.scalars(
-        COMPLAINT_QUERY.filter_by(order_id=order.id).order_by(Complaint.created_at.desc()).limit(MAX_PAGE_SIZE)
-    )
+    review = await uow.session.scalar(REVIEW_QUERY, {"order_id": order.id})
+    complaints = await uow.session.scalars(ORDER_COMPLAINT_QUERY, {"order_id": order.id})
     return OperatorOrderDetails(
         remaining_refund=get_remaining_refund(order),
-        partner_phone=owner.phone,
+        partner_phone=order.partner.owner.phone,
         review=OrderReview.model_validate(review) if review else None,
         cases=[serialize_complaint(complaint) for complaint in complaints],
     )
@@ -64,7 +68,7 @@ async def issue_refund(
 async def hide_review(uow: UnitOfWork, operator: User, order_id: UUID, note: str) -> Order:
     """Remove the order's review from the shop's profile and rating. The customer cannot rate the order again."""
     order = await lock_order(uow, order_id)
-    review = await uow.session.scalar(select(Review).filter_by(order_id=order.id))
+    review = await uow.session.scalar(REVIEW_QUERY, {"order_id": order.id})
     if review is None:
         raise NotFoundError("review_not_found")
     if review.hidden_at is not None:

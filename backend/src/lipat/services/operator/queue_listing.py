@@ -1,12 +1,15 @@
 """Reads the operators' queue. A page takes three queries, whatever its size."""
 
-from sqlalchemy import Select, func, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import Select, any_, bindparam, func, select
+from sqlalchemy.orm import joinedload, load_only
 
 from lipat.domain.queue import QueueKind
 from lipat.models.complaint import Complaint
 from lipat.models.order import Order
+from lipat.models.partner import Partner
+from lipat.models.payment import Payment
 from lipat.models.queue import QueueItem
+from lipat.models.user import User
 from lipat.models.wallet import WalletTxn
 from lipat.schemas.base import Page
 from lipat.schemas.queue import (
@@ -20,9 +23,39 @@ from lipat.schemas.queue import (
     QueueUser,
 )
 from lipat.services.money.history import TRANSACTION_QUERY, serialize_transaction
-from lipat.services.operator.cases import CASE_QUERY, serialize_case
+from lipat.services.operator.cases import serialize_case
 from lipat.services.pagination import fetch_page
 from lipat.services.unit_of_work import UnitOfWork
+
+USER_COLUMNS = (User.role, User.name, User.phone, User.vehicle_plate)
+# Items and cases load the same columns, so that the second query finds its orders complete in the session.
+ORDER_COLUMNS = load_only(
+    Order.code, Order.service_kind, Order.overdue_reason, Order.customer_id, Order.insured, Order.subtotal, Order.total
+)
+SHOP_NAME = joinedload(Order.partner, innerjoin=False).load_only(Partner.name)
+
+ITEM_QUERY = select(QueueItem).options(
+    joinedload(QueueItem.user).load_only(*USER_COLUMNS),
+    joinedload(QueueItem.operator).load_only(User.name),
+    joinedload(QueueItem.order).options(ORDER_COLUMNS, SHOP_NAME, joinedload(Order.courier).load_only(User.name)),
+)
+SUBJECT_CASE_QUERY = (
+    select(Complaint)
+    .options(
+        joinedload(Complaint.author).load_only(*USER_COLUMNS),
+        joinedload(Complaint.operator).load_only(User.name),
+        joinedload(Complaint.order).options(
+            ORDER_COLUMNS,
+            SHOP_NAME,
+            joinedload(Order.payment).load_only(Payment.paid_at, Payment.refunded_amount, Payment.claim_payout_amount),
+        ),
+    )
+    .where(Complaint.id == any_(bindparam("subject_ids")))
+)
+SUBJECT_TRANSFER_QUERY = TRANSACTION_QUERY.where(WalletTxn.id == any_(bindparam("subject_ids")))
+OPEN_COUNT_QUERY = select(*(func.count().filter(QueueItem.kind == kind) for kind in QueueKind)).where(
+    QueueItem.closed_at.is_(None)
+)
 
 
 async def list_open_items(uow: UnitOfWork, request: QueueRequest) -> Page[QueueItemResponse]:
@@ -38,26 +71,20 @@ async def list_closed_items(uow: UnitOfWork, request: QueueHistoryRequest) -> Pa
 
 
 async def count_open_items(uow: UnitOfWork) -> QueueCountsResponse:
-    query = select(*(func.count().filter(QueueItem.kind == kind) for kind in QueueKind))
-    counts = (await uow.session.execute(query.where(QueueItem.closed_at.is_(None)))).one()
+    counts = (await uow.session.execute(OPEN_COUNT_QUERY)).one()
     kinds = [QueueKindCount(kind=kind, count=count) for kind, count in zip(QueueKind, counts, strict=True)]
     return QueueCountsResponse(total=sum(counts), kinds=kinds)
 
 
 def _build_query(request: QueueRequest) -> Select[QueueItem]:
-    query = select(QueueItem).options(
-        joinedload(QueueItem.user),
-        joinedload(QueueItem.operator),
-        joinedload(QueueItem.order).options(joinedload(Order.partner, innerjoin=False), joinedload(Order.courier)),
-    )
-    return query.where(QueueItem.kind == request.kind) if request.kind else query
+    return ITEM_QUERY.where(QueueItem.kind == request.kind) if request.kind else ITEM_QUERY
 
 
 async def _serialize_page(uow: UnitOfWork, items: list[QueueItem], next_cursor: str | None) -> Page[QueueItemResponse]:
-    subject_ids = [item.subject_id for item in items]
-    complaints = await uow.session.scalars(CASE_QUERY.where(Complaint.id.in_(subject_ids)))
+    parameters = {"subject_ids": [item.subject_id for item in items]}
+    complaints = await uow.session.scalars(SUBJECT_CASE_QUERY, parameters)
     case_by_id = {complaint.id: serialize_case(complaint) for complaint in complaints}
-    transfers = await uow.session.scalars(TRANSACTION_QUERY.where(WalletTxn.id.in_(subject_ids)))
+    transfers = await uow.session.scalars(SUBJECT_TRANSFER_QUERY, parameters)
     transfer_by_id = {transfer.id: serialize_transaction(transfer) for transfer in transfers}
     responses = [
         QueueItemResponse(

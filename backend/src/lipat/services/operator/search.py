@@ -1,9 +1,10 @@
 """Finds orders and transfers by what a caller can quote: a code, a phone number or a reference."""
 
-from sqlalchemy import ColumnElement, false, select
+from sqlalchemy import ColumnElement, bindparam, false, select
 
 from lipat.domain.identifiers import parse_phone
 from lipat.domain.orders.codes import ORDER_CODE_ALPHABET, normalize_order_code
+from lipat.domain.users import Role
 from lipat.domain.wallet import TransactionType, normalize_reference
 from lipat.models.order import Order
 from lipat.models.payment import Charge
@@ -13,22 +14,32 @@ from lipat.schemas.base import Page
 from lipat.schemas.operator_orders import OrderSearchRequest, TransferSearchRequest
 from lipat.schemas.orders import OrderSummary
 from lipat.schemas.wallet import TransactionResponse
-from lipat.services.accounts.users import match_own_orders
 from lipat.services.money.history import TRANSACTION_QUERY, serialize_transaction
-from lipat.services.orders.access import ORDER_QUERY
-from lipat.services.orders.listing import summarize_page
+from lipat.services.orders.listing import match_page_candidates, summarize_page
+from lipat.services.orders.serialization import ORDER_SUMMARY_QUERY
 from lipat.services.pagination import fetch_page
 from lipat.services.unit_of_work import UnitOfWork
 
 HIGHEST_CODE_SUFFIX = ORDER_CODE_ALPHABET[-1] * 16
 
+PARTY_BY_PHONE_QUERY = select(User).where(User.phone == bindparam("phone"), User.role != Role.OPERATOR)
+ORDER_ID_BY_REFERENCE_QUERY = (
+    select(WalletTxn.order_id)
+    .where(WalletTxn.reference == bindparam("reference"), WalletTxn.order_id.is_not(None))
+    .union(select(Charge.order_id).where(Charge.ref == bindparam("reference")))
+)
+
 
 async def search_orders(uow: UnitOfWork, operator: User, request: OrderSearchRequest) -> Page[OrderSummary]:
-    query = ORDER_QUERY
-    if request.query:
-        query = query.where(await _match_orders(uow, request.query))
-    if request.status:
-        query = query.where(Order.status.in_(request.status))
+    filters: list[ColumnElement[bool]] = [Order.status.in_(request.status)] if request.status else []
+    if request.query and (phone := parse_phone(request.query)):
+        user = await uow.session.scalar(PARTY_BY_PHONE_QUERY, {"phone": phone})
+        filters = [
+            match_page_candidates(user, filters, Order.created_at, request, ascending=False) if user else false()
+        ]
+    elif request.query:
+        filters.append(await _match_reference_or_code(uow, request.query))
+    query = ORDER_SUMMARY_QUERY.where(*filters)
     return summarize_page(uow, operator, *await fetch_page(uow, query, Order.created_at, request))
 
 
@@ -43,17 +54,9 @@ async def search_transfers(uow: UnitOfWork, request: TransferSearchRequest) -> P
     return Page(items=[serialize_transaction(transfer) for transfer in transfers], next_cursor=next_cursor)
 
 
-async def _match_orders(uow: UnitOfWork, text: str) -> ColumnElement[bool]:
-    """Resolve `text` first and return one indexed condition. An OR of all three would scan the orders."""
-    if phone := parse_phone(text):
-        user = await uow.session.scalar(select(User).filter_by(phone=phone))
-        return match_own_orders(user) if user else false()
-    reference = normalize_reference(text)
-    order_id = await uow.session.scalar(
-        select(WalletTxn.order_id)
-        .where(WalletTxn.reference == reference, WalletTxn.order_id.is_not(None))
-        .union(select(Charge.order_id).where(Charge.ref == reference))
-    )
+async def _match_reference_or_code(uow: UnitOfWork, text: str) -> ColumnElement[bool]:
+    """Resolve `text` first and return one indexed condition. An OR of both would scan the orders."""
+    order_id = await uow.session.scalar(ORDER_ID_BY_REFERENCE_QUERY, {"reference": normalize_reference(text)})
     if order_id:
         return Order.id == order_id
     code = normalize_order_code(text)

@@ -2,20 +2,26 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, or_, select, true
+from sqlalchemy import ColumnElement, Select, bindparam, or_, select, true
 from sqlalchemy.orm import joinedload
 
 from lipat.domain.orders.transitions import Party
 from lipat.domain.users import Role
 from lipat.errors import NotFoundError
 from lipat.models.order import Order
+from lipat.models.partner import Partner
 from lipat.models.user import User
 from lipat.services.unit_of_work import UnitOfWork
 
-ORDER_QUERY: Select[Order] = select(Order).options(
-    joinedload(Order.customer), joinedload(Order.courier), joinedload(Order.partner), joinedload(Order.payment)
+COURIER_COLUMNS = (Order.courier_id, Order.pickup_courier_id)
+ORDER_BY_ID_QUERY: Select[Order] = (
+    select(Order)
+    .options(joinedload(Order.customer), joinedload(Order.courier), joinedload(Order.payment))
+    # With the owner loaded too, notifying any party of the order needs no further query.
+    .options(joinedload(Order.partner).joinedload(Partner.owner))
+    .where(Order.id == bindparam("order_id"))
 )
-"""Orders with every relationship that their actions and responses use."""
+"""One order with every relationship that its actions and responses use."""
 
 
 def match_party(user: User) -> ColumnElement[bool]:
@@ -26,7 +32,7 @@ def match_party(user: User) -> ColumnElement[bool]:
         case Role.PARTNER:
             return Order.partner_user_id == user.id
         case Role.COURIER:
-            return or_(Order.courier_id == user.id, Order.pickup_courier_id == user.id)
+            return or_(*(column == user.id for column in COURIER_COLUMNS))
         case Role.OPERATOR:
             return true()
 
@@ -38,7 +44,7 @@ def get_party(order: Order, user: User) -> Party:
 
 
 async def get_order(uow: UnitOfWork, user: User, order_id: UUID) -> Order:
-    order = await uow.session.scalar(ORDER_QUERY.where(Order.id == order_id, match_party(user)))
-    if order is None:
+    order = await uow.session.scalar(ORDER_BY_ID_QUERY, {"order_id": order_id})
+    if order is None or not (user.id in order.party_ids or user.role is Role.OPERATOR):
         raise NotFoundError("order_not_found")
     return order

@@ -1,9 +1,9 @@
 """Gives a leg to a courier and takes it back."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from lipat.domain.audit import AuditAction
 from lipat.domain.opening_hours import SLOT_DURATION
@@ -23,20 +23,29 @@ from lipat.services.orders.timeline import clear_overdue_flag, notify_party, rec
 from lipat.services.orders.weighing import discard_measurement
 from lipat.services.unit_of_work import UnitOfWork
 
+JOB_QUERY = select(CourierJob.order_id, CourierJob.state, CourierJob.due_at).where(CourierJob.id == bindparam("job_id"))
+COURIER_LOCK_QUERY = select(func.pg_advisory_xact_lock(func.hashtext(bindparam("courier_id"))))
+WORKLOAD_QUERY = select(func.count()).where(
+    CourierJob.courier_id == bindparam("courier_id"),
+    CourierJob.state == JobState.ASSIGNED,
+    CourierJob.due_at >= bindparam("start"),
+    CourierJob.due_at < bindparam("end"),
+)
+
 
 async def accept_job(uow: UnitOfWork, courier: User, job_id: UUID) -> Order:
-    job = await uow.session.get(CourierJob, job_id)
+    job = (await uow.execute_statement(JOB_QUERY, job_id=job_id)).one_or_none()
     if job is None:
         raise NotFoundError("job_unavailable")
     if not courier.is_online:
         raise ConflictError("courier_offline")
     order = await lock_current_order(uow, job.order_id)
-    await uow.session.refresh(job)
+    job = (await uow.execute_statement(JOB_QUERY, job_id=job_id)).one()
     if job.state is not JobState.OPEN:
         if order.active_courier_id == courier.id:
             return order
         raise ConflictError("job_unavailable" if job.state is JobState.CANCELLED else "job_taken")
-    await _check_workload(uow, courier, job)
+    await _check_workload(uow, courier, job.due_at)
     await _start_leg(uow, order, courier, actor=courier)
     return order
 
@@ -101,17 +110,12 @@ async def _start_leg(uow: UnitOfWork, order: Order, courier: User, actor: User) 
         await notify_party(uow, order, order.customer_id, "courier_assigned")
 
 
-async def _check_workload(uow: UnitOfWork, courier: User, job: CourierJob) -> None:
+async def _check_workload(uow: UnitOfWork, courier: User, due_at: datetime) -> None:
     # Serializes one courier's concurrent acceptances, so that they cannot pass the limit together.
-    await uow.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(str(courier.id)))))
-    hour_start = job.due_at.replace(minute=0, second=0, microsecond=0)
-    job_count = await uow.session.scalar(
-        select(func.count()).where(
-            CourierJob.courier_id == courier.id,
-            CourierJob.state == JobState.ASSIGNED,
-            CourierJob.due_at >= hour_start,
-            CourierJob.due_at < hour_start + timedelta(hours=1),
-        )
+    await uow.execute_statement(COURIER_LOCK_QUERY, courier_id=str(courier.id))
+    start = due_at.replace(minute=0, second=0, microsecond=0)
+    result = await uow.execute_statement(
+        WORKLOAD_QUERY, courier_id=courier.id, start=start, end=start + timedelta(hours=1)
     )
-    if job_count and job_count >= MAX_JOBS_PER_HOUR:
+    if result.scalar_one() >= MAX_JOBS_PER_HOUR:
         raise ConflictError("too_many_jobs", maximum=MAX_JOBS_PER_HOUR)

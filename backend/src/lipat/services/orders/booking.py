@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import Text, bindparam, exists, func, select
 
 from lipat.domain.opening_hours import Slot, list_slots
 from lipat.domain.orders.codes import generate_delivery_code, generate_order_code
@@ -19,6 +19,10 @@ from lipat.services.orders.access import get_order
 from lipat.services.orders.quotes import Quote, calculate_quote
 from lipat.services.orders.timeline import notify_party, record_event
 from lipat.services.unit_of_work import UnitOfWork
+
+CODE = bindparam("code", type_=Text)
+# The advisory lock keeps a concurrent, uncommitted booking from choosing the same code.
+RESERVE_CODE_QUERY = select(~exists().where(Order.code == CODE) & func.pg_try_advisory_xact_lock(func.hashtext(CODE)))
 
 
 async def create_order(
@@ -96,8 +100,6 @@ async def _reserve_order_code(uow: UnitOfWork) -> str:
     collision_count = 0
     while True:
         code = generate_order_code(collision_count)
-        # The advisory lock keeps a concurrent, uncommitted booking from choosing the same code.
-        is_free = ~exists().where(Order.code == code) & func.pg_try_advisory_xact_lock(func.hashtext(code))
-        if await uow.session.scalar(select(is_free)):
+        if await uow.session.scalar(RESERVE_CODE_QUERY, {"code": code}):
             return code
         collision_count += 1

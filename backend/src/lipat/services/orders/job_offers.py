@@ -3,7 +3,7 @@
 from math import cos, radians
 
 from sqlalchemy import ColumnElement, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import joinedload, load_only
 
 from lipat.domain.catalog import ServiceUnit
 from lipat.domain.opening_hours import SLOT_DURATION, get_opening_status
@@ -11,9 +11,10 @@ from lipat.domain.orders.jobs import JOB_SEARCH_RADIUS_METERS
 from lipat.domain.orders.states import JobState
 from lipat.domain.point import Point
 from lipat.domain.pricing import calculate_leg_pay, round_distance
-from lipat.geo.distance import METERS_PER_DEGREE, measure_great_circle
+from lipat.geo.distance import METERS_PER_DEGREE, measure_great_circles, stack_points
 from lipat.models.courier_job import CourierJob
-from lipat.models.order import Order
+from lipat.models.order import QUANTITY_COLUMNS, Order
+from lipat.models.partner import Partner
 from lipat.models.user import User
 from lipat.schemas.base import Page
 from lipat.schemas.jobs import JobListRequest, JobResponse
@@ -21,19 +22,37 @@ from lipat.schemas.opening_hours import OpeningStatusResponse
 from lipat.services.pagination import fetch_page
 from lipat.services.unit_of_work import UnitOfWork
 
+OPEN_JOB_QUERY = (
+    select(CourierJob)
+    .options(
+        joinedload(CourierJob.order).options(
+            load_only(
+                Order.district,
+                Order.partner_address_text,
+                Order.distance_tenths,
+                Order.delivery_fee,
+                Order.slot_start,
+                Order.service_kind,
+                *QUANTITY_COLUMNS,
+            ),
+            joinedload(Order.partner).load_only(Partner.name, Partner.hours),
+        )
+    )
+    .where(CourierJob.state == JobState.OPEN)
+)
+
 
 async def list_open_jobs(uow: UnitOfWork, courier: User, request: JobListRequest) -> Page[JobResponse]:
     """Return the jobs within the search radius, the earliest due first. An offline courier is offered none."""
     if not courier.is_online:
         return Page[JobResponse](items=[], next_cursor=None)
     position = Point(request.lat, request.lng)
-    query = (
-        select(CourierJob)
-        .options(joinedload(CourierJob.order).joinedload(Order.partner))
-        .where(CourierJob.state == JobState.OPEN, _match_nearby(position))
-    )
+    query = OPEN_JOB_QUERY.where(_match_nearby(position))
     jobs, next_cursor = await fetch_page(uow, query, CourierJob.due_at, request, ascending=True)
-    return Page[JobResponse](items=[_serialize_job(uow, job, position) for job in jobs], next_cursor=next_cursor)
+    origins = stack_points([Point(job.origin_lat, job.origin_lng) for job in jobs])
+    distances_meters = measure_great_circles(stack_points([position]), origins).tolist()
+    items = [_serialize_job(uow, job, meters) for job, meters in zip(jobs, distances_meters, strict=True)]
+    return Page[JobResponse](items=items, next_cursor=next_cursor)
 
 
 def _match_nearby(position: Point) -> ColumnElement[bool]:
@@ -42,10 +61,9 @@ def _match_nearby(position: Point) -> ColumnElement[bool]:
     return north_meters * north_meters + east_meters * east_meters <= float(JOB_SEARCH_RADIUS_METERS**2)
 
 
-def _serialize_job(uow: UnitOfWork, job: CourierJob, position: Point) -> JobResponse:
+def _serialize_job(uow: UnitOfWork, job: CourierJob, distance_meters: float) -> JobResponse:
     order = job.order
     is_per_kg = order.unit is ServiceUnit.KG
-    distance_meters = measure_great_circle(position, Point(job.origin_lat, job.origin_lng))
     return JobResponse(
         id=job.id,
         order_id=order.id,

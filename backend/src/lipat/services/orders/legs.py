@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, update
 
 from lipat.domain.orders.states import JobState, Leg
 from lipat.domain.users import Role
@@ -12,6 +12,10 @@ from lipat.models.user import User
 from lipat.schemas.events import Resource
 from lipat.services.events import publish_change
 from lipat.services.unit_of_work import UnitOfWork
+
+UPDATE_CURRENT_JOB = update(CourierJob).where(
+    CourierJob.order_id == bindparam("job_order_id"), CourierJob.state.in_([JobState.OPEN, JobState.ASSIGNED])
+)
 
 
 def publish_job(uow: UnitOfWork, order: Order, leg: Leg, due_at: datetime) -> None:
@@ -25,11 +29,7 @@ def publish_job(uow: UnitOfWork, order: Order, leg: Leg, due_at: datetime) -> No
 
 
 async def update_current_job(uow: UnitOfWork, order: Order, state: JobState) -> None:
-    await uow.session.execute(
-        update(CourierJob)
-        .where(CourierJob.order_id == order.id, CourierJob.state.in_([JobState.OPEN, JobState.ASSIGNED]))
-        .values(state=state, courier_id=order.courier_id)
-    )
+    await uow.execute_statement(UPDATE_CURRENT_JOB, job_order_id=order.id, state=state, courier_id=order.courier_id)
     if state is not JobState.FINISHED:
         publish_change(uow, Role.COURIER, Resource.JOBS)
 

@@ -2,7 +2,7 @@
 
 from typing import NamedTuple
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from lipat.domain import pricing
@@ -15,10 +15,16 @@ from lipat.models.user import User
 from lipat.schemas.order_requests import QuoteRequest
 from lipat.schemas.orders import QuoteResponse
 from lipat.services.addresses import get_address
-from lipat.services.distances import measure_shop_distances
 from lipat.services.money.ledger import get_balance
 from lipat.services.orders.serialization import describe_price
+from lipat.services.partners.positions import measure_shop_distance
 from lipat.services.unit_of_work import UnitOfWork
+
+SERVICE_QUERY = (
+    select(Service)
+    .options(joinedload(Service.partner).joinedload(Partner.owner))
+    .where(Service.id == bindparam("service_id"))
+)
 
 
 class Quote(NamedTuple):
@@ -41,16 +47,12 @@ async def quote_order(uow: UnitOfWork, customer: User, request: QuoteRequest) ->
 
 async def calculate_quote(uow: UnitOfWork, customer: User, request: QuoteRequest) -> Quote:
     address = await get_address(uow, customer, request.address_id)
-    service = await uow.session.scalar(
-        select(Service)
-        .options(joinedload(Service.partner).joinedload(Partner.owner))
-        .where(Service.id == request.service_id)
-    )
+    service = await uow.session.scalar(SERVICE_QUERY, {"service_id": request.service_id})
     if service is None or service.partner.owner.status is not UserStatus.ACTIVE or service.partner.point is None:
         raise NotFoundError("service_withdrawn", field="serviceId")
     if not service.active:
         raise ConflictError("service_withdrawn", field="serviceId")
-    [distance_tenths] = measure_shop_distances(uow.region, address.point, [service.partner.point])
+    distance_tenths = measure_shop_distance(uow, address.point, service.partner)
     if distance_tenths is None:
         raise InvalidInputError("address_too_far", field="addressId", maximum=pricing.MAX_DISTANCE_TENTHS)
 

@@ -2,7 +2,8 @@
 
 from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import Row, Select, bindparam, select
+from sqlalchemy.orm import joinedload
 
 from lipat.domain.catalog import ServiceKind, ServiceUnit
 from lipat.domain.opening_hours import SLOT_DURATION
@@ -13,6 +14,7 @@ from lipat.domain.orders.transitions import Party, list_allowed_actions
 from lipat.domain.pricing import Price, PriceTerms, calculate_leg_pay, calculate_payout_limit
 from lipat.domain.users import UserStatus
 from lipat.models.order import Order, OrderEvent
+from lipat.models.partner import Partner
 from lipat.models.user import User
 from lipat.schemas.orders import (
     OrderAddress,
@@ -32,17 +34,28 @@ CONTACT_READERS = frozenset({Party.CUSTOMER, Party.COURIER, Party.OPERATOR})
 PRIVATE_READERS = frozenset({Party.CUSTOMER, Party.OPERATOR})
 """Who reads the payment split and the proof of delivery."""
 
+ORDER_SUMMARY_QUERY: Select[Order] = select(Order).options(
+    joinedload(Order.customer).load_only(User.name, User.photo_url, User.phone),
+    joinedload(Order.courier).load_only(User.name, User.photo_url, User.phone, User.vehicle_plate),
+    joinedload(Order.partner).load_only(Partner.name, Partner.photo_url),
+    joinedload(Order.payment),
+)
+"""Orders with what `summarize_order` reads."""
+EVENT_QUERY = (
+    select(OrderEvent.id, OrderEvent.created_at, OrderEvent.kind, OrderEvent.status, OrderEvent.actor_role)
+    .add_columns(OrderEvent.reason, OrderEvent.weight_tenths, OrderEvent.item_count, OrderEvent.garment_count)
+    .add_columns(OrderEvent.photo_url, OrderEvent.recipient_name, User.name.label("courier_name"))
+    .outerjoin(User, User.id == OrderEvent.courier_id)
+    .where(OrderEvent.order_id == bindparam("order_id"))
+    .order_by(OrderEvent.created_at, OrderEvent.id)
+)
+
 
 async def serialize_order(uow: UnitOfWork, order: Order, reader: User) -> OrderResponse:
-    rows = await uow.session.execute(
-        select(OrderEvent, User.name)
-        .outerjoin(User, User.id == OrderEvent.courier_id)
-        .where(OrderEvent.order_id == order.id)
-        .order_by(OrderEvent.created_at, OrderEvent.id)
-    )
+    rows = await uow.session.execute(EVENT_QUERY, {"order_id": order.id})
     party = get_party(order, reader)
-    events = [_serialize_event(event, courier_name, party) for event, courier_name in rows]
-    return OrderResponse(**dict(summarize_order(uow, order, reader)), events=events)
+    events = [_serialize_event(row, party) for row in rows]
+    return OrderResponse(**vars(summarize_order(uow, order, reader)), events=events)
 
 
 def summarize_order(uow: UnitOfWork, order: Order, reader: User) -> OrderSummary:
@@ -166,14 +179,14 @@ def _serialize_payment(order: Order, party: Party) -> PaymentResponse:
     return PaymentResponse.model_validate(order.payment)
 
 
-def _serialize_event(event: OrderEvent, courier_name: str | None, party: Party) -> OrderEventResponse:
+def _serialize_event(event: Row[*tuple[Any, ...]], party: Party) -> OrderEventResponse:
     is_evidence_hidden = event.kind is OrderEventKind.DELIVERED and party not in PRIVATE_READERS
     return OrderEventResponse(
         id=event.id,
         kind=event.kind,
         status=event.status,
         actor_role=event.actor_role,
-        courier_name=None if party in (Party.COURIER, Party.FORMER_COURIER) else courier_name,
+        courier_name=None if party in (Party.COURIER, Party.FORMER_COURIER) else event.courier_name,
         reason=event.reason,
         weight_kg=event.weight_tenths / 10 if event.weight_tenths else None,
         item_count=event.item_count,
