@@ -1,8 +1,8 @@
 import re
 import secrets
 
-# Without 0, O, 1, I and L, which are confused on a handwritten bag label.
-ORDER_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
+# Without 0, 1 and L, which are misread on a handwritten bag label, and without vowels, which would spell words.
+ORDER_CODE_ALPHABET = "23456789BCDFGHJKMNPQRSTVWXYZ"
 ORDER_CODE_PREFIX = "LP-"
 MIN_ORDER_CODE_LENGTH = 4
 MAX_DELIVERY_CODE_ATTEMPTS = 5
