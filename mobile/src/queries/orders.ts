@@ -34,17 +34,28 @@ export const ACTIVE_STATUSES: OrderStatus[] = [
   'out_for_delivery',
 ];
 
+export type StatusGroup = 'all' | 'active' | 'finished' | 'cancelled';
+
+export const STATUSES_BY_GROUP: Record<StatusGroup, OrderStatus[] | undefined> = {
+  all: undefined,
+  active: ACTIVE_STATUSES,
+  finished: ['delivered', 'completed'],
+  cancelled: ['cancelled', 'declined'],
+};
+
 /** Also matches the list of open jobs, whose item ids never equal an order id. */
 const ORDER_LIST_FILTERS: QueryFilters = {
   predicate: ({ queryKey }) => hasAnyTag(queryKey, ['orders', 'jobs']) && queryKey.includes('infinite'),
 };
 
 export function useOrders(filter: OrderFilter = {}) {
-  return useInfiniteQuery(
-    createCursorQueryOptions(listOrdersQueryKey({ query: filter }), ({ cursor, signal }) =>
+  return useInfiniteQuery({
+    ...createCursorQueryOptions(listOrdersQueryKey({ query: filter }), ({ cursor, signal }) =>
       listOrders({ query: { ...filter, cursor }, signal }),
     ),
-  );
+    // Each search text has its own key, which must stay out of the persisted cache.
+    ...(filter.query !== undefined && { gcTime: 0 }),
+  });
 }
 
 function compareNewestFirst(first: OrderSummary, second: OrderSummary): number {

@@ -2,12 +2,10 @@ import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tans
 
 import { listPeople, type Role, type UserStatus } from '../services/api/generated';
 import {
-  approveApplicationMutation,
   getPersonOptions,
   issueResetCodeMutation,
   listPeopleQueryKey,
   reinstateUserMutation,
-  rejectApplicationMutation,
   suspendUserMutation,
 } from '../services/api/generated/@tanstack/react-query.gen';
 import { createCursorQueryOptions } from './cursorQuery';
@@ -30,14 +28,6 @@ export function usePeople(filter: PeopleFilter) {
 
 export function usePerson(userId: string) {
   return useQuery({ ...getPersonOptions({ path: { id: userId } }), gcTime: 0 });
-}
-
-export function useApproveApplication() {
-  return useMutation({ ...approveApplicationMutation(), ...ACTION_OPTIONS });
-}
-
-export function useRejectApplication() {
-  return useMutation({ ...rejectApplicationMutation(), ...ACTION_OPTIONS });
 }
 
 export function useSuspendUser() {

@@ -67,14 +67,14 @@ export function NewPasswordField<Values extends FieldValues>({
 }: AccountFieldProps<Values> & { isOptional?: boolean }) {
   const { t } = useTranslation();
   const lengthRule = t('auth.passwordRule', { length: MIN_PASSWORD_LENGTH });
-  const validate = (password: string) =>
+  const validateLength = (password: string) =>
     password.length >= MIN_PASSWORD_LENGTH || (isOptional && password === '') || lengthRule;
   return (
     <FormTextField
       label={t('auth.newPassword')}
       icon="lock-closed-outline"
       hint={isOptional ? t('auth.passwordOptional') : lengthRule}
-      rules={{ validate }}
+      rules={{ validate: validateLength }}
       autoComplete="new-password"
       returnKeyType="go"
       isPassword

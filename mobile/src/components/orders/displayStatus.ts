@@ -12,3 +12,8 @@ export function getDisplayStatus({ status, closeReason }: StatusFields): Display
 export function hasEndedUnpaid({ closeReason, payment: { state } }: OrderSummary): boolean {
   return closeReason !== null && state !== 'paid' && state !== 'refunded';
 }
+
+/** The server opens chat, complaints and problem reports together, when the partner accepts. */
+export function hasChat({ allowedActions }: OrderSummary): boolean {
+  return allowedActions.includes('complain') || allowedActions.includes('report_problem');
+}

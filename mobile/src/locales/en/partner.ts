@@ -26,7 +26,7 @@ export const partner = {
     emptyMessage: 'A new order appears here and rings until you answer. You have 15 minutes for each.',
     openBoard: 'Open the board',
     pausedTitle: 'Orders are paused',
-    pausedMessage: 'Customers nearby can see your laundry but cannot book it.',
+    pausedMessage: 'Customers nearby can see your shop but cannot book it.',
     resume: 'Start taking orders',
   },
   decline: {
@@ -76,10 +76,8 @@ export const partner = {
   history: {
     title: 'Order history',
     search: 'Order code or customer name',
-    filter: 'Status',
-    filters: { all: 'All', active: 'In progress', finished: 'Finished', cancelled: 'Cancelled' },
     emptyTitle: 'No orders here yet',
-    emptyMessage: 'Every order of your laundry is kept here.',
+    emptyMessage: 'All of your shop’s orders are kept here.',
     noMatchTitle: 'No matching order',
     noMatchMessage: 'Check the code on the bag, or try the customer’s first name.',
   },

@@ -24,7 +24,6 @@ export const people = {
   rejectionNote: 'Rejected, waiting for changes',
   suspensionNote: 'Reason for the suspension',
   approve: {
-    action: 'Approve',
     title: 'Approve {{name}}?',
     message: 'They can start taking orders at once.',
     note: 'Note for the team (optional)',
@@ -32,7 +31,6 @@ export const people = {
     done: 'Application approved',
   },
   reject: {
-    action: 'Reject',
     title: 'Reject this application?',
     message: '{{name}} reads your reason and can apply again.',
     incomplete: 'Some of your details are missing',

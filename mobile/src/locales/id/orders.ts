@@ -26,7 +26,7 @@ export const orders: typeof english = {
     customer_cancelled: 'Pelanggan membatalkan pesanan ini.',
     partner_cancelled: 'Laundry membatalkan pesanan ini.',
     courier_cancelled: 'Kurir sudah menunggu, tetapi penjemputan tidak bisa diselesaikan.',
-    operator_cancelled: 'Tim Lipat membatalkan pesanan ini.',
+    operator_cancelled: 'Tim bantuan Lipat membatalkan pesanan ini.',
     no_courier: 'Tidak ada kurir yang bisa menjemput.',
     returned_unpaid: 'Cucian dikembalikan karena pesanan belum dibayar.',
     returned_unwashed: 'Cucian dikembalikan tanpa dicuci.',
@@ -39,7 +39,7 @@ export const orders: typeof english = {
     pending: 'Menunggu pembayaran',
     paid: 'Lunas',
     failed: 'Pembayaran gagal',
-    refunded: 'Dana kembali',
+    refunded: 'Dana dikembalikan',
   },
   price: {
     minimum: 'Minimal dihitung {{minimum}}',
@@ -104,9 +104,9 @@ export const orders: typeof english = {
     closed: 'Ditutup',
   },
   list: {
-    title: 'Pesananku',
+    title: 'Pesanan saya',
     filterLabel: 'Saring pesanan',
-    filters: { all: 'Semua', active: 'Diproses', done: 'Selesai', cancelled: 'Batal' },
+    filters: { all: 'Semua', active: 'Diproses', finished: 'Selesai', cancelled: 'Batal' },
     bookPickup: 'Pesan penjemputan',
     rate: 'Beri nilai',
     empty: {
@@ -115,7 +115,7 @@ export const orders: typeof english = {
         title: 'Tidak ada yang sedang diproses',
         message: 'Cucian menumpuk? Pesan penjemputan dan pantau prosesnya di sini.',
       },
-      done: {
+      finished: {
         title: 'Belum ada pesanan selesai',
         message: 'Pesanan yang sudah sampai tersimpan di sini beserta struknya.',
       },
@@ -208,7 +208,7 @@ export const orders: typeof english = {
     problemHint: 'Ada yang rusak atau hilang? Tim kami siap membantu.',
     submit: 'Kirim penilaian',
     thanksTitle: 'Terima kasih atas penilaianmu',
-    thanksMessage: 'Penilaianmu membantu tetangga memilih laundry.',
+    thanksMessage: 'Penilaianmu membantu pelanggan lain memilih laundry.',
     unavailableTitle: 'Belum bisa dinilai',
     unavailableMessage: 'Pesanan bisa dinilai setelah cucian sampai.',
   },

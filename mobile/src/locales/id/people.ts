@@ -26,7 +26,6 @@ export const people: typeof english = {
   rejectionNote: 'Ditolak, menunggu perbaikan',
   suspensionNote: 'Alasan penangguhan',
   approve: {
-    action: 'Setujui',
     title: 'Setujui {{name}}?',
     message: 'Ia bisa langsung menerima pesanan.',
     note: 'Catatan untuk tim (opsional)',
@@ -34,7 +33,6 @@ export const people: typeof english = {
     done: 'Pendaftaran disetujui',
   },
   reject: {
-    action: 'Tolak',
     title: 'Tolak pendaftaran ini?',
     message: '{{name}} akan membaca alasanmu dan bisa mengirim ulang.',
     incomplete: 'Datamu belum lengkap',

@@ -8,7 +8,7 @@ import { getApiError } from '../../../services/api/errors';
 import type { OrderSummary, PartnerResponse, QuoteRequest } from '../../../services/api/generated';
 import { getInitialLoad, type Load } from './load';
 
-export type OrderFormValues = { serviceId: string; slotStart: string; load: Load; insured: boolean; notes: string };
+type OrderFormValues = { serviceId: string; slotStart: string; load: Load; insured: boolean; notes: string };
 
 /** What the previous screen has already determined. */
 export type OrderPrefill = { serviceId?: string; sourceOrder?: OrderSummary } & Partial<Load>;

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Card, Column, ListRow, Row, Text } from '../../../components';
 import { CallButton } from '../../../components/chat/CallButton';
 import { ChatButton } from '../../../components/chat/ChatButton';
+import { hasChat } from '../../../components/orders/displayStatus';
 import { joinDetails } from '../../../components/orders/useOrderText';
 import type { OrderCourier, OrderSummary } from '../../../services/api/generated';
-import { hasChat } from './actionLayout';
-import { getFirstName } from './useOrderPhase';
+import { getFirstName } from '../../../utils/getFirstName';
 
 const NO_BREAK_SPACE = '\u00A0';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, ListRow, ServiceTile } from '../../../components';
 import { joinDetails, useOrderText } from '../../../components/orders/useOrderText';
 import { getPageItems } from '../../../queries/cursorQuery';
-import { ACTIVE_STATUSES, useOrders } from '../../../queries/orders';
+import { ACTIVE_STATUSES, STATUSES_BY_GROUP, useOrders } from '../../../queries/orders';
 import type { OrderSummary } from '../../../services/api/generated';
 import { ActiveOrderCard } from './ActiveOrderCard';
 import { useNavigationActions } from './useNavigationActions';
@@ -37,7 +37,7 @@ export function HomeOrders() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const activeOrders = getPageItems(useOrders({ status: ACTIVE_STATUSES }).data).sort(compareByUrgency);
-  const finishedOrders = getPageItems(useOrders({ status: ['delivered', 'completed'], limit: 5 }).data);
+  const finishedOrders = getPageItems(useOrders({ status: STATUSES_BY_GROUP.finished, limit: 5 }).data);
   const lastDeliveredOrder = finishedOrders.find(({ deliveredAt }) => deliveredAt !== null);
   if (activeOrders.length === 0 && !lastDeliveredOrder) return null;
 

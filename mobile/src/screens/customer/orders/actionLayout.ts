@@ -1,12 +1,8 @@
+import { hasChat } from '../../../components/orders/displayStatus';
 import type { CloseReason, OrderSummary } from '../../../services/api/generated';
 
 const MAX_SECONDARY_COUNT = 2;
 const PARTNER_CLOSE_REASONS: (CloseReason | null)[] = ['partner_declined', 'partner_timeout', 'partner_cancelled'];
-
-/** The server opens both chat and complaints when the partner accepts. */
-export function hasChat({ allowedActions }: OrderSummary): boolean {
-  return allowedActions.includes('complain');
-}
 
 function hasEnded({ deliveredAt, closeReason }: OrderSummary): boolean {
   return deliveredAt !== null || closeReason !== null;

@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OrderSummary } from '../../../services/api/generated';
 import { getServerTime } from '../../../services/serverClock';
+import { getFirstName } from '../../../utils/getFirstName';
 import { getOrderPhase, type OrderPhase } from './phases';
-
-export function getFirstName(fullName: string): string {
-  return fullName.replace(/\s.*/, '');
-}
 
 export function useOrderPhase(order: OrderSummary): { phase: OrderPhase; title: string; message: string } {
   const { t } = useTranslation();

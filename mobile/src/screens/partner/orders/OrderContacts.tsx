@@ -3,20 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Card, ListRow, Row } from '../../../components';
 import { CallButton } from '../../../components/chat/CallButton';
 import { ChatButton } from '../../../components/chat/ChatButton';
+import { hasChat } from '../../../components/orders/displayStatus';
 import { joinDetails } from '../../../components/orders/useOrderText';
 import type { OrderSummary } from '../../../services/api/generated';
 
-export function OrderContacts({ order: { id, customer, courier, address, allowedActions } }: { order: OrderSummary }) {
+export function OrderContacts({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();
-  // Chat and problem reports both open when the order is accepted.
-  const hasChat = allowedActions.includes('report_problem');
+  const { id, customer, courier, address } = order;
   return (
     <Card isDivided>
       <ListRow
         leading={<Avatar name={customer.name} photoUrl={customer.photoUrl} />}
         title={customer.name}
         subtitle={joinDetails(t('common.roles.customer'), address.district)}
-        trailing={hasChat && <ChatButton orderId={id} recipientId={customer.id} recipientName={customer.name} />}
+        trailing={hasChat(order) && <ChatButton orderId={id} recipientId={customer.id} recipientName={customer.name} />}
       />
       {courier && (
         <ListRow

@@ -1,30 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipGroup, EmptyState, PagedList, Screen, SearchField, StackHeader } from '../../../components';
+import { EmptyState, PagedList, Screen, SearchField, StackHeader } from '../../../components';
 import { OrderCard } from '../../../components/orders/OrderCard';
+import { StatusFilter } from '../../../components/orders/StatusFilter';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import type { ScreenProps } from '../../../navigation/types';
-import { ACTIVE_STATUSES, useOrders } from '../../../queries/orders';
-import type { OrderStatus } from '../../../services/api/generated';
-
-const FILTERS = ['all', 'active', 'finished', 'cancelled'] as const;
-
-type Filter = (typeof FILTERS)[number];
-
-const STATUSES_BY_FILTER: Record<Filter, OrderStatus[] | undefined> = {
-  all: undefined,
-  active: ACTIVE_STATUSES,
-  finished: ['delivered', 'completed'],
-  cancelled: ['cancelled', 'declined'],
-};
+import { STATUSES_BY_GROUP, type StatusGroup, useOrders } from '../../../queries/orders';
 
 export function OrderHistoryScreen({ navigation }: ScreenProps<'OrderHistory'>) {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState<Filter>('all');
+  const [filter, setFilter] = useState<StatusGroup>('all');
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim()) || undefined;
-  const options = FILTERS.map((value) => ({ value, label: t(`partner.history.filters.${value}`) }));
   const emptyKind = query ? 'noMatch' : 'empty';
 
   return (
@@ -36,8 +24,8 @@ export function OrderHistoryScreen({ navigation }: ScreenProps<'OrderHistory'>) 
       }
     >
       <PagedList
-        query={useOrders({ status: STATUSES_BY_FILTER[filter], query })}
-        header={<ChipGroup label={t('partner.history.filter')} options={options} value={filter} onChange={setFilter} />}
+        query={useOrders({ status: STATUSES_BY_GROUP[filter], query })}
+        header={<StatusFilter value={filter} onChange={setFilter} />}
         empty={
           <EmptyState
             illustration={query ? 'search' : 'orders'}
