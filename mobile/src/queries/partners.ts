@@ -24,6 +24,8 @@ export function useOffers(query: ListOffersData['query'], excludedPartnerId: str
     ...createCursorQueryOptions(listOffersQueryKey({ query }), ({ cursor, signal }) =>
       listOffers({ query: { ...query, cursor }, signal }),
     ),
+    // Each load and sort order has its own key, which would displace orders from the persisted cache.
+    gcTime: 0,
     placeholderData: (previousData) => (getPageItems(previousData)[0]?.kind === query.kind ? previousData : undefined),
     select: (data) => ({
       ...data,

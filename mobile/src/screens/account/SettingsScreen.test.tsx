@@ -54,3 +54,12 @@ test('signing out works offline', async () => {
 
   expect(useSessionStore.getState().token).toBeNull();
 });
+
+test('the sound cannot be changed offline', async () => {
+  await renderScreen(SettingsScreen);
+
+  await setOnline(false);
+
+  expect(screen.getByRole('radio', { name: /Chime/ })).toBeDisabled();
+  expect(screen.getByText('Available when you are back online')).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, Column, Footnote, RadioRow, SectionLabel, type IconName } from '../../components';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNotificationSound } from '../../hooks/useNotificationSound';
 import { useUpdateMe } from '../../queries/account';
 import { useCurrentUser } from '../../queries/session';
@@ -16,6 +17,7 @@ const OPTIONS: { sound: NotificationSound; icon: IconName }[] = [
 export function SoundSetting() {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const isOnline = useIsOnline();
   const updateMe = useUpdateMe();
   const playSound = useNotificationSound();
   const selectedSound = updateMe.isPending ? updateMe.variables.notifSound : user.notifSound;
@@ -37,11 +39,15 @@ export function SoundSetting() {
               tone={sound === selectedSound ? 'warning' : 'neutral'}
               title={t(`account.settings.sounds.${sound}`)}
               isSelected={sound === selectedSound}
+              isDisabled={!isOnline}
               onPress={() => selectSound(sound)}
             />
           ))}
         </Column>
-        <Footnote icon="volume-medium-outline" message={t('account.settings.soundHint')} />
+        <Footnote
+          icon="volume-medium-outline"
+          message={t(isOnline ? 'account.settings.soundHint' : 'common.offline.actionUnavailable')}
+        />
       </Card>
     </>
   );

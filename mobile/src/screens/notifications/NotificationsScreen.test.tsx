@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { buildUser, fakeApi, renderScreen } from '../../../test';
+import { buildUser, fakeApi, renderScreen, setOnline } from '../../../test';
 import { buildNotification } from '../../../test/factories/notifications';
 import { NotificationsScreen } from './NotificationsScreen';
 
@@ -55,5 +55,13 @@ describe('with two unread notifications', () => {
     await userEvent.press(await screen.findByRole('button', { name: 'Mark all as read' }));
 
     await waitFor(() => expect(screen.queryAllByLabelText(/^Unread/)).toHaveLength(0));
+  });
+
+  test('"Mark all as read" is disabled offline', async () => {
+    await screen.findByRole('button', { name: 'Mark all as read' });
+
+    await setOnline(false);
+
+    expect(screen.getByRole('button', { name: 'Mark all as read' })).toBeDisabled();
   });
 });

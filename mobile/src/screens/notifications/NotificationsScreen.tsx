@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, IconButton, PagedList, Screen, StackHeader } from '../../components';
 import { useOpenNotification } from '../../components/notifications/useOpenNotification';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/types';
 import { useMarkAllNotificationsRead, useNotifications, useUnreadNotificationCount } from '../../queries/notifications';
 import { useCurrentUser } from '../../queries/session';
@@ -11,6 +12,7 @@ import { NotificationRow } from './NotificationRow';
 function NotificationsHeader() {
   const { t } = useTranslation();
   const unreadCount = useUnreadNotificationCount();
+  const isOnline = useIsOnline();
   const markAllRead = useMarkAllNotificationsRead();
   if (unreadCount === 0) return <StackHeader title={t('notifications.title')} />;
   return (
@@ -22,7 +24,7 @@ function NotificationsHeader() {
           variant="header"
           icon="checkmark-done"
           label={t('notifications.markAllRead')}
-          isDisabled={markAllRead.isPending}
+          isDisabled={markAllRead.isPending || !isOnline}
           onPress={markAllRead.mutate}
         />
       }

@@ -28,6 +28,7 @@ export function GarmentCountSheet({ order, onClose }: { order: OrderSummary; onC
       message={t('partner.garments.message')}
       confirmLabel={t('common.save')}
       hasCancelButton={false}
+      hasUnsavedInput={form.formState.isDirty}
       onConfirm={submitForm}
       onClose={onClose}
       isPending={isPending}

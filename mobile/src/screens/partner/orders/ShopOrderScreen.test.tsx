@@ -2,6 +2,9 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildUser, fakeApi, fakeDevice, renderScreen } from '../../../../test';
 import { buildOrderInStatus } from '../../../../test/factories/orders';
+import { Button } from '../../../components';
+import type { ScreenProps } from '../../../navigation/types';
+import { storeOrder } from '../../../queries/orders';
 import type { OrderResponse } from '../../../services/api/generated';
 import { ShopOrderScreen } from './ShopOrderScreen';
 
@@ -58,4 +61,28 @@ test('opens the problem report for the order', async () => {
   await userEvent.press(await screen.findByRole('button', { name: /Report a problem/ }));
 
   expect(getCurrentRoute()).toMatchObject({ name: 'ReportProblem', params: { orderId: 'order-1' } });
+});
+
+test('an open cancellation sheet does not carry over to another order', async () => {
+  function ScreenWithLink(props: ScreenProps<'OrderDetail'>) {
+    return (
+      <>
+        <ShopOrderScreen {...props} />
+        <Button label="Open link" onPress={() => props.navigation.setParams({ orderId: 'order-2' })} />
+      </>
+    );
+  }
+  const otherOrder = buildOrderInStatus('accepted', { id: 'order-2', code: 'LP-9X2M' });
+  fakeApi.state.orders = [buildOrderInStatus('accepted'), otherOrder];
+  await renderScreen(ScreenWithLink, {
+    user: buildUser({ role: 'partner' }),
+    params: { orderId: 'order-1' },
+    beforeRender: () => storeOrder(otherOrder),
+  });
+  await userEvent.press(await screen.findByRole('button', { name: /Cancel this order/ }));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Open link' }));
+
+  expect(await screen.findByRole('heading', { name: 'LP-9X2M' })).toBeOnTheScreen();
+  expect(screen.queryByText('Cancel LP-9X2M?')).toBeNull();
 });

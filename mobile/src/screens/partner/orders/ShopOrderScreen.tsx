@@ -78,7 +78,10 @@ export function ShopOrderScreen({ route }: ScreenProps<'OrderDetail'>) {
         />
       }
     >
-      <QueryView query={query}>{(order) => <OrderContent order={order} onRefresh={query.refetch} />}</QueryView>
+      <QueryView query={query}>
+        {/* A notification can change `orderId` on the mounted route; the key discards the previous order's sheet state. */}
+        {(order) => <OrderContent key={order.id} order={order} onRefresh={query.refetch} />}
+      </QueryView>
     </Screen>
   );
 }
