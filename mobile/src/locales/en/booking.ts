@@ -39,7 +39,7 @@ export const booking = {
     deliveryFee: 'pickup + return',
     tooFar: 'This laundry is too far from your pickup address.',
     services: 'Services',
-    noServices: 'This laundry offers no service right now.',
+    noServices: 'This laundry has no services right now.',
     hours: 'Opening hours',
     noReviews: 'Book a pickup and be the first to rate this laundry.',
     book: 'Book a pickup',

@@ -15,7 +15,7 @@ export const faq = {
   damage: {
     question: 'What if something is damaged or lost?',
     answer:
-      'Open the order and file a complaint with photos. On an insured order you can make a claim within 3 days of delivery. Refunds and payouts go to your balance.',
+      'Open the order, choose “Report a problem” and add photos. On an insured order you can make a claim within 3 days of delivery. Refunds and payouts go to your balance.',
   },
   topup: {
     question: 'My bank transfer is not in my balance',
@@ -24,7 +24,7 @@ export const faq = {
   },
   acceptance: {
     question: 'How long do I have to accept an order?',
-    answer: '15 minutes. After that it is declined for you. Switch your shop to closed when you cannot take orders.',
+    answer: '15 minutes. After that it is declined for you. Turn off “Open for orders” when you cannot take any.',
   },
   partnerEarnings: {
     question: 'When do I get paid?',
@@ -32,7 +32,7 @@ export const faq = {
   },
   courierEarnings: {
     question: 'How much do I earn?',
-    answer: 'Each pickup or return earns half of the order’s delivery fee. It goes to your balance when you finish.',
+    answer: 'Each job earns half of the order’s pickup and return fee. It goes to your balance when you finish.',
   },
   absentCustomer: {
     question: 'What if the customer is not there?',

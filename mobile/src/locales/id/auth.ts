@@ -42,7 +42,7 @@ export const auth: typeof english = {
     roles: {
       customer: { title: 'Saya mau laundry', subtitle: 'Dijemput dan diantar kembali' },
       partner: { title: 'Saya punya usaha laundry', subtitle: 'Dapat pesanan dari sekitarmu' },
-      courier: { title: 'Saya mau jadi kurir', subtitle: 'Dapat upah tiap perjalanan' },
+      courier: { title: 'Saya mau jadi kurir', subtitle: 'Dibayar untuk tiap perjalanan' },
     },
     reviewNotice: 'Tim kami meninjau pendaftaranmu dulu. Sambil menunggu, kamu bisa melengkapi data.',
   },

@@ -2,9 +2,9 @@ import type { booking as english } from '../en/booking';
 
 export const booking: typeof english = {
   addAddress: 'Tambah alamat',
-  changeAddress: 'Ubah alamat',
+  changeAddress: 'Ganti alamat',
   home: {
-    pickupFrom: 'Jemput di',
+    pickupFrom: 'Jemput dari',
     greeting: 'Halo, {{name}}',
     chooseAddress: 'Pilih alamat',
     balance: 'Saldo',
@@ -15,7 +15,7 @@ export const booking: typeof english = {
   },
   noAddress: {
     title: 'Atur alamat jemputmu',
-    message: 'Beri tahu tempat menjemput cucianmu, lalu lihat harga laundry di sekitarmu.',
+    message: 'Tentukan di mana cucianmu dijemput, lalu lihat harga laundry di sekitarmu.',
   },
   noPartners: {
     title: 'Belum ada mitra di dekatmu',
@@ -37,7 +37,7 @@ export const booking: typeof english = {
     openUntil: 'Buka sampai {{time}}',
     opensAt: 'Buka lagi {{time}}',
     notTakingOrders: 'Tutup sementara',
-    byRoad: 'lewat jalan',
+    byRoad: 'jarak tempuh',
     deliveryFee: 'antar jemput',
     tooFar: 'Laundry ini terlalu jauh dari alamat jemputmu.',
     services: 'Layanan',
@@ -55,7 +55,7 @@ export const booking: typeof english = {
     express: 'Ekspres',
     calculation: '{{unitPrice}} + antar jemput {{deliveryFee}}',
     pickup: 'Dijemput mulai',
-    ready: 'Selesai',
+    ready: 'Siap',
     detailsKept: '{{name}} tidak bisa menerima pesananmu. Pilih laundry lain, rinciannya kami isikan lagi.',
     emptyTitle: 'Belum ada laundry untuk ini',
     emptyMessage: 'Belum ada laundry di dekat alamat ini yang menerima layanan ini. Coba layanan atau alamat lain.',
@@ -72,7 +72,7 @@ export const booking: typeof english = {
   form: {
     title: 'Pesanan baru',
     chooseService: 'Pilih layanan',
-    changeService: 'Ubah layanan',
+    changeService: 'Ganti layanan',
     serviceWithdrawn: 'Layanan ini sudah tidak tersedia. Pilih layanan lain.',
     minimum: 'min. {{quantity}}',
     closedNow: '{{name}} sedang tutup dan mungkin tidak sempat menjawab. Kamu tetap bisa memesan untuk nanti.',
@@ -120,11 +120,11 @@ export const booking: typeof english = {
     message: 'Pesananmu sudah dikirim ke {{name}}. Belum ada yang perlu dibayar.',
     header: 'Pesananmu',
     nextSteps: 'Selanjutnya',
-    answerTitle: 'Laundry menerima',
+    answerTitle: 'Menunggu jawaban',
     answerMessage: 'Kamu langsung kami kabari.',
     weighMessage: 'Kamu melihat harga akhir sebelum membayar.',
     returnTitle: 'Cucian kembali bersih',
-    returnMessage: 'Selesai {{duration}} setelah tiba di laundry.',
+    returnMessage: 'Siap {{duration}} setelah tiba di laundry.',
     track: 'Lacak',
     backHome: 'Ke Beranda',
   },

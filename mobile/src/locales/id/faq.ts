@@ -4,7 +4,7 @@ export const faq: typeof english = {
   price: {
     question: 'Bagaimana harganya dihitung?',
     answer:
-      'Kurir menimbang cucian di rumahmu. Kamu membayar tarif laundry untuk minimal {{minWeight}}, ditambah antar-jemput mulai {{baseFee}}. Kalau selisihnya lebih dari {{approvalPercent}}% dari perkiraan, kami minta persetujuanmu dulu.',
+      'Kurir menimbang cucian di rumahmu. Kamu membayar tarif laundry untuk minimal {{minWeight}}, ditambah antar jemput mulai {{baseFee}}. Kalau selisihnya lebih dari {{approvalPercent}}% dari perkiraan, kami minta persetujuanmu dulu.',
   },
   payment: {
     question: 'Kapan saya bayar?',
@@ -27,16 +27,15 @@ export const faq: typeof english = {
   acceptance: {
     question: 'Berapa lama waktu untuk menerima pesanan?',
     answer:
-      '15 menit. Setelah itu pesanan ditolak otomatis. Tutup tokomu di aplikasi kalau sedang tidak bisa menerima.',
+      '15 menit. Setelah itu pesanan ditolak otomatis. Matikan “Terima pesanan” kalau sedang tidak bisa melayani.',
   },
   partnerEarnings: {
     question: 'Kapan saya dibayar?',
     answer: 'Seluruh harga layananmu masuk ke saldo saat pesanan sampai ke pelanggan.',
   },
   courierEarnings: {
-    question: 'Berapa upah saya?',
-    answer:
-      'Tiap penjemputan atau pengantaran dibayar setengah ongkos kirim pesanan, dan masuk ke saldo begitu selesai.',
+    question: 'Berapa pendapatan saya?',
+    answer: 'Tiap penjemputan atau pengantaran dibayar setengah biaya antar jemput, dan masuk ke saldo begitu selesai.',
   },
   absentCustomer: {
     question: 'Bagaimana kalau pelanggan tidak ada?',
@@ -50,7 +49,7 @@ export const faq: typeof english = {
   withdrawal: {
     question: 'Bagaimana cara menarik saldo?',
     answer:
-      'Buka saldomu, pilih Tarik, lalu isi rekening bank. Dananya kami tahan dan kamu dikabari setelah ditransfer.',
+      'Buka saldomu, pilih “Tarik saldo”, lalu isi rekening bank. Dananya kami tahan dan kamu dikabari setelah ditransfer.',
   },
   resetCode: {
     question: 'Pengguna tanpa email lupa kata sandi',

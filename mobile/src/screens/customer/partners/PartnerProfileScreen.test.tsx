@@ -45,7 +45,7 @@ test('a service opens the order form for that service', async () => {
 
 test.each([
   [{ isOpen: false }, 'This laundry is not taking orders right now.'],
-  [{ services: [] }, 'This laundry offers no service right now.'],
+  [{ services: [] }, 'This laundry has no services right now.'],
   [{ distanceKm: null, deliveryFee: null }, 'This laundry is too far from your pickup address.'],
 ])('disables booking with the reason for %j', async (overrides, expectedReason) => {
   fakeApi.state.partner = buildPartner(overrides);
