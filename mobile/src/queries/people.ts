@@ -9,12 +9,9 @@ import {
   suspendUserMutation,
 } from '../services/api/generated/@tanstack/react-query.gen';
 import { createCursorQueryOptions } from './cursorQuery';
-import { invalidateTags } from './queryClient';
+import { OPERATOR_ACTION_OPTIONS } from './queue';
 
 export type PeopleFilter = { query?: string; role?: Role; status?: UserStatus };
-
-// A refusal usually means that another operator acted first, so it refetches too.
-const ACTION_OPTIONS = { onSettled: () => invalidateTags('people', 'queue'), meta: { skipErrorToast: true } };
 
 export function usePeople(filter: PeopleFilter) {
   return useInfiniteQuery({
@@ -31,13 +28,13 @@ export function usePerson(userId: string) {
 }
 
 export function useSuspendUser() {
-  return useMutation({ ...suspendUserMutation(), ...ACTION_OPTIONS });
+  return useMutation({ ...suspendUserMutation(), ...OPERATOR_ACTION_OPTIONS });
 }
 
 export function useReinstateUser() {
-  return useMutation({ ...reinstateUserMutation(), ...ACTION_OPTIONS });
+  return useMutation({ ...reinstateUserMutation(), ...OPERATOR_ACTION_OPTIONS });
 }
 
 export function useIssueResetCode() {
-  return useMutation({ ...issueResetCodeMutation(), ...ACTION_OPTIONS });
+  return useMutation({ ...issueResetCodeMutation(), ...OPERATOR_ACTION_OPTIONS });
 }

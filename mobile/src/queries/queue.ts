@@ -39,7 +39,10 @@ const DECISION_REQUESTS = {
 export type DecisionName = keyof typeof DECISION_REQUESTS;
 
 // A refusal usually means that another operator acted first, so it refetches too.
-const ACTION_OPTIONS = { onSettled: () => invalidateTags('queue', 'people'), meta: { skipErrorToast: true } };
+export const OPERATOR_ACTION_OPTIONS = {
+  onSettled: () => invalidateTags('queue', 'people'),
+  meta: { skipErrorToast: true },
+};
 
 export function useQueue(kind: QueueKind | undefined) {
   return useInfiniteQuery(
@@ -74,7 +77,7 @@ export function useDecision(name: DecisionName, subjectId: string) {
     async mutationFn(note: string) {
       await DECISION_REQUESTS[name]({ path: { id: subjectId }, body: { note } });
     },
-    ...ACTION_OPTIONS,
+    ...OPERATOR_ACTION_OPTIONS,
   });
 }
 
@@ -83,13 +86,13 @@ export function useCase(id: string) {
 }
 
 export function useOpenCase() {
-  return useMutation({ ...openCaseMutation(), ...ACTION_OPTIONS });
+  return useMutation({ ...openCaseMutation(), ...OPERATOR_ACTION_OPTIONS });
 }
 
 export function useApproveCase() {
-  return useMutation({ ...approveCaseMutation(), ...ACTION_OPTIONS });
+  return useMutation({ ...approveCaseMutation(), ...OPERATOR_ACTION_OPTIONS });
 }
 
 export function useRejectCase() {
-  return useMutation({ ...rejectCaseMutation(), ...ACTION_OPTIONS });
+  return useMutation({ ...rejectCaseMutation(), ...OPERATOR_ACTION_OPTIONS });
 }

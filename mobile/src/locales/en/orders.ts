@@ -65,6 +65,7 @@ export const orders = {
     notInsured: '{{total}} · not insured',
     estimate: 'You estimated {{quantity}}',
   },
+  garments: { atPickup: 'Counted at pickup', atShop: 'Counted at the laundry', notCounted: 'Not counted' },
   timeline: {
     title: 'Order timeline',
     photo: 'View the photo taken at {{time}}',

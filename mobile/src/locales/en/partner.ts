@@ -92,9 +92,6 @@ export const partner = {
     reportProblem: 'Report a problem',
   },
   garments: {
-    atPickup: 'Counted at pickup',
-    atShop: 'Counted by you',
-    notCounted: 'Not counted',
     count: 'Count pieces',
     recount: 'Count again',
     label: 'Number of pieces',

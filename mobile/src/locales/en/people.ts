@@ -32,7 +32,7 @@ export const people = {
   },
   reject: {
     title: 'Reject this application?',
-    message: '{{name}} reads your reason and can apply again.',
+    message: '{{name}} will see your reason and can apply again.',
     incomplete: 'Some of your details are missing',
     unreachable: 'We could not reach you by phone',
     confirm: 'Reject application',
@@ -42,7 +42,7 @@ export const people = {
     action: 'Suspend account',
     title: 'Suspend {{name}}?',
     message:
-      'They read your reason and can only see their history and withdraw. Their unfinished orders go to other couriers or to the queue.',
+      'They will see your reason and can only view their history and withdraw. Their unfinished orders go to other couriers or to the queue.',
     confirm: 'Suspend',
     done: 'Account suspended',
   },

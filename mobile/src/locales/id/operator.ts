@@ -7,7 +7,7 @@ export const operator: typeof english = {
   approve: 'Setujui',
   reject: 'Tolak',
   queue: {
-    filter: 'Jenis tugas',
+    filter: 'Jenis antrean',
     filters: {
       topup: 'Isi saldo',
       claim: 'Klaim',
@@ -27,7 +27,7 @@ export const operator: typeof english = {
     review: { claim: 'Tinjau klaim', complaint: 'Tinjau komplain', problem_report: 'Tinjau laporan' },
     openOrder: 'Buka pesanan',
     emptyTitle: 'Semua beres',
-    emptyMessage: 'Tidak ada yang menunggu. Tugas baru akan muncul sendiri di sini.',
+    emptyMessage: 'Tidak ada yang menunggu. Yang baru masuk langsung muncul di sini.',
   },
   overdueReasons: {
     pickup_unassigned: 'Belum ada kurir jemput',
@@ -65,7 +65,7 @@ export const operator: typeof english = {
       done: 'Isi saldo ditolak',
     },
     creditLateTopup: {
-      title: 'Masukkan {{amount}}?',
+      title: 'Masukkan {{amount}} ke saldo?',
       message: 'Pastikan {{reference}} ada di mutasi {{bank}}. {{name}} menerimanya sebagai isi saldo baru.',
       note: 'Catatan (opsional)',
       confirm: 'Masukkan ke saldo',
@@ -105,7 +105,7 @@ export const operator: typeof english = {
     approve: { claim: 'Setujui', complaint: 'Selesaikan', problem_report: 'Selesaikan' },
     confirmApproval: { claim: 'Setujui klaim', complaint: 'Selesaikan komplain', problem_report: 'Selesaikan laporan' },
     approved: { claim: 'Klaim disetujui', complaint: 'Komplain diselesaikan', problem_report: 'Laporan diselesaikan' },
-    optionalRefund: 'Dana kembali (opsional)',
+    optionalRefund: 'Pengembalian (opsional)',
     rejectTitle: 'Tolak kasus ini?',
     rejectMessage: '{{name}} akan membaca alasanmu. Tidak ada dana yang dibayarkan.',
     confirmRejection: 'Tolak kasus',
@@ -121,9 +121,6 @@ export const operator: typeof english = {
     weighing: 'Berat dan jumlah potong',
     payment: 'Pembayaran',
     timeline: 'Riwayat pesanan',
-    pickupCount: 'Dihitung saat dijemput',
-    shopCount: 'Dihitung di laundry',
-    notCounted: 'Tidak dihitung',
     countMismatch: 'Kedua hitungan berbeda.',
     cases: 'Kasus di pesanan ini',
     otherCases: 'Kasus lain di pesanan ini',
@@ -138,8 +135,6 @@ export const operator: typeof english = {
   },
   search: {
     label: 'Kode, no. HP, referensi',
-    filter: 'Status',
-    filters: { all: 'Semua', active: 'Berjalan', finished: 'Selesai', ended: 'Batal' },
     transfers: 'Isi saldo dan penarikan',
     moreTransfers: 'Tampilkan lagi',
     emptyTitle: 'Pesanan tidak ditemukan',
@@ -181,9 +176,9 @@ export const operator: typeof english = {
     },
     review: {
       title: 'Ulasan',
-      hidden: 'Disembunyikan {{time}}. Tidak dihitung dalam rating.',
+      hidden: 'Disembunyikan {{time}}. Tidak dihitung dalam penilaian.',
       action: 'Sembunyikan ulasan',
-      message: 'Ulasan ini hilang selamanya dari profil dan rating toko.',
+      message: 'Ulasan ini hilang selamanya dari profil dan penilaian toko.',
       abusive: 'Bahasanya kasar',
       personalData: 'Memuat data pribadi',
       confirm: 'Ya, sembunyikan',

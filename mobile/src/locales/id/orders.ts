@@ -67,6 +67,7 @@ export const orders: typeof english = {
     notInsured: '{{total}} · tanpa asuransi',
     estimate: 'Perkiraanmu {{quantity}}',
   },
+  garments: { atPickup: 'Hitungan kurir', atShop: 'Hitungan laundry', notCounted: 'Belum dihitung' },
   timeline: {
     title: 'Riwayat pesanan',
     photo: 'Lihat foto pukul {{time}}',

@@ -94,9 +94,6 @@ export const partner: typeof english = {
     reportProblem: 'Laporkan masalah',
   },
   garments: {
-    atPickup: 'Hitungan kurir',
-    atShop: 'Hitunganmu',
-    notCounted: 'Belum dihitung',
     count: 'Hitung cucian',
     recount: 'Hitung ulang',
     label: 'Jumlah potong',

@@ -53,7 +53,7 @@ export const people: typeof english = {
     title: 'Aktifkan kembali {{name}}?',
     message: 'Ia bisa langsung memakai Lipat lagi.',
     confirm: 'Aktifkan',
-    done: 'Akun aktif kembali',
+    done: 'Akun diaktifkan kembali',
   },
   resetCode: {
     action: 'Buat kode reset',

@@ -4,7 +4,7 @@ import { Button, ButtonRow, Footer, ReasonSheet } from '../../../components';
 import { useApproveCase, useRejectCase } from '../../../queries/queue';
 import type { CaseResponse } from '../../../services/api/generated';
 import { CreditSheet } from '../CreditSheet';
-import { useActionSheet } from '../people/useActionSheet';
+import { useActionSheet } from '../useActionSheet';
 
 /** The sheets outlive the buttons, so that they can report a decision that another operator made first. */
 export function CaseActions({ complaint: { id, kind, author, maxAmount, decidedAt } }: { complaint: CaseResponse }) {

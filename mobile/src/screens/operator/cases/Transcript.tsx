@@ -7,6 +7,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { getPageItems } from '../../../queries/cursorQuery';
 import { useTranscript } from '../../../queries/operatorOrders';
 import type { TranscriptMessage } from '../../../services/api/generated';
+import { NextPageButton } from '../NextPageButton';
 
 function MessageRow({ message }: { message: TranscriptMessage }) {
   const { t } = useTranslation();
@@ -41,15 +42,7 @@ function Messages({ orderId }: { orderId: string }) {
           {messages.map((message) => (
             <MessageRow key={message.id} message={message} />
           ))}
-          {query.hasNextPage && (
-            <Button
-              variant="link"
-              size="small"
-              label={t('operator.transcript.more')}
-              onPress={query.fetchNextPage}
-              isPending={query.isFetchingNextPage}
-            />
-          )}
+          {query.hasNextPage && <NextPageButton label={t('operator.transcript.more')} query={query} />}
         </Card>
       )}
     </QueryView>

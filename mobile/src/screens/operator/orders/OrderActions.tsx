@@ -7,7 +7,7 @@ import { useCloseOrder, useRefundOrder } from '../../../queries/operatorOrders';
 import { useCancelOrder } from '../../../queries/orderActions';
 import type { CloseRequest, OrderSummary } from '../../../services/api/generated';
 import { CreditSheet } from '../CreditSheet';
-import { useActionSheet } from '../people/useActionSheet';
+import { useActionSheet } from '../useActionSheet';
 
 const CLOSE_REASONS = ['returned_unwashed', 'returned_unpaid', 'lost'] as const;
 

@@ -5,7 +5,7 @@ import { ReviewRow } from '../../../components/partners/ReviewRow';
 import { useFormat } from '../../../hooks/useFormat';
 import { useHideReview } from '../../../queries/operatorOrders';
 import type { OrderReview, OrderSummary } from '../../../services/api/generated';
-import { useActionSheet } from '../people/useActionSheet';
+import { useActionSheet } from '../useActionSheet';
 
 export function ReviewSection({ order, review }: { order: OrderSummary; review: OrderReview }) {
   const { t } = useTranslation();

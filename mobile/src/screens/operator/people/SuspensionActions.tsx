@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, ReasonSheet } from '../../../components';
 import { useReinstateUser, useSuspendUser } from '../../../queries/people';
 import type { PersonResponse } from '../../../services/api/generated';
-import { useActionSheet } from './useActionSheet';
+import { useActionSheet } from '../useActionSheet';
 
 export function SuspensionActions({ person: { user, allowedActions } }: { person: PersonResponse }) {
   const { t } = useTranslation();

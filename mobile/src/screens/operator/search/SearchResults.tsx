@@ -2,24 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, ChipGroup, EmptyState, Footnote, PagedList, Row } from '../../../components';
+import { Badge, EmptyState, Footnote, PagedList, Row } from '../../../components';
 import { OrderCard } from '../../../components/orders/OrderCard';
+import { StatusFilter } from '../../../components/orders/StatusFilter';
 import { getPageItems } from '../../../queries/cursorQuery';
 import { useOrderSearch, useTransferSearch } from '../../../queries/operatorOrders';
-import { ACTIVE_STATUSES } from '../../../queries/orders';
-import type { OrderStatus, OrderSummary } from '../../../services/api/generated';
+import { STATUSES_BY_GROUP, type StatusGroup } from '../../../queries/orders';
+import type { OrderSummary } from '../../../services/api/generated';
 import { TransferResults } from './TransferResults';
-
-const FILTERS = ['all', 'active', 'finished', 'ended'] as const;
-
-type Filter = (typeof FILTERS)[number];
-
-const STATUSES_BY_FILTER: Record<Filter, OrderStatus[] | undefined> = {
-  all: undefined,
-  active: ACTIVE_STATUSES,
-  finished: ['delivered', 'completed'],
-  ended: ['cancelled', 'declined'],
-};
 
 function OrderResult({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();
@@ -43,9 +33,8 @@ function OrderResult({ order }: { order: OrderSummary }) {
 /** The transfers and orders that match `query`, or all orders when it is empty. */
 export function SearchResults({ query, onClear }: { query: string; onClear: () => void }) {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState<Filter>('all');
+  const [filter, setFilter] = useState<StatusGroup>('all');
   const transferQuery = useTransferSearch(query);
-  const options = FILTERS.map((value) => ({ value, label: t(`operator.search.filters.${value}`) }));
 
   function clearSearch(): void {
     setFilter('all');
@@ -65,11 +54,11 @@ export function SearchResults({ query, onClear }: { query: string; onClear: () =
     );
   return (
     <PagedList
-      query={useOrderSearch({ query, status: STATUSES_BY_FILTER[filter] })}
+      query={useOrderSearch({ query, status: STATUSES_BY_GROUP[filter] })}
       header={
         <>
           <TransferResults query={transferQuery} />
-          <ChipGroup label={t('operator.search.filter')} options={options} value={filter} onChange={setFilter} />
+          <StatusFilter value={filter} onChange={setFilter} />
         </>
       }
       renderItem={(order) => <OrderResult order={order} />}

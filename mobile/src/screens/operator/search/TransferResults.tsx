@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Column, ErrorNotice, ListRow, SectionLabel, Text } from '../../../components';
+import { Card, Column, ErrorNotice, ListRow, SectionLabel, Text } from '../../../components';
 import { joinDetails } from '../../../components/orders/useOrderText';
 import { useFormat } from '../../../hooks/useFormat';
 import { getPageItems } from '../../../queries/cursorQuery';
@@ -9,6 +9,7 @@ import type { useTransferSearch } from '../../../queries/operatorOrders';
 import type { TransactionResponse } from '../../../services/api/generated';
 import { ICON_BY_TYPE, TONE_BY_STATE } from '../../wallet/history/transactionStyle';
 import { useTransactionText } from '../../wallet/history/useTransactionText';
+import { NextPageButton } from '../NextPageButton';
 
 function TransferRow({ transfer }: { transfer: TransactionResponse }) {
   const navigation = useNavigation();
@@ -44,15 +45,7 @@ export function TransferResults({ query }: { query: ReturnType<typeof useTransfe
         {transfers.map((transfer) => (
           <TransferRow key={transfer.id} transfer={transfer} />
         ))}
-        {query.hasNextPage && (
-          <Button
-            variant="link"
-            size="small"
-            label={t('operator.search.moreTransfers')}
-            onPress={query.fetchNextPage}
-            isPending={query.isFetchingNextPage}
-          />
-        )}
+        {query.hasNextPage && <NextPageButton label={t('operator.search.moreTransfers')} query={query} />}
       </Card>
     </>
   );

@@ -1,7 +1,7 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { showSuccessToast } from '../../../components';
+import { showSuccessToast } from '../../components';
 
 /** The state of a sheet that confirms `mutation`, shows its error, and closes with a toast on success. */
 export function useActionSheet<Data, Failure, Variables>(
