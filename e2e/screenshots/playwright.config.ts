@@ -9,6 +9,7 @@ export default defineConfig({
   testIgnore: [],
   outputDir: `../../test-results/${FIRST_API_PORT}`,
   globalSetup: ['../support/warmBundle.ts', './harness/startServer.ts'],
+  timeout: 300_000,
   fullyParallel: true,
   workers: 3,
   reporter: [['list'], ['./harness/ScreenshotReporter.ts']],

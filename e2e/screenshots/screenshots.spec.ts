@@ -2,8 +2,9 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { CAPTURE_GROUPS } from './captures';
 import { AppDriver } from './harness/AppDriver';
+import { reportFindings } from './harness/Recorder';
 import { findRoute, getScreenKey, readDeclaredRouteNames } from './harness/routes';
-import { reportFindings, runCapture } from './harness/runCapture';
+import { runCapture } from './harness/runCapture';
 
 const test = baseTest.extend<object, { app: AppDriver }>({
   app: [async ({ browser }, use) => use(await AppDriver.openPage(browser)), { scope: 'worker' }],

@@ -1,3 +1,5 @@
+import { Agent } from 'node:http';
+
 import { createClient } from '../../mobile/src/services/api/generated/client';
 import * as sdk from '../../mobile/src/services/api/generated/sdk.gen';
 
@@ -13,6 +15,8 @@ export function createApi(baseURL: string, token?: string): Api {
   const client = createClient({
     baseURL,
     throwOnError: true,
+    // Node and Uvicorn both close an idle connection after 5 s, so reusing one can fail with ECONNRESET.
+    httpAgent: new Agent({ keepAlive: false }),
     headers: token ? { Authorization: `Bearer ${token}` } : {},
   });
   client.instance.interceptors.response.use(undefined, (error) => {

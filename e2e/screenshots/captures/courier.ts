@@ -1,5 +1,5 @@
 import { en } from '../../../mobile/src/locales/en';
-import { enterQuery, fillField, pressButton, selectOption } from '../harness/steps';
+import { enterQuery, fillField, pressButton, selectOption, toggleSwitch } from '../harness/steps';
 import type { Captures } from '../harness/types';
 import { arrangeAccount, factory, signIn, type Arrange } from '../scenarios/accounts';
 import {
@@ -16,7 +16,6 @@ import { createDetailBuilder } from './orderDetail';
 
 const { actions, problems, weigh } = en.courier;
 const buildJob = createDetailBuilder('courier');
-const arrangeIdleCourier = arrangeAccount('courier', 'approved');
 const arrangeArrived = arrangeOrder('courier', 'arrived');
 const arrangeDelivery = arrangeOrder('courier', 'out_for_delivery', { update: recordArrival });
 const arrangeOnlineCourier: Arrange = async () => ({ account: await factory.createCourier() });
@@ -25,7 +24,7 @@ const arrangeItemOrder: Arrange = async () =>
 
 export const courierCaptures: Captures = {
   jobs: { route: 'Jobs', arrange: arrangeOnlineCourier, hasDataStates: true },
-  'jobs-off-duty': { route: 'Jobs', arrange: arrangeIdleCourier },
+  'jobs-off-duty': { route: 'Jobs', arrange: arrangeOnlineCourier, steps: [toggleSwitch()] },
   'jobs-location-prompt': { route: 'Jobs', arrange: arrangeOnlineCourier, permissions: 'prompt' },
   'jobs-location-denied': {
     route: 'Jobs',
@@ -79,7 +78,7 @@ export const courierCaptures: Captures = {
   chat: { route: 'Chat', arrange: arrangeArrived },
   notifications: { route: 'Notifications' },
   earnings: { route: 'Earnings', hasDataStates: true },
-  'earnings-empty': { route: 'Earnings', arrange: arrangeIdleCourier },
+  'earnings-empty': { route: 'Earnings', arrange: arrangeOnlineCourier },
   profile: { route: 'Profile' },
   'edit-profile': { route: 'EditProfile' },
   'account-waiting': { route: 'AccountStatus', arrange: arrangeAccount('courier') },

@@ -34,5 +34,5 @@ export const customerWalletCaptures: Captures = {
   'top-up-done': { route: 'TransactionDetail', arrange: arrangeSeededTransaction('customer', 'topup') },
   refund: { route: 'TransactionDetail', arrange: arrangeSeededTransaction('customer', 'refund') },
   withdraw: { route: 'Withdraw', hasDataStates: true },
-  'withdraw-invalid': { route: 'Withdraw', steps: [pressButton(new RegExp(`^${en.wallet.withdraw}$`))] },
+  'withdraw-invalid': { route: 'Withdraw', steps: [pressButton(en.common.continue)] },
 };

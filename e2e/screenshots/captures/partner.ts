@@ -2,16 +2,25 @@ import { en } from '../../../mobile/src/locales/en';
 import { pressButton, selectOption } from '../harness/steps';
 import type { Captures } from '../harness/types';
 import { arrangeAccount } from '../scenarios/accounts';
-import { arrangeMainShop } from '../scenarios/marketplace';
+import { arrangeMainShop, createOpenShop } from '../scenarios/marketplace';
 import { arrangeOrder, arrangeSeededOrder } from '../scenarios/orders';
 import { arrangeSeededTransaction } from '../scenarios/wallet';
 
+const IDLE_SHOP = { name: 'Soreang Wangi', addressText: 'Jl. Raya Soreang No. 12' };
 const arrangeNewShop = arrangeAccount('partner', 'approved');
 const arrangeReceived = arrangeSeededOrder('partner', 'at_partner');
 
 export const partnerCaptures: Captures = {
-  incoming: { route: 'Incoming', hasDataStates: true },
-  'incoming-empty': { route: 'Incoming', arrange: arrangeNewShop },
+  incoming: {
+    route: 'Incoming',
+    arrange: arrangeOrder('partner', 'requested', { notes: 'No softener, please.' }),
+    hasDataStates: true,
+  },
+  'incoming-empty': {
+    route: 'Incoming',
+    arrange: async () => ({ account: await createOpenShop('Wulan Permata', IDLE_SHOP, 7_000) }),
+  },
+  'incoming-setup': { route: 'Incoming', arrange: arrangeNewShop },
   decline: {
     route: 'Incoming',
     arrange: arrangeOrder('partner', 'requested'),

@@ -37,6 +37,10 @@ export class Recorder {
     if (totalPageCount > 0) await this.app.page.evaluate(scrollContent, -totalPageCount);
   }
 
+  async saveFailure(): Promise<void> {
+    await this.app.page.screenshot({ path: path.join(this.directory, `${this.identity.name}.failure.png`) });
+  }
+
   async auditState(ruleIds?: string[]): Promise<void> {
     reportFindings(await findViolations(this.app.page, ruleIds));
   }

@@ -28,15 +28,19 @@ export default class ScreenshotReporter implements Reporter {
     this.tests = suite.allTests();
   }
 
+  onTestEnd(test: TestCase): void {
+    for (const finding of new Set(getAnnotations(test, 'finding'))) console.error(finding);
+  }
+
   async onEnd({ status }: FullResult): Promise<Pick<FullResult, 'status'>> {
     const screenshots = this.tests.flatMap((test) => getAnnotations(test, 'screenshot'));
-    if (screenshots.length === 0) return { status };
-
     const findings = formatFindings(this.tests);
+    if (screenshots.length === 0 && !findings) return { status };
+
     writeFileSync(path.join(OUTPUT_DIRECTORY, 'findings.txt'), findings);
     await writeContactSheets([...new Set(screenshots.map((filePath) => path.basename(path.dirname(filePath))))]);
     console.log(`\n${screenshots.length} screenshots and their contact sheets are in ${OUTPUT_DIRECTORY}`);
-    if (findings) console.error(`\nThe run failed with these findings:\n\n${findings}`);
+    if (findings) console.error('The run FAILED. See findings.txt in that directory.');
     return { status: findings ? 'failed' : status };
   }
 }

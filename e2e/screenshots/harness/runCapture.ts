@@ -75,7 +75,7 @@ export async function runCapture(app: AppDriver, identity: CaptureIdentity, capt
     await recordCapture(app, recorder, identity.audience, capture);
   } catch (error) {
     reportFindings([stripVTControlCharacters(String(error))]);
-    await recorder.saveState('failure');
+    await recorder.saveFailure();
     // The finding fails the run. Marking the failure as expected keeps this worker and its page alive.
     test.fail();
     throw error;

@@ -3,13 +3,14 @@ import type { Account } from '../../support/accounts';
 import { topUpBalance } from '../../support/money';
 import type { OrderStage } from '../../support/orderStages';
 import { API_URL, createAccount, factory, type Arrange } from './accounts';
+import { createOpenShop } from './marketplace';
 import { arrangeOrder, sendMessage, type OrderUpdate } from './orders';
 
 const MAX_NAME_LENGTH = 100;
 const MAX_NOTE_LENGTH = 500;
 const MAX_TOPUP_AMOUNT = 5_000_000;
-// Soreang is more than 10 km from the seeded customers, so these shops are absent from their lists.
-const SHOP_POINT = { lat: -7.0245, lng: 107.5285 };
+// 50 kg at this price is Rp5,000,000.
+const UNIT_PRICE = 100_000;
 const CUSTOMER_POINT = { lat: -6.9995, lng: 107.5545 };
 
 function repeatText(text: string, length: number): string {
@@ -20,17 +21,6 @@ const PERSON_NAME = repeatText('Raden Mas Bagaskara Kusumawardhana Hadiningrat',
 const SHOP_NAME = repeatText('Laundry Kiloan Bersih Wangi Sepanjang Masa', MAX_NAME_LENGTH);
 const ADDRESS = repeatText('Jl. Raya Soreang-Banjaran, Komplek Bumi Parahyangan Kencana Blok C7 No. 128', 200);
 const NOTE = repeatText('Pisahkan kemeja putih, jangan pakai pewangi, dan lipat handuk menjadi tiga.', MAX_NOTE_LENGTH);
-
-async function createPartner(): Promise<Account> {
-  const partner = await createAccount('partner', 'approved', PERSON_NAME);
-  const hours = Array.from({ length: 7 }, (_, weekday) => ({ weekday, opens: '00:00', closes: '00:00' }));
-  // 50 kg at this price is Rp5,000,000.
-  await partner.api.createService({
-    body: { kind: 'wash_fold', unit: 'kg', unitPrice: 100_000, turnaroundHours: 168 },
-  });
-  await partner.api.updateShop({ body: { name: SHOP_NAME, addressText: ADDRESS, ...SHOP_POINT, hours, isOpen: true } });
-  return partner;
-}
 
 async function createCustomer(): Promise<Account> {
   const customer = await createAccount('customer', 'new', PERSON_NAME);
@@ -50,7 +40,7 @@ export function arrangeExtremeOrder(role: Role, stage: OrderStage, update?: Orde
   return async () => {
     const [customer, partner, courier] = await Promise.all([
       createCustomer(),
-      createPartner(),
+      createOpenShop(PERSON_NAME, { name: SHOP_NAME, addressText: ADDRESS }, UNIT_PRICE),
       factory.createCourier(PERSON_NAME),
     ]);
     const load = { estimatedKg: 50, weightKg: 50, insured: true, notes: NOTE };

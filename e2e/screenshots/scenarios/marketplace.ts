@@ -1,7 +1,17 @@
-import type { QueueKind, Role } from '../../../mobile/src/services/api/generated';
+import type { QueueKind, Role, UpdateShopRequest } from '../../../mobile/src/services/api/generated';
+import type { Account } from '../../support/accounts';
 import { uploadSamplePhoto } from '../../support/photos';
 import type { Scenario } from '../harness/types';
 import { createAccount, factory, getFirstItem, signIn, type Arrange } from './accounts';
+
+/** Returns the owner of a shop in Soreang, which is too far from the seeded customers to appear in their lists. */
+export async function createOpenShop(ownerName: string, shop: UpdateShopRequest, unitPrice: number): Promise<Account> {
+  const owner = await createAccount('partner', 'approved', ownerName);
+  const hours = Array.from({ length: 7 }, (_, weekday) => ({ weekday, opens: '00:00', closes: '00:00' }));
+  await owner.api.createService({ body: { kind: 'wash_fold', unit: 'kg', unitPrice, turnaroundHours: 168 } });
+  await owner.api.updateShop({ body: { ...shop, lat: -7.0245, lng: 107.5285, hours, isOpen: true } });
+  return owner;
+}
 
 export async function arrangeMainShop(): Promise<Scenario> {
   const shop = await (await signIn('partner')).api.getShop();

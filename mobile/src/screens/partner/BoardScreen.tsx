@@ -56,6 +56,7 @@ export function BoardScreen() {
         />
       </Column>
       <ScrollView
+        tabIndex={0}
         ref={scrollViewRef}
         horizontal
         snapToInterval={columnInterval}
