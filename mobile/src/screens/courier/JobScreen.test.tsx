@@ -125,3 +125,13 @@ test('keeps the address and disables the next action while offline', async () =>
   expect(screen.getByText(/Jl\. Dipati Ukur/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'I have arrived' })).toBeDisabled();
 });
+
+test('reports a reassigned return to the courier who also made the pickup', async () => {
+  await renderJob(buildOrderInStatus('out_for_delivery'));
+  await screen.findByText('Deliver to Rina');
+
+  fakeApi.state.orders = [buildOrderInStatus('out_for_delivery', { leg: null, courier: null })];
+  await fakeSocket.emitFromServer('order:status', { orderId: 'order-1', status: 'out_for_delivery' });
+
+  expect(await screen.findByText('This job is no longer yours')).toBeOnTheScreen();
+});

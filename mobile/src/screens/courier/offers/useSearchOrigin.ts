@@ -4,16 +4,12 @@ import { useCurrentLocation } from '../../../hooks/useCurrentLocation';
 import type { ConfigResponse } from '../../../services/api/generated';
 import { locateDeviceIfPermitted } from '../../../services/location';
 import { useJobAreaStore } from '../../../store/jobArea';
-import type { Point } from '../../../utils/point';
+import { containsPoint } from '../../../utils/point';
 
 const DEVICE_LOCATION_KEY = ['deviceLocation'];
 
 export type Region = ConfigResponse['region'];
 export type SearchOrigin = ReturnType<typeof useSearchOrigin>;
-
-function containsPoint({ south, west, north, east }: Region['bounds'], { lat, lng }: Point): boolean {
-  return lat >= south && lat <= north && lng >= west && lng <= east;
-}
 
 /** Selects the typed area, else the device's position if it lies in `region`, else the center of `region`. */
 export function useSearchOrigin(region: Region) {
