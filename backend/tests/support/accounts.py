@@ -7,6 +7,14 @@ EMAIL = "rina@example.com"
 PASSWORD = "correct horse"
 
 
+async def post_code_request(client, identifier=EMAIL, **options):
+    return await client.post("/auth/code", json={"identifier": identifier}, **options)
+
+
+async def post_person_action(operator, client, action):
+    return await operator.post(f"/operator/people/{client.user.id}/{action}", json={"note": "Abusive messages"})
+
+
 class AccountDriver:
     """Creates accounts and signs in through the API."""
 

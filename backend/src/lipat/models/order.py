@@ -17,7 +17,7 @@ from lipat.domain.orders.states import (
 )
 from lipat.domain.point import Point
 from lipat.domain.pricing import Price, PriceTerms, get_billable_quantity
-from lipat.domain.users import Role
+from lipat.domain.users import Role, UserStatus
 from lipat.models.address import Address
 from lipat.models.base import Entity, Rupiah
 from lipat.models.partner import Partner
@@ -125,6 +125,14 @@ class Order(Entity):
     def active_courier_id(self) -> UUID | None:
         """The courier whose leg is under way."""
         return self.courier_id if self.status in LEG_BY_STATUS else None
+
+    @property
+    def has_suspended_party(self) -> bool:
+        """Whether a user who is needed for the remaining steps to delivery is suspended."""
+        if self.delivered_at or self.closed_at:
+            return False
+        users = (self.customer, self.partner.owner, self.courier)
+        return any(user is not None and user.status is UserStatus.SUSPENDED for user in users)
 
     @property
     def address_point(self) -> Point:

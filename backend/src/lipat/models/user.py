@@ -49,6 +49,11 @@ class User(Entity):
     def has_password(self) -> bool:
         return self.password_hash is not None
 
+    @property
+    def is_active_operator(self) -> bool:
+        """Whether the user may read the records of other users."""
+        return self.role is Role.OPERATOR and self.status is UserStatus.ACTIVE
+
 
 class AuthSession(Entity):
     """One sign-in. A bearer token is valid only while its session exists."""

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select, update
 
+from lipat.domain.users import Role, UserStatus
 from lipat.errors import NotFoundError
 from lipat.locales import Language, format_message
 from lipat.models.notification import Notification
@@ -43,6 +44,12 @@ async def notify_user(
         )
     )
     publish_event(uow, [user_id], "notification:new", serialize_notification(notification, user.language))
+
+
+async def notify_operators(uow: UnitOfWork, kind: str, parameters: dict[str, str | int], order_id: UUID) -> None:
+    operators = await uow.session.scalars(select(User).filter_by(role=Role.OPERATOR, status=UserStatus.ACTIVE))
+    for operator in operators:
+        await notify_user(uow, operator.id, kind, parameters, order_id=order_id)
 
 
 async def list_notifications(

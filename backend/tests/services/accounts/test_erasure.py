@@ -82,12 +82,23 @@ async def test_no_table_keeps_personal_data_of_a_partner(order, partner, operato
     assert await list_tables_matching(runtime, partner.shop.address_text, partner.user.phone[1:]) == []
 
 
-async def test_the_order_loses_the_pin_and_keeps_the_amounts(order, customer, partner, operator, runtime):
+async def test_the_orders_pin_moves_to_the_shop(order, customer, partner, operator):
     await customer.delete("/me")
 
     erased_order = await operator.get_json(f"/orders/{order['id']}")
     assert (erased_order["address"]["lat"], erased_order["address"]["lng"]) == (partner.shop.lat, partner.shop.lng)
+
+
+async def test_the_order_keeps_its_total_under_an_anonymous_name(order, customer, operator):
+    await customer.delete("/me")
+
+    erased_order = await operator.get_json(f"/orders/{order['id']}")
     assert (erased_order["customer"]["name"], erased_order["total"]) == ("Deleted account", 34_400)
+
+
+async def test_money_reconciles_after_a_deletion(order, customer, runtime):
+    await customer.delete("/me")
+
     assert (await run_reconciliation(runtime)).is_balanced
 
 
@@ -99,3 +110,23 @@ async def test_the_profile_photo_and_the_delivery_photo_are_deleted(order, custo
 
     urls = (profile_url, order["photoUrl"], order["scalePhotoUrl"])
     assert [is_photo_stored(runtime, url) for url in urls] == [False, False, True]
+
+
+async def test_the_audit_log_keeps_the_name_of_a_deleted_operator(customer, operator, factory):
+    former_operator = await factory.create_operator(name="Maya")
+    await withdraw_balance(customer, former_operator)
+
+    (await former_operator.delete("/me")).raise_for_status()
+
+    assert [entry["operatorName"] for entry in await operator.list_items("/operator/audit-log")] == ["Maya"]
+
+
+@pytest.mark.parametrize(("stage", "action"), [("accepted", "cancel"), ("picked_up", "close")])
+async def test_an_operators_note_on_an_ended_order_is_erased(orders, customer, operator, runtime, stage, action):
+    body = {"reason": "Rina called", "note": "Rina called", "closeReason": "returned_unwashed"}
+    await operator.post_json(f"/orders/{(await orders.create_order(stage))['id']}/{action}", body)
+    await withdraw_balance(customer, operator)
+
+    await customer.delete("/me")
+
+    assert await list_tables_matching(runtime, "Rina called") == []

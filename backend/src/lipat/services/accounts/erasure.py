@@ -47,7 +47,9 @@ async def erase_personal_data(uow: UnitOfWork, user: User) -> None:
 
 
 def _anonymize_user(uow: UnitOfWork, user: User) -> None:
-    user.name = format_message(user.language, "accounts.deleted_name")
+    # The audit log must still name the operator who acted.
+    if user.role is not Role.OPERATOR:
+        user.name = format_message(user.language, "accounts.deleted_name")
     user.phone = user.email = user.password_hash = user.photo_url = user.vehicle_plate = user.status_note = None
     user.application_status = None
     user.status = UserStatus.SUSPENDED

@@ -13,7 +13,7 @@ from lipat.services.accounts.hashing import hash_secret
 from lipat.services.accounts.users import lock_user, set_user_status
 from lipat.services.audit import record_audit_entry
 from lipat.services.notifications import notify_user
-from lipat.services.orders.suspension import release_or_queue_orders
+from lipat.services.orders.suspension import dequeue_orders, release_or_queue_orders
 from lipat.services.unit_of_work import UnitOfWork
 
 
@@ -40,6 +40,7 @@ async def suspend_user(uow: UnitOfWork, operator: User, user_id: UUID, note: str
 async def reinstate_user(uow: UnitOfWork, operator: User, user_id: UUID) -> User:
     user = await _lock_for_action(uow, operator, user_id, PersonAction.REINSTATE)
     set_user_status(uow, user, UserStatus.ACTIVE)
+    await dequeue_orders(uow, operator, user)
     record_audit_entry(uow, operator, AuditAction.USER_REINSTATED, user_id=user.id)
     await notify_user(uow, user.id, "account_reinstated")
     return user

@@ -13,6 +13,7 @@ from lipat.services.complaints.claims import validate_claim
 from lipat.services.complaints.history import get_complaint
 from lipat.services.events import publish_change
 from lipat.services.idempotency import reserve_resource_id
+from lipat.services.notifications import notify_operators
 from lipat.services.orders.access import get_party, match_party
 from lipat.services.orders.locking import lock_order
 from lipat.services.queue import open_queue_item
@@ -58,4 +59,5 @@ async def _insert_complaint(
     )
     due_at = uow.now + REVIEW_PERIOD_BY_KIND[kind]
     await open_queue_item(uow, QueueKind(kind), complaint_id, user_id=author.id, order_id=order.id, due_at=due_at)
+    await notify_operators(uow, f"case_filed.{kind}", {"code": order.code}, order.id)
     publish_change(uow, author.id, Resource.COMPLAINTS)

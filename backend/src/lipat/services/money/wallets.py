@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, func, select, update
+from sqlalchemy import bindparam, func, select, update
 
 from lipat.domain.wallet import BANK_NAME_BY_CODE, DEBIT_TYPES, MAX_TOPUP_AMOUNT, MIN_TOPUP_AMOUNT, TransactionState
 from lipat.models.wallet import Wallet, WalletTxn
@@ -28,10 +28,6 @@ def get_wallet_config(uow: UnitOfWork) -> WalletConfigResponse:
         topup_banks=[bank for bank in BANKS if bank.code in uow.settings.bank_account_numbers],
         withdrawal_banks=BANKS,
     )
-
-
-async def has_pending_transactions(uow: UnitOfWork, user_id: UUID) -> bool:
-    return bool(await uow.session.scalar(select(exists().where(WalletTxn.user_id == user_id, IS_PENDING))))
 
 
 async def erase_bank_details(uow: UnitOfWork, user_id: UUID) -> None:

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, or_, select, true
+from sqlalchemy import ColumnElement, Select, bindparam, false, or_, select, true
 from sqlalchemy.orm import joinedload
 
 from lipat.domain.orders.transitions import Party
@@ -34,7 +34,7 @@ def match_party(user: User) -> ColumnElement[bool]:
         case Role.COURIER:
             return or_(*(column == user.id for column in COURIER_COLUMNS))
         case Role.OPERATOR:
-            return true()
+            return true() if user.is_active_operator else false()
 
 
 def get_party(order: Order, user: User) -> Party:
@@ -45,6 +45,6 @@ def get_party(order: Order, user: User) -> Party:
 
 async def get_order(uow: UnitOfWork, user: User, order_id: UUID) -> Order:
     order = await uow.session.scalar(ORDER_BY_ID_QUERY, {"order_id": order_id})
-    if order is None or not (user.id in order.party_ids or user.role is Role.OPERATOR):
+    if order is None or not (user.id in order.party_ids or user.is_active_operator):
         raise NotFoundError("order_not_found")
     return order

@@ -34,7 +34,9 @@ async def cancel_order(uow: UnitOfWork, user: User, order_id: UUID, note: str | 
         raise InvalidInputError("field_required", field="reason")
     await abort_order(uow, order, status, CANCELLATION_REASON_BY_ROLE[user.role], user, note)
     if user.role is Role.OPERATOR:
-        record_audit_entry(uow, user, AuditAction.ORDER_CANCELLED, order_id=order.id, note=note)
+        record_audit_entry(
+            uow, user, AuditAction.ORDER_CANCELLED, user_id=order.customer_id, order_id=order.id, note=note
+        )
     return order
 
 
@@ -49,5 +51,5 @@ async def close_order(uow: UnitOfWork, operator: User, order_id: UUID, reason: C
     order, status = await begin_action(uow, operator, order_id, OrderAction.CLOSE)
     await abort_order(uow, order, status, reason, operator, note)
     await refund_closed_order(uow, order)
-    record_audit_entry(uow, operator, AuditAction.ORDER_CLOSED, order_id=order.id, note=note)
+    record_audit_entry(uow, operator, AuditAction.ORDER_CLOSED, user_id=order.customer_id, order_id=order.id, note=note)
     return order

@@ -11,7 +11,7 @@ from lipat.models.order import Order, OrderEvent
 from lipat.models.user import User
 from lipat.schemas.events import OrderStatusEvent
 from lipat.services.events import publish_event
-from lipat.services.notifications import notify_user
+from lipat.services.notifications import notify_operators, notify_user
 from lipat.services.queue import close_queue_item, open_queue_item
 from lipat.services.unit_of_work import UnitOfWork
 
@@ -69,6 +69,8 @@ def clear_deadline(order: Order) -> None:
 
 
 async def flag_overdue(uow: UnitOfWork, order: Order, reason: OverdueReason) -> None:
+    if order.overdue_reason is None:
+        await notify_operators(uow, "order_queued", {"code": order.code}, order.id)
     order.overdue_reason = reason
     await open_queue_item(
         uow, QueueKind.OVERDUE_ORDER, order.id, user_id=order.customer_id, order_id=order.id, due_at=uow.now
@@ -76,7 +78,11 @@ async def flag_overdue(uow: UnitOfWork, order: Order, reason: OverdueReason) -> 
 
 
 async def clear_overdue_flag(uow: UnitOfWork, order: Order, actor: User | None) -> None:
+    """Remove `order` from the queue, unless a suspension still blocks it."""
     if order.overdue_reason is None:
+        return
+    if order.has_suspended_party:
+        await flag_overdue(uow, order, OverdueReason.PARTY_SUSPENDED)
         return
     order.overdue_reason = None
     operator = actor if actor and actor.role is Role.OPERATOR else None

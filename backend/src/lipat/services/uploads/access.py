@@ -7,12 +7,12 @@ from sqlalchemy import ColumnElement, exists, select
 
 from lipat.domain.audit import AuditAction
 from lipat.domain.photos import PhotoPurpose
-from lipat.domain.users import Role
 from lipat.errors import NotFoundError
 from lipat.models.audit import AuditEntry
 from lipat.models.order import Order
 from lipat.models.upload import Upload, UploadAttachment
 from lipat.models.user import User
+from lipat.services.accounts.users import match_own_orders
 from lipat.services.orders.access import match_party
 from lipat.services.unit_of_work import UnitOfWork
 
@@ -35,20 +35,22 @@ async def _can_read_upload(uow: UnitOfWork, reader: User, upload: Upload) -> boo
 
 
 async def _can_read_attachment(uow: UnitOfWork, reader: User, upload: Upload, attachment: UploadAttachment) -> bool:
-    is_operator = reader.role is Role.OPERATOR
+    is_operator = reader.is_active_operator
     match attachment.purpose:
         case PhotoPurpose.SHOP:
             return True
         case PhotoPurpose.PROFILE:
             owner = await uow.session.get_one(User, upload.owner_id)
-            return is_operator or await _has_row(uow, match_party(reader), match_party(owner))
+            return is_operator or await _has_row(uow, match_party(reader), match_own_orders(owner))
         case PhotoPurpose.SCALE:
             return is_operator or await _has_row(uow, Order.id == attachment.order_id, match_party(reader))
         case PhotoPurpose.DELIVERY:
             return is_operator or reader.id == attachment.recipient_id
+        case PhotoPurpose.CHAT if not is_operator:
+            return reader.id == attachment.recipient_id
         case PhotoPurpose.CHAT:
             # An operator sees a chat's images only after the audited reading of that chat.
-            return reader.id == attachment.recipient_id or await _has_row(
+            return await _has_row(
                 uow,
                 AuditEntry.order_id == attachment.order_id,
                 AuditEntry.operator_id == reader.id,
