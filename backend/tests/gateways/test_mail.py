@@ -8,7 +8,7 @@ from aiosmtpd.smtp import SMTP
 
 from lipat.gateways.mail import SmtpMailer
 from lipat.models.user import OneTimeCode
-from tests.support.accounts import EMAIL, PHONE
+from tests.support.accounts import EMAIL, PHONE, post_code_request
 from tests.support.client import read_error
 
 
@@ -41,10 +41,6 @@ async def smtp_server(runtime, smtp_handler):
         }
         runtime.gateways.mailer = SmtpMailer(runtime.settings.model_copy(update=smtp_settings))
         yield server
-
-
-async def post_code_request(client, identifier=EMAIL):
-    return await client.post("/auth/code", json={"identifier": identifier})
 
 
 async def test_a_delivered_code_signs_in(anonymous, factory, smtp_handler):

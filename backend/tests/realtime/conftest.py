@@ -1,3 +1,3 @@
-from tests.support.sockets import connect_socket, server_url
+from tests.support.sockets import connect_socket, server_url, websocket
 
-__all__ = ["connect_socket", "server_url"]
+__all__ = ["connect_socket", "server_url", "websocket"]

@@ -9,23 +9,7 @@ from lipat.domain.users import UserStatus
 from lipat.models.chat import ChatMessage
 from lipat.realtime import authentication, handlers
 from lipat.services.events import disconnect_user
-
-CONNECT, EVENT, CONNECT_ERROR = "40", "42", "44"
-
-
-@pytest.fixture
-async def websocket(app, server_url):
-    url = f"{server_url.replace('http', 'ws')}/socket.io/?EIO=4&transport=websocket"
-    async with websockets.connect(url, proxy=None) as connection:
-        await connection.recv()
-        yield connection
-
-
-async def send_connect(websocket, auth):
-    """Return the packet type and the error code of the answer to a CONNECT packet."""
-    await websocket.send(CONNECT + json.dumps(auth))
-    frame = await websocket.recv()
-    return frame[:2], json.loads(frame[2:]).get("data", {}).get("code")
+from tests.support.sockets import CONNECT, CONNECT_ERROR, EVENT, send_connect
 
 
 async def test_a_valid_token_connects(websocket, customer):

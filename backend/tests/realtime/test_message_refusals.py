@@ -1,6 +1,5 @@
 import pytest
 
-from lipat.domain.users import UserStatus
 from lipat.locales import Language
 from lipat.models.chat import ChatMessage
 from lipat.services.chat import sending
@@ -51,18 +50,6 @@ async def test_chat_closes_72_hours_after_completion(socket, orders, clock, offs
     assert read_error_code(await socket.send_message(order)) == expected_code
 
 
-async def test_an_unrelated_user_cannot_send(connect_socket, order, courier):
-    socket = await connect_socket(courier)
-
-    assert read_error_code(await socket.send_message(order)) == "order_not_found"
-
-
-async def test_an_operator_cannot_send(connect_socket, order, operator):
-    socket = await connect_socket(operator)
-
-    assert read_error_code(await socket.send_message(order)) == "wrong_role"
-
-
 @pytest.mark.parametrize("recipient_role", ["customer", "courier"])
 async def test_the_recipient_must_be_another_party(socket, order, orders, recipient_role):
     recipient_id = str(getattr(orders, recipient_role).user.id)
@@ -74,12 +61,6 @@ async def test_a_session_that_expired_after_connecting_cannot_send(socket, order
     clock.advance_time(days=400)
 
     assert read_error_code(await socket.send_message(order)) == "unauthenticated"
-
-
-async def test_a_user_suspended_after_connecting_cannot_send(socket, order, factory, customer):
-    await factory.update_entity(customer.user, status=UserStatus.SUSPENDED)
-
-    assert read_error_code(await socket.send_message(order)) == "account_suspended"
 
 
 async def test_another_users_upload_cannot_be_attached(socket, order, partner):

@@ -3,15 +3,12 @@ import pytest
 from lipat.domain.users import Role, UserStatus
 from lipat.models.user import AuthSession
 from lipat.schemas.events import Resource
-from lipat.services.accounts.sessions import create_session
 from lipat.services.events import disconnect_sessions, disconnect_user, publish_change, refresh_user_sockets
-from tests.support.client import ApiClient
 
 
 @pytest.fixture
-async def second_device(app, runtime, customer):
-    async with runtime.begin_work() as uow:
-        return ApiClient(app, customer.user, await create_session(uow, customer.user))
+async def second_device(factory, customer):
+    return await factory.create_client(customer.user)
 
 
 async def test_a_party_receives_status_changes(connect_socket, customer, orders):

@@ -39,15 +39,18 @@ class Factory:
     async def list_notification_kinds(self, client):
         return [notification.kind for notification in await self.list_entities(Notification, user_id=client.user.id)]
 
+    async def create_client(self, user):
+        """Return a client with a new session of `user`."""
+        async with self._runtime.begin_work() as uow:
+            return ApiClient(self._app, user, await create_session(uow, user))
+
     async def create_user(self, role, **values):
         defaults = {
             "name": role.title(),
             "status": UserStatus.ACTIVE,
             "phone": f"+628110000{next(self._phone_suffixes)}",
         }
-        async with self._runtime.begin_work() as uow:
-            user = await uow.insert_entity(User(role=role, **defaults | values))
-            return ApiClient(self._app, user, await create_session(uow, user))
+        return await self.create_client(await self.insert_entity(User(role=role, **defaults | values)))
 
     async def create_customer(self, balance=20_000, distance_km=2, **values):
         """Return a client that also has the customer's `address`."""

@@ -1,6 +1,7 @@
 """Serves the app on a loopback port and connects real Socket.IO clients to it."""
 
 import asyncio
+import json
 import socket
 from collections import defaultdict
 from contextlib import asynccontextmanager
@@ -9,8 +10,10 @@ from uuid import uuid4
 import pytest
 import socketio
 import uvicorn
+import websockets
 
 TIMEOUT_SECONDS = 20
+CONNECT, EVENT, CONNECT_ERROR = "40", "42", "44"
 
 
 class SocketClient:
@@ -78,3 +81,19 @@ async def connect_socket(server_url):
     yield connect_client
     for socket_client in sockets:
         await socket_client.client.disconnect()
+
+
+@pytest.fixture
+async def websocket(app, server_url):
+    """A raw connection, which stays open after a refusal."""
+    url = f"{server_url.replace('http', 'ws')}/socket.io/?EIO=4&transport=websocket"
+    async with websockets.connect(url, proxy=None) as connection:
+        await connection.recv()
+        yield connection
+
+
+async def send_connect(websocket, auth):
+    """Return the packet type and the error code of the answer to a CONNECT packet."""
+    await websocket.send(CONNECT + json.dumps(auth))
+    frame = await websocket.recv()
+    return frame[:2], json.loads(frame[2:]).get("data", {}).get("code")

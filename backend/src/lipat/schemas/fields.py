@@ -54,6 +54,7 @@ OptionalNote = Annotated[MediumText | None, BlankAsNone]
 OptionalDescription = Annotated[LongText | None, BlankAsNone]
 
 Amount = Annotated[int, Field(strict=True, ge=0, le=MAX_AMOUNT)]
+PositiveAmount = Annotated[int, Field(strict=True, ge=1, le=MAX_AMOUNT)]
 Timestamp = Annotated[AwareDatetime, Field(gt=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(2200, 1, 1, tzinfo=UTC))]
 
 # Query parameters arrive as text; JSON bodies take the strict types, which refuse `true` and `"1"`.

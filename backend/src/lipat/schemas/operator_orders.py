@@ -1,5 +1,4 @@
 from datetime import datetime
-from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
@@ -9,7 +8,7 @@ from lipat.domain.users import Role
 from lipat.schemas.base import Schema
 from lipat.schemas.chat import ChatMessageResponse
 from lipat.schemas.complaints import ComplaintResponse
-from lipat.schemas.fields import MAX_AMOUNT, Name, Note, OptionalName
+from lipat.schemas.fields import Name, Note, OptionalName, PositiveAmount
 from lipat.schemas.pagination import PageRequest
 
 
@@ -31,7 +30,7 @@ class CourierSearchRequest(PageRequest):
 
 
 class RefundRequest(Schema):
-    amount: Annotated[int, Field(strict=True, ge=1, le=MAX_AMOUNT)]
+    amount: PositiveAmount
     note: Note
 
 

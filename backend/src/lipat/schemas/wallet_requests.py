@@ -11,7 +11,7 @@ from lipat.domain.wallet import (
     TransactionType,
 )
 from lipat.schemas.base import Schema
-from lipat.schemas.fields import MAX_AMOUNT, InvalidFieldError, Name, Note, OptionalNote, PhotoUrl
+from lipat.schemas.fields import InvalidFieldError, Name, Note, OptionalNote, PhotoUrl, PositiveAmount
 from lipat.schemas.pagination import PageRequest
 
 MIN_ACCOUNT_NUMBER_LENGTH = 8
@@ -53,7 +53,7 @@ class TransferReceiptRequest(Schema):
 
 
 class WithdrawalRequest(Schema):
-    amount: Annotated[int, Field(strict=True, ge=1, le=MAX_AMOUNT)]
+    amount: PositiveAmount
     bank_code: BankCode
     account_number: Annotated[Name, AfterValidator(normalize_account_number)]
     account_holder: Name

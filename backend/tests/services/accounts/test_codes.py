@@ -4,7 +4,7 @@ from itertools import count
 import pytest
 
 from lipat.models.user import OneTimeCode
-from tests.support.accounts import EMAIL, PHONE
+from tests.support.accounts import EMAIL, PHONE, post_code_request
 from tests.support.client import read_error, read_json
 
 WRONG_CODE = "999999"
@@ -19,10 +19,6 @@ def sequential_codes(monkeypatch):
 @pytest.fixture(autouse=True)
 async def customer(factory):
     return await factory.create_customer(email=EMAIL, phone=PHONE)
-
-
-async def post_code_request(client, identifier=EMAIL, **options):
-    return await client.post("/auth/code", json={"identifier": identifier}, **options)
 
 
 async def test_a_code_keeps_its_leading_zeros(accounts):

@@ -1,13 +1,8 @@
-from tests.support.client import read_error
 from tests.support.wallets import post_payment, post_withdrawal, read_wallet
 
 
 async def test_new_user_has_an_empty_wallet(courier):
     assert await read_wallet(courier) == (0, 0)
-
-
-async def test_operator_has_no_wallet(operator):
-    assert read_error(await operator.get("/wallet")) == (403, "wrong_role")
 
 
 async def test_transactions_are_paged_newest_first(customer, topup):

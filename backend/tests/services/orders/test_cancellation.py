@@ -67,3 +67,12 @@ async def test_a_lost_order_earns_the_partner_nothing(partner):
 async def test_a_lost_order_cannot_be_rated(lost_order, customer):
     response = await customer.post(f"/orders/{lost_order['id']}/review", json={"stars": 1})
     assert read_error(response) == (409, "order_not_delivered")
+
+
+@pytest.mark.parametrize("close_reason", ["lost", "returned_unwashed", "returned_unpaid"])
+async def test_closing_notifies_the_customer_of_the_reason(orders, customer, operator, factory, close_reason):
+    order = await orders.create_order("picked_up")
+
+    await operator.post_json(f"/orders/{order['id']}/close", {"closeReason": close_reason, "note": "Checked"})
+
+    assert (await factory.list_notification_kinds(customer))[-1] == f"order_closed.{close_reason}"
