@@ -13,6 +13,7 @@ from lipat.config import Settings
 from lipat.gateways.registry import Gateways
 from lipat.geo.region import load_region
 from lipat.middleware.body_limit import BodyLimitMiddleware
+from lipat.middleware.cache_control import CacheControlMiddleware
 from lipat.middleware.error_handlers import register_error_handlers
 from lipat.realtime.handlers import register_socket_handlers
 from lipat.routes import ROUTERS
@@ -29,6 +30,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app = _create_api()
     app.state.runtime = runtime
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(CacheControlMiddleware)
     register_error_handlers(app)
     register_socket_handlers(runtime)
     app.mount("/socket.io", socketio.ASGIApp(gateways.events.server))
