@@ -1,4 +1,5 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { timeoutManager } from '@tanstack/react-query';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { Linking } from 'react-native';
@@ -46,8 +47,6 @@ async function runAndKillApp() {
   queryClient.clear();
   return adapters;
 }
-
-afterEach(() => jest.useRealTimers());
 
 test('a cold start with Wi-Fi but no API shows cached data under the offline banner, with writes disabled', async () => {
   const adapters = await runAndKillApp();
@@ -120,13 +119,15 @@ test('a pending user moves on when the account is approved', async () => {
 });
 
 test('a suspended user moves on within 15 s of being reinstated', async () => {
-  jest.useFakeTimers({ advanceTimers: true });
+  const setIntervalSpy = jest.spyOn(timeoutManager, 'setInterval');
   await renderApp({ user: { ...rina, status: 'suspended' } });
   await screen.findByText('Account status');
 
   fakeApi.state.user = rina;
-  await act(() => jest.advanceTimersByTimeAsync(15_000));
+  const [refetchUser, intervalMs] = setIntervalSpy.mock.lastCall ?? [];
+  await act(async () => refetchUser?.());
 
+  expect(intervalMs).toBe(15_000);
   expect(await screen.findByText('Signed in as Rina')).toBeOnTheScreen();
 });
 

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { radii, shadows, spacing } from '../../constants/theme';
 import { useCurrentLocation } from '../../hooks/useCurrentLocation';
 import { createStyles } from '../../hooks/useTheme';
-import type { Point } from '../../utils/point';
+import { useConfig } from '../../queries/config';
+import { containsPoint, type Point } from '../../utils/point';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../primitives/Text';
 import { LocationFailureNotice } from './LocationFailureNotice';
@@ -17,6 +18,13 @@ export function PinPicker({ point, onChange, insets }: PinPickerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { requestLocation, isLocating, failure } = useCurrentLocation();
+  const region = useConfig()?.region;
+
+  function getHint(): string {
+    if (isLocating) return t('address.location.locating');
+    if (region && !containsPoint(region.bounds, point)) return t('address.map.outsideRegion', { city: region.name });
+    return t('address.map.dragHint');
+  }
 
   async function moveToCurrentLocation(): Promise<void> {
     const currentPoint = await requestLocation();
@@ -30,7 +38,7 @@ export function PinPicker({ point, onChange, insets }: PinPickerProps) {
       ) : (
         <View aria-live="polite" style={[styles.outline, styles.hint]}>
           <Text variant="captionStrong" align="center">
-            {t(isLocating ? 'address.location.locating' : 'address.map.dragHint')}
+            {getHint()}
           </Text>
         </View>
       )}

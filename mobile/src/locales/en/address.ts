@@ -4,6 +4,7 @@ export const address = {
     loading: 'Loading the map',
     unavailable: "The map couldn't load.",
     reload: 'Reload map',
+    outsideRegion: 'The map only covers {{city}}',
     route: 'Map of the route',
     pinPicker: 'Map with a movable pin',
     pinPreview: 'Map of the pickup point',

@@ -6,6 +6,7 @@ export const address: typeof english = {
     loading: 'Memuat peta',
     unavailable: 'Peta gagal dimuat.',
     reload: 'Muat ulang peta',
+    outsideRegion: 'Peta hanya mencakup {{city}}',
     route: 'Peta rute',
     pinPicker: 'Peta dengan pin yang bisa digeser',
     pinPreview: 'Peta titik jemput',

@@ -118,3 +118,9 @@ test('Android Back returns from moving the pin to the typed details', async () =
   await pressAndroidBack();
   expect(getTextField()).toHaveDisplayValue('Gang Mawar No. 3');
 });
+
+test('explains the empty map outside the region', async () => {
+  await renderScreen(AddressFormScreen, { params: { place: { ...place, lat: -6.175, lng: 106.827 } } });
+  await sendMapMessage(PIN_MAP_LABEL, { type: 'rendered' });
+  expect(screen.getByText('The map only covers Bandung')).toBeOnTheScreen();
+});

@@ -5,9 +5,9 @@ import { ConfirmSheet, FormTextField } from '../../../components';
 import { useUpdateMe } from '../../../queries/account';
 import { getApiError, getErrorMessage } from '../../../services/api/errors';
 
-type PhoneSheetProps = { isVisible: boolean; onSaved: () => void; onClose: () => void };
+type PhoneSheetProps = { onSaved: () => void; onClose: () => void };
 
-export function PhoneSheet({ isVisible, onSaved, onClose }: PhoneSheetProps) {
+export function PhoneSheet({ onSaved, onClose }: PhoneSheetProps) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { phone: '' } });
   const updateMe = useUpdateMe({ skipErrorToast: true });
@@ -25,7 +25,7 @@ export function PhoneSheet({ isVisible, onSaved, onClose }: PhoneSheetProps) {
 
   return (
     <ConfirmSheet
-      isVisible={isVisible}
+      isVisible
       title={t('booking.phone.title')}
       message={t('booking.phone.message')}
       confirmLabel={t('booking.phone.confirm')}

@@ -39,7 +39,7 @@ export function SubmitButton({ draft, isSubmitting, onSubmit }: SubmitButtonProp
         disabledReason={isLoading ? undefined : getDisabledReason()}
         requiresConnection
       />
-      <PhoneSheet isVisible={isPhoneSheetVisible} onSaved={onSubmit} onClose={() => setIsPhoneSheetVisible(false)} />
+      {isPhoneSheetVisible && <PhoneSheet onSaved={onSubmit} onClose={() => setIsPhoneSheetVisible(false)} />}
     </>
   );
 }
