@@ -1,7 +1,7 @@
 import { createPersistedStore } from './createPersistedStore';
 
 export type WeighingValues = { weight: string; itemCount: number; garmentCount: string; scalePhotoUrl: string };
-export type PhotoProofValues = { photoUrl: string; recipientName: string };
+type PhotoProofValues = { photoUrl: string; recipientName: string };
 
 type JobDraft = { weighing?: WeighingValues; photoProof?: PhotoProofValues };
 

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
 import type { ComplaintResponse } from '../../services/api/generated';
+import { joinDetails } from '../../utils/joinDetails';
 import { Card } from '../display/Card';
 import { ListRow } from '../display/ListRow';
 import { SectionLabel } from '../display/Section';
-import { joinDetails } from '../orders/useOrderText';
 import { ComplaintStatusBadge } from './ComplaintStatusBadge';
 
 type ComplaintLinksProps = { title: string; complaints: ComplaintResponse[]; onOpen: (complaintId: string) => void };

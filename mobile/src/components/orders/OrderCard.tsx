@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
-import { useUnreadMessageCounter } from '../../queries/chat';
 import type { OrderSummary } from '../../services/api/generated';
-import { Badge } from '../display/Badge';
+import { joinDetails } from '../../utils/joinDetails';
+import { UnreadMessagesBadge } from '../chat/UnreadMessagesBadge';
 import { Card } from '../display/Card';
 import { ListRow } from '../display/ListRow';
 import { ServiceTile } from '../illustrations/ServiceIllustration';
@@ -15,7 +15,7 @@ import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { hasEndedUnpaid } from './displayStatus';
 import { OrderStatusBadge } from './OrderStatusBadge';
-import { joinDetails, useOrderText } from './useOrderText';
+import { useOrderText } from './useOrderText';
 
 type OrderCardProps = {
   order: OrderSummary;
@@ -49,11 +49,8 @@ function OrderTotal({ order }: { order: OrderSummary }) {
 }
 
 export function OrderCard({ order, title, onPress, footer, children }: OrderCardProps) {
-  const { t } = useTranslation();
   const { formatDay } = useFormat();
   const { formatService, formatOrderQuantity } = useOrderText();
-  const countUnread = useUnreadMessageCounter();
-  const unreadCount = countUnread(order.id);
 
   return (
     <Card padding="none" gap="none">
@@ -72,11 +69,7 @@ export function OrderCard({ order, title, onPress, footer, children }: OrderCard
           trailing={<OrderTotal order={order} />}
         />
         {children}
-        {unreadCount > 0 && (
-          <Row>
-            <Badge tone="warning" icon="chatbubble" label={t('orders.unreadMessages', { count: unreadCount })} />
-          </Row>
-        )}
+        <UnreadMessagesBadge orderId={order.id} />
       </Touchable>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </Card>

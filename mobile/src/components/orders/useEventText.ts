@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '../../queries/session';
 import type { OrderEventResponse, OrderSummary } from '../../services/api/generated';
-import { joinDetails, useOrderText } from './useOrderText';
+import { joinDetails } from '../../utils/joinDetails';
+import { useOrderText } from './useOrderText';
 
 /** Returns formatters for the events of `order`, worded for a reader of any role. */
 export function useEventText(order: OrderSummary) {

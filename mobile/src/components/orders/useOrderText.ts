@@ -2,13 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
 import type { OrderSummary } from '../../services/api/generated';
+import { joinDetails } from '../../utils/joinDetails';
 import { getDisplayStatus, type StatusFields } from './displayStatus';
 
 type Measurement = Pick<OrderSummary, 'weightKg' | 'itemCount' | 'garmentCount'>;
-
-export function joinDetails(...details: (string | null | undefined | false)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 export function useOrderText() {
   const { t } = useTranslation();

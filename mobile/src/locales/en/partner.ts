@@ -89,7 +89,6 @@ export const partner = {
     earningHint: 'Added to your balance on delivery',
     readyBy: 'Ready by',
     note: 'Note from the customer',
-    reportProblem: 'Report a problem',
   },
   garments: {
     count: 'Count pieces',

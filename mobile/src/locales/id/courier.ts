@@ -90,7 +90,7 @@ export const courier: typeof english = {
     to_drop_off: { title: 'Bawa ke {{shop}}', message: '{{customer}} sudah membayar. Kamu boleh berangkat.' },
     to_collection: { title: 'Ambil di {{shop}}', message: 'Minta cucian {{code}} di konter.' },
     to_delivery: { title: 'Antar ke {{customer}}', message: 'Jaga cucian tetap kering di jalan.' },
-    at_delivery: { title: 'Serahkan ke {{customer}}', message: 'Minta 4 angka kode pengantaran.' },
+    at_delivery: { title: 'Serahkan ke {{customer}}', message: 'Minta kode pengantaran 4 angka.' },
     delivery_failed: {
       title: 'Simpan dulu cuciannya',
       message: 'Tim bantuan sudah diberi tahu. Atur waktu baru dengan {{customer}}.',
@@ -145,7 +145,7 @@ export const courier: typeof english = {
   cancel: {
     message: 'Pesanan akan dibatalkan. Pelanggan tidak dikenai biaya.',
     confirm: 'Batalkan penjemputan',
-    reasons: { absent: 'Tidak ada yang keluar', unanswered: 'Harga baru tidak dijawab' },
+    reasons: { absent: 'Tidak ada yang membukakan pintu', unanswered: 'Harga baru tidak dijawab' },
   },
   returnUnpaid: {
     message: 'Kembalikan dulu cuciannya ke {{customer}}. Pesanan ditutup dan tidak bisa dibuka lagi.',
@@ -221,7 +221,7 @@ export const courier: typeof english = {
     photo: 'Foto serah terima',
     photoHint: 'Tunjukkan cucian di alamat tujuan',
     recipient: 'Siapa yang menerima?',
-    recipientPlaceholder: 'mis. Pak Dedi, satpam',
+    recipientPlaceholder: 'Mis. Pak Dedi, satpam',
     confirm: 'Konfirmasi pengantaran',
   },
 };

@@ -91,7 +91,6 @@ export const partner: typeof english = {
     earningHint: 'Masuk ke saldo setelah cucian diantar',
     readyBy: 'Harus siap',
     note: 'Catatan pelanggan',
-    reportProblem: 'Laporkan masalah',
   },
   garments: {
     count: 'Hitung cucian',

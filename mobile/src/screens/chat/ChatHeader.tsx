@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StackHeader } from '../../components';
 import { CallButton } from '../../components/chat/CallButton';
 import type { ChatThreadResponse } from '../../services/api/generated';
+import { joinDetails } from '../../utils/joinDetails';
 
 export function ChatHeader({ thread }: { thread: ChatThreadResponse | undefined }) {
   const { t } = useTranslation();
@@ -11,7 +12,7 @@ export function ChatHeader({ thread }: { thread: ChatThreadResponse | undefined 
   return (
     <StackHeader
       title={name}
-      subtitle={`${t(`common.roles.${role}`)} · ${thread.orderCode}`}
+      subtitle={joinDetails(t(`common.roles.${role}`), thread.orderCode)}
       trailing={phone ? <CallButton variant="header" name={name} phone={phone} /> : null}
     />
   );

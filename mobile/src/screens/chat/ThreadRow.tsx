@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Card, Column, CountBadge, Icon, Row, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import type { ChatThreadResponse } from '../../services/api/generated';
+import { joinDetails } from '../../utils/joinDetails';
 
 export function ThreadRow({ thread, onPress }: { thread: ChatThreadResponse; onPress: () => void }) {
   const { t } = useTranslation();
@@ -34,7 +35,7 @@ export function ThreadRow({ thread, onPress }: { thread: ChatThreadResponse; onP
             {preview}
           </Text>
           <Text variant="caption" color="textMuted">
-            {lastMessage ? `${role} · ${formatTimeAgo(lastMessage.sentAt)}` : role}
+            {joinDetails(role, lastMessage && formatTimeAgo(lastMessage.sentAt))}
           </Text>
         </Column>
         <CountBadge count={unreadCount} />

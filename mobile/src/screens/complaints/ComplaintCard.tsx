@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, KeyValueRow, ListRow, Row, ServiceTile, Text } from '../../components';
 import { ComplaintStatusBadge } from '../../components/complaints/ComplaintStatusBadge';
-import { joinDetails } from '../../components/orders/useOrderText';
 import { useFormat } from '../../hooks/useFormat';
 import type { ComplaintResponse } from '../../services/api/generated';
+import { joinDetails } from '../../utils/joinDetails';
 
 export function ComplaintCard({ complaint }: { complaint: ComplaintResponse }) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { QueryView, Screen, StackHeader } from '../../components';
-import { joinDetails } from '../../components/orders/useOrderText';
 import type { ScreenProps } from '../../navigation/types';
 import { useOrder } from '../../queries/orders';
+import { joinDetails } from '../../utils/joinDetails';
 import { ComplaintForm } from './ComplaintForm';
 
 /** Files a customer's complaint or claim, or a partner's or courier's problem report. */

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Button, Footer, Screen, ScrollBody, Skeleton, SkeletonCard, StackHeader } from '../../components';
 import { ChatButton } from '../../components/chat/ChatButton';
 import { QueryFallback } from '../../components/data/QueryFallback';
+import { getAddressPoint } from '../../components/orders/getAddressPoint';
 import { radii } from '../../constants/theme';
 import type { ScreenProps } from '../../navigation/types';
 import { useCurrentUser } from '../../queries/session';
 import { ActiveJob } from './job/ActiveJob';
 import { EndedJob, ReassignedJob } from './job/EndedJob';
-import { getAddressPoint } from './shared/directions';
 import { useJob } from './shared/useJob';
 
 function JobSkeleton() {

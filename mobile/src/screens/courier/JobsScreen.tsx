@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, QueryView, Screen, ScrollBody, SwitchRow, TabHeader } from '../../components';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
-import { joinDetails } from '../../components/orders/useOrderText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUpdateMe } from '../../queries/account';
 import { configQueryOptions } from '../../queries/config';
@@ -11,6 +10,7 @@ import { useActiveJobCount } from '../../queries/jobs';
 import { useCurrentUser } from '../../queries/session';
 import { useJobAreaStore } from '../../store/jobArea';
 import { getFirstName } from '../../utils/getFirstName';
+import { joinDetails } from '../../utils/joinDetails';
 import { OfferList, OfferSkeleton } from './offers/OfferList';
 
 export function JobsScreen() {

@@ -8,6 +8,7 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFormat } from '../../hooks/useFormat';
 import { usePeople, type PeopleFilter } from '../../queries/people';
 import type { UserResponse } from '../../services/api/generated';
+import { joinDetails } from '../../utils/joinDetails';
 import { PeopleFilters } from './people/PeopleFilters';
 import { StatusBadge } from './people/StatusBadge';
 
@@ -19,7 +20,7 @@ function PersonRow({ user }: { user: UserResponse }) {
     <ListRow
       leading={<Avatar name={user.name} photoUrl={user.photoUrl} />}
       title={user.name}
-      subtitle={`${t(`common.roles.${user.role}`)} · ${user.phone ? formatPhone(user.phone) : user.email}`}
+      subtitle={joinDetails(t(`common.roles.${user.role}`), user.phone ? formatPhone(user.phone) : user.email)}
       trailing={user.status !== 'active' && <StatusBadge status={user.status} />}
       onPress={() => navigation.navigate('Person', { userId: user.id })}
     />

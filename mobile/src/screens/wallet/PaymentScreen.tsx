@@ -5,6 +5,7 @@ import { useOrderText } from '../../components/orders/useOrderText';
 import type { ScreenProps } from '../../navigation/types';
 import { useOrder } from '../../queries/orders';
 import { useWallet } from '../../queries/wallet';
+import { joinDetails } from '../../utils/joinDetails';
 import { PaymentFlow } from './payment/PaymentFlow';
 
 export function PaymentScreen({ route }: ScreenProps<'Payment'>) {
@@ -12,7 +13,7 @@ export function PaymentScreen({ route }: ScreenProps<'Payment'>) {
   const { formatOrderQuantity } = useOrderText();
   const orderQuery = useOrder(route.params.orderId);
   const walletQuery = useWallet();
-  const subtitle = orderQuery.data && `${orderQuery.data.code} · ${formatOrderQuantity(orderQuery.data)}`;
+  const subtitle = orderQuery.data && joinDetails(orderQuery.data.code, formatOrderQuantity(orderQuery.data));
 
   return (
     <Screen header={<StackHeader title={t('wallet.payment.title')} subtitle={subtitle} />}>

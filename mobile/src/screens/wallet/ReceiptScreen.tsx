@@ -21,6 +21,7 @@ import { PaymentBadge } from '../../components/orders/PaymentBadge';
 import type { ScreenProps } from '../../navigation/types';
 import { useOrder, type Order } from '../../queries/orders';
 import { useAdapters } from '../../services/adapters/AdaptersContext';
+import { joinDetails } from '../../utils/joinDetails';
 import { renderReceiptHtml } from './receipt/renderReceiptHtml';
 import { useReceipt } from './receipt/useReceipt';
 
@@ -30,7 +31,7 @@ function Receipt({ order }: { order: Order }) {
   const { sections, totalRow } = useReceipt(order);
   const shareReceipt = useMutation({
     mutationFn() {
-      const title = `${t('common.appName')} · ${t('wallet.receipt.title')}`;
+      const title = joinDetails(t('common.appName'), t('wallet.receipt.title'));
       const html = renderReceiptHtml({ title, sections, footer: t('wallet.receipt.thanks') });
       return sharePdf({ fileName: `Lipat-${order.code}.pdf`, html });
     },

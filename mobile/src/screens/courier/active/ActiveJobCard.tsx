@@ -1,21 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
-import { Badge, Card, Divider, ListRow, Row, ServiceTile } from '../../../components';
-import { joinDetails, useOrderText } from '../../../components/orders/useOrderText';
-import { useUnreadMessageCounter } from '../../../queries/chat';
+import { Card, Divider, ListRow, ServiceTile } from '../../../components';
+import { UnreadMessagesBadge } from '../../../components/chat/UnreadMessagesBadge';
+import { useOrderText } from '../../../components/orders/useOrderText';
 import type { Leg, OrderSummary } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/joinDetails';
 import { JobHeadline } from '../shared/JobHeadline';
 import { RouteStops, sortStops } from '../shared/RouteStops';
 import { usePhaseText } from '../shared/usePhaseText';
 
 export function ActiveJobCard({ order, leg }: { order: OrderSummary; leg: Leg }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatOrderQuantity } = useOrderText();
   const { title } = usePhaseText(order);
-  const countUnread = useUnreadMessageCounter();
-  const unreadCount = countUnread(order.id);
   const [origin, destination] = sortStops(
     leg,
     { name: order.customer.name, details: joinDetails(order.address.text, order.address.district) },
@@ -34,11 +31,7 @@ export function ActiveJobCard({ order, leg }: { order: OrderSummary; leg: Leg })
         subtitle={joinDetails(order.code, formatOrderQuantity(order))}
         hasChevron
       />
-      {unreadCount > 0 && (
-        <Row>
-          <Badge tone="warning" icon="chatbubble" label={t('orders.unreadMessages', { count: unreadCount })} />
-        </Row>
-      )}
+      <UnreadMessagesBadge orderId={order.id} />
     </Card>
   );
 }

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, ListRow, ServiceTile } from '../../../components';
-import { joinDetails } from '../../../components/orders/useOrderText';
 import type { OrderSummary } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/joinDetails';
 import { getJobOutcome, isPaidOutcome } from '../shared/jobPhase';
 
 export function FinishedJobRow({ order }: { order: OrderSummary }) {

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Card, EmptyState, ListRow, Text, type IllustrationName } from '../../../components';
+import { ReportProblemLink } from '../../../components/complaints/ReportProblemLink';
 import { CloseNotice } from '../../../components/orders/CloseNotice';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OrderSummary } from '../../../services/api/generated';
@@ -30,7 +30,6 @@ export function ReassignedJob() {
 
 export function EndedJob({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatSignedRupiah } = useFormat();
   const outcome = getJobOutcome(order);
   const names = { customer: getFirstName(order.customer.name), shop: order.partner.name };
@@ -53,15 +52,7 @@ export function EndedJob({ order }: { order: OrderSummary }) {
         <CloseNotice order={order} />
       )}
       <JobDetails order={order} />
-      {order.allowedActions.includes('report_problem') && (
-        <Card>
-          <ListRow
-            icon="flag-outline"
-            title={t('courier.problems.report_problem.title')}
-            onPress={() => navigation.navigate('ReportProblem', { orderId: order.id })}
-          />
-        </Card>
-      )}
+      <ReportProblemLink order={order} />
     </>
   );
 }

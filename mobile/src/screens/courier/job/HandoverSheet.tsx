@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, ConfirmSheet, Text, triggerHaptic } from '../../../components';
-import { joinDetails, useOrderText } from '../../../components/orders/useOrderText';
+import { useOrderText } from '../../../components/orders/useOrderText';
 import { useCollectFromPartner, useDeliverToPartner } from '../../../queries/jobs';
+import { joinDetails } from '../../../utils/joinDetails';
 import type { JobSheetProps } from './sheetProps';
 
 /** Confirms the bag's code at the shop's counter, because a handover cannot be undone. */

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Button, Card, ListRow, Notice, Row, SectionLabel, Text } from '../../../components';
 import { CallButton } from '../../../components/chat/CallButton';
 import { ChatButton } from '../../../components/chat/ChatButton';
-import { joinDetails } from '../../../components/orders/useOrderText';
+import { getAddressPoint } from '../../../components/orders/getAddressPoint';
 import type { OrderSummary } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/joinDetails';
 import type { Point } from '../../../utils/point';
-import { getAddressPoint, openDirections } from '../shared/directions';
+import { openDirections } from '../shared/directions';
 import type { JobPhase } from '../shared/jobPhase';
 import { OrderNotes } from '../shared/OrderNotes';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Footnote, Notice } from '../../../components';
-import { joinDetails } from '../../../components/orders/useOrderText';
 import { useFormat } from '../../../hooks/useFormat';
 import type { JobResponse, OpeningStatusResponse } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/joinDetails';
 import { JobHeadline } from '../shared/JobHeadline';
 import { RouteStops, sortStops } from '../shared/RouteStops';
 

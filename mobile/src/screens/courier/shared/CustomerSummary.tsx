@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, IconButton, ListRow, Row } from '../../../components';
 import { CallButton } from '../../../components/chat/CallButton';
-import { joinDetails } from '../../../components/orders/useOrderText';
+import { getAddressPoint } from '../../../components/orders/getAddressPoint';
 import type { OrderSummary } from '../../../services/api/generated';
 import { getFirstName } from '../../../utils/getFirstName';
-import { getAddressPoint, openDirections } from './directions';
+import { joinDetails } from '../../../utils/joinDetails';
+import { openDirections } from './directions';
 
 export function CustomerSummary({ order: { customer, address } }: { order: OrderSummary }) {
   const { t } = useTranslation();

@@ -3,10 +3,11 @@ import { useCallback, useEffect, type ComponentType } from 'react';
 
 import { QueryView, Screen, StackHeader, triggerHaptic } from '../../../components';
 import { ChatButton } from '../../../components/chat/ChatButton';
-import { joinDetails, useOrderText } from '../../../components/orders/useOrderText';
+import { useOrderText } from '../../../components/orders/useOrderText';
 import type { ScreenProps } from '../../../navigation/types';
 import type { OrderAction, OrderSummary } from '../../../services/api/generated';
 import { deleteJobDraft } from '../../../store/jobDrafts';
+import { joinDetails } from '../../../utils/joinDetails';
 import { useJob } from './useJob';
 
 export type JobFormProps = { order: OrderSummary; onSuccess: () => void };

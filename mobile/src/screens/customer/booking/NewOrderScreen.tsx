@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryView, Screen, StackHeader } from '../../../components';
-import { joinDetails } from '../../../components/orders/useOrderText';
 import { useActiveAddress } from '../../../hooks/useActiveAddress';
 import { useFormat } from '../../../hooks/useFormat';
 import type { ScreenProps } from '../../../navigation/types';
 import { usePartner } from '../../../queries/partners';
+import { joinDetails } from '../../../utils/joinDetails';
 import { OrderForm } from './OrderForm';
 import { SourceOrderView } from './SourceOrderView';
 

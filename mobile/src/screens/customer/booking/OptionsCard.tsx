@@ -3,8 +3,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card, FormTextField, Icon, ListRow, SwitchRow } from '../../../components';
-import { joinDetails } from '../../../components/orders/useOrderText';
 import { useFormat } from '../../../hooks/useFormat';
+import { joinDetails } from '../../../utils/joinDetails';
 import type { OrderDraft } from './useOrderDraft';
 
 /** The insurance switch and the note. */

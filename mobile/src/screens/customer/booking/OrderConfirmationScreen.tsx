@@ -17,12 +17,13 @@ import {
   SuccessIllustration,
 } from '../../../components';
 import { StatusBody } from '../../../components/feedback/StatusBody';
-import { joinDetails, useOrderText } from '../../../components/orders/useOrderText';
+import { useOrderText } from '../../../components/orders/useOrderText';
 import { useServiceText } from '../../../components/partners/useServiceText';
 import { useFormat } from '../../../hooks/useFormat';
 import type { ScreenProps } from '../../../navigation/types';
 import { useOrder } from '../../../queries/orders';
 import type { OrderSummary } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/joinDetails';
 
 function Confirmation({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();

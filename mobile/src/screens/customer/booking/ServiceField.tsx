@@ -13,12 +13,12 @@ import {
   ServiceTile,
   Sheet,
 } from '../../../components';
-import { joinDetails } from '../../../components/orders/useOrderText';
 import { useServiceText } from '../../../components/partners/useServiceText';
 import { sizes } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useConfig } from '../../../queries/config';
 import type { ServiceResponse } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/joinDetails';
 import type { OrderDraft } from './useOrderDraft';
 
 export function ServiceField({ draft, services }: { draft: OrderDraft; services: ServiceResponse[] }) {

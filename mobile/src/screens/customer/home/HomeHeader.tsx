@@ -16,12 +16,12 @@ import {
   Touchable,
 } from '../../../components';
 import { NotificationBell } from '../../../components/notifications/NotificationBell';
-import { joinDetails } from '../../../components/orders/useOrderText';
 import { sizes, spacing } from '../../../constants/theme';
 import { useCurrentUser } from '../../../queries/session';
 import { useWallet } from '../../../queries/wallet';
 import type { AddressResponse } from '../../../services/api/generated';
 import { getFirstName } from '../../../utils/getFirstName';
+import { joinDetails } from '../../../utils/joinDetails';
 import { useAddressAction } from '../partners/useAddressAction';
 
 /** At a font scale of 1. A narrower window needs the icon's space for the amount and the button. */

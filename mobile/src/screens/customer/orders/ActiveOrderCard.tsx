@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Card, Column, Row, Text } from '../../../components';
-import { joinDetails } from '../../../components/orders/useOrderText';
 import type { OrderSummary } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/joinDetails';
 import { PhaseIllustration } from './PhaseIllustration';
 import { PhaseProgress } from './PhaseProgress';
 import { useOrderPhase } from './useOrderPhase';

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, ListRow, ServiceTile } from '../../../components';
-import { joinDetails, useOrderText } from '../../../components/orders/useOrderText';
+import { useOrderText } from '../../../components/orders/useOrderText';
 import { sizes } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OrderSummary } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/joinDetails';
 
 export function BookingCard({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();

@@ -5,9 +5,9 @@ import { Avatar, Card, Column, ListRow, Row, Text } from '../../../components';
 import { CallButton } from '../../../components/chat/CallButton';
 import { ChatButton } from '../../../components/chat/ChatButton';
 import { hasChat } from '../../../components/orders/displayStatus';
-import { joinDetails } from '../../../components/orders/useOrderText';
 import type { OrderCourier, OrderSummary } from '../../../services/api/generated';
 import { getFirstName } from '../../../utils/getFirstName';
+import { joinDetails } from '../../../utils/joinDetails';
 
 const NO_BREAK_SPACE = '\u00A0';
 

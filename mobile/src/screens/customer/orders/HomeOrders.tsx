@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Column, ListRow, ServiceTile } from '../../../components';
-import { joinDetails, useOrderText } from '../../../components/orders/useOrderText';
+import { useOrderText } from '../../../components/orders/useOrderText';
 import { getPageItems } from '../../../queries/cursorQuery';
 import { ACTIVE_STATUSES, STATUSES_BY_GROUP, useOrders } from '../../../queries/orders';
 import type { OrderSummary } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/joinDetails';
 import { ActiveOrderCard } from './ActiveOrderCard';
 import { useNavigationActions } from './useNavigationActions';
 

@@ -11,6 +11,7 @@ import {
   useAnnouncement,
 } from '../../../components';
 import { QueryFallback, type QueryState } from '../../../components/data/QueryFallback';
+import { getAddressPoint } from '../../../components/orders/getAddressPoint';
 import { RefreshFailureNotice } from '../../../components/orders/RefreshFailureNotice';
 import { radii } from '../../../constants/theme';
 import type { ScreenProps } from '../../../navigation/types';
@@ -41,8 +42,7 @@ function OrderDetail({ order, query }: { order: Order; query: QueryState }) {
   const { title, message } = useOrderPhase(order);
   useAnnouncement(`${title}. ${message}`);
 
-  const { lat, lng } = order.address;
-  const hasRoute = order.leg !== null && typeof lat === 'number' && typeof lng === 'number';
+  const homePoint = order.leg && getAddressPoint(order.address);
   const layoutProps = {
     order,
     onRefresh: query.refetch,
@@ -58,7 +58,7 @@ function OrderDetail({ order, query }: { order: Order; query: QueryState }) {
 
   return (
     <>
-      {hasRoute ? <MapLayout {...layoutProps} homePoint={{ lat, lng }} /> : <IllustratedLayout {...layoutProps} />}
+      {homePoint ? <MapLayout {...layoutProps} homePoint={homePoint} /> : <IllustratedLayout {...layoutProps} />}
       <CancelOrderSheet order={order} isVisible={isCancelSheetVisible} onClose={() => setIsCancelSheetVisible(false)} />
     </>
   );

@@ -16,10 +16,11 @@ import {
   TextField,
 } from '../../../components';
 import { DiscardSheet } from '../../../components/forms/DiscardSheet';
-import { joinDetails, useOrderText } from '../../../components/orders/useOrderText';
+import { useOrderText } from '../../../components/orders/useOrderText';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useReviewOrder } from '../../../queries/orderActions';
 import type { OrderSummary } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/joinDetails';
 import { useNavigationActions } from './useNavigationActions';
 
 const MAX_COMMENT_LENGTH = 2_000;

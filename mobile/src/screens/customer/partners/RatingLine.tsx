@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Icon, Row, Text } from '../../../components';
-import { joinDetails } from '../../../components/orders/useOrderText';
 import { useFormat } from '../../../hooks/useFormat';
 import type { PartnerIdentity } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/joinDetails';
 
 type RatingLineProps = { partner: PartnerIdentity; details: string[] };
 

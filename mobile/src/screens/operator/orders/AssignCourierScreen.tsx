@@ -13,12 +13,12 @@ import {
   SearchField,
   StackHeader,
 } from '../../../components';
-import { joinDetails } from '../../../components/orders/useOrderText';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAssignableCouriers } from '../../../queries/operatorOrders';
 import { useOrder } from '../../../queries/orders';
 import type { AssignableCourier } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/joinDetails';
 import { AssignCourierSheet } from './AssignCourierSheet';
 
 const TONE_BY_STATE = { current: 'warning', online: 'success', offline: 'muted' } as const;

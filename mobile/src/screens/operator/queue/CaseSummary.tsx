@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, Footnote, KeyValueRow, ListRow, ServiceTile } from '../../../components';
-import { joinDetails } from '../../../components/orders/useOrderText';
 import { useFormat } from '../../../hooks/useFormat';
 import type { CaseResponse } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/joinDetails';
 
 export function CaseSummary({ complaint, onOpen }: { complaint: CaseResponse; onOpen: () => void }) {
   const { t } = useTranslation();

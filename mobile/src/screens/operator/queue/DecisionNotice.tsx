@@ -1,7 +1,7 @@
 import { Notice } from '../../../components';
-import { joinDetails } from '../../../components/orders/useOrderText';
 import { useFormat } from '../../../hooks/useFormat';
 import type { QueueDecision } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/joinDetails';
 import { useOutcome } from './useOutcome';
 
 export function DecisionNotice({ decision }: { decision: QueueDecision }) {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Button, Card, Footnote, KeyValueRow, ListRow, Row, ServiceTile, Text } from '../../../components';
-import { joinDetails } from '../../../components/orders/useOrderText';
 import { useFormat } from '../../../hooks/useFormat';
 import type { DecisionName } from '../../../queries/queue';
 import type { QueueItemResponse } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/joinDetails';
 import { CaseSummary } from './CaseSummary';
 import { DecisionButtons } from './DecisionButtons';
 import { useQueueItem } from './useQueueItem';

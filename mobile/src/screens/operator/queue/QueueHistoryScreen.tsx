@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, PagedList, Screen, StackHeader } from '../../../components';
-import { joinDetails } from '../../../components/orders/useOrderText';
 import { useFormat } from '../../../hooks/useFormat';
 import { useQueueHistory } from '../../../queries/queue';
 import type { QueueDecision, QueueItemResponse, QueueKind } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/joinDetails';
 import { LogRow } from '../LogRow';
 import { KindFilter } from './KindFilter';
 import { useOutcome } from './useOutcome';

@@ -14,12 +14,12 @@ import {
   StackHeader,
   Text,
 } from '../../../components';
-import { joinDetails } from '../../../components/orders/useOrderText';
 import { useFormat } from '../../../hooks/useFormat';
 import type { ScreenProps } from '../../../navigation/types';
 import { invalidateTags } from '../../../queries/queryClient';
 import { useLatestDecision, useTransfer, type DecisionName } from '../../../queries/queue';
 import type { OperatorTransactionResponse } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/joinDetails';
 import { TONE_BY_STATE } from '../../wallet/history/transactionStyle';
 import { useTransactionText } from '../../wallet/history/useTransactionText';
 import { PartyRow } from '../PartyRow';

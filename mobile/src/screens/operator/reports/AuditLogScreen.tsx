@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipGroup, EmptyState, PagedList, Screen, StackHeader } from '../../../components';
-import { joinDetails } from '../../../components/orders/useOrderText';
 import { useFormat } from '../../../hooks/useFormat';
 import { useAuditLog } from '../../../queries/reports';
 import type { AuditEntryResponse } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/joinDetails';
 import { LogRow } from '../LogRow';
 import { AUDIT_GROUPS, getActionIcon, listGroupActions, type AuditGroup } from './auditGroups';
 

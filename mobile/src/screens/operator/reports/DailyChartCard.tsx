@@ -2,8 +2,8 @@ import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 
 import { BarChart, Card, Column, Footnote, KeyValueRow, Text } from '../../../components';
-import { joinDetails } from '../../../components/orders/useOrderText';
 import type { SummaryResponse } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/joinDetails';
 
 const DAYS_PER_WEEK = 7;
 

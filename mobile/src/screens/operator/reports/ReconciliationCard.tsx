@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, Column, KeyValueRow, ListRow } from '../../../components';
-import { joinDetails } from '../../../components/orders/useOrderText';
 import { useFormat } from '../../../hooks/useFormat';
 import type { ReconciliationReport } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/joinDetails';
 
 const ALLOCATIONS = ['balances', 'holds', 'undeliveredOrders', 'payouts', 'platformIncome'] as const;
 

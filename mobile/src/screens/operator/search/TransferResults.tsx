@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Column, ErrorNotice, ListRow, SectionLabel, Text } from '../../../components';
-import { joinDetails } from '../../../components/orders/useOrderText';
 import { useFormat } from '../../../hooks/useFormat';
 import { getPageItems } from '../../../queries/cursorQuery';
 import type { useTransferSearch } from '../../../queries/operatorOrders';
 import type { TransactionResponse } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/joinDetails';
 import { ICON_BY_TYPE, TONE_BY_STATE } from '../../wallet/history/transactionStyle';
 import { useTransactionText } from '../../wallet/history/useTransactionText';
 import { NextPageButton } from '../NextPageButton';

@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Column, Icon, ListRow, Row, ServiceTile } from '../../../components';
-import { joinDetails, useOrderText } from '../../../components/orders/useOrderText';
+import { useOrderText } from '../../../components/orders/useOrderText';
 import type { OrderSummary } from '../../../services/api/generated';
 import { getFirstName } from '../../../utils/getFirstName';
+import { joinDetails } from '../../../utils/joinDetails';
 import { CustomerNote } from '../orders/CustomerNote';
 import { DueBadge } from '../orders/DueBadge';
 import { ReturnCourierBadge } from './ReturnCourierBadge';

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, KeyValueRow, PagedList, Screen, StackHeader } from '../../../components';
 import { OrderCard } from '../../../components/orders/OrderCard';
-import { joinDetails } from '../../../components/orders/useOrderText';
 import { useFormat } from '../../../hooks/useFormat';
 import type { ScreenProps } from '../../../navigation/types';
 import { useOrders } from '../../../queries/orders';
+import { joinDetails } from '../../../utils/joinDetails';
 
 export function InboundOrdersScreen({ navigation }: ScreenProps<'InboundOrders'>) {
   const { t } = useTranslation();

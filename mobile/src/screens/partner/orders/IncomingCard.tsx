@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Column, Countdown, Divider, KeyValueRow, ListRow, ServiceTile } from '../../../components';
-import { joinDetails, useOrderText } from '../../../components/orders/useOrderText';
+import { useOrderText } from '../../../components/orders/useOrderText';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OrderSummary } from '../../../services/api/generated';
 import { getFirstName } from '../../../utils/getFirstName';
+import { joinDetails } from '../../../utils/joinDetails';
 import { AnswerButtons } from './AnswerButtons';
 import { CustomerNote } from './CustomerNote';
 

@@ -4,8 +4,8 @@ import { Avatar, Card, ListRow, Row } from '../../../components';
 import { CallButton } from '../../../components/chat/CallButton';
 import { ChatButton } from '../../../components/chat/ChatButton';
 import { hasChat } from '../../../components/orders/displayStatus';
-import { joinDetails } from '../../../components/orders/useOrderText';
 import type { OrderSummary } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/joinDetails';
 
 export function OrderContacts({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();

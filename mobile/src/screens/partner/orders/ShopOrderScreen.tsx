@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Footer, ListRow, QueryView, Screen, ScrollBody, StackHeader } from '../../../components';
+import { Button, Footer, QueryView, Screen, ScrollBody, StackHeader } from '../../../components';
+import { ReportProblemLink } from '../../../components/complaints/ReportProblemLink';
 import { CloseNotice } from '../../../components/orders/CloseNotice';
 import { OrderPriceCard } from '../../../components/orders/OrderPriceCard';
 import { OrderTimeline } from '../../../components/orders/OrderTimeline';
@@ -18,7 +18,6 @@ import { WorkSummaryCard } from './WorkSummaryCard';
 
 function OrderContent({ order, onRefresh }: { order: Order; onRefresh: () => Promise<unknown> }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const nextStep = useNextStep(order);
   const [refusalAction, setRefusalAction] = useState<RefusalAction | null>(null);
 
@@ -31,15 +30,7 @@ function OrderContent({ order, onRefresh }: { order: Order; onRefresh: () => Pro
         <OrderContacts order={order} />
         <OrderTimeline order={order} />
         {!order.closeReason && <OrderPriceCard order={order} />}
-        {order.allowedActions.includes('report_problem') && (
-          <Card>
-            <ListRow
-              icon="flag-outline"
-              title={t('partner.order.reportProblem')}
-              onPress={() => navigation.navigate('ReportProblem', { orderId: order.id })}
-            />
-          </Card>
-        )}
+        <ReportProblemLink order={order} />
         {order.allowedActions.includes('cancel') && (
           <Button variant="danger" label={t('partner.cancel.open')} onPress={() => setRefusalAction('cancel')} />
         )}

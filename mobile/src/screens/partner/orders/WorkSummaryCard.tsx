@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, Column, Countdown, Divider, KeyValueRow, ListRow, ServiceTile } from '../../../components';
-import { joinDetails, useOrderText } from '../../../components/orders/useOrderText';
+import { useOrderText } from '../../../components/orders/useOrderText';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OrderSummary } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/joinDetails';
 import { CustomerNote } from './CustomerNote';
 import { DueBadge } from './DueBadge';
 

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import type { ShopResponse } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/joinDetails';
 
 export function ShopLinks({ shop }: { shop: ShopResponse }) {
   const { t } = useTranslation();
   const { formatRating } = useFormat();
   const navigation = useNavigation();
-  const rating = `${formatRating(shop.ratingAvg)} · ${t('partner.reviews.count', { count: shop.ratingCount })}`;
+  const rating = joinDetails(formatRating(shop.ratingAvg), t('partner.reviews.count', { count: shop.ratingCount }));
   return (
     <Card isDivided>
       <ListRow

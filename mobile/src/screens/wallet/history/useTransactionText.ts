@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../../hooks/useFormat';
 import type { TransactionResponse } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/joinDetails';
 
 export function useTransactionText(transaction: TransactionResponse) {
   const { t } = useTranslation();
@@ -12,7 +13,7 @@ export function useTransactionText(transaction: TransactionResponse) {
     if (!order) return transaction.bankName ?? t(`wallet.methods.${transaction.method}`);
     if (type !== 'earning') return order.shopName;
     const quantity = formatQuantity(order.quantity, { kind: order.serviceKind, unit: order.unit });
-    return `${t(`common.services.${order.serviceKind}`)} · ${quantity}`;
+    return joinDetails(t(`common.services.${order.serviceKind}`), quantity);
   }
 
   return {
