@@ -1,6 +1,6 @@
 import { expect, test } from './support/orders';
 
-test('acceptance check 9: a rating counts once and a second rating is blocked', async ({ orders, openApp }) => {
+test('a rating counts once and a second rating is blocked', async ({ orders, openApp }) => {
   const { order, customer } = await orders.arrangeOrder('delivered');
   const getRatingCount = async () => (await customer.api.getPartner({ path: { id: order.partnerId } })).ratingCount;
   const initialRatingCount = await getRatingCount();
