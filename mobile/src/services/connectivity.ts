@@ -4,7 +4,7 @@ import axios from 'axios';
 import { AppState } from 'react-native';
 
 const PROBE_TIMEOUT_MS = 15_000;
-const PROBE_RETRY_DELAY_MS = 5_000;
+const PROBE_DELAYS_MS = { online: 60_000, offline: 5_000 };
 
 /** Stops NetInfo's requests to Google. NetInfo.configure drops listeners, so call this before Bugsnag starts. */
 export function disableNetInfoProbe(): void {
@@ -20,27 +20,29 @@ export function checkReachability(): void {
  * on Android each event carries the system's value, whatever `reachabilityUrl` is.
  */
 function subscribeToReachability(apiUrl: string, setOnline: (isOnline: boolean) => void): () => void {
+  let hasNetwork = true;
   let isProbing = false;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let probeTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function probeApi(): Promise<void> {
-    clearTimeout(retryTimer);
+    clearTimeout(probeTimer);
     isProbing = true;
     const isReachable = await axios.get(`${apiUrl}/health`, { timeout: PROBE_TIMEOUT_MS }).then(
-      () => true,
+      () => hasNetwork,
       () => false,
     );
     isProbing = false;
     setOnline(isReachable);
-    if (!isReachable) retryTimer = setTimeout(checkReachability, PROBE_RETRY_DELAY_MS);
+    probeTimer = setTimeout(checkReachability, PROBE_DELAYS_MS[isReachable ? 'online' : 'offline']);
   }
 
   const unsubscribe = NetInfo.addEventListener(({ isConnected }) => {
-    if (isConnected === false) setOnline(false);
+    hasNetwork = isConnected !== false;
+    if (!hasNetwork) setOnline(false);
     else if (!isProbing) void probeApi();
   });
   return () => {
-    clearTimeout(retryTimer);
+    clearTimeout(probeTimer);
     unsubscribe();
   };
 }
