@@ -3,6 +3,13 @@ export { ButtonRow } from './buttons/ButtonRow';
 export { IconButton } from './buttons/IconButton';
 export { PagedList } from './data/PagedList';
 export { QueryView } from './data/QueryView';
+export {
+  ActionCardsSkeleton,
+  ChartSkeleton,
+  DetailSkeleton,
+  FormSkeleton,
+  SummarySkeleton,
+} from './data/screenSkeletons';
 export { Skeleton, SkeletonCard, SkeletonGroup, SkeletonList, SkeletonRow } from './data/Skeleton';
 export { AnimatedAmount } from './display/AnimatedAmount';
 export { Avatar } from './display/Avatar';
@@ -33,6 +40,7 @@ export { ServiceIllustration, ServiceTile } from './illustrations/ServiceIllustr
 export { Storefront } from './illustrations/Storefront';
 export { SuccessIllustration } from './illustrations/SuccessIllustration';
 export { WashingMachine } from './illustrations/WashingMachine';
+export { Checkbox } from './inputs/Checkbox';
 export { Chip } from './inputs/Chip';
 export { ChipGroup, type ChipOption } from './inputs/ChipGroup';
 export { FieldError } from './inputs/FieldError';
@@ -41,7 +49,7 @@ export { MoneyField } from './inputs/MoneyField';
 export { RadioRow } from './inputs/RadioRow';
 export { SearchField } from './inputs/SearchField';
 export { Stepper } from './inputs/Stepper';
-export { Switch, SwitchRow } from './inputs/Switch';
+export { SwitchRow } from './inputs/Switch';
 export { TextField, type TextFieldProps } from './inputs/TextField';
 export { Footer } from './layout/Footer';
 export { Screen } from './layout/Screen';

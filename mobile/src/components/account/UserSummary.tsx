@@ -14,6 +14,7 @@ export function UserSummary({ user }: { user: UserResponse }) {
       leading={<Avatar name={user.name} photoUrl={user.photoUrl} size={60} />}
       title={user.name}
       titleVariant="heading"
+      titleLines={2}
       titleColor="onPrimary"
       subtitle={t('account.profile.memberSince', {
         role: t(`common.roles.${user.role}`),

@@ -59,9 +59,14 @@ const useStyles = createStyles(({ colors }) => ({
   },
   tint: { backgroundColor: colors.primaryTint },
   header: { backgroundColor: colors.onPrimaryFill },
-  floating: { backgroundColor: colors.surface, boxShadow: shadows.floating },
+  floating: {
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
   accent: { backgroundColor: colors.accent },
   plain: {},
   disabled: { opacity: opacities.disabled },
-  badge: { position: 'absolute', top: -2, right: -3 },
+  badge: { position: 'absolute', top: -4, right: 6, transform: [{ translateX: '50%' }] },
 }));

@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../buttons/Button';
 import { showSuccessToast } from '../feedback/toast';
 import { Column, Row } from '../primitives/Flex';
+import { useFontScale } from '../primitives/FontScaleLimit';
 import { Text } from '../primitives/Text';
+
+/** The button wraps below `value` when that would be narrower than this at a font scale of 1. */
+const MIN_VALUE_WIDTH = 140;
 
 type CopyRowProps = {
   label: string;
@@ -15,6 +19,7 @@ type CopyRowProps = {
 
 export function CopyRow({ label, value, copyValue = value }: CopyRowProps) {
   const { t } = useTranslation();
+  const fontScale = useFontScale();
 
   async function copyToClipboard(): Promise<void> {
     await Clipboard.setStringAsync(copyValue);
@@ -22,8 +27,8 @@ export function CopyRow({ label, value, copyValue = value }: CopyRowProps) {
   }
 
   return (
-    <Row>
-      <Column flex={1}>
+    <Row isWrapping>
+      <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_VALUE_WIDTH * fontScale }}>
         <Text variant="caption" color="textMuted">
           {label}
         </Text>

@@ -2,7 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, type ColorName } from '../../constants/theme';
+import { useFontScale } from '../primitives/FontScaleLimit';
 import { Text } from '../primitives/Text';
+
+/** `value` wraps below the label when that would be narrower than this at a font scale of 1. */
+const MIN_LABEL_WIDTH = 84;
 
 type KeyValueRowProps = {
   label: string;
@@ -14,9 +18,10 @@ type KeyValueRowProps = {
 };
 
 export function KeyValueRow({ label, value, hint, valueColor, isTotal = false }: KeyValueRowProps) {
+  const fontScale = useFontScale();
   return (
     <View style={[styles.row, { alignItems: hint ? 'flex-start' : 'center' }]}>
-      <View style={styles.labels}>
+      <View style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
         <Text variant={isTotal ? 'strong' : 'body'} color={isTotal ? 'text' : 'textMuted'}>
           {label}
         </Text>
@@ -39,5 +44,5 @@ export function KeyValueRow({ label, value, hint, valueColor, isTotal = false }:
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  labels: { flexGrow: 1, flexShrink: 1, flexBasis: '30%' },
+  labels: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,18 +1,19 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing, type ColorName, type TextVariant, type Tone } from '../../constants/theme';
 import { Row } from '../primitives/Flex';
+import { useFontScale } from '../primitives/FontScaleLimit';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { IconCircle } from './IconCircle';
 
-/** `value` and `trailing` wrap below the title when it would be narrower than this at a font scale of 1. */
-const MIN_TITLE_WIDTH = 88;
+const DEFAULT_MIN_TITLE_WIDTH = 88;
 
 export type ListRowContent = {
   title: string;
+  titleLines?: number;
   subtitle?: ReactNode;
   icon?: IconName;
   tone?: Tone;
@@ -24,6 +25,8 @@ type ListRowProps = ListRowContent & {
   titleColor?: ColorName;
   subtitleColor?: ColorName;
   subtitleLines?: number;
+  /** `value` and `trailing` wrap below the title when it would be narrower than this at a font scale of 1. */
+  minTitleWidth?: number;
   value?: string;
   valueColor?: ColorName;
   trailing?: ReactNode;
@@ -34,6 +37,7 @@ type ListRowProps = ListRowContent & {
 
 export function ListRow({
   title,
+  titleLines,
   subtitle,
   icon,
   tone,
@@ -42,6 +46,7 @@ export function ListRow({
   titleColor,
   subtitleColor = 'textMuted',
   subtitleLines,
+  minTitleWidth = DEFAULT_MIN_TITLE_WIDTH,
   value,
   valueColor,
   trailing,
@@ -49,13 +54,13 @@ export function ListRow({
   hasChevron = Boolean(onPress) && !value && !trailing,
   accessibilityLabel,
 }: ListRowProps) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const content = (
     <Row gap="md" style={styles.row}>
       {icon ? <IconCircle name={icon} tone={tone} /> : leading}
       <View style={styles.body}>
-        <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
-          <Text variant={titleVariant} color={titleColor}>
+        <View style={[styles.titles, { flexBasis: minTitleWidth * fontScale }]}>
+          <Text variant={titleVariant} color={titleColor} numberOfLines={titleLines}>
             {title}
           </Text>
           {typeof subtitle === 'string' ? (

@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xxl },
   compact: { paddingVertical: spacing.lg },
   text: { maxWidth: 300 },
-  action: { minWidth: 156 },
+  action: { minWidth: 216 },
 });

@@ -5,7 +5,8 @@ import { useTheme } from '../../hooks/useTheme';
 import { getErrorMessage } from '../../services/api/errors';
 import { Button, type ButtonAction } from '../buttons/Button';
 import { Column, Row } from '../primitives/Flex';
-import { Icon, type IconName } from '../primitives/Icon';
+import type { IconName } from '../primitives/Icon';
+import { InlineIcon } from '../primitives/InlineIcon';
 import { Text } from '../primitives/Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -30,7 +31,7 @@ export function Notice({ message, title, tone = 'neutral', icon = DEFAULT_ICONS[
       align="flex-start"
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
-      <Icon name={icon} color={foreground} />
+      <InlineIcon name={icon} color={foreground} textVariant="body" />
       <Column flex={1}>
         {title ? (
           <Text variant="bodyStrong" color={foreground}>

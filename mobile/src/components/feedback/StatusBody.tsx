@@ -13,20 +13,25 @@ export function StatusBody({ illustration, title, message, children }: StatusBod
   useAnnouncement(title);
   return (
     <ScrollBody>
-      <Column align="center" gap="lg" style={styles.hero}>
-        {illustration}
-        <Column gap="xs">
-          <Text role="heading" variant="title" align="center">
-            {title}
-          </Text>
-          <Text color="textMuted" align="center">
-            {message}
-          </Text>
+      <Column gap="md" justify="center" style={styles.content}>
+        <Column align="center" gap="lg" style={styles.hero}>
+          {illustration}
+          <Column gap="xs">
+            <Text role="heading" variant="title" align="center">
+              {title}
+            </Text>
+            <Text color="textMuted" align="center">
+              {message}
+            </Text>
+          </Column>
         </Column>
+        {children}
       </Column>
-      {children}
     </ScrollBody>
   );
 }
 
-const styles = StyleSheet.create({ hero: { padding: spacing.lg } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  hero: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -41,7 +41,7 @@ export function ChipGroup<const Value>({
         <Chip
           key={String(optionValue)}
           {...content}
-          label={count === undefined ? content.label : `${content.label} ${count}`}
+          label={count ? `${content.label} ${count}` : content.label}
           isSelected={optionValue === value}
           onPress={() => onChange(optionValue)}
           onLayout={(event) => optionValue === value && revealChip(event.nativeEvent.layout)}

@@ -1,13 +1,13 @@
 import { useAnnouncement } from '../feedback/useAnnouncement';
 import { Row } from '../primitives/Flex';
-import { Icon } from '../primitives/Icon';
+import { InlineIcon } from '../primitives/InlineIcon';
 import { Text } from '../primitives/Text';
 
 export function FieldError({ message }: { message: string }) {
   useAnnouncement(message);
   return (
     <Row gap="xs" align="flex-start">
-      <Icon name="alert-circle" size={16} color="danger" />
+      <InlineIcon name="alert-circle" color="danger" textVariant="caption" />
       <Text role="alert" variant="caption" color="danger">
         {message}
       </Text>

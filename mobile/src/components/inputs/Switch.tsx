@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { durations, opacities, radii, sizes, spacing, type ColorName } from '../../constants/theme';
+import { durations, opacities, radii, sizes, spacing } from '../../constants/theme';
 import { createStyles, useTheme } from '../../hooks/useTheme';
 import { ListRow, type ListRowContent } from '../display/ListRow';
 import { triggerHaptic } from '../feedback/haptics';
@@ -11,20 +11,27 @@ import { Touchable } from '../primitives/Touchable';
 const THUMB_SIZE = 24;
 const THUMB_TRANSLATION = 20;
 const TRACK_PADDING = 3;
+const TRACK_COLORS = { on: 'switchTrack', off: 'borderStrong' } as const;
+const HEADER_TRACK_COLORS = { on: 'accent', off: 'header' } as const;
 
 type SwitchState = { value: boolean; onValueChange: (value: boolean) => void; isDisabled?: boolean };
-type SwitchProps = SwitchState & { label: string };
-type SwitchControlProps = SwitchProps & { hint?: string; style?: StyleProp<ViewStyle>; children: ReactNode };
+type SwitchControlProps = SwitchState & {
+  label: string;
+  hint?: string;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
 type SwitchRowProps = SwitchState & ListRowContent & { isOnHeader?: boolean };
 
-function SwitchTrack({ value, activeColor = 'switchTrack' }: { value: boolean; activeColor?: ColorName }) {
+function SwitchTrack({ value, isOnHeader = false }: { value: boolean; isOnHeader?: boolean }) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const trackColors = isOnHeader ? HEADER_TRACK_COLORS : TRACK_COLORS;
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRANSLATION : 0, { duration: durations.fast }) }],
   }));
   return (
-    <View style={[styles.track, { backgroundColor: colors[value ? activeColor : 'borderStrong'] }]}>
+    <View style={[styles.track, { backgroundColor: colors[value ? trackColors.on : trackColors.off] }]}>
       <Animated.View style={[styles.thumb, thumbStyle]} />
     </View>
   );
@@ -50,14 +57,6 @@ function SwitchControl({ label, hint, value, onValueChange, isDisabled, style, c
   );
 }
 
-export function Switch(props: SwitchProps) {
-  return (
-    <SwitchControl {...props}>
-      <SwitchTrack value={props.value} />
-    </SwitchControl>
-  );
-}
-
 export function SwitchRow({ value, onValueChange, isDisabled, isOnHeader = false, ...content }: SwitchRowProps) {
   const styles = useStyles();
   return (
@@ -72,7 +71,7 @@ export function SwitchRow({ value, onValueChange, isDisabled, isOnHeader = false
       <ListRow
         {...content}
         {...(isOnHeader && { titleColor: 'onPrimary', subtitleColor: 'onPrimaryMuted' })}
-        trailing={<SwitchTrack value={value} activeColor={isOnHeader ? 'accent' : undefined} />}
+        trailing={<SwitchTrack value={value} isOnHeader={isOnHeader} />}
       />
     </SwitchControl>
   );

@@ -6,6 +6,7 @@ import { spacing } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
 import { AnimatedAmount } from '../display/AnimatedAmount';
 import { Column, Row } from '../primitives/Flex';
+import { FontScaleLimit } from '../primitives/FontScaleLimit';
 import { Text } from '../primitives/Text';
 import { FooterHeightContext } from './FooterHeightContext';
 import { useBottomInset } from './useBottomInset';
@@ -29,29 +30,31 @@ export function Footer({ total, children }: FooterProps) {
 
   return (
     <KeyboardStickyView offset={{ opened: bottomInset }}>
-      <Row
-        isWrapping
-        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-        style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
-      >
-        {total && (
-          <Column style={columnStyle}>
-            <Text variant="caption" color="textMuted">
-              {total.label}
-            </Text>
-            {total.amount === undefined ? (
-              <Text variant="title" color="textMuted">
-                –
+      <FontScaleLimit>
+        <Row
+          isWrapping
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
+        >
+          {total && (
+            <Column style={columnStyle}>
+              <Text variant="caption" color="textMuted">
+                {total.label}
               </Text>
-            ) : (
-              <AnimatedAmount amount={total.amount} />
-            )}
+              {total.amount === undefined ? (
+                <Text variant="title" color="textMuted">
+                  –
+                </Text>
+              ) : (
+                <AnimatedAmount amount={total.amount} />
+              )}
+            </Column>
+          )}
+          <Column gap="sm" style={columnStyle}>
+            {children}
           </Column>
-        )}
-        <Column gap="sm" style={columnStyle}>
-          {children}
-        </Column>
-      </Row>
+        </Row>
+      </FontScaleLimit>
     </KeyboardStickyView>
   );
 }

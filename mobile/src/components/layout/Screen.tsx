@@ -3,13 +3,10 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { type ColorName } from '../../constants/theme';
+import { radii, type ColorName } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { OfflineBanner } from '../feedback/OfflineBanner';
 import { FooterHeightContext } from './FooterHeightContext';
-
-/** Covers the header's rounded corners and the lower half of its `overlap` card. */
-const BANNER_TOP_OVERLAP = 60;
 
 type ScreenProps = {
   header?: ReactNode;
@@ -41,7 +38,7 @@ export function Screen({
       {header && (
         <>
           <View style={{ zIndex: 1 }}>{header}</View>
-          <OfflineBanner message={offlineMessage} topOverlap={BANNER_TOP_OVERLAP} />
+          <OfflineBanner message={offlineMessage} topOverlap={radii.sheet} />
         </>
       )}
       <FooterHeightContext value={footerHeightState}>{children}</FooterHeightContext>

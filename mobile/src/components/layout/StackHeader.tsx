@@ -7,9 +7,8 @@ import { radii, sizes, spacing } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
 import { IconButton } from '../buttons/IconButton';
 import { Column, Row } from '../primitives/Flex';
+import { FontScaleLimit } from '../primitives/FontScaleLimit';
 import { Text } from '../primitives/Text';
-
-const MAX_FONT_SCALE = 1.5;
 
 type StackHeaderProps = {
   title: string;
@@ -28,39 +27,35 @@ export function StackHeader({ title, subtitle, trailing, onBack, hasBackButton =
   const navigation = useNavigation();
 
   return (
-    <Column
-      gap="md"
-      style={[styles.header, { paddingTop: insets.top + spacing.md }, Boolean(children) && styles.rounded]}
-    >
-      <Row gap="md" style={styles.titleRow}>
-        {hasBackButton && (
-          <IconButton
-            variant="header"
-            icon="arrow-back"
-            label={t('common.back')}
-            onPress={onBack ?? navigation.goBack}
-          />
-        )}
-        <Column flex={1}>
-          <Text
-            role="heading"
-            variant="heading"
-            color="onPrimary"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" color="onPrimaryMuted" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {subtitle}
+    <FontScaleLimit>
+      <Column
+        gap="md"
+        style={[styles.header, { paddingTop: insets.top + spacing.md }, Boolean(children) && styles.rounded]}
+      >
+        <Row gap="md" style={styles.titleRow}>
+          {hasBackButton && (
+            <IconButton
+              variant="header"
+              icon="arrow-back"
+              label={t('common.back')}
+              onPress={onBack ?? navigation.goBack}
+            />
+          )}
+          <Column flex={1}>
+            <Text role="heading" variant="heading" color="onPrimary" numberOfLines={2}>
+              {title}
             </Text>
-          ) : null}
-        </Column>
-        {trailing}
-      </Row>
-      {children}
-    </Column>
+            {subtitle ? (
+              <Text variant="caption" color="onPrimaryMuted" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </Column>
+          {trailing}
+        </Row>
+        {children}
+      </Column>
+    </FontScaleLimit>
   );
 }
 

@@ -1,33 +1,28 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, sizes, spacing } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
 import { Column, Row } from '../primitives/Flex';
+import { FontScaleLimit } from '../primitives/FontScaleLimit';
 import { Text } from '../primitives/Text';
-
-const OVERLAP_HEIGHT = spacing.xxl;
 
 type TabHeaderProps = {
   title?: string;
   eyebrow?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** A card drawn across the header's bottom edge. */
-  overlap?: ReactNode;
+  /** `false` when the scrolling content draws the rounded edge. */
+  isRounded?: boolean;
   children?: ReactNode;
 };
 
-export function TabHeader({ title, eyebrow, leading, trailing, overlap, children }: TabHeaderProps) {
+export function TabHeader({ title, eyebrow, leading, trailing, isRounded = true, children }: TabHeaderProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View>
-      <Column
-        gap="md"
-        style={[styles.header, { paddingTop: insets.top + spacing.md }, Boolean(overlap) && styles.extended]}
-      >
+    <FontScaleLimit>
+      <Column gap="md" style={[styles.header, { paddingTop: insets.top + spacing.md }, isRounded && styles.rounded]}>
         <Row gap="md" justify="space-between" style={styles.titleRow}>
           {leading}
           {title ? (
@@ -46,20 +41,12 @@ export function TabHeader({ title, eyebrow, leading, trailing, overlap, children
         </Row>
         {children}
       </Column>
-      {overlap && <View style={styles.overlap}>{overlap}</View>}
-    </View>
+    </FontScaleLimit>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  header: {
-    paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.lg,
-    borderBottomLeftRadius: radii.sheet,
-    borderBottomRightRadius: radii.sheet,
-    backgroundColor: colors.header,
-  },
-  extended: { paddingBottom: OVERLAP_HEIGHT + spacing.md },
+  header: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md, backgroundColor: colors.header },
+  rounded: { paddingBottom: spacing.lg, borderBottomLeftRadius: radii.sheet, borderBottomRightRadius: radii.sheet },
   titleRow: { minHeight: sizes.touchTarget },
-  overlap: { marginTop: -OVERLAP_HEIGHT, paddingHorizontal: spacing.gutter },
 }));

@@ -65,6 +65,7 @@ export function OrderCard({ order, title, onPress, footer, children }: OrderCard
           leading={<ServiceTile kind={order.serviceKind} />}
           title={title}
           titleVariant="strong"
+          titleLines={2}
           subtitle={joinDetails(formatService(order), formatOrderQuantity(order))}
           trailing={<OrderTotal order={order} />}
         />

@@ -14,10 +14,13 @@ import { OfflineBanner } from '../feedback/OfflineBanner';
 import { Screen } from '../layout/Screen';
 import { ScrollBody } from '../layout/ScrollBody';
 import { RouteMap } from '../map/RouteMap';
+import { StatusBarScrim } from '../map/StatusBarScrim';
 import { Column, Row } from '../primitives/Flex';
 import { Text } from '../primitives/Text';
 
 const MAP_HEIGHT_RATIO = 0.27;
+/** The map shrinks by the font scale up to this factor, which leaves more of the window to large text. */
+const MAX_MAP_REDUCTION = 1.4;
 /** The order code wraps below the title when that would be narrower than this at a font scale of 1. */
 const MIN_TITLE_WIDTH = 180;
 
@@ -39,14 +42,16 @@ export function RouteLayout({ order, homePoint, title, message, onRefresh, foote
   const navigation = useNavigation();
   const { top: topInset } = useSafeAreaInsets();
   const { height: windowHeight, fontScale } = useWindowDimensions();
+  const mapHeight = (windowHeight * MAP_HEIGHT_RATIO) / Math.min(fontScale, MAX_MAP_REDUCTION);
   const home = { kind: 'home', ...homePoint } as const;
   const shop = { kind: 'shop', lat: order.partner.lat, lng: order.partner.lng } as const;
   const [origin, destination] = order.leg === 'return' ? [shop, home] : [home, shop];
 
   return (
     <Screen statusBarStyle={isDark ? 'light' : 'dark'}>
-      <View style={{ height: topInset + windowHeight * MAP_HEIGHT_RATIO }}>
+      <View style={{ height: topInset + mapHeight }}>
         <RouteMap origin={origin} destination={destination} insets={{ top: topInset, bottom: radii.sheet }} />
+        <StatusBarScrim />
         <View style={[styles.backButton, { top: topInset + spacing.md }]}>
           <IconButton variant="floating" icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />
         </View>
@@ -56,7 +61,12 @@ export function RouteLayout({ order, homePoint, title, message, onRefresh, foote
         <ScrollBody onRefresh={onRefresh}>
           <Column gap="xs">
             <Row gap="xs" isWrapping>
-              <Text role="heading" variant="title" style={{ flexGrow: 1, flexBasis: MIN_TITLE_WIDTH * fontScale }}>
+              <Text
+                role="heading"
+                variant="title"
+                numberOfLines={2}
+                style={{ flexGrow: 1, flexBasis: MIN_TITLE_WIDTH * fontScale }}
+              >
                 {title}
               </Text>
               <Badge label={order.code} />

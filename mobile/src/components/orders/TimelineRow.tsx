@@ -5,7 +5,8 @@ import { spacing, type ColorName } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
 import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 import { Column, Row } from '../primitives/Flex';
-import { Icon, type IconName } from '../primitives/Icon';
+import type { IconName } from '../primitives/Icon';
+import { InlineIcon } from '../primitives/InlineIcon';
 import { Text } from '../primitives/Text';
 
 const MARKER_ICONS = {
@@ -32,7 +33,7 @@ export function TimelineRow({ marker, title, detail, time, photoUrl, hasConnecto
   return (
     <Row gap="md" align="stretch">
       <Column align="center">
-        <Icon {...MARKER_ICONS[marker]} />
+        <InlineIcon {...MARKER_ICONS[marker]} textVariant="body" />
         {hasConnector && <View style={styles.connector} />}
       </Column>
       <Column flex={1} gap="sm" style={hasConnector && styles.spaced}>

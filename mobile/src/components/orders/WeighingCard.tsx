@@ -10,6 +10,9 @@ import { hasEndedUnpaid } from './displayStatus';
 import { PaymentBadge } from './PaymentBadge';
 import { useOrderText } from './useOrderText';
 
+/** Fits the weight and the piece count on one line. */
+const MIN_TITLE_WIDTH = 128;
+
 /** Renders nothing until `order` is weighed. */
 export function WeighingCard({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();
@@ -22,6 +25,7 @@ export function WeighingCard({ order }: { order: OrderSummary }) {
       <ListRow
         leading={<PhotoThumbnail url={order.scalePhotoUrl} label={t('orders.weighing.photo')} width={76} height={56} />}
         title={formatLoad(order)}
+        minTitleWidth={MIN_TITLE_WIDTH}
         subtitle={t(order.insured ? 'orders.weighing.insured' : 'orders.weighing.notInsured', {
           total: formatRupiah(order.total),
         })}

@@ -2,6 +2,8 @@ import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle }
 
 import { typography, type ColorName, type TextVariant } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { insertNoBreakSpaces } from '../../utils/insertNoBreakSpaces';
+import { useMaxFontScale } from './FontScaleLimit';
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -9,15 +11,18 @@ type TextProps = NativeTextProps & {
   align?: TextStyle['textAlign'];
 };
 
-export function Text({ variant = 'body', color = 'text', align, style, ...textProps }: TextProps) {
+export function Text({ variant = 'body', color = 'text', align, style, children, ...textProps }: TextProps) {
   const { colors } = useTheme();
-  // Large variants scale less than body text, as the iOS and Android system text styles do.
-  const maxFontScale = variant === 'display' || variant === 'title' ? 1.4 : 2;
+  const maxFontScale = useMaxFontScale(variant);
+  // Selectable text is left unchanged, because it can be copied.
+  const content = typeof children === 'string' && !textProps.selectable ? insertNoBreakSpaces(children) : children;
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScale}
       style={[typography[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
       {...textProps}
-    />
+    >
+      {content}
+    </NativeText>
   );
 }

@@ -102,6 +102,7 @@ export const account = {
     rejected: { title: 'Your application needs changes', message: 'Update your details, then send it again.' },
     approved: { title: 'You are approved', message: 'Lipat is opening.' },
     note: 'From our team',
+    incomplete: 'Add the missing details below while you wait. Lipat opens as soon as you are approved.',
     progress: 'Your details · {{doneCount}} of {{stepCount}}',
     resubmit: 'Send again',
     openEditProfile: 'Complete your profile',

@@ -4,6 +4,7 @@ export const booking = {
   home: {
     pickupFrom: 'Pick up from',
     greeting: 'Hello, {{name}}',
+    pickupAddress: 'Your pickup address',
     chooseAddress: 'Choose an address',
     balance: 'Balance',
     topUp: 'Top up',

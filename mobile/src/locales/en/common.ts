@@ -38,7 +38,7 @@ export const common = {
   },
   offline: {
     title: 'You are offline.',
-    savedData: 'Showing saved data.',
+    message: 'Updates are paused.',
     actionUnavailable: 'Available when you are back online',
     stateTitle: 'No connection',
     stateMessage: 'Check your Wi-Fi or mobile data. This page loads as soon as you are back online.',

@@ -101,6 +101,7 @@ export const account: typeof english = {
     rejected: { title: 'Pendaftaranmu perlu diperbaiki', message: 'Perbarui datamu, lalu kirim ulang.' },
     approved: { title: 'Kamu sudah disetujui', message: 'Lipat sedang dibuka.' },
     note: 'Dari tim kami',
+    incomplete: 'Sambil menunggu, lengkapi data di bawah ini. Lipat terbuka begitu kamu disetujui.',
     progress: 'Datamu · {{doneCount}} dari {{stepCount}}',
     resubmit: 'Kirim ulang',
     openEditProfile: 'Lengkapi profil',

@@ -6,6 +6,7 @@ export const booking: typeof english = {
   home: {
     pickupFrom: 'Jemput dari',
     greeting: 'Halo, {{name}}',
+    pickupAddress: 'Alamat penjemputanmu',
     chooseAddress: 'Pilih alamat',
     balance: 'Saldo',
     topUp: 'Isi saldo',

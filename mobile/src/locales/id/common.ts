@@ -40,7 +40,7 @@ export const common: typeof englishCommon = {
   },
   offline: {
     title: 'Kamu offline.',
-    savedData: 'Ini data terakhirmu.',
+    message: 'Pembaruan dijeda.',
     actionUnavailable: 'Tersedia saat kamu online lagi',
     stateTitle: 'Tidak ada koneksi',
     stateMessage: 'Cek Wi-Fi atau data selulermu. Halaman ini dimuat begitu kamu online lagi.',

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, QueryView, Row, Screen, TabHeader } from '../../components';
+import { IconButton, QueryView, Row, Screen, SummarySkeleton, TabHeader } from '../../components';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import type { ScreenProps } from '../../navigation/types';
 import { useApplication } from '../../queries/account';
@@ -10,7 +10,9 @@ import { SuspensionView } from './SuspensionView';
 
 function PendingView() {
   return (
-    <QueryView query={useApplication()}>{(application) => <ApplicationView application={application} />}</QueryView>
+    <QueryView query={useApplication()} skeleton={<SummarySkeleton />}>
+      {(application) => <ApplicationView application={application} />}
+    </QueryView>
   );
 }
 

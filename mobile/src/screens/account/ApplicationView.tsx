@@ -37,6 +37,7 @@ export function ApplicationView({ application: { status, steps } }: { applicatio
   const { statusNote } = useCurrentUser();
   const isRejected = status === 'rejected';
   const nextStep = steps.find((step) => !step.isDone);
+  const isIncomplete = status === 'submitted' && nextStep !== undefined;
   const doneCount = steps.filter((step) => step.isDone).length;
   const openStep = (kind: ApplicationStepKind) => navigation.navigate(ROUTE_BY_STEP[kind]);
   return (
@@ -45,7 +46,7 @@ export function ApplicationView({ application: { status, steps } }: { applicatio
         <EmptyState
           illustration={isRejected ? 'chat' : 'waiting'}
           title={t(`account.application.${status}.title`)}
-          message={t(`account.application.${status}.message`)}
+          message={t(isIncomplete ? 'account.application.incomplete' : `account.application.${status}.message`)}
           isCompact
         />
         {statusNote ? <Notice tone="danger" title={t('account.application.note')} message={statusNote} /> : null}

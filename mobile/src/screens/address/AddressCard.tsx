@@ -22,9 +22,9 @@ export function AddressCard({
   const { t } = useTranslation();
   const details = (
     <>
-      <Text>{text}</Text>
+      <Text numberOfLines={3}>{text}</Text>
       {note ? (
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" numberOfLines={2}>
           {note}
         </Text>
       ) : null}
@@ -36,6 +36,7 @@ export function AddressCard({
         icon={LABEL_ICONS[findLabelPreset(label)]}
         tone={isActive ? 'warning' : 'neutral'}
         title={label}
+        titleLines={2}
         subtitle={details}
         isSelected={isActive}
         onPress={onSelect}

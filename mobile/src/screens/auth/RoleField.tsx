@@ -20,7 +20,6 @@ export function RoleField({ value, onChange }: { value: SignUpRole; onChange: (r
         <Card key={role} variant={role === value ? 'highlighted' : 'plain'} padding="md">
           <RadioRow
             icon={icon}
-            tone={role === value ? 'warning' : 'neutral'}
             title={t(`auth.signUp.roles.${role}.title`)}
             subtitle={t(`auth.signUp.roles.${role}.subtitle`)}
             isSelected={role === value}

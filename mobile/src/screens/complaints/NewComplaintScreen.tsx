@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, Screen, StackHeader } from '../../components';
+import { FormSkeleton, QueryView, Screen, StackHeader } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { useOrder } from '../../queries/orders';
 import { joinDetails } from '../../utils/joinDetails';
@@ -13,7 +13,9 @@ export function NewComplaintScreen({ route }: ScreenProps<'NewComplaint'> | Scre
   const subtitle = orderQuery.data && joinDetails(orderQuery.data.code, orderQuery.data.partner.name);
   return (
     <Screen header={<StackHeader title={t('complaints.form.title')} subtitle={subtitle} />}>
-      <QueryView query={orderQuery}>{(order) => <ComplaintForm order={order} />}</QueryView>
+      <QueryView query={orderQuery} skeleton={<FormSkeleton />}>
+        {(order) => <ComplaintForm order={order} />}
+      </QueryView>
     </Screen>
   );
 }

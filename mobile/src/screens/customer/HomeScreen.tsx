@@ -6,7 +6,9 @@ import { useActiveAddress } from '../../hooks/useActiveAddress';
 import { useNearbyPartners } from '../../queries/partners';
 import { invalidateTags } from '../../queries/queryClient';
 import type { AddressResponse } from '../../services/api/generated';
+import { BalanceCard } from './home/BalanceCard';
 import { HomeHeader } from './home/HomeHeader';
+import { HomeSkeleton } from './home/HomeSkeleton';
 import { ServiceGrid } from './home/ServiceGrid';
 import { HomeOrders } from './orders/HomeOrders';
 import { NoAddressState, NoPartnersState } from './partners/AddressStates';
@@ -23,6 +25,7 @@ function HomeFeed({ address }: { address: AddressResponse }) {
   const hasNoPartners = query.data?.pages[0]?.items.length === 0;
   const header = (
     <>
+      <BalanceCard />
       <HomeOrders />
       {!hasNoPartners && (
         <>
@@ -56,13 +59,14 @@ function HomeFeed({ address }: { address: AddressResponse }) {
 export function HomeScreen() {
   const { address, query } = useActiveAddress();
   return (
-    <Screen header={<HomeHeader address={address} />}>
+    <Screen header={<HomeHeader />}>
       {address ? (
         <HomeFeed address={address} />
       ) : (
         <ScrollBody onRefresh={refreshHome}>
+          <BalanceCard />
           <HomeOrders />
-          <QueryView isInline query={query}>
+          <QueryView isInline query={query} skeleton={<HomeSkeleton />}>
             {() => <NoAddressState />}
           </QueryView>
         </ScrollBody>

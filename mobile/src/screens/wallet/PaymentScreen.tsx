@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, Screen, StackHeader } from '../../components';
+import { QueryView, Screen, StackHeader, SummarySkeleton } from '../../components';
 import { useOrderText } from '../../components/orders/useOrderText';
 import type { ScreenProps } from '../../navigation/types';
 import { useOrder } from '../../queries/orders';
@@ -17,9 +17,11 @@ export function PaymentScreen({ route }: ScreenProps<'Payment'>) {
 
   return (
     <Screen header={<StackHeader title={t('wallet.payment.title')} subtitle={subtitle} />}>
-      <QueryView query={orderQuery}>
+      <QueryView query={orderQuery} skeleton={<SummarySkeleton />}>
         {(order) => (
-          <QueryView query={walletQuery}>{({ balance }) => <PaymentFlow order={order} balance={balance} />}</QueryView>
+          <QueryView query={walletQuery} skeleton={<SummarySkeleton />}>
+            {({ balance }) => <PaymentFlow order={order} balance={balance} />}
+          </QueryView>
         )}
       </QueryView>
     </Screen>

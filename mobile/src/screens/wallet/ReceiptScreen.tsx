@@ -15,6 +15,7 @@ import {
   ScrollBody,
   showErrorToast,
   StackHeader,
+  SummarySkeleton,
   Text,
 } from '../../components';
 import { PaymentBadge } from '../../components/orders/PaymentBadge';
@@ -81,7 +82,7 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
   const query = useOrder(route.params.orderId);
   return (
     <Screen header={<StackHeader title={t('wallet.receipt.title')} />}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SummarySkeleton />}>
         {(order) =>
           order.payment.paidAt ? (
             <Receipt order={order} />

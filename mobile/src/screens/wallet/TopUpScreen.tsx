@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryView, Screen, StackHeader } from '../../components';
+import { EmptyState, FormSkeleton, QueryView, Screen, StackHeader } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import type { ScreenProps } from '../../navigation/types';
 import { useConfig } from '../../queries/config';
@@ -30,7 +30,7 @@ export function TopUpScreen({ navigation, route }: ScreenProps<'TopUp'>) {
         />
       }
     >
-      <QueryView query={useWalletConfig()}>
+      <QueryView query={useWalletConfig()} skeleton={<FormSkeleton />}>
         {(config) =>
           hasGateway || config.topupBanks.length > 0 ? (
             <TopupForm

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, Screen, StackHeader } from '../../components';
+import { QueryView, Screen, StackHeader, SummarySkeleton } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { useTransaction } from '../../queries/wallet';
 import type { TransactionResponse } from '../../services/api/generated';
@@ -24,7 +24,9 @@ export function TransactionDetailScreen({ route }: ScreenProps<'TransactionDetai
     <Screen
       header={<StackHeader title={t(query.data?.type === 'topup' ? 'wallet.topUp' : 'wallet.transaction.title')} />}
     >
-      <QueryView query={query}>{renderTransaction}</QueryView>
+      <QueryView query={query} skeleton={<SummarySkeleton />}>
+        {renderTransaction}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, Screen, StackHeader } from '../../components';
+import { FormSkeleton, QueryView, Screen, StackHeader } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { getPageItems } from '../../queries/cursorQuery';
 import { useTransactions, useWallet, useWalletConfig } from '../../queries/wallet';
@@ -14,9 +14,9 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>) {
 
   return (
     <Screen header={<StackHeader title={t('wallet.withdraw')} />}>
-      <QueryView query={walletQuery}>
+      <QueryView query={walletQuery} skeleton={<FormSkeleton />}>
         {(wallet) => (
-          <QueryView query={configQuery}>
+          <QueryView query={configQuery} skeleton={<FormSkeleton />}>
             {(config) => (
               <WithdrawalForm
                 balance={wallet.balance}

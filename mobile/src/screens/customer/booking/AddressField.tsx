@@ -13,6 +13,7 @@ export function AddressField({ draft: { address, addressError } }: { draft: Orde
       <ListRow
         icon="location"
         title={address.text}
+        titleLines={3}
         subtitle={address.note ?? address.label}
         subtitleLines={2}
         trailing={<Button variant="link" label={t('common.change')} accessibilityLabel={label} onPress={onPress} />}

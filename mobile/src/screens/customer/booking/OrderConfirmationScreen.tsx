@@ -15,6 +15,7 @@ import {
   SectionLabel,
   StackHeader,
   SuccessIllustration,
+  SummarySkeleton,
 } from '../../../components';
 import { StatusBody } from '../../../components/feedback/StatusBody';
 import { useOrderText } from '../../../components/orders/useOrderText';
@@ -32,7 +33,7 @@ function Confirmation({ order }: { order: OrderSummary }) {
   const { formatTurnaround } = useServiceText();
   return (
     <StatusBody
-      illustration={<SuccessIllustration width={160} />}
+      illustration={<SuccessIllustration width={132} />}
       title={t('booking.confirmation.title')}
       message={t('booking.confirmation.message', { name: order.partner.name })}
     >
@@ -81,7 +82,9 @@ export function OrderConfirmationScreen({ navigation, route }: ScreenProps<'Orde
 
   return (
     <Screen header={<StackHeader title={t('booking.confirmation.header')} subtitle={query.data?.code} />}>
-      <QueryView query={query}>{(order) => <Confirmation order={order} />}</QueryView>
+      <QueryView query={query} skeleton={<SummarySkeleton />}>
+        {(order) => <Confirmation order={order} />}
+      </QueryView>
       <Footer>
         <ButtonRow>
           <Button

@@ -24,6 +24,9 @@ export function SlotPicker({ slots, value, onChange }: SlotPickerProps) {
 
   const firstDays = days.slice(0, DAY_CHIP_COUNT);
   const visibleDays = firstDays.includes(selectedDay) ? firstDays : [...firstDays.slice(0, -1), selectedDay];
+  // Of the slots that have passed, only the latest is listed, so that the first available one needs no scrolling.
+  const firstAvailableIndex = selectedDay.slots.findIndex((slot) => slot.isAvailable);
+  const visibleSlots = selectedDay.slots.slice(Math.max(firstAvailableIndex - 1, 0));
 
   function selectSlot(slotStart: string): void {
     setIsDateUnavailable(false);
@@ -59,7 +62,7 @@ export function SlotPicker({ slots, value, onChange }: SlotPickerProps) {
       <ChipGroup
         key={selectedDay.date}
         label={t('booking.slots.title')}
-        options={selectedDay.slots.map(({ slotStart, isAvailable }) => ({
+        options={visibleSlots.map(({ slotStart, isAvailable }) => ({
           value: slotStart,
           label: formatSlotRange(slotStart),
           isDisabled: !isAvailable,

@@ -1,6 +1,6 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 
-import { QueryView } from '../../../components';
+import { FormSkeleton, QueryView } from '../../../components';
 import { useOrder } from '../../../queries/orders';
 import type { OrderSummary } from '../../../services/api/generated';
 import { useActiveAddressStore } from '../../../store/activeAddress';
@@ -14,7 +14,11 @@ function SourceOrderLoader({ orderId, children }: Required<SourceOrderViewProps>
   useLayoutEffect(() => {
     if (addressId) selectAddress(addressId);
   }, [addressId, selectAddress]);
-  return <QueryView query={query}>{children}</QueryView>;
+  return (
+    <QueryView query={query} skeleton={<FormSkeleton />}>
+      {children}
+    </QueryView>
+  );
 }
 
 /** Loads the order that prefills a booking, if `orderId` is given, and makes its address the active one. */

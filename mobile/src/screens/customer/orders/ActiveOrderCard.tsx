@@ -18,7 +18,7 @@ export function ActiveOrderCard({ order }: { order: OrderSummary }) {
             <Text variant="strong" color="onPrimary">
               {title}
             </Text>
-            <Text variant="caption" color="onPrimaryMuted">
+            <Text variant="caption" color="onPrimaryMuted" numberOfLines={3}>
               {joinDetails(order.code, message)}
             </Text>
           </Column>

@@ -7,9 +7,8 @@ import { ChatButton } from '../../../components/chat/ChatButton';
 import { hasChat } from '../../../components/orders/displayStatus';
 import type { OrderCourier, OrderSummary } from '../../../services/api/generated';
 import { getFirstName } from '../../../utils/getFirstName';
+import { NO_BREAK_SPACE } from '../../../utils/insertNoBreakSpaces';
 import { joinDetails } from '../../../utils/joinDetails';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 function CourierRow({ order, courier }: { order: OrderSummary; courier: OrderCourier }) {
   const { t } = useTranslation();
@@ -45,7 +44,9 @@ function PartnerRow({ order }: { order: OrderSummary }) {
         <ListRow
           leading={<Avatar name={name} photoUrl={photoUrl} />}
           title={name}
+          titleLines={2}
           subtitle={addressText}
+          subtitleLines={2}
           accessibilityLabel={t('orders.detail.viewShop', { shop: name })}
           onPress={() => navigation.navigate('PartnerProfile', { partnerId: id })}
           hasChevron={!hasChat(order)}

@@ -26,6 +26,7 @@ function ReorderCard({ order }: { order: OrderSummary }) {
       <ListRow
         leading={<ServiceTile kind={order.serviceKind} />}
         title={order.partner.name}
+        titleLines={2}
         subtitle={joinDetails(formatService(order), formatOrderQuantity(order))}
         trailing={<Button variant="outline" size="small" label={label} onPress={onPress} />}
       />

@@ -41,7 +41,9 @@ export function IllustratedLayout({ order, onRefresh, footer, children }: Detail
               <Text role="heading" variant="title" color="onPrimary">
                 {title}
               </Text>
-              <Text color="onPrimaryMuted">{message}</Text>
+              <Text color="onPrimaryMuted" numberOfLines={4}>
+                {message}
+              </Text>
             </Column>
             {fontScale <= MAX_ILLUSTRATED_FONT_SCALE && <PhaseIllustration phase={phase} width={illustrationWidth} />}
           </Row>

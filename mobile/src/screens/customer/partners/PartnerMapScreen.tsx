@@ -16,6 +16,7 @@ import {
 } from '../../../components';
 import { MapView } from '../../../components/map/MapView';
 import type { MapMarker } from '../../../components/map/messages';
+import { FontScaleLimit } from '../../../components/primitives/FontScaleLimit';
 import { radii, spacing } from '../../../constants/theme';
 import { useActiveAddress } from '../../../hooks/useActiveAddress';
 import { getPageItems } from '../../../queries/cursorQuery';
@@ -81,13 +82,15 @@ function PartnerMap({ address }: { address: AddressResponse }) {
             style={styles.nextPageButton}
           />
         )}
-        {selectedPartner ? (
-          <PartnerCard variant="elevated" partner={selectedPartner} />
-        ) : (
-          <Card variant="elevated" padding="md">
-            <ListRow icon="storefront" title={t('booking.map.hintTitle')} subtitle={t('booking.map.hintMessage')} />
-          </Card>
-        )}
+        <FontScaleLimit>
+          {selectedPartner ? (
+            <PartnerCard variant="elevated" partner={selectedPartner} />
+          ) : (
+            <Card variant="elevated" padding="md">
+              <ListRow icon="storefront" title={t('booking.map.hintTitle')} subtitle={t('booking.map.hintMessage')} />
+            </Card>
+          )}
+        </FontScaleLimit>
       </Column>
     </Column>
   );

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { AnimatedAmount, Button, Card, Column, IconCircle, Row, Text } from '../../../components';
+import { radii, spacing } from '../../../constants/theme';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { createStyles } from '../../../hooks/useTheme';
+import { useWallet } from '../../../queries/wallet';
+
+/** At a font scale of 1. A narrower window needs the icon's space for the amount and the button. */
+const MIN_WIDTH_WITH_ICON = 360;
+
+/** The first child of Home's scroll view. It draws the header's rounded edge behind itself, so that both scroll away. */
+export function BalanceCard() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { data: wallet } = useWallet();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width >= MIN_WIDTH_WITH_ICON * fontScale;
+  // The offline banner separates the card from the header.
+  const isBelowHeader = useIsOnline();
+  return (
+    <View style={isBelowHeader && styles.attached}>
+      {isBelowHeader && <View style={styles.headerEdge} />}
+      <Card variant="elevated" padding="md">
+        <Row gap="md" isWrapping>
+          {hasIcons && <IconCircle name="wallet" />}
+          <Column accessible style={styles.balance}>
+            <Text variant="caption" color="textMuted">
+              {t('booking.home.balance')}
+            </Text>
+            {wallet ? (
+              <AnimatedAmount amount={wallet.balance} variant="heading" />
+            ) : (
+              <Text variant="heading" color="textMuted">
+                –
+              </Text>
+            )}
+          </Column>
+          <Button
+            size="small"
+            icon={hasIcons ? 'add' : undefined}
+            label={t('booking.home.topUp')}
+            onPress={() => navigation.navigate('TopUp')}
+          />
+        </Row>
+      </Card>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  // Cancels the scroll view's top padding.
+  attached: { marginTop: -spacing.lg },
+  headerEdge: {
+    position: 'absolute',
+    top: 0,
+    left: -spacing.gutter,
+    right: -spacing.gutter,
+    height: spacing.xxl,
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+    backgroundColor: colors.header,
+  },
+  balance: { flexGrow: 1 },
+}));

@@ -1,0 +1,16 @@
+import { insertNoBreakSpaces } from './insertNoBreakSpaces';
+
+test.each([
+  ['about 4,2 kg', 'about 4,2\u00A0kg'],
+  ['Ready in 3 days', 'Ready in 3\u00A0days'],
+])('joins the number and the unit in %s', (text, expected) => {
+  expect(insertNoBreakSpaces(text)).toBe(expected);
+});
+
+test('prevents a line from starting with a separator', () => {
+  expect(insertNoBreakSpaces('Shoes · Express')).toBe('Shoes\u00A0· Express');
+});
+
+test('keeps the space between a number and a name', () => {
+  expect(insertNoBreakSpaces('No. 35 Coblong')).toBe('No. 35 Coblong');
+});
