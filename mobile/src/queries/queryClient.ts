@@ -1,4 +1,4 @@
-import { MutationCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { MutationCache, QueryClient, type QueryFilters, type QueryKey } from '@tanstack/react-query';
 
 import { showRequestErrorToast } from '../services/api/errors';
 import type { Resource } from '../services/api/generated';
@@ -32,8 +32,18 @@ export function hasAnyTag(queryKey: QueryKey, tags: Resource[]): boolean {
   return tags.some((tag) => operation.tags?.includes(tag));
 }
 
-export function invalidateTags(...tags: Resource[]): Promise<void> {
-  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => hasAnyTag(queryKey, tags) });
+export async function invalidateTags(...tags: Resource[]): Promise<void> {
+  const filters: QueryFilters = { predicate: ({ queryKey }) => hasAnyTag(queryKey, tags) };
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+
+  await queryClient.invalidateQueries(filters);
+  // invalidateQueries awaits a query's first fetch instead of restarting it, and that response may predate the change.
+  await queryClient.invalidateQueries({
+    predicate: (query) => loadingQueries.includes(query) && query.state.status === 'success',
+  });
 }
 
 export function removeQueriesExceptTags(...tags: Resource[]): void {
