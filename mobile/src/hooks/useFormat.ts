@@ -9,7 +9,7 @@ import { createDateFormatters, type DateFormatters } from '../utils/formatDates'
 import { createNumberFormatters, type NumberFormatters } from '../utils/formatNumbers';
 import { formatPhone } from '../utils/formatPhone';
 
-export type Formatters = NumberFormatters & DateFormatters & { formatPhone: typeof formatPhone };
+type Formatters = NumberFormatters & DateFormatters & { formatPhone: typeof formatPhone };
 
 /** Returns formatters bound to the user's language and the region's UTC offset (the device's until the config loads). */
 export function useFormat(): Formatters {

@@ -8,7 +8,7 @@ const LAST_KNOWN_MAX_AGE_MS = 30 * 60_000;
 /** `blocked` is a denial after which the system no longer shows its permission prompt. */
 export type LocationFailure = 'denied' | 'blocked' | 'servicesOff' | 'timeout';
 
-export type LocationResult = { point: Point; failure?: never } | { point?: never; failure: LocationFailure };
+type LocationResult = { point: Point; failure?: never } | { point?: never; failure: LocationFailure };
 
 function convertPosition(position: Location.LocationObject | null): Point | null {
   return position && { lat: position.coords.latitude, lng: position.coords.longitude };

@@ -20,7 +20,6 @@ export type ServerEvents = {
 };
 
 type ClientEvents = {
-  join: (orderId: string) => void;
   'message:send': (request: SendMessageRequest) => void;
 };
 

@@ -16,8 +16,8 @@ type PersistedStoreOptions = {
 
 type RegisteredStore = {
   scope: PersistedStoreOptions['scope'];
-  hydrate: (adapters: StorageAdapters) => Promise<void>;
-  reset: () => void;
+  hydrateState: (adapters: StorageAdapters) => Promise<void>;
+  resetState: () => void;
 };
 
 const registeredStores: RegisteredStore[] = [];
@@ -39,24 +39,24 @@ export function createPersistedStore<State extends object>(
     }),
   );
   const setStorage = (storage: StateStorage) => store.persist.setOptions({ storage: createJSONStorage(() => storage) });
-  const reset = () => void store.setState(store.getInitialState(), true);
+  const resetState = () => void store.setState(store.getInitialState(), true);
 
-  async function hydrate(adapters: StorageAdapters): Promise<void> {
+  async function hydrateState(adapters: StorageAdapters): Promise<void> {
     const storage = adapters[storageAdapter];
     setStorage({ ...nullStorage, getItem: storage.getItem });
-    reset();
+    resetState();
     await store.persist.rehydrate();
     setStorage(storage);
   }
 
-  registeredStores.push({ scope, hydrate, reset });
+  registeredStores.push({ scope, hydrateState, resetState });
   return store;
 }
 
 export async function hydrateStores(adapters: StorageAdapters): Promise<void> {
-  await Promise.all(registeredStores.map((store) => store.hydrate(adapters)));
+  await Promise.all(registeredStores.map((store) => store.hydrateState(adapters)));
 }
 
 export function resetUserStores(): void {
-  for (const store of registeredStores) if (store.scope === 'user') store.reset();
+  for (const store of registeredStores) if (store.scope === 'user') store.resetState();
 }

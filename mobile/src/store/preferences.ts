@@ -1,7 +1,7 @@
 import { getDeviceLanguage, i18n, type Language } from '../locales';
 import { createPersistedStore } from './createPersistedStore';
 
-export type ThemePreference = 'system' | 'light' | 'dark';
+type ThemePreference = 'system' | 'light' | 'dark';
 
 type PreferencesState = {
   theme: ThemePreference;

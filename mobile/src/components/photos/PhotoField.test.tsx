@@ -70,7 +70,7 @@ test('retries a failed upload without a new photo', async () => {
   await renderScreen(ScalePhotoScreen);
   await pressButtons('Add photo: Scale', 'Take photo');
   expect(await screen.findByRole('alert')).toHaveTextContent(
-    "We can't reach Lipat. Check your connection and try again.",
+    'We cannot reach Lipat. Check your connection and try again.',
   );
 
   await pressButtons('Retry');

@@ -2,7 +2,7 @@ export const address = {
   attribution: '© OpenStreetMap contributors',
   map: {
     loading: 'Loading the map',
-    unavailable: "The map couldn't load.",
+    unavailable: 'The map could not load.',
     reload: 'Reload map',
     outsideRegion: 'The map only covers {{city}}',
     route: 'Map of the route',
@@ -17,7 +17,7 @@ export const address = {
     openSettings: 'Open settings',
     denied: {
       title: 'Location permission denied',
-      message: "Lipat can't find you without it. Try again and allow access, or search for the place instead.",
+      message: 'Lipat cannot find you without it. Try again and allow access, or search for the place instead.',
     },
     blocked: {
       title: 'Location is off for Lipat',
@@ -28,7 +28,7 @@ export const address = {
       message: "Turn on Location in your phone's settings and try again, or search for the place instead.",
     },
     timeout: {
-      title: "We couldn't find you",
+      title: 'We could not find you',
       message: 'The signal is weak. Try again near a window or outdoors, or search for the place instead.',
     },
   },
@@ -45,7 +45,7 @@ export const address = {
     subtitle: 'Put the pin on your door or gate',
     unnamed: 'Pinned location',
     outsideTitle: 'No partners nearby',
-    outsideMessage: "Lipat serves {{city}}. You can save this address, but you can't book a pickup here yet.",
+    outsideMessage: 'Lipat serves {{city}}. You can save this address, but you cannot book a pickup here yet.',
     confirm: 'Confirm location',
   },
   form: {

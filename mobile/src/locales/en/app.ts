@@ -1,7 +1,7 @@
 export const app = {
   errors: {
     timeout: 'This is taking too long. Check your connection and try again.',
-    unreachable: "We can't reach Lipat. Check your connection and try again.",
+    unreachable: 'We cannot reach Lipat. Check your connection and try again.',
     unexpected: 'Something went wrong on our side. Please try again.',
   },
   crash: {
@@ -11,7 +11,7 @@ export const app = {
   },
   discard: {
     title: 'Discard your changes?',
-    message: "What you entered here hasn't been saved.",
+    message: 'What you entered here has not been saved.',
     confirm: 'Discard',
     cancel: 'Keep editing',
   },

@@ -10,9 +10,9 @@ export const photos = {
   counter: '{{current}} of {{max}}',
   uploading: 'Uploading {{percent}}%',
   uploaded: 'Uploaded',
-  unreadable: "We couldn't open that photo. Please try another one.",
+  unreadable: 'We could not open that photo. Please try another one.',
   capture: 'Take photo',
-  captureFailed: "The camera couldn't take the photo. Try again or choose one from your gallery.",
+  captureFailed: 'The camera could not take the photo. Try again or choose one from your gallery.',
   switchCamera: 'Switch camera',
   gallery: 'Choose from gallery',
   permission: {
@@ -27,6 +27,6 @@ export const photos = {
     photo: 'Photo',
     zoomHint: 'Pinch or double-tap to zoom',
     close: 'Close photo',
-    loadFailed: "We couldn't load this photo.",
+    loadFailed: 'We could not load this photo.',
   },
 };

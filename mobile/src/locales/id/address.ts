@@ -46,8 +46,8 @@ export const address: typeof english = {
     title: 'Titik jemput',
     subtitle: 'Taruh pin di pintu atau pagarmu',
     unnamed: 'Lokasi pin',
-    outsideTitle: 'Belum ada mitra di sekitar',
-    outsideMessage: 'Lipat melayani {{city}}. Alamat ini bisa disimpan, tapi belum bisa dijemput.',
+    outsideTitle: 'Belum ada mitra di dekatmu',
+    outsideMessage: 'Lipat melayani {{city}}. Alamat ini bisa disimpan, tapi kami belum bisa menjemput di sini.',
     confirm: 'Konfirmasi lokasi',
   },
   form: {

@@ -56,7 +56,7 @@ test('activates a new address and returns to the previous screen', async () => {
 test('saves the address when the WebView fails to load', async () => {
   await renderScreen(AddressFormScreen, { params: { place } });
   await fireEventAsync(screen.getByLabelText(PIN_MAP_LABEL), 'error');
-  expect(screen.getByText("The map couldn't load.")).toBeOnTheScreen();
+  expect(screen.getByText('The map could not load.')).toBeOnTheScreen();
   await pressButton('Confirm location');
   await saveAddress();
   expect(fakeApi.state.addresses[1]).toMatchObject({ text: 'Gedung Sate', lat: -6.9026, lng: 107.6188 });

@@ -34,7 +34,7 @@ beforeEach(() => fakeApi.setHandler('getHealth', () => ({ status: 'ok' as const 
 
 test.each([
   ['a timeout', 'timeout', 'This is taking too long. Check your connection and try again.'],
-  ['a network error', 'network', "We can't reach Lipat. Check your connection and try again."],
+  ['a network error', 'network', 'We cannot reach Lipat. Check your connection and try again.'],
   ['a 500', new FakeApiError(500, { message: 'Server fault' }), 'Server fault'],
   [
     'a 502 without an API error body',
@@ -67,7 +67,7 @@ test('a mutation made offline fails and is not sent after reconnecting', async (
   await pressSave();
   await setOnline(true);
 
-  expect(fakeDevice.toastMessages).toEqual(["We can't reach Lipat. Check your connection and try again."]);
+  expect(fakeDevice.toastMessages).toEqual(['We cannot reach Lipat. Check your connection and try again.']);
   expect(fakeApi.getRequests('getHealth')).toEqual([]);
 });
 
