@@ -5,8 +5,8 @@ import type { MapInsets, MapScene } from '../src/components/map/messages';
 const MAX_FIT_ZOOM = 16;
 
 /** Leaves room for a marker and its label inside `insets`. */
-function getPadding(insets: MapInsets): FitBoundsOptions {
-  return { paddingTopLeft: [56, insets.top + 24], paddingBottomRight: [56, insets.bottom + 48] };
+function getPadding(insets: MapInsets, hasLabels: boolean): FitBoundsOptions {
+  return { paddingTopLeft: [56, insets.top + 24], paddingBottomRight: [56, insets.bottom + (hasLabels ? 48 : 32)] };
 }
 
 /** Keeps a scene's markers and route in view. Returns the function that applies a scene. */
@@ -21,7 +21,10 @@ export function createFittedViewport(map: LeafletMap): (scene: MapScene) => void
   return ({ markers, route, insets }) => {
     if (markers.length + route.length === 0) return;
     const sceneBounds = latLngBounds([...markers, ...route]);
-    padding = getPadding(insets);
+    padding = getPadding(
+      insets,
+      markers.some(({ label }) => label !== undefined),
+    );
     // A change that moves nothing, such as a selection, must not undo the user's own zoom.
     if (!sceneBounds.equals(bounds)) {
       bounds = sceneBounds;

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radii, sizes, spacing, type ColorName } from '../../constants/theme';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon, type IconName } from '../primitives/Icon';
@@ -13,8 +14,8 @@ type ButtonColors = { foreground: ColorName; background?: ColorName; border?: Co
 const VARIANT_COLORS = {
   accent: { foreground: 'onAccent', background: 'accent' },
   primary: { foreground: 'onPrimary', background: 'primary' },
-  outline: { foreground: 'link', background: 'surface', border: 'border' },
-  danger: { foreground: 'danger', background: 'surface', border: 'border' },
+  outline: { foreground: 'link', background: 'surface', border: 'buttonBorder' },
+  danger: { foreground: 'danger', background: 'surface', border: 'buttonBorder' },
   destructive: { foreground: 'onDanger', background: 'danger' },
   link: { foreground: 'link' },
 } satisfies Record<string, ButtonColors>;
@@ -59,6 +60,7 @@ export function Button({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
+  const isNarrowWindow = useIsNarrowWindow();
 
   const reason = requiresConnection && !isOnline ? t('common.offline.actionUnavailable') : disabledReason;
   const isUnavailable = isDisabled || Boolean(reason);
@@ -77,6 +79,7 @@ export function Button({
         style={[
           styles.button,
           isSmall && styles.small,
+          isNarrowWindow && styles.narrow,
           variant === 'link' && styles.link,
           background && { backgroundColor: colors[background] },
           border && { borderWidth: 1.5, borderColor: colors[border] },
@@ -111,6 +114,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   small: { minHeight: sizes.touchTarget },
+  narrow: { paddingHorizontal: spacing.md },
   link: { paddingHorizontal: 0 },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   hidden: { opacity: 0 },

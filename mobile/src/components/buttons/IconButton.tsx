@@ -61,7 +61,7 @@ const useStyles = createStyles(({ colors }) => ({
   header: { backgroundColor: colors.onPrimaryFill },
   floating: {
     borderWidth: 1,
-    borderColor: colors.borderStrong,
+    borderColor: colors.buttonBorder,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },

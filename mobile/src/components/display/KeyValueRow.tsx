@@ -20,17 +20,14 @@ type KeyValueRowProps = {
 export function KeyValueRow({ label, value, hint, valueColor, isTotal = false }: KeyValueRowProps) {
   const fontScale = useFontScale();
   return (
-    <View style={[styles.row, { alignItems: hint ? 'flex-start' : 'center' }]}>
-      <View style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
-        <Text variant={isTotal ? 'strong' : 'body'} color={isTotal ? 'text' : 'textMuted'}>
-          {label}
-        </Text>
-        {hint ? (
-          <Text variant="caption" color="textMuted">
-            {hint}
-          </Text>
-        ) : null}
-      </View>
+    <View style={styles.row}>
+      <Text
+        variant={isTotal ? 'strong' : 'body'}
+        color={isTotal ? 'text' : 'textMuted'}
+        style={{ flexGrow: 1, flexBasis: MIN_LABEL_WIDTH * fontScale }}
+      >
+        {label}
+      </Text>
       {typeof value === 'string' || typeof value === 'number' ? (
         <Text variant={isTotal ? 'heading' : 'bodyStrong'} color={valueColor}>
           {value}
@@ -38,11 +35,22 @@ export function KeyValueRow({ label, value, hint, valueColor, isTotal = false }:
       ) : (
         value
       )}
+      {hint ? (
+        <Text variant="caption" color="textMuted" style={styles.hint}>
+          {hint}
+        </Text>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  labels: { flexGrow: 1, flexShrink: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  hint: { width: '100%' },
 });

@@ -14,7 +14,7 @@ type EmptyStateProps = {
   illustration: IllustrationName;
   title: string;
   message: string;
-  action?: ButtonAction & { isPending?: boolean };
+  action?: ButtonAction & { isPending?: boolean; requiresConnection?: boolean };
   isCompact?: boolean;
   children?: ReactNode;
 };

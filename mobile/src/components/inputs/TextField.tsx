@@ -7,10 +7,14 @@ import { createStyles, useTheme } from '../../hooks/useTheme';
 import { Button, type ButtonAction } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
 import { Column, Row } from '../primitives/Flex';
+import { useFontScale } from '../primitives/FontScaleLimit';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { FieldError } from './FieldError';
 import { inputStyle } from './inputStyle';
+
+const MIN_MULTILINE_HEIGHT = 104;
+const MAX_MULTILINE_HEIGHT = 200;
 
 export type TextFieldProps = TextInputProps & {
   label: string;
@@ -45,6 +49,8 @@ export function TextField({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  const minHeight = MIN_MULTILINE_HEIGHT * useFontScale();
+  const multilineHeights = { minHeight, maxHeight: Math.max(minHeight, MAX_MULTILINE_HEIGHT) };
 
   return (
     <Column style={styles.container}>
@@ -77,7 +83,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline, style]}
+          style={[styles.input, inputProps.multiline && [styles.multiline, multilineHeights], style]}
         />
         {isPassword && (
           <IconButton
@@ -114,6 +120,6 @@ const useStyles = createStyles(({ colors }) => ({
   focused: { borderColor: colors.link, backgroundColor: colors.surface, boxShadow: `0 0 0 3px ${colors.primaryTint}` },
   invalid: { borderColor: colors.danger },
   input: { ...inputStyle, color: colors.text },
-  multiline: { minHeight: 104, maxHeight: 200, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  multiline: { paddingVertical: spacing.md, textAlignVertical: 'top' },
   passwordToggle: { marginRight: -spacing.md },
 }));

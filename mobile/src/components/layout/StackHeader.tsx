@@ -14,13 +14,10 @@ type StackHeaderProps = {
   title: string;
   subtitle?: string;
   trailing?: ReactNode;
-  /** Replaces the default `navigation.goBack()`. */
-  onBack?: () => void;
-  hasBackButton?: boolean;
   children?: ReactNode;
 };
 
-export function StackHeader({ title, subtitle, trailing, onBack, hasBackButton = true, children }: StackHeaderProps) {
+export function StackHeader({ title, subtitle, trailing, children }: StackHeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -33,14 +30,7 @@ export function StackHeader({ title, subtitle, trailing, onBack, hasBackButton =
         style={[styles.header, { paddingTop: insets.top + spacing.md }, Boolean(children) && styles.rounded]}
       >
         <Row gap="md" style={styles.titleRow}>
-          {hasBackButton && (
-            <IconButton
-              variant="header"
-              icon="arrow-back"
-              label={t('common.back')}
-              onPress={onBack ?? navigation.goBack}
-            />
-          )}
+          <IconButton variant="header" icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />
           <Column flex={1}>
             <Text role="heading" variant="heading" color="onPrimary" numberOfLines={2}>
               {title}

@@ -1,5 +1,6 @@
 export const auth = {
   tagline: 'Picked up, weighed at your door, back folded.',
+  offline: 'Reconnect to continue.',
   name: 'Your name',
   nameRequired: 'Enter your name.',
   identifier: 'Phone number or e-mail',

@@ -1,7 +1,8 @@
 import type { auth as english } from '../en/auth';
 
 export const auth: typeof english = {
-  tagline: 'Dijemput, ditimbang di tempat, kembali rapi.',
+  tagline: 'Dijemput, ditimbang, kembali rapi.',
+  offline: 'Sambungkan internet dulu.',
   name: 'Nama kamu',
   nameRequired: 'Masukkan namamu.',
   identifier: 'Nomor HP atau email',

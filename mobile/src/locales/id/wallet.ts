@@ -12,7 +12,7 @@ export const wallet: typeof english = {
   confirmCancel: 'Ya, batalkan',
   methods: {
     external: 'QRIS, e-wallet, atau kartu',
-    externalHint: 'Dibayar di halaman pembayaran yang aman',
+    externalHint: 'Lewat halaman bayar yang aman',
     bank_transfer: 'Transfer bank',
     transferHint: 'Masuk setelah kami konfirmasi',
     internal: 'Saldo Lipat',
@@ -38,7 +38,7 @@ export const wallet: typeof english = {
     types: {
       topup: 'Isi saldo',
       payment: 'Pesanan {{code}}',
-      refund: 'Pengembalian dana {{code}}',
+      refund: 'Dana kembali {{code}}',
       claim_payout: 'Ganti rugi {{code}}',
       earning: '{{code}}',
       withdrawal: 'Penarikan',

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Column, Logo, Row, Screen, Text } from '../../components';
+import { Column, Logo, OfflineBanner, Row, Screen, Text } from '../../components';
 import { radii, sizes, spacing } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
 
@@ -21,6 +21,7 @@ export function BrandLayout({ hero, children }: BrandLayoutProps) {
   return (
     <Screen background="surface">
       <View style={[styles.statusBar, { height: insets.top }]} />
+      <OfflineBanner message={t('auth.offline')} />
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_OFFSET}
         bounces={false}

@@ -14,10 +14,10 @@ const MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION = 720;
 
 function SignInHero() {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <Column gap="sm" align="center" style={styles.hero}>
-      {height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION && <WashingMachine width={height / 4} />}
+      {height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION * fontScale && <WashingMachine width={height / 4} />}
       <Text color="onPrimaryMuted" align="center">
         {t('auth.tagline')}
       </Text>

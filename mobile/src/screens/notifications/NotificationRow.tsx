@@ -6,6 +6,7 @@ import { radii, typography } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { createStyles } from '../../hooks/useTheme';
 import type { NotificationResponse } from '../../services/api/generated';
+import { insertWordJoiners } from '../../utils/insertWordJoiners';
 import { getNotificationIcon } from './notificationIcons';
 
 type NotificationRowProps = { notification: NotificationResponse; onPress: () => void };
@@ -24,7 +25,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
         <IconCircle name={getNotificationIcon(notification)} tone={read ? 'neutral' : 'warning'} />
         <Column flex={1}>
           <Row align="flex-start" justify="space-between">
-            <Text variant={read ? 'body' : 'bodyStrong'}>{title}</Text>
+            <Text variant={read ? 'body' : 'bodyStrong'}>{insertWordJoiners(title)}</Text>
             <Row gap="xs" style={styles.time}>
               <Text variant="caption" color="textMuted">
                 {time}
@@ -33,7 +34,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
             </Row>
           </Row>
           <Text variant="caption" color="textMuted">
-            {body}
+            {insertWordJoiners(body)}
           </Text>
         </Column>
       </Row>

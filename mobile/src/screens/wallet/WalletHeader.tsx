@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { AnimatedAmount, Button, Column, Row, TabHeader, Text } from '../../components';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { WalletResponse } from '../../services/api/generated';
 import { HeldAmount } from './shared/HeldAmount';
 
 export function WalletHeader({ wallet }: { wallet: WalletResponse | undefined }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const amountVariant = useIsNarrowWindow() ? 'title' : 'display';
   return (
     <TabHeader title={t('wallet.title')} trailing={<NotificationBell />}>
       <Row justify="space-between" isWrapping>
@@ -16,11 +18,11 @@ export function WalletHeader({ wallet }: { wallet: WalletResponse | undefined })
           <Text color="onPrimaryMuted">{t('wallet.balance')}</Text>
           {wallet ? (
             <>
-              <AnimatedAmount amount={wallet.balance} variant="display" color="onPrimary" />
+              <AnimatedAmount amount={wallet.balance} variant={amountVariant} color="onPrimary" />
               <HeldAmount amount={wallet.heldAmount} color="onPrimaryMuted" />
             </>
           ) : (
-            <Text variant="display" color="onPrimaryMuted">
+            <Text variant={amountVariant} color="onPrimaryMuted">
               –
             </Text>
           )}

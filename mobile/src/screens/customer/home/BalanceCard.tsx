@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AnimatedAmount, Button, Card, Column, IconCircle, Row, Text } from '../../../components';
 import { radii, spacing } from '../../../constants/theme';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { createStyles } from '../../../hooks/useTheme';
 import { useWallet } from '../../../queries/wallet';
-
-/** At a font scale of 1. A narrower window needs the icon's space for the amount and the button. */
-const MIN_WIDTH_WITH_ICON = 360;
 
 /** The first child of Home's scroll view. It draws the header's rounded edge behind itself, so that both scroll away. */
 export function BalanceCard() {
@@ -17,8 +15,7 @@ export function BalanceCard() {
   const styles = useStyles();
   const navigation = useNavigation();
   const { data: wallet } = useWallet();
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcons = width >= MIN_WIDTH_WITH_ICON * fontScale;
+  const hasIcons = !useIsNarrowWindow();
   // The offline banner separates the card from the header.
   const isBelowHeader = useIsOnline();
   return (
