@@ -10,8 +10,7 @@ from typing import Any, NamedTuple
 from uuid import uuid4
 
 import aiohttp
-
-from tests.support.client import create_image
+from PIL import Image
 
 Json = dict[str, Any]
 
@@ -58,7 +57,9 @@ class ApiClient:
             reply.read_json()
 
     async def upload_photo(self) -> str:
-        reply = await self._send_request("POST", "/uploads", photo=create_image())
+        photo = BytesIO()
+        Image.new("RGB", (40, 30)).save(photo, "JPEG")
+        reply = await self._send_request("POST", "/uploads", photo=photo.getvalue())
         return str(reply.read_json()["url"])
 
     async def _send_request(
