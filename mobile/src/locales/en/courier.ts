@@ -7,6 +7,7 @@ export const courier = {
   photoPending: 'Available once the photo is uploaded',
   availability: {
     online: 'You are online',
+    onDuty: 'You are on duty',
     offline: 'You are off duty',
     idle: 'Ready for a job',
     jobCount_one: '{{count}} job in progress',

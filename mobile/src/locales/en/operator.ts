@@ -133,7 +133,7 @@ export const operator = {
     more: 'Show later messages',
   },
   search: {
-    label: 'Order code, phone or reference',
+    label: 'Code, phone or reference',
     transfers: 'Top-ups and withdrawals',
     moreTransfers: 'Show more',
     emptyTitle: 'No orders found',
@@ -143,6 +143,7 @@ export const operator = {
     title: 'Order',
     pickup: 'Pickup',
     readyBy: 'Ready by',
+    deliveredAt: 'Returned',
     actions: 'Actions',
     assign: 'Assign a courier',
     reassign: 'Change courier',

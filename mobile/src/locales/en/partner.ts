@@ -75,7 +75,7 @@ export const partner = {
   },
   history: {
     title: 'Order history',
-    search: 'Order code or customer name',
+    search: 'Order code or customer',
     emptyTitle: 'No orders here yet',
     emptyMessage: 'All of your shop’s orders are kept here.',
     noMatchTitle: 'No matching order',
@@ -86,9 +86,14 @@ export const partner = {
     insured: 'insured',
     estimatedEarning: 'You earn about',
     earning: 'You earn',
+    earned: 'You earned',
     earningHint: 'Added to your balance on delivery',
     readyBy: 'Ready by',
+    deliveredAt: 'Returned',
     note: 'Note from the customer',
+    people: 'People',
+    timeline: 'Timeline',
+    price: 'Customer’s bill',
   },
   garments: {
     count: 'Count pieces',

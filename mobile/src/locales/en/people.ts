@@ -1,6 +1,6 @@
 export const people = {
   title: 'People',
-  search: 'Name, phone, e-mail or shop',
+  search: 'Name, phone, e-mail, shop',
   roleFilter: 'Role',
   allRoles: 'Everyone',
   statusFilter: 'Status',

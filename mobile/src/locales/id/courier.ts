@@ -9,6 +9,7 @@ export const courier: typeof english = {
   photoPending: 'Tersedia setelah foto terunggah',
   availability: {
     online: 'Kamu sedang online',
+    onDuty: 'Kamu sedang bertugas',
     offline: 'Kamu sedang istirahat',
     idle: 'Siap menerima tugas',
     jobCount_one: '{{count}} tugas berjalan',

@@ -144,6 +144,7 @@ export const operator: typeof english = {
     title: 'Pesanan',
     pickup: 'Jemput',
     readyBy: 'Target siap',
+    deliveredAt: 'Diantar',
     actions: 'Tindakan',
     assign: 'Tugaskan kurir',
     reassign: 'Ganti kurir',

@@ -3,19 +3,19 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  ActionCardsSkeleton,
   ChipGroup,
   EmptyState,
   PagedList,
   Screen,
-  TabHeader,
   type ButtonAction,
   type ChipOption,
 } from '../../components';
-import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { useFormat } from '../../hooks/useFormat';
 import { useActiveJobs, useFinishedJobs } from '../../queries/jobs';
 import { ActiveJobCard } from './active/ActiveJobCard';
 import { FinishedJobRow } from './active/FinishedJobRow';
+import { CourierHeader } from './CourierHeader';
 
 type JobFilter = 'active' | 'finished';
 type JobListProps = { header: ReactNode; emptyAction: ButtonAction };
@@ -25,6 +25,7 @@ function ActiveJobList({ header, emptyAction }: JobListProps) {
   return (
     <PagedList
       query={useActiveJobs()}
+      skeleton={<ActionCardsSkeleton />}
       header={header}
       empty={
         <EmptyState
@@ -74,7 +75,7 @@ export function ActiveJobsScreen() {
   ];
 
   return (
-    <Screen header={<TabHeader title={t('courier.active.title')} trailing={<NotificationBell />} />}>
+    <Screen header={<CourierHeader title={t('courier.active.title')} />}>
       <JobList
         header={<ChipGroup label={t('courier.active.filter')} options={options} value={filter} onChange={setFilter} />}
         emptyAction={{ label: t('courier.findJobs'), onPress: () => navigation.navigate('Tabs', { screen: 'Jobs' }) }}

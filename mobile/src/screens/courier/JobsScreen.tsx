@@ -1,17 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryView, Screen, ScrollBody, SwitchRow, TabHeader } from '../../components';
-import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { ActionCardsSkeleton, EmptyState, QueryView, Screen, ScrollBody, SwitchRow } from '../../components';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUpdateMe } from '../../queries/account';
 import { configQueryOptions } from '../../queries/config';
 import { useActiveJobCount } from '../../queries/jobs';
 import { useCurrentUser } from '../../queries/session';
 import { useJobAreaStore } from '../../store/jobArea';
-import { getFirstName } from '../../utils/getFirstName';
-import { joinDetails } from '../../utils/joinDetails';
-import { OfferList, OfferSkeleton } from './offers/OfferList';
+import { CourierHeader } from './CourierHeader';
+import { OfferList } from './offers/OfferList';
 
 export function JobsScreen() {
   const { t } = useTranslation();
@@ -24,29 +22,27 @@ export function JobsScreen() {
 
   const isSwitchOn = update.isPending ? Boolean(update.variables.isOnline) : courier.isOnline;
   const setAvailability = (isOnline: boolean) => update.mutate({ isOnline });
+  // "You are online" would contradict the offline banner.
+  const onDutyTitle = t(isConnected ? 'courier.availability.online' : 'courier.availability.onDuty');
   const idleText = t(isSwitchOn ? 'courier.availability.idle' : 'courier.availability.paused');
 
   const header = (
-    <TabHeader
-      eyebrow={joinDetails(getFirstName(courier.name), courier.vehiclePlate)}
-      title={t('courier.offers.title')}
-      trailing={<NotificationBell />}
-    >
+    <CourierHeader title={t('courier.offers.title')}>
       <SwitchRow
         isOnHeader
-        title={t(isSwitchOn ? 'courier.availability.online' : 'courier.availability.offline')}
+        title={isSwitchOn ? onDutyTitle : t('courier.availability.offline')}
         subtitle={jobCount > 0 ? t('courier.availability.jobCount', { count: jobCount }) : idleText}
         value={isSwitchOn}
         onValueChange={setAvailability}
         isDisabled={!isConnected}
       />
-    </TabHeader>
+    </CourierHeader>
   );
 
   return (
     <Screen header={header}>
       {courier.isOnline ? (
-        <QueryView query={configQuery} skeleton={<OfferSkeleton />}>
+        <QueryView query={configQuery} skeleton={<ActionCardsSkeleton />}>
           {/* The key discards the scroll position and any location failure when the area changes. */}
           {({ region }) => <OfferList key={areaName} region={region} />}
         </QueryView>

@@ -19,7 +19,7 @@ test('opens an order', async () => {
 
 test('a reference leads to its transfer', async () => {
   const { getCurrentRoute } = await renderSearch();
-  await fillField('Order code, phone or reference', ' LPT-4K7Q9M2DXZ ');
+  await fillField('Code, phone or reference', ' LPT-4K7Q9M2DXZ ');
   await pressButton(/Top-up · BCA/);
   expect(getCurrentRoute()).toMatchObject({ name: 'Transfer', params: { transferId: 'transaction-1' } });
 });

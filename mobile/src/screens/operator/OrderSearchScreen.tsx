@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen, SearchField, TabHeader } from '../../components';
-import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { Screen, SearchField } from '../../components';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { OperatorHeader } from './OperatorHeader';
 import { SearchResults } from './search/SearchResults';
 
 export function OrderSearchScreen() {
@@ -11,9 +11,9 @@ export function OrderSearchScreen() {
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim());
   const header = (
-    <TabHeader eyebrow={t('common.roles.operator')} title={t('app.tabs.OrderSearch')} trailing={<NotificationBell />}>
+    <OperatorHeader title={t('app.tabs.OrderSearch')}>
       <SearchField label={t('operator.search.label')} value={searchText} onChangeText={setSearchText} isOnHeader />
-    </TabHeader>
+    </OperatorHeader>
   );
   return (
     <Screen header={header}>

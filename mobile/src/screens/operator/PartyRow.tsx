@@ -20,6 +20,7 @@ export function PartyRow({ party: { id, role, name, phone, photoUrl } }: { party
         <ListRow
           leading={<Avatar name={name} photoUrl={photoUrl} />}
           title={name}
+          titleLines={2}
           subtitle={phone ? `${roleLabel}\n${formatPhone(phone)}` : roleLabel}
           onPress={() => navigation.navigate('Person', { userId: id })}
           hasChevron={false}

@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, EmptyState, ListRow, PagedList, Screen, SearchField, TabHeader } from '../../components';
-import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { Avatar, EmptyState, ListRow, PagedList, Row, Screen, SearchField, Text } from '../../components';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFormat } from '../../hooks/useFormat';
 import { usePeople, type PeopleFilter } from '../../queries/people';
 import type { UserResponse } from '../../services/api/generated';
-import { joinDetails } from '../../utils/joinDetails';
+import { OperatorHeader } from './OperatorHeader';
 import { PeopleFilters } from './people/PeopleFilters';
 import { StatusBadge } from './people/StatusBadge';
 
@@ -16,11 +15,25 @@ function PersonRow({ user }: { user: UserResponse }) {
   const { t } = useTranslation();
   const { formatPhone } = useFormat();
   const navigation = useNavigation();
+  const role = t(`common.roles.${user.role}`);
+  const contact = user.phone ? formatPhone(user.phone) : user.email;
+  // Separate texts let `contact` wrap as a whole instead of at a hyphen.
+  const details = (
+    <Row gap="none" isWrapping>
+      <Text variant="caption" color="textMuted">
+        {contact ? `${role} · ` : role}
+      </Text>
+      <Text variant="caption" color="textMuted">
+        {contact}
+      </Text>
+    </Row>
+  );
   return (
     <ListRow
       leading={<Avatar name={user.name} photoUrl={user.photoUrl} />}
       title={user.name}
-      subtitle={joinDetails(t(`common.roles.${user.role}`), user.phone ? formatPhone(user.phone) : user.email)}
+      titleLines={2}
+      subtitle={details}
       trailing={user.status !== 'active' && <StatusBadge status={user.status} />}
       onPress={() => navigation.navigate('Person', { userId: user.id })}
     />
@@ -39,9 +52,9 @@ export function PeopleScreen() {
   }
 
   const header = (
-    <TabHeader title={t('account.people.title')} trailing={<NotificationBell />}>
+    <OperatorHeader title={t('account.people.title')}>
       <SearchField label={t('account.people.search')} value={searchText} onChangeText={setSearchText} isOnHeader />
-    </TabHeader>
+    </OperatorHeader>
   );
   return (
     <Screen header={header}>

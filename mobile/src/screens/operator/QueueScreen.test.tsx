@@ -117,6 +117,6 @@ test.each([
 test('the search field finds an order', async () => {
   fakeApi.state.orders = [buildOrder()];
   await renderQueue();
-  await fillField('Order code, phone or reference', '4k7q');
+  await fillField('Code, phone or reference', '4k7q');
   expect(await screen.findByText('Rina Wulandari')).toBeOnTheScreen();
 });

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, IconButton, PagedList, Row, Screen, SearchField, TabHeader } from '../../components';
-import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { ActionCardsSkeleton, EmptyState, IconButton, PagedList, Screen, SearchField } from '../../components';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { invalidateTags } from '../../queries/queryClient';
 import { useQueue, useQueueCounts } from '../../queries/queue';
 import type { QueueKind } from '../../services/api/generated';
+import { OperatorHeader } from './OperatorHeader';
 import { DecisionSheet, type PendingDecision } from './queue/DecisionSheet';
 import { KindFilter } from './queue/KindFilter';
 import { QueueCard } from './queue/QueueCard';
@@ -25,18 +25,12 @@ export function QueueScreen() {
   const historyAction = { label: t('operator.history.title'), onPress: () => navigation.navigate('QueueHistory') };
 
   const header = (
-    <TabHeader
-      eyebrow={t('common.roles.operator')}
+    <OperatorHeader
       title={t('app.tabs.Queue')}
-      trailing={
-        <Row>
-          <IconButton variant="header" icon="time-outline" {...historyAction} />
-          <NotificationBell />
-        </Row>
-      }
+      action={<IconButton variant="header" icon="time-outline" {...historyAction} />}
     >
       <SearchField label={t('operator.search.label')} value={searchText} onChangeText={setSearchText} isOnHeader />
-    </TabHeader>
+    </OperatorHeader>
   );
   return (
     <Screen header={header}>
@@ -45,6 +39,7 @@ export function QueueScreen() {
       ) : (
         <PagedList
           query={queueQuery}
+          skeleton={<ActionCardsSkeleton />}
           onRefresh={() => invalidateTags('queue')}
           header={<KindFilter value={kind} onChange={setKind} counts={counts} />}
           renderItem={(item) => (

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fakeApi, renderScreen } from '../../../test';
+import { fakeApi, FakeApiError, renderScreen } from '../../../test';
 import { buildReconciliation, OPERATOR } from '../../../test/factories/operator';
 import { pressButton, selectRadio } from '../../../test/forms';
 import { ReportsScreen } from './ReportsScreen';
@@ -15,6 +15,16 @@ test('shows a rate with its counts, and none without orders', async () => {
   await renderScreen(ReportsScreen, { user: OPERATOR });
   expect(await screen.findByLabelText('Accepted')).toHaveTextContent('Accepted80%4 of 5 orders');
   expect(screen.getByLabelText('Ready on time')).toHaveTextContent('Ready on time–No orders yet');
+});
+
+test('one retry reloads both reports after both failed', async () => {
+  const error = new FakeApiError(422, { message: 'Unavailable.' });
+  fakeApi.failOnce('getReportSummary', error);
+  fakeApi.failOnce('getReconciliation', error);
+  await renderScreen(ReportsScreen, { user: OPERATOR });
+  await pressButton('Try again');
+  expect(await screen.findByLabelText('Accepted')).toBeOnTheScreen();
+  expect(await screen.findByText('Every rupiah is accounted for')).toBeOnTheScreen();
 });
 
 test('requests the chosen period', async () => {

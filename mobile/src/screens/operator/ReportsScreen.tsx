@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Card,
+  ChartSkeleton,
   ChipGroup,
   ListRow,
   QueryView,
@@ -12,13 +13,12 @@ import {
   ScrollBody,
   SectionLabel,
   SkeletonCard,
-  TabHeader,
 } from '../../components';
-import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { useFormat } from '../../hooks/useFormat';
 import { invalidateTags } from '../../queries/queryClient';
 import { useReconciliation, useReportSummary } from '../../queries/reports';
 import type { SummaryResponse } from '../../services/api/generated';
+import { OperatorHeader } from './OperatorHeader';
 import { DailyChartCard } from './reports/DailyChartCard';
 import { ExportCard } from './reports/ExportCard';
 import { RateCard } from './reports/RateCard';
@@ -38,7 +38,7 @@ function PeriodReport({ summary }: { summary: SummaryResponse }) {
         metric="revenue"
         formatValue={formatRupiah}
       />
-      <Row gap="md" align="stretch">
+      <Row gap="md" align="stretch" isWrapping>
         <RateCard title={t('operator.reports.acceptanceRate')} rate={summary.acceptanceRate} />
         <RateCard title={t('operator.reports.onTimeRate')} rate={summary.onTimeRate} />
       </Row>
@@ -63,22 +63,25 @@ export function ReportsScreen() {
   const summaryQuery = useReportSummary(dayCount, isFocused);
   const reconciliationQuery = useReconciliation(isFocused);
   const options = PERIOD_DAY_COUNTS.map((count) => ({ value: count, label: t('common.time.days', { count }) }));
+  const refetchReports = () => invalidateTags('reports');
+  // Until either report has loaded, the summary's loading or error state stands for both.
+  const hasReport = Boolean(summaryQuery.data ?? reconciliationQuery.data);
 
   return (
-    <Screen
-      header={
-        <TabHeader eyebrow={t('common.roles.operator')} title={t('app.tabs.Reports')} trailing={<NotificationBell />} />
-      }
-    >
-      <ScrollBody onRefresh={() => invalidateTags('reports')}>
+    <Screen header={<OperatorHeader title={t('app.tabs.Reports')} />}>
+      <ScrollBody onRefresh={refetchReports}>
         <ChipGroup label={t('operator.reports.period')} options={options} value={dayCount} onChange={setDayCount} />
-        <QueryView query={summaryQuery} isInline>
+        <QueryView query={{ ...summaryQuery, refetch: refetchReports }} skeleton={<ChartSkeleton />} isInline>
           {(summary) => <PeriodReport key={dayCount} summary={summary} />}
         </QueryView>
-        <SectionLabel title={t('operator.reports.reconciliation.title')} />
-        <QueryView query={reconciliationQuery} skeleton={<SkeletonCard />} isInline>
-          {(report) => <ReconciliationCard report={report} checkedAt={reconciliationQuery.dataUpdatedAt} />}
-        </QueryView>
+        {hasReport && (
+          <>
+            <SectionLabel title={t('operator.reports.reconciliation.title')} />
+            <QueryView query={reconciliationQuery} skeleton={<SkeletonCard />} isInline>
+              {(report) => <ReconciliationCard report={report} checkedAt={reconciliationQuery.dataUpdatedAt} />}
+            </QueryView>
+          </>
+        )}
         <Card>
           <ListRow
             icon="document-text-outline"

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ChipGroup, Column, IconButton, Screen } from '../../components';
+import { FontScaleLimit } from '../../components/primitives/FontScaleLimit';
 import { spacing } from '../../constants/theme';
+import { useLatestRef } from '../../hooks/useLatestRef';
 import { useShopOrderCounts } from '../../queries/shop';
 import { BoardColumn } from './board/BoardColumn';
 import { BOARD_STATUSES, COLUMN_GAP, useColumnWidth } from './board/columns';
@@ -24,6 +26,13 @@ export function BoardScreen() {
   const [columnIndex, setColumnIndex] = useState(0);
   const showColumn = (index: number) => scrollViewRef.current?.scrollTo({ x: index * columnInterval });
   const drag = useBoardDrag(showColumn);
+  const columnIndexRef = useLatestRef(columnIndex);
+
+  // A split screen or a foldable changes `columnInterval`, which would leave the scroll offset between two columns.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: columnIndexRef.current * columnInterval, animated: false });
+  }, [columnIndexRef, columnInterval]);
+
   const columnOptions = BOARD_STATUSES.map((status, index) => ({
     value: index,
     label: t(`partner.board.columns.${status}`),
@@ -46,15 +55,17 @@ export function BoardScreen() {
         />
       }
     >
-      <Column gap="md" style={styles.controls}>
-        {counts && counts.inbound > 0 && <InboundLink count={counts.inbound} />}
-        <ChipGroup
-          label={t('partner.board.columnsLabel')}
-          options={columnOptions}
-          value={columnIndex}
-          onChange={showColumn}
-        />
-      </Column>
+      <FontScaleLimit>
+        <Column gap="md" style={styles.controls}>
+          {counts && counts.inbound > 0 && <InboundLink count={counts.inbound} />}
+          <ChipGroup
+            label={t('partner.board.columnsLabel')}
+            options={columnOptions}
+            value={columnIndex}
+            onChange={showColumn}
+          />
+        </Column>
+      </FontScaleLimit>
       <ScrollView
         tabIndex={0}
         ref={scrollViewRef}

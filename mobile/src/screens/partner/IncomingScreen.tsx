@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PagedList, Screen } from '../../components';
+import { ActionCardsSkeleton, PagedList, Screen } from '../../components';
 import { useShop } from '../../queries/shop';
 import { useIncomingOrders } from '../../queries/shopOrders';
 import type { OrderSummary } from '../../services/api/generated';
@@ -21,6 +21,7 @@ export function IncomingScreen() {
     >
       <PagedList
         query={useIncomingOrders()}
+        skeleton={<ActionCardsSkeleton />}
         empty={<IncomingEmptyState shop={shop} />}
         // The key keeps a recycled row from inheriting another order's pending request.
         renderItem={(order) => <IncomingCard key={order.id} order={order} onDecline={() => setOrderToDecline(order)} />}

@@ -8,6 +8,7 @@ import { SetupChecklist } from './shop/SetupChecklist';
 import { ShopCover } from './shop/ShopCover';
 import { ShopLinks } from './shop/ShopLinks';
 import { ShopSections } from './shop/ShopSections';
+import { ShopSkeleton } from './shop/ShopSkeleton';
 
 export function ShopScreen() {
   const { t } = useTranslation();
@@ -18,7 +19,7 @@ export function ShopScreen() {
         <PartnerHeader title={t('partner.shop.title')}>{query.data && <OpenSwitch shop={query.data} />}</PartnerHeader>
       }
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ShopSkeleton />}>
         {(shop) => (
           <ScrollBody onRefresh={query.refetch}>
             {!shop.checklist.isComplete && <SetupChecklist checklist={shop.checklist} />}

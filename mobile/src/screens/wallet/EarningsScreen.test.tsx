@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildUser, fakeApi, renderScreen } from '../../../test';
+import { buildUser, fakeApi, FakeApiError, renderScreen } from '../../../test';
 import { buildEarnings, buildOrderTransaction } from '../../../test/factories/wallet';
 import { EarningsScreen } from './EarningsScreen';
 
@@ -19,6 +19,14 @@ test('charts the last 7 days at first', async () => {
   await renderEarnings();
   expect(await screen.findByText('5–11 January · 2 orders')).toBeOnTheScreen();
   expect(screen.getByLabelText('Monday: Rp5,000')).toBeOnTheScreen();
+});
+
+test('shows one error when both the chart and the list fail', async () => {
+  fakeApi.failOnce('getEarnings', new FakeApiError(422, { message: 'No chart.' }));
+  fakeApi.failOnce('listTransactions', new FakeApiError(422, { message: 'No list.' }));
+  await renderEarnings();
+  expect(await screen.findByText('No list.')).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', { name: 'Try again' })).toHaveLength(1);
 });
 
 test('charts a year by month', async () => {

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipGroup, EmptyState, QueryView, Screen, SkeletonCard, TabHeader } from '../../components';
+import { ChartSkeleton, ChipGroup, EmptyState, QueryView, Screen, TabHeader } from '../../components';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { useCurrentUser } from '../../queries/session';
 import { useShop } from '../../queries/shop';
-import { useEarnings } from '../../queries/wallet';
+import { useEarnings, useTransactions } from '../../queries/wallet';
 import type { EarningsPeriod } from '../../services/api/generated';
 import { EarningsCard } from './EarningsCard';
 import { TransactionList } from './history/TransactionList';
@@ -28,6 +28,8 @@ export function EarningsScreen() {
   const isPartner = user.role === 'partner';
   const [period, setPeriod] = useState<EarningsPeriod>('week');
   const earningsQuery = useEarnings(period);
+  // When neither query has data, the list's error state stands for both.
+  const hasSummary = Boolean(useTransactions().data ?? earningsQuery.data) || earningsQuery.isFetching;
 
   return (
     <Screen header={isPartner ? <ShopEarningsHeader /> : <EarningsHeader name={user.name} />}>
@@ -40,14 +42,16 @@ export function EarningsScreen() {
               value={period}
               onChange={setPeriod}
             />
-            <QueryView query={earningsQuery} skeleton={<SkeletonCard lineCount={5} />} isInline>
-              {(earnings) => (
-                <>
-                  <EarningsCard earnings={earnings} />
-                  <AvailableBalanceCard />
-                </>
-              )}
-            </QueryView>
+            {hasSummary && (
+              <QueryView query={earningsQuery} skeleton={<ChartSkeleton />} isInline>
+                {(earnings) => (
+                  <>
+                    <EarningsCard earnings={earnings} />
+                    <AvailableBalanceCard />
+                  </>
+                )}
+              </QueryView>
+            )}
           </>
         }
         empty={

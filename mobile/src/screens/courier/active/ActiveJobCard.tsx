@@ -28,6 +28,7 @@ export function ActiveJobCard({ order, leg }: { order: OrderSummary; leg: Leg })
         leading={<ServiceTile kind={order.serviceKind} />}
         title={title}
         titleVariant="strong"
+        titleLines={2}
         subtitle={joinDetails(order.code, formatOrderQuantity(order))}
         hasChevron
       />

@@ -15,6 +15,7 @@ export function FinishedJobRow({ order }: { order: OrderSummary }) {
     <ListRow
       leading={<ServiceTile kind={order.serviceKind} />}
       title={order.partner.name}
+      titleLines={2}
       subtitle={joinDetails(order.code, order.address.district)}
       trailing={
         <Badge label={t(`courier.outcomes.${outcome}.label`)} tone={isPaidOutcome(outcome) ? 'success' : 'muted'} />

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Button, Card, ListRow, Notice, Row, SectionLabel, Text } from '../../../components';
+import { Avatar, Button, Card, ListRow, Row, SectionLabel, Text } from '../../../components';
 import { CallButton } from '../../../components/chat/CallButton';
 import { ChatButton } from '../../../components/chat/ChatButton';
 import { getAddressPoint } from '../../../components/orders/getAddressPoint';
+import { InlineIcon } from '../../../components/primitives/InlineIcon';
 import type { OrderSummary } from '../../../services/api/generated';
 import { joinDetails } from '../../../utils/joinDetails';
 import type { Point } from '../../../utils/point';
@@ -58,9 +59,15 @@ function CurrentStopCard({ stop }: { stop: Stop }) {
         leading={<Avatar name={name} photoUrl={photoUrl} />}
         title={name}
         titleVariant="strong"
+        titleLines={2}
         subtitle={<Text>{addressText}</Text>}
       />
-      {landmark ? <Notice tone="warning" icon="flag" message={t('courier.job.landmark', { landmark })} /> : null}
+      {landmark ? (
+        <Row align="flex-start">
+          <InlineIcon name="flag" color="warning" textVariant="body" />
+          <Text color="warning">{t('courier.job.landmark', { landmark })}</Text>
+        </Row>
+      ) : null}
       <Row>
         {point && (
           <Button
@@ -96,7 +103,9 @@ export function StopCards({ order, phase }: { order: OrderSummary; phase: JobPha
         <ListRow
           leading={<Avatar name={otherStop.name} photoUrl={otherStop.photoUrl} />}
           title={otherStop.name}
+          titleLines={2}
           subtitle={otherStop.addressText}
+          subtitleLines={3}
           trailing={<ContactButtons stop={otherStop} />}
         />
       </Card>

@@ -1,21 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, PagedList, SkeletonCard, triggerHaptic } from '../../../components';
+import { ActionCardsSkeleton, EmptyState, PagedList, triggerHaptic } from '../../../components';
 import { useAcceptJob, useOpenJobs } from '../../../queries/jobs';
 import type { OrderSummary } from '../../../services/api/generated';
 import { OfferCard } from './OfferCard';
 import { SearchOriginBar } from './SearchOriginBar';
 import { useSearchOrigin, type Region } from './useSearchOrigin';
-
-export function OfferSkeleton() {
-  return (
-    <>
-      <SkeletonCard lineCount={3} hasButton />
-      <SkeletonCard lineCount={3} hasButton />
-    </>
-  );
-}
 
 export function OfferList({ region }: { region: Region }) {
   const { t } = useTranslation();
@@ -40,7 +31,7 @@ export function OfferList({ region }: { region: Region }) {
       query={query}
       onRefresh={refreshOffers}
       header={<SearchOriginBar origin={origin} city={region.name} />}
-      skeleton={<OfferSkeleton />}
+      skeleton={<ActionCardsSkeleton />}
       empty={
         <EmptyState
           illustration="jobs"

@@ -16,7 +16,9 @@ export function CustomerSummary({ order: { customer, address } }: { order: Order
     <Card>
       <ListRow
         title={joinDetails(getFirstName(customer.name), address.text)}
+        titleLines={3}
         subtitle={address.note}
+        subtitleLines={2}
         trailing={
           <Row>
             {point && (

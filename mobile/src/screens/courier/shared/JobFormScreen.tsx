@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, type ComponentType } from 'react';
 
-import { QueryView, Screen, StackHeader, triggerHaptic } from '../../../components';
+import { FormSkeleton, QueryView, Screen, StackHeader, triggerHaptic } from '../../../components';
 import { ChatButton } from '../../../components/chat/ChatButton';
 import { useOrderText } from '../../../components/orders/useOrderText';
 import type { ScreenProps } from '../../../navigation/types';
@@ -56,7 +56,7 @@ export function JobFormScreen({ orderId, action, title, Form }: JobFormScreenPro
 
   return (
     <Screen header={header}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
         {(loadedOrder) => <Form key={orderId} order={loadedOrder} onSuccess={handleSuccess} />}
       </QueryView>
     </Screen>

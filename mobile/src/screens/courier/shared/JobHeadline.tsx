@@ -1,21 +1,31 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
-import { Badge, Row, Text } from '../../../components';
+import { Badge, Column, Row, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import type { Leg } from '../../../services/api/generated';
+
+/** In a narrower window, at a font scale of 1, the time moves below the badge and the pay. */
+const MIN_SINGLE_LINE_WIDTH = 380;
 
 export function JobHeadline({ leg, slotStart, pay }: { leg: Leg; slotStart: string; pay: number }) {
   const { t } = useTranslation();
   const { formatRupiah, formatSlot } = useFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleLine = width >= MIN_SINGLE_LINE_WIDTH * fontScale;
   const isPickup = leg === 'pickup';
+  const time = <Text variant="bodyStrong">{isPickup ? formatSlot(slotStart) : t('courier.readyNow')}</Text>;
 
   return (
-    <Row align="flex-start">
-      <Row flex={1} isWrapping>
-        <Badge label={t(`courier.legs.${leg}`)} tone={isPickup ? 'warning' : 'success'} />
-        <Text variant="bodyStrong">{isPickup ? formatSlot(slotStart) : t('courier.readyNow')}</Text>
+    <Column gap="xs">
+      <Row>
+        <Row flex={1}>
+          <Badge label={t(`courier.legs.${leg}`)} tone={isPickup ? 'warning' : 'success'} />
+          {isSingleLine && time}
+        </Row>
+        <Text variant="heading">{formatRupiah(pay)}</Text>
       </Row>
-      <Text variant="heading">{formatRupiah(pay)}</Text>
-    </Row>
+      {!isSingleLine && time}
+    </Column>
   );
 }

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
-import { Column, Icon, Row, Text } from '../../../components';
+import { Column, Row, Text } from '../../../components';
+import { InlineIcon } from '../../../components/primitives/InlineIcon';
 import { radii, spacing } from '../../../constants/theme';
 import { createStyles } from '../../../hooks/useTheme';
 import type { Leg } from '../../../services/api/generated';
@@ -15,8 +16,10 @@ export function sortStops<Value>(leg: Leg, customer: Value, shop: Value): [Value
 function StopText({ name, details }: Stop) {
   return (
     <>
-      <Text variant="bodyStrong">{name}</Text>
-      <Text variant="caption" color="textMuted">
+      <Text variant="bodyStrong" numberOfLines={2}>
+        {name}
+      </Text>
+      <Text variant="caption" color="textMuted" numberOfLines={2}>
         {details}
       </Text>
     </>
@@ -29,7 +32,7 @@ export function RouteStops({ origin, destination }: { origin: Stop; destination:
     <Column>
       <Row gap="md" align="stretch">
         <Column align="center">
-          <Icon name="radio-button-on" color="link" />
+          <InlineIcon name="radio-button-on" color="link" textVariant="body" />
           <View style={styles.connector} />
         </Column>
         <Column flex={1} style={styles.originText}>
@@ -37,7 +40,7 @@ export function RouteStops({ origin, destination }: { origin: Stop; destination:
         </Column>
       </Row>
       <Row gap="md" align="flex-start">
-        <Icon name="location" color="accentStrong" />
+        <InlineIcon name="location" color="accentStrong" textVariant="body" />
         <Column flex={1}>
           <StopText {...destination} />
         </Column>

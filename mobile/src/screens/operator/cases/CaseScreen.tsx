@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, KeyValueRow, QueryView, Screen, ScrollBody, StackHeader } from '../../../components';
+import { Card, DetailSkeleton, KeyValueRow, QueryView, Screen, ScrollBody, StackHeader } from '../../../components';
 import { ComplaintContent } from '../../../components/complaints/ComplaintContent';
 import { ComplaintStatusBadge } from '../../../components/complaints/ComplaintStatusBadge';
 import { useFormat } from '../../../hooks/useFormat';
@@ -48,7 +48,7 @@ export function CaseScreen({ route }: ScreenProps<'Case'>) {
   );
   return (
     <Screen header={header}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
         {(complaint) => (
           <>
             <ScrollBody onRefresh={() => invalidateTags('queue', 'orders', 'chat')}>

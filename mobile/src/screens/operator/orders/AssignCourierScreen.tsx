@@ -11,6 +11,7 @@ import {
   QueryView,
   Screen,
   SearchField,
+  SkeletonList,
   StackHeader,
 } from '../../../components';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
@@ -33,6 +34,7 @@ function CourierRow({ courier, isCurrent, onSelect }: CourierRowProps) {
     <ListRow
       leading={<Avatar name={courier.name} photoUrl={courier.photoUrl} />}
       title={courier.name}
+      titleLines={2}
       subtitle={joinDetails(courier.vehiclePlate, t('operator.couriers.jobCount', { count: courier.activeJobCount }))}
       trailing={<Badge tone={TONE_BY_STATE[state]} label={t(`operator.couriers.${state}`)} />}
       onPress={isCurrent ? undefined : onSelect}
@@ -59,7 +61,7 @@ export function AssignCourierScreen({ route }: ScreenProps<'AssignCourier'>) {
   );
   return (
     <Screen header={header}>
-      <QueryView query={orderQuery}>
+      <QueryView query={orderQuery} skeleton={<SkeletonList variant="rows" />}>
         {(order) => (
           <>
             <PagedList

@@ -1,6 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Footer, Notice, QueryView, Screen, ScrollBody, SkeletonCard, StackHeader } from '../../../components';
+import {
+  Button,
+  DetailSkeleton,
+  Footer,
+  Notice,
+  QueryView,
+  Screen,
+  ScrollBody,
+  SkeletonCard,
+  StackHeader,
+} from '../../../components';
 import { ComplaintLinks } from '../../../components/complaints/ComplaintLinks';
 import { CloseNotice } from '../../../components/orders/CloseNotice';
 import { OrderStatusBadge } from '../../../components/orders/OrderStatusBadge';
@@ -27,7 +37,7 @@ export function OperatorOrderScreen({ navigation, route }: ScreenProps<'OrderDet
   );
   return (
     <Screen header={header}>
-      <QueryView query={orderQuery}>
+      <QueryView query={orderQuery} skeleton={<DetailSkeleton />}>
         {(order) => (
           <>
             <ScrollBody onRefresh={() => invalidateTags('orders')}>

@@ -11,7 +11,7 @@ export function OrderOverview({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();
   const { formatSlot, formatDayTime } = useFormat();
   const { formatService, formatOrderQuantity } = useOrderText();
-  const { address, readyBy } = order;
+  const { address, readyBy, deliveredAt } = order;
   return (
     <Card isDivided>
       <ListRow
@@ -26,7 +26,11 @@ export function OrderOverview({ order }: { order: OrderSummary }) {
       />
       <Column gap="sm">
         <KeyValueRow label={t('operator.order.pickup')} value={formatSlot(order.slotStart)} />
-        {readyBy !== null && <KeyValueRow label={t('operator.order.readyBy')} value={formatDayTime(readyBy)} />}
+        {deliveredAt ? (
+          <KeyValueRow label={t('operator.order.deliveredAt')} value={formatDayTime(deliveredAt)} />
+        ) : (
+          readyBy !== null && <KeyValueRow label={t('operator.order.readyBy')} value={formatDayTime(readyBy)} />
+        )}
       </Column>
     </Card>
   );

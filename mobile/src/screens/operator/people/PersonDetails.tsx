@@ -16,7 +16,7 @@ function ShopSection({ shop }: { shop: PersonShop }) {
         <ListRow
           leading={<Avatar name={shop.name} photoUrl={shop.photoUrl} />}
           title={shop.name}
-          subtitle={shop.addressText || undefined}
+          subtitle={shop.addressText || t('partner.shop.noAddress')}
         />
         {shop.ratingCount > 0 && (
           <KeyValueRow

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, Screen, ScrollBody, StackHeader } from '../../../components';
+import { DetailSkeleton, QueryView, Screen, ScrollBody, StackHeader } from '../../../components';
 import { UserSummary } from '../../../components/account/UserSummary';
 import type { ScreenProps } from '../../../navigation/types';
 import { usePerson } from '../../../queries/people';
@@ -21,7 +21,7 @@ export function PersonScreen({ route }: ScreenProps<'Person'>) {
   );
   return (
     <Screen header={header}>
-      <QueryView query={personQuery}>
+      <QueryView query={personQuery} skeleton={<DetailSkeleton />}>
         {(person) => (
           <>
             <ScrollBody onRefresh={personQuery.refetch}>

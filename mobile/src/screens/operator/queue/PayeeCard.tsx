@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, CopyRow, KeyValueRow } from '../../../components';
+import { Card, Column, CopyRow, KeyValueRow } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import type { TransactionResponse } from '../../../services/api/generated';
 import { formatAccountNumber } from '../../wallet/shared/formatAccountNumber';
@@ -10,9 +10,11 @@ export function PayeeCard({ withdrawal }: { withdrawal: TransactionResponse }) {
   const { formatRupiah } = useFormat();
   const { bankName, accountNumber, accountHolder, amount } = withdrawal;
   return (
-    <Card isDivided gap="sm">
-      <KeyValueRow label={t('wallet.transaction.bank')} value={bankName} />
-      {accountHolder ? <KeyValueRow label={t('wallet.transfer.accountHolder')} value={accountHolder} /> : null}
+    <Card isDivided>
+      <Column gap="sm">
+        <KeyValueRow label={t('wallet.transaction.bank')} value={bankName} />
+        {accountHolder ? <KeyValueRow label={t('wallet.transfer.accountHolder')} value={accountHolder} /> : null}
+      </Column>
       {accountNumber ? (
         <CopyRow
           label={t('wallet.transfer.accountNumber')}

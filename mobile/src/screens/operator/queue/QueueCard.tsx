@@ -25,6 +25,7 @@ function CardBody({ item, onSelectDecision }: QueueCardProps) {
           leading={<ServiceTile kind={order.serviceKind} />}
           title={order.overdueReason ? t(`operator.overdueReasons.${order.overdueReason}`) : user.name}
           subtitle={joinDetails(order.code, order.shopName, order.courierName)}
+          subtitleLines={2}
         />
         <Button variant="primary" size="small" label={t('operator.queue.openOrder')} onPress={openSubject} />
       </>
@@ -36,6 +37,7 @@ function CardBody({ item, onSelectDecision }: QueueCardProps) {
         <ListRow
           icon={icon}
           title={user.name}
+          titleLines={2}
           subtitle={transfer.bankName}
           trailing={<Text variant="strong">{formatRupiah(transfer.amount)}</Text>}
           onPress={openSubject}
@@ -55,6 +57,7 @@ function CardBody({ item, onSelectDecision }: QueueCardProps) {
       <ListRow
         icon={icon}
         title={user.name}
+        titleLines={2}
         subtitle={joinDetails(user.vehiclePlate, user.phone && formatPhone(user.phone))}
         onPress={openSubject}
       />

@@ -6,6 +6,7 @@ import {
   Button,
   Card,
   Column,
+  DetailSkeleton,
   Footer,
   QueryView,
   Row,
@@ -77,7 +78,7 @@ export function TransferScreen({ route }: ScreenProps<'Transfer'>) {
   const decision = useLatestDecision(route.params.transferId);
   return (
     <Screen header={<StackHeader title={t('wallet.transaction.title')} />}>
-      <QueryView query={useTransfer(route.params.transferId)}>
+      <QueryView query={useTransfer(route.params.transferId)} skeleton={<DetailSkeleton />}>
         {(transfer) => (
           <>
             <ScrollBody onRefresh={() => invalidateTags('queue')}>

@@ -20,7 +20,7 @@ function OrderResult({ order }: { order: OrderSummary }) {
       title={order.customer.name}
       onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
     >
-      <Footnote icon="storefront-outline" message={order.partner.name} />
+      <Footnote icon="storefront-outline" message={order.partner.name} numberOfLines={1} />
       {order.overdueReason && (
         <Row>
           <Badge tone="danger" icon="alarm-outline" label={t(`operator.overdueReasons.${order.overdueReason}`)} />

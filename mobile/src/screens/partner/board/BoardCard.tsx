@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card, Column, Icon, ListRow, Row, ServiceTile } from '../../../components';
 import { useOrderText } from '../../../components/orders/useOrderText';
@@ -32,15 +33,22 @@ export function BoardCard({ order, hasHandle, children }: BoardCardProps) {
         </Column>
         {hasHandle && <Icon name="reorder-three-outline" size={24} color="textMuted" />}
       </Row>
-      {order.notes && <CustomerNote text={order.notes} />}
-      <Row justify="space-between" isWrapping>
-        {order.status === 'ready' ? (
-          <ReturnCourierBadge courier={order.courier} />
-        ) : (
-          order.readyBy && <DueBadge readyBy={order.readyBy} />
-        )}
+      {order.notes && <CustomerNote text={order.notes} numberOfLines={2} />}
+      <Row isWrapping>
+        <Row style={styles.status}>
+          {order.status === 'ready' ? (
+            <ReturnCourierBadge courier={order.courier} />
+          ) : (
+            order.readyBy && <DueBadge readyBy={order.readyBy} />
+          )}
+        </Row>
         {children}
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Takes the free width of a shared line, so that the button stretches only on a line of its own.
+  status: { flexGrow: 1000, maxWidth: '100%' },
+});

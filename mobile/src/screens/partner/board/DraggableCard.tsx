@@ -42,4 +42,4 @@ export function DraggableCard({ order, drag }: { order: OrderSummary; drag: Boar
   );
 }
 
-const styles = StyleSheet.create({ button: { marginLeft: 'auto' }, dragSource: { opacity: opacities.disabled } });
+const styles = StyleSheet.create({ button: { flexGrow: 1 }, dragSource: { opacity: opacities.disabled } });

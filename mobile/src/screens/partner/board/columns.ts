@@ -6,17 +6,14 @@ export const BOARD_STATUSES = ['at_partner', 'washing', 'ready'] as const;
 
 export type BoardStatus = (typeof BOARD_STATUSES)[number];
 
-export const COLUMN_GAP = spacing.md;
+export const COLUMN_GAP = spacing.sm;
 export const COLUMN_PADDING = spacing.sm;
 
 const MAX_COLUMN_WIDTH = 400;
-const NEXT_COLUMN_VISIBLE_FRACTION = 0.1;
+const NEXT_COLUMN_VISIBLE_WIDTH = spacing.xl;
 
 /** Returns a width that leaves the edge of the next column visible. */
 export function useColumnWidth(): number {
   const { width } = useWindowDimensions();
-  return Math.min(
-    MAX_COLUMN_WIDTH,
-    Math.round(width * (1 - NEXT_COLUMN_VISIBLE_FRACTION)) - spacing.gutter - COLUMN_GAP,
-  );
+  return Math.min(MAX_COLUMN_WIDTH, width - spacing.gutter - COLUMN_GAP - NEXT_COLUMN_VISIBLE_WIDTH);
 }

@@ -7,7 +7,7 @@ import type { OrderSummary } from '../../../services/api/generated';
 import type { BoardDrag } from './useBoardDrag';
 
 /** From the center of the handle to the edge of the next column. */
-const DROP_DISTANCE = 48;
+const DROP_DISTANCE = 40;
 const LONG_PRESS_MS = 300;
 const HANDLE_AREA = { top: 0, right: 0, width: 56, height: 68 };
 

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { Icon, Row, Text } from '../../../components';
+import { Row, Text } from '../../../components';
+import { InlineIcon } from '../../../components/primitives/InlineIcon';
 import { radii, spacing } from '../../../constants/theme';
 import { createStyles } from '../../../hooks/useTheme';
 
-export function CustomerNote({ text }: { text: string }) {
+export function CustomerNote({ text, numberOfLines }: { text: string; numberOfLines?: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -15,8 +16,10 @@ export function CustomerNote({ text }: { text: string }) {
       align="flex-start"
       style={styles.note}
     >
-      <Icon name="create-outline" size={18} color="warning" />
-      <Text style={styles.text}>{text}</Text>
+      <InlineIcon name="create-outline" color="warning" textVariant="body" />
+      <Text numberOfLines={numberOfLines} style={styles.text}>
+        {text}
+      </Text>
     </Row>
   );
 }

@@ -5,6 +5,7 @@ import { OrderCard } from '../../../components/orders/OrderCard';
 import { useFormat } from '../../../hooks/useFormat';
 import type { ScreenProps } from '../../../navigation/types';
 import { useOrders } from '../../../queries/orders';
+import { getFirstName } from '../../../utils/getFirstName';
 import { joinDetails } from '../../../utils/joinDetails';
 
 export function InboundOrdersScreen({ navigation }: ScreenProps<'InboundOrders'>) {
@@ -33,7 +34,7 @@ export function InboundOrdersScreen({ navigation }: ScreenProps<'InboundOrders'>
             {order.courier && (
               <KeyValueRow
                 label={t('common.roles.courier')}
-                value={joinDetails(order.courier.name, order.courier.vehiclePlate)}
+                value={joinDetails(getFirstName(order.courier.name), order.courier.vehiclePlate)}
               />
             )}
           </OrderCard>

@@ -13,13 +13,13 @@ import { CustomerNote } from './CustomerNote';
 export function IncomingCard({ order, onDecline }: { order: OrderSummary; onDecline: () => void }) {
   const { t } = useTranslation();
   const { formatDistance, formatRupiah, formatSlot } = useFormat();
-  const { formatService, formatOrderQuantity } = useOrderText();
+  const { formatService, formatEstimate } = useOrderText();
   const navigation = useNavigation();
   return (
     <Card variant="elevated" accessibilityLabel={order.code}>
       <ListRow
         leading={<ServiceTile kind={order.serviceKind} />}
-        title={joinDetails(formatService(order), formatOrderQuantity(order))}
+        title={joinDetails(formatService(order), formatEstimate(order))}
         titleVariant="strong"
         subtitle={joinDetails(
           getFirstName(order.customer.name),
@@ -34,7 +34,7 @@ export function IncomingCard({ order, onDecline }: { order: OrderSummary; onDecl
         <KeyValueRow label={t('partner.incoming.pickup')} value={formatSlot(order.slotStart)} />
         <KeyValueRow label={t('partner.order.estimatedEarning')} value={formatRupiah(order.subtotal)} />
       </Column>
-      {order.notes && <CustomerNote text={order.notes} />}
+      {order.notes && <CustomerNote text={order.notes} numberOfLines={3} />}
       <AnswerButtons order={order} onDecline={onDecline} />
     </Card>
   );

@@ -15,6 +15,7 @@ export function OrderContacts({ order }: { order: OrderSummary }) {
       <ListRow
         leading={<Avatar name={customer.name} photoUrl={customer.photoUrl} />}
         title={customer.name}
+        titleLines={2}
         subtitle={joinDetails(t('common.roles.customer'), address.district)}
         trailing={hasChat(order) && <ChatButton orderId={id} recipientId={customer.id} recipientName={customer.name} />}
       />
@@ -22,6 +23,7 @@ export function OrderContacts({ order }: { order: OrderSummary }) {
         <ListRow
           leading={<Avatar name={courier.name} photoUrl={courier.photoUrl} />}
           title={courier.name}
+          titleLines={2}
           subtitle={joinDetails(t('common.roles.courier'), courier.vehiclePlate)}
           trailing={
             <Row>

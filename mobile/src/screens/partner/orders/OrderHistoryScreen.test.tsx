@@ -19,7 +19,7 @@ test('searches for the trimmed text within the chosen statuses', async () => {
   await renderScreen(OrderHistoryScreen, { user });
 
   await userEvent.press(await screen.findByRole('radio', { name: 'Finished' }));
-  await userEvent.paste(screen.getByLabelText('Order code or customer name'), ' 9zzz ');
+  await userEvent.paste(screen.getByLabelText('Order code or customer'), ' 9zzz ');
 
   await screen.findByText('No matching order');
   expect(fakeApi.getRequests('listOrders').at(-1)?.query).toEqual({

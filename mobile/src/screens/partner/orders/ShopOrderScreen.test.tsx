@@ -55,6 +55,14 @@ test('an order at the shop offers its next step and no cancellation', async () =
   expect(screen.queryByText('Cancel this order')).toBeNull();
 });
 
+test('a delivered order shows its return and its earning instead of a deadline', async () => {
+  await renderOrder(buildOrderInStatus('delivered'));
+
+  expect(await screen.findByText('Returned')).toBeOnTheScreen();
+  expect(screen.getByText('You earned')).toBeOnTheScreen();
+  expect(screen.queryByText('Ready by')).toBeNull();
+});
+
 test('opens the problem report for the order', async () => {
   const { getCurrentRoute } = await renderOrder(buildOrderInStatus('washing', { allowedActions: ['report_problem'] }));
 

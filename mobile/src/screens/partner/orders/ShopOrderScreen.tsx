@@ -1,7 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Footer, QueryView, Screen, ScrollBody, StackHeader } from '../../../components';
+import {
+  Button,
+  DetailSkeleton,
+  Footer,
+  QueryView,
+  Screen,
+  ScrollBody,
+  SectionLabel,
+  StackHeader,
+} from '../../../components';
 import { ReportProblemLink } from '../../../components/complaints/ReportProblemLink';
 import { CloseNotice } from '../../../components/orders/CloseNotice';
 import { OrderPriceCard } from '../../../components/orders/OrderPriceCard';
@@ -27,9 +36,16 @@ function OrderContent({ order, onRefresh }: { order: Order; onRefresh: () => Pro
         <CloseNotice order={order} />
         <WorkSummaryCard order={order} />
         <GarmentCountCard order={order} />
+        <SectionLabel title={t('partner.order.people')} />
         <OrderContacts order={order} />
+        <SectionLabel title={t('partner.order.timeline')} />
         <OrderTimeline order={order} />
-        {!order.closeReason && <OrderPriceCard order={order} />}
+        {!order.closeReason && (
+          <>
+            <SectionLabel title={t('partner.order.price')} />
+            <OrderPriceCard order={order} />
+          </>
+        )}
         <ReportProblemLink order={order} />
         {order.allowedActions.includes('cancel') && (
           <Button variant="danger" label={t('partner.cancel.open')} onPress={() => setRefusalAction('cancel')} />
@@ -69,7 +85,7 @@ export function ShopOrderScreen({ route }: ScreenProps<'OrderDetail'>) {
         />
       }
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
         {/* A notification can change `orderId` on the mounted route; the key discards the previous order's sheet state. */}
         {(order) => <OrderContent key={order.id} order={order} onRefresh={query.refetch} />}
       </QueryView>

@@ -14,9 +14,30 @@ function Deadline({ order: { status, acceptBy, readyBy } }: { order: OrderSummar
   return null;
 }
 
+function ScheduleRow({ order: { deliveredAt, readyBy, slotStart } }: { order: OrderSummary }) {
+  const { t } = useTranslation();
+  const { formatDayTime, formatSlot } = useFormat();
+  if (deliveredAt) return <KeyValueRow label={t('partner.order.deliveredAt')} value={formatDayTime(deliveredAt)} />;
+  if (readyBy) return <KeyValueRow label={t('partner.order.readyBy')} value={formatDayTime(readyBy)} />;
+  return <KeyValueRow label={t('partner.incoming.pickup')} value={formatSlot(slotStart)} />;
+}
+
+function EarningRow({ order: { deliveredAt, weighedAt, subtotal } }: { order: OrderSummary }) {
+  const { t } = useTranslation();
+  const amount = useFormat().formatRupiah(subtotal);
+  if (deliveredAt) return <KeyValueRow label={t('partner.order.earned')} value={amount} valueColor="success" />;
+  return (
+    <KeyValueRow
+      label={t(weighedAt ? 'partner.order.earning' : 'partner.order.estimatedEarning')}
+      hint={t('partner.order.earningHint')}
+      value={amount}
+      valueColor="success"
+    />
+  );
+}
+
 export function WorkSummaryCard({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();
-  const { formatDayTime, formatRupiah, formatSlot } = useFormat();
   const { formatService, formatLoad } = useOrderText();
   return (
     <Card>
@@ -29,19 +50,8 @@ export function WorkSummaryCard({ order }: { order: OrderSummary }) {
       />
       <Divider />
       <Column gap="sm">
-        {order.readyBy ? (
-          <KeyValueRow label={t('partner.order.readyBy')} value={formatDayTime(order.readyBy)} />
-        ) : (
-          <KeyValueRow label={t('partner.incoming.pickup')} value={formatSlot(order.slotStart)} />
-        )}
-        {!order.closeReason && (
-          <KeyValueRow
-            label={t(order.weighedAt ? 'partner.order.earning' : 'partner.order.estimatedEarning')}
-            hint={order.deliveredAt ? undefined : t('partner.order.earningHint')}
-            value={formatRupiah(order.subtotal)}
-            valueColor="success"
-          />
-        )}
+        <ScheduleRow order={order} />
+        {!order.closeReason && <EarningRow order={order} />}
       </Column>
       {order.notes && <CustomerNote text={order.notes} />}
     </Card>

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Row, Switch, SwitchRow, Text } from '../../../components';
+import { Button, Card, Checkbox, Row, SwitchRow } from '../../../components';
 import { isAllDay, type Weekday } from '../../../components/partners/useWeeklyHours';
+import { spacing } from '../../../constants/theme';
 import { TimeField } from './TimeField';
 
 export type TimeRange = { opens: string; closes: string };
@@ -13,13 +14,14 @@ type DayHoursCardProps = {
   day: Weekday;
   /** `range` is null when the day is closed. */
   onChange: (range: TimeRange | null) => void;
-  onCopy: (range: TimeRange) => void;
+  /** Undefined when every day already has the same hours. */
+  onCopy?: (range: TimeRange) => void;
 };
 
 export function DayHoursCard({ day: { name, hours, hoursText }, onChange, onCopy }: DayHoursCardProps) {
   const { t } = useTranslation();
   return (
-    <Card gap="sm">
+    <Card gap="xs" style={{ paddingVertical: spacing.sm }}>
       <SwitchRow
         title={name}
         subtitle={hoursText}
@@ -41,21 +43,21 @@ export function DayHoursCard({ day: { name, hours, hoursText }, onChange, onCopy
       )}
       {hours && (
         <Row justify="space-between" isWrapping>
-          <Row>
-            <Switch
-              label={t('partner.hours.allDayOn', { day: name })}
-              value={isAllDay(hours)}
-              onValueChange={(isOn) => onChange(isOn ? ALL_DAY_RANGE : DEFAULT_RANGE)}
-            />
-            <Text>{t('partner.hours.allDayShort')}</Text>
-          </Row>
-          <Button
-            variant="link"
-            size="small"
-            label={t('partner.hours.copy')}
-            accessibilityLabel={t('partner.hours.copyFrom', { day: name })}
-            onPress={() => onCopy(hours)}
+          <Checkbox
+            label={t('partner.hours.allDayShort')}
+            accessibilityLabel={t('partner.hours.allDayOn', { day: name })}
+            value={isAllDay(hours)}
+            onValueChange={(isOn) => onChange(isOn ? ALL_DAY_RANGE : DEFAULT_RANGE)}
           />
+          {onCopy && (
+            <Button
+              variant="link"
+              size="small"
+              label={t('partner.hours.copy')}
+              accessibilityLabel={t('partner.hours.copyFrom', { day: name })}
+              onPress={() => onCopy(hours)}
+            />
+          )}
         </Row>
       )}
     </Card>

@@ -14,6 +14,8 @@ export function ShopCover({ shop }: { shop: ShopResponse }) {
       <ListRow
         title={shop.name}
         titleVariant="heading"
+        titleLines={2}
+        subtitleLines={2}
         subtitle={shop.addressText || t('partner.shop.noAddress')}
         trailing={
           <IconButton

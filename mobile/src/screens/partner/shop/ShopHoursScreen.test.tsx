@@ -27,7 +27,7 @@ test('a closing time before the opening time is shown and saved as overnight', a
 });
 
 test('24 hours is saved as midnight to midnight', async () => {
-  await userEvent.press(screen.getByRole('switch', { name: 'Monday: 24 hours' }));
+  await userEvent.press(screen.getByRole('checkbox', { name: 'Monday: 24 hours' }));
 
   expect(await saveHours()).toEqual([{ weekday: 0, opens: '00:00', closes: '00:00' }]);
 });
@@ -38,6 +38,12 @@ test('copying gives all seven days the same hours', async () => {
   expect(await saveHours()).toEqual(
     [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({ weekday, opens: '18:00', closes: '23:00' })),
   );
+});
+
+test('copying is not offered once all days have the same hours', async () => {
+  await userEvent.press(screen.getByRole('button', { name: 'Copy to all days: Monday' }));
+
+  expect(screen.queryAllByText('Copy to all days')).toEqual([]);
 });
 
 test('a day that is switched off has no entry', async () => {

@@ -25,6 +25,7 @@ function HoursForm({ savedHours }: { savedHours: DailyHours[] }) {
   const form = useForm({ defaultValues: { hours: savedHours } });
   const { field } = useController({ control: form.control, name: 'hours' });
   const weekdays = useWeeklyHours(field.value);
+  const isUniform = new Set(weekdays.map((day) => day.hoursText)).size === 1;
   const { guard, leaveAfterSave } = useEditorExit(form.formState.isDirty);
   const submitForm = form.handleSubmit((values) => update.mutate(values, { onSuccess: leaveAfterSave }));
 
@@ -48,7 +49,7 @@ function HoursForm({ savedHours }: { savedHours: DailyHours[] }) {
             key={day.weekday}
             day={day}
             onChange={(range) => changeDay(day.weekday, range)}
-            onCopy={(range) => copyToAllDays(range, day.name)}
+            onCopy={isUniform ? undefined : (range) => copyToAllDays(range, day.name)}
           />
         ))}
       </ScrollBody>

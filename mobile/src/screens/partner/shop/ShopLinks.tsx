@@ -14,7 +14,7 @@ export function ShopLinks({ shop }: { shop: ShopResponse }) {
   return (
     <Card isDivided>
       <ListRow
-        icon="star"
+        icon="star-outline"
         tone="warning"
         title={t('partner.reviews.title')}
         subtitle={shop.ratingCount > 0 ? rating : t('partner.reviews.emptyTitle')}

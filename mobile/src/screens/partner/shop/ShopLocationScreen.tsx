@@ -6,6 +6,7 @@ import {
   Button,
   ButtonRow,
   Footer,
+  FormSkeleton,
   FormTextField,
   QueryView,
   Screen,
@@ -116,7 +117,9 @@ export function ShopLocationScreen() {
   const { t } = useTranslation();
   return (
     <Screen header={<StackHeader title={t('partner.location.editorTitle')} />}>
-      <QueryView query={useShop()}>{(shop) => <LocationSteps shop={shop} />}</QueryView>
+      <QueryView query={useShop()} skeleton={<FormSkeleton />}>
+        {(shop) => <LocationSteps shop={shop} />}
+      </QueryView>
     </Screen>
   );
 }

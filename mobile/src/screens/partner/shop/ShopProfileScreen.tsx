@@ -2,7 +2,16 @@ import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Footer, FormTextField, QueryView, Screen, ScrollBody, StackHeader } from '../../../components';
+import {
+  Button,
+  Footer,
+  FormSkeleton,
+  FormTextField,
+  QueryView,
+  Screen,
+  ScrollBody,
+  StackHeader,
+} from '../../../components';
 import { CoverImage } from '../../../components/partners/CoverImage';
 import { DiscardSheet } from '../../../components/forms/DiscardSheet';
 import { PhotoField } from '../../../components/photos/PhotoField';
@@ -63,7 +72,9 @@ export function ShopProfileScreen() {
   const { t } = useTranslation();
   return (
     <Screen header={<StackHeader title={t('partner.profile.title')} />}>
-      <QueryView query={useShop()}>{(shop) => <ProfileForm shop={shop} />}</QueryView>
+      <QueryView query={useShop()} skeleton={<FormSkeleton />}>
+        {(shop) => <ProfileForm shop={shop} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import {
   Footer,
   Footnote,
   FormMoneyField,
+  FormSkeleton,
   FormTextField,
   Notice,
   QueryView,
@@ -119,7 +120,9 @@ export function ShopServiceScreen({ route }: ScreenProps<'ShopService'>) {
         />
       }
     >
-      <QueryView query={query}>{(shop) => <ServiceForm priceList={shop.services} service={service} />}</QueryView>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
+        {(shop) => <ServiceForm priceList={shop.services} service={service} />}
+      </QueryView>
     </Screen>
   );
 }
