@@ -7,6 +7,7 @@ from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
 from lipat.errors import UnavailableError
+from lipat.gateways.connection_pool import FifoPool
 
 CONNECT_TIMEOUT_SECONDS = 5
 # Connection exception, insufficient resources (a full disk), operator intervention (a shutdown) and system error.
@@ -18,6 +19,7 @@ def create_engine(database_url: str, pool_size: int = 1) -> AsyncEngine:
     engine = create_async_engine(
         "postgresql+asyncpg://",
         async_creator=partial(_open_connection, database_url),
+        poolclass=FifoPool,
         pool_size=pool_size,
         max_overflow=0,
         # Statement parameters hold personal data.
