@@ -28,7 +28,6 @@ class Region:
         self.bounds = manifest.bounds
         self.tiles_path = directory / storage.TILES_FILE
 
-        self._router = load_router(directory, manifest)
         with np.load(directory / storage.LOOKUP_FILE) as arrays:
             tables = storage.LookupTables(**arrays)
         with (directory / storage.PLACES_FILE).open("rb") as lines:
@@ -36,6 +35,7 @@ class Region:
         self._grid = DistrictGrid(manifest.districts, manifest.bounds, tables.district_grid)
         self._locator = PlaceLocator([record.place for record in records], tables, self._grid)
         self._search = PlaceSearch(records, self._locator)
+        self._router = load_router(directory, manifest)
 
     def contains_point(self, point: Point) -> bool:
         return self.bounds.contains_point(point)

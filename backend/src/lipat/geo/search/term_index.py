@@ -1,6 +1,6 @@
 """An inverted index of names. A term is a word, a run of adjacent words written as one, or a name's initials."""
 
-from bisect import bisect_left
+from bisect import bisect_left, bisect_right
 from collections import defaultdict
 from collections.abc import Iterable
 from string import ascii_lowercase
@@ -36,18 +36,16 @@ class TermIndex:
         for occurrence in occurrences:
             rows_by_term[occurrence.term] += occurrence[1:]
         self._terms = sorted(rows_by_term)
-        self._term_set = frozenset(self._terms)
         values = np.fromiter((value for term in self._terms for value in rows_by_term[term]), np.int32)
         self._name_indices, self._word_masks, self._min_prefix_lengths = values.reshape(-1, 3).T.copy()
         self._offsets = np.cumsum([0, *(len(rows_by_term[term]) // 3 for term in self._terms)])
 
     def __contains__(self, term: str) -> bool:
-        return term in self._term_set
+        index = bisect_left(self._terms, term)
+        return self._terms[index : index + 1] == [term]
 
     def find_exact(self, term: str) -> Postings:
-        start = bisect_left(self._terms, term)
-        stop = start + 1 if term in self._term_set else start
-        rows = slice(self._offsets[start], self._offsets[stop])
+        rows = slice(self._offsets[bisect_left(self._terms, term)], self._offsets[bisect_right(self._terms, term)])
         return Postings(self._name_indices[rows], self._word_masks[rows])
 
     def find_prefixed(self, prefix: str) -> Postings:
@@ -66,7 +64,7 @@ class TermIndex:
 
     def find_first_letter_edits(self, term: str) -> list[str]:
         variants = {letter + suffix for letter in ascii_lowercase for suffix in (term, term[1:])}
-        return sorted({term[1:], term[1] + term[0] + term[2:], *variants} & self._term_set)
+        return sorted(variant for variant in {term[1:], term[1] + term[0] + term[2:], *variants} if variant in self)
 
     def _slice_terms(self, prefix: str) -> slice:
         return slice(bisect_left(self._terms, prefix), bisect_left(self._terms, prefix + MAX_CHARACTER))

@@ -16,9 +16,9 @@ async def accept_order(uow: UnitOfWork, owner: User, order_id: UUID) -> Order:
     order, status = await begin_action(uow, owner, order_id, OrderAction.ACCEPT)
     order.accepted_at = uow.now
     set_deadline(order, DeadlineKind.PICKUP_ASSIGNMENT, order.slot_start)
-    publish_job(uow, order, Leg.PICKUP, due_at=order.slot_start)
     await record_event(uow, order, OrderEventKind.ACCEPTED, owner, status)
     await notify_party(uow, order, order.customer_id, "order_accepted")
+    publish_job(uow, order, Leg.PICKUP, due_at=order.slot_start)
     return order
 
 
@@ -48,7 +48,7 @@ async def mark_ready(uow: UnitOfWork, owner: User, order_id: UUID) -> Order:
     order, status = await begin_action(uow, owner, order_id, OrderAction.MARK_READY)
     order.ready_at = uow.now
     set_deadline(order, DeadlineKind.RETURN_ASSIGNMENT, uow.now + RETURN_ASSIGNMENT_TIMEOUT)
-    publish_job(uow, order, Leg.RETURN, due_at=uow.now)
     await record_event(uow, order, OrderEventKind.READY, owner, status)
     await notify_party(uow, order, order.customer_id, "order_ready")
+    publish_job(uow, order, Leg.RETURN, due_at=uow.now)
     return order

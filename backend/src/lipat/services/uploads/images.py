@@ -35,4 +35,5 @@ def _decode_image(file: BinaryIO) -> Image.Image:
         if image.width * image.height > MAX_UPLOAD_PIXELS:
             raise Image.DecompressionBombError(f"Image size {image.size} exceeds {MAX_UPLOAD_PIXELS} pixels")
         image.thumbnail((MAX_STORED_EDGE_PIXELS, MAX_STORED_EDGE_PIXELS))
-        return ImageOps.exif_transpose(image).convert("RGBA")
+        ImageOps.exif_transpose(image, in_place=True)
+        return image.convert("RGBA")

@@ -10,8 +10,8 @@ from lipat.models.user import User
 from lipat.services.unit_of_work import UnitOfWork
 from lipat.services.uploads.images import convert_to_jpeg
 
-# Few threads, because each may hold a decoded image of up to 64 megapixels.
-IMAGE_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
+# One thread, because each may hold a decoded image of up to 64 megapixels.
+IMAGE_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image")
 
 
 async def store_photo(uow: UnitOfWork, owner: User, file: BinaryIO) -> Upload:
