@@ -66,20 +66,23 @@ export const courier = {
   },
   steps: {
     ride: 'Ride',
-    weigh: 'Weigh',
     payment: 'Payment',
     dropOff: 'Drop off',
     collect: 'Collect',
     deliver: 'Deliver',
   },
+  measuring: {
+    kg: { verb: 'Weigh', action: 'Weigh and pick up', skip: 'Skip to weighing', repeat: 'Weigh again' },
+    item: { verb: 'Count', action: 'Count and pick up', skip: 'Skip to counting', repeat: 'Count again' },
+  },
   phases: {
     to_pickup: { title: 'Head to {{customer}}', message: 'Pickup {{slot}}' },
-    at_pickup: { title: 'Weigh the laundry', message: '{{customer}} knows you are at the door.' },
+    at_pickup: { title: '{{measureVerb}} the laundry', message: '{{customer}} knows you are at the door.' },
     approval_pending: {
       title: 'Stay for the approval',
       message: '{{customer}} needs to approve {{total}} in the app.',
     },
-    reweigh_requested: { title: 'Check it once more', message: '{{customer}} asked you to weigh it again.' },
+    reweigh_requested: { title: 'Check it once more', message: '{{customer}} asked for a second check.' },
     payment_due: {
       title: 'Stay until it is paid',
       message: '{{customer}} pays {{total}} in the app. Do not take cash.',
@@ -100,9 +103,6 @@ export const courier = {
   },
   actions: {
     arrive: 'I have arrived',
-    weigh: 'Weigh and pick up',
-    weighNow: 'Skip to weighing',
-    reweigh: 'Weigh again',
     awaitApproval: 'Waiting for approval',
     awaitPayment: 'Waiting for payment',
     dropOff: 'Hand over to the laundry',

@@ -1,6 +1,6 @@
 export const people = {
   title: 'People',
-  search: 'Name, phone, e-mail, shop',
+  search: 'Name, contact or shop',
   roleFilter: 'Role',
   allRoles: 'Everyone',
   statusFilter: 'Status',

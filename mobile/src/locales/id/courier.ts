@@ -68,17 +68,20 @@ export const courier: typeof english = {
   },
   steps: {
     ride: 'Jalan',
-    weigh: 'Timbang',
     payment: 'Bayar',
     dropOff: 'Serahkan',
     collect: 'Ambil',
     deliver: 'Serahkan',
   },
+  measuring: {
+    kg: { verb: 'Timbang', action: 'Timbang & jemput', skip: 'Langsung timbang', repeat: 'Timbang ulang' },
+    item: { verb: 'Hitung', action: 'Hitung & jemput', skip: 'Langsung hitung', repeat: 'Hitung ulang' },
+  },
   phases: {
     to_pickup: { title: 'Menuju {{customer}}', message: 'Jemput {{slot}}' },
-    at_pickup: { title: 'Timbang cuciannya', message: '{{customer}} sudah tahu kamu tiba.' },
+    at_pickup: { title: '{{measureVerb}} cuciannya', message: '{{customer}} sudah tahu kamu tiba.' },
     approval_pending: { title: 'Tunggu persetujuan', message: '{{customer}} perlu menyetujui {{total}} di aplikasi.' },
-    reweigh_requested: { title: 'Cek sekali lagi', message: '{{customer}} meminta kamu menimbang ulang.' },
+    reweigh_requested: { title: 'Cek sekali lagi', message: '{{customer}} minta dicek ulang.' },
     payment_due: {
       title: 'Tunggu sampai lunas',
       message: '{{customer}} membayar {{total}} di aplikasi. Jangan terima tunai.',
@@ -99,9 +102,6 @@ export const courier: typeof english = {
   },
   actions: {
     arrive: 'Saya sudah tiba',
-    weigh: 'Timbang dan jemput',
-    weighNow: 'Langsung timbang',
-    reweigh: 'Timbang ulang',
     awaitApproval: 'Menunggu persetujuan',
     awaitPayment: 'Menunggu pembayaran',
     dropOff: 'Serahkan ke laundry',

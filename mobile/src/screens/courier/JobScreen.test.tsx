@@ -22,6 +22,11 @@ test.each([
   ['Head to Rina', 'I have arrived', buildOrderInStatus('courier_assigned', { allowedActions: ['arrive'] })],
   ['Weigh the laundry', 'Weigh and pick up', buildOrderInStatus('courier_assigned', { arrivedAt })],
   [
+    'Count the laundry',
+    'Count and pick up',
+    buildOrderInStatus('courier_assigned', { arrivedAt, serviceKind: 'shoes', unit: 'item' }),
+  ],
+  [
     'Check it once more',
     'Weigh again',
     buildOrderInStatus('courier_assigned', { ...weighedAtDoor, priceApproval: 'reweigh_requested' }),

@@ -56,6 +56,7 @@ export function JobsScreen() {
               label: t('courier.availability.goOnline'),
               onPress: () => setAvailability(true),
               isPending: update.isPending,
+              requiresConnection: true,
             }}
           />
         </ScrollBody>

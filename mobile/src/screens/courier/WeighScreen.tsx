@@ -6,6 +6,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { CustomerSummary } from './shared/CustomerSummary';
 import { JobFormScreen, type JobFormProps } from './shared/JobFormScreen';
 import { OrderNotes } from './shared/OrderNotes';
+import { useJob } from './shared/useJob';
 import { PerItemFields, PerKgFields } from './weigh/MeasurementFields';
 import { PricePreviewCard } from './weigh/PricePreviewCard';
 import { useWeighingForm } from './weigh/useWeighingForm';
@@ -47,11 +48,12 @@ function WeighingForm({ order, onSuccess }: JobFormProps) {
 
 export function WeighScreen({ route }: ScreenProps<'Weigh'>) {
   const { t } = useTranslation();
+  const unit = useJob(route.params.orderId).query.data?.unit ?? 'kg';
   return (
     <JobFormScreen
       orderId={route.params.orderId}
       action="weigh"
-      title={t('courier.actions.weigh')}
+      title={t(`courier.measuring.${unit}.action`)}
       Form={WeighingForm}
     />
   );

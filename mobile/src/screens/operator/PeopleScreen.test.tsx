@@ -20,7 +20,7 @@ test('the search text and both filters are sent together', async () => {
 
   await selectRadio('Courier');
   await selectRadio('Suspended');
-  await fillField('Name, phone, e-mail, shop', ' budi ');
+  await fillField('Name, contact or shop', ' budi ');
 
   await waitFor(() =>
     expect(fakeApi.getRequests('listPeople').at(-1)?.query).toEqual({
@@ -37,7 +37,7 @@ test('an empty result offers to clear the search', async () => {
     nextCursor: null,
   }));
   await renderScreen(PeopleScreen, { user: operator });
-  await fillField('Name, phone, e-mail, shop', 'nobody');
+  await fillField('Name, contact or shop', 'nobody');
 
   await pressButton('Show everyone');
 

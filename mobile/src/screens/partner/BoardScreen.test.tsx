@@ -39,6 +39,13 @@ test('a card shows the load, the note and how late the order is', async () => {
   expect(screen.getByText('No softener')).toBeOnTheScreen();
 });
 
+test('a card that is due after today shows the day and the time', async () => {
+  fakeApi.state.orders = [buildOrderInStatus('washing', { readyBy: '2099-01-11T06:35:00Z' })];
+  await renderScreen(BoardScreen, { user });
+
+  expect(await screen.findByText('Due 11 Jan, 13:35')).toBeOnTheScreen();
+});
+
 test('the button moves a card through washing to ready', async () => {
   await renderScreen(BoardScreen, { user });
 

@@ -52,7 +52,7 @@ export function ActiveJob({ order, leg, homePoint, query }: ActiveJobProps) {
         onRefresh={query.refetch}
         footer={<JobFooter order={order} onOpenSheet={openSheet} />}
       >
-        <JobProgress leg={leg} phase={phase} />
+        <JobProgress leg={leg} phase={phase} unit={order.unit} />
         <RefreshFailureNotice query={query} />
         {leg === 'pickup' && <WeighingCard order={order} />}
         <WaitCard order={order} onExpire={query.refetch} onOpenSheet={openSheet} />

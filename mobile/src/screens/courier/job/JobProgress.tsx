@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { StepProgress } from '../../../components';
-import type { Leg } from '../../../services/api/generated';
+import type { Leg, ServiceUnit } from '../../../services/api/generated';
 import type { JobPhase } from '../shared/jobPhase';
 
 type Step = 'ride' | 'weigh' | 'payment' | 'dropOff' | 'collect' | 'deliver';
@@ -26,12 +26,12 @@ const STEP_BY_PHASE: Record<JobPhase, Step> = {
   delivery_failed: 'deliver',
 };
 
-export function JobProgress({ leg, phase }: { leg: Leg; phase: JobPhase }) {
+export function JobProgress({ leg, phase, unit }: { leg: Leg; phase: JobPhase; unit: ServiceUnit }) {
   const { t } = useTranslation();
   const steps = STEPS_BY_LEG[leg];
   return (
     <StepProgress
-      labels={steps.map((step) => t(`courier.steps.${step}`))}
+      labels={steps.map((step) => t(step === 'weigh' ? `courier.measuring.${unit}.verb` : `courier.steps.${step}`))}
       currentIndex={steps.indexOf(STEP_BY_PHASE[phase])}
       hasLabels
     />

@@ -30,7 +30,7 @@ export function useNextAction(order: OrderSummary, openHandoverSheet: () => void
         isPending: arrival.isPending,
       },
       secondary: isAllowed('weigh')
-        ? { label: t('courier.actions.weighNow'), onPress: openWeighing }
+        ? { label: t(`courier.measuring.${order.unit}.skip`), onPress: openWeighing }
         : { label: t('courier.actions.deliverNow'), onPress: openDelivery },
     };
   }
@@ -44,11 +44,11 @@ export function useNextAction(order: OrderSummary, openHandoverSheet: () => void
     return { primary: { label: t('courier.actions.dropOff'), icon: 'storefront', onPress: openHandoverSheet } };
   }
   if (!isAllowed('weigh')) return {};
-  if (!order.weighedAt)
-    return { primary: { label: t('courier.actions.weigh'), icon: 'speedometer', onPress: openWeighing } };
+  const icon = order.unit === 'kg' ? 'speedometer' : 'shirt';
+  if (!order.weighedAt) {
+    return { primary: { label: t(`courier.measuring.${order.unit}.action`), icon, onPress: openWeighing } };
+  }
 
-  const reweigh = { label: t('courier.actions.reweigh'), onPress: openWeighing };
-  return order.priceApproval === 'reweigh_requested'
-    ? { primary: { ...reweigh, icon: 'speedometer' } }
-    : { secondary: reweigh };
+  const reweigh = { label: t(`courier.measuring.${order.unit}.repeat`), onPress: openWeighing };
+  return order.priceApproval === 'reweigh_requested' ? { primary: { ...reweigh, icon } } : { secondary: reweigh };
 }

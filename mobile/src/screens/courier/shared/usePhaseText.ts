@@ -13,6 +13,7 @@ export function usePhaseText(order: Order): { title: string; message: string } {
     customer: getFirstName(order.customer.name),
     shop: order.partner.name,
     code: order.code,
+    measureVerb: t(`courier.measuring.${order.unit}.verb`),
     total: formatRupiah(order.total),
     slot: formatSlot(order.slotStart, { isMidSentence: true }),
   };

@@ -1,7 +1,7 @@
-import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 
 import { BarChart, Card, Column, Footnote, KeyValueRow, Text } from '../../../components';
+import { useFormat } from '../../../hooks/useFormat';
 import type { SummaryResponse } from '../../../services/api/generated';
 import { joinDetails } from '../../../utils/joinDetails';
 
@@ -16,10 +16,11 @@ type DailyChartCardProps = {
 };
 
 export function DailyChartCard({ title, summary, metric, formatValue, hint }: DailyChartCardProps) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const { formatCalendarDate } = useFormat();
   const { startDate, endDate, days } = summary;
   // These are calendar dates in the region, so unlike timestamps they take no UTC offset.
-  const formatCalendarDate = (date: string, template = 'D MMM') => dayjs(date).locale(i18n.language).format(template);
+  const formatShortDate = (date: string) => formatCalendarDate(date, 'D MMM');
   const bars = days.map((day) => ({
     label: formatCalendarDate(day.bookingDate, days.length > DAYS_PER_WEEK ? 'D MMM' : 'ddd'),
     value: day[metric],
@@ -31,7 +32,7 @@ export function DailyChartCard({ title, summary, metric, formatValue, hint }: Da
     <Card>
       <Column>
         <Text color="textMuted">
-          {joinDetails(title, `${formatCalendarDate(startDate)} – ${formatCalendarDate(endDate)}`)}
+          {joinDetails(title, `${formatShortDate(startDate)} – ${formatShortDate(endDate)}`)}
         </Text>
         <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
           {formatValue(summary[metric])}
@@ -40,7 +41,7 @@ export function DailyChartCard({ title, summary, metric, formatValue, hint }: Da
       <BarChart label={title} bars={bars} />
       {bestDay[metric] > 0 && (
         <KeyValueRow
-          label={t('operator.reports.bestDay', { date: formatCalendarDate(bestDay.bookingDate) })}
+          label={t('operator.reports.bestDay', { date: formatShortDate(bestDay.bookingDate) })}
           value={formatValue(bestDay[metric])}
         />
       )}

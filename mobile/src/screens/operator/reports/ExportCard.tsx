@@ -1,9 +1,9 @@
-import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Column, ListRow, Text } from '../../../components';
 import { DateTimePicker } from '../../../components/forms/DateTimePicker';
+import { useFormat } from '../../../hooks/useFormat';
 import { useExportTransactions } from '../../../queries/reports';
 
 const BOUNDS = ['startDate', 'endDate'] as const;
@@ -13,7 +13,8 @@ type DateRange = Record<Bound, string>;
 
 /** The range follows `defaultRange` until the operator picks a date. */
 export function ExportCard({ defaultRange }: { defaultRange: DateRange }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const { formatCalendarDate } = useFormat();
   const [pickedDates, setPickedDates] = useState<Partial<DateRange>>({});
   const [editedBound, setEditedBound] = useState<Bound | null>(null);
   const csvExport = useExportTransactions();
@@ -27,7 +28,7 @@ export function ExportCard({ defaultRange }: { defaultRange: DateRange }) {
           <ListRow
             key={bound}
             title={t(`operator.reports.export.${bound}`)}
-            value={dayjs(range[bound]).locale(i18n.language).format('D MMM YYYY')}
+            value={formatCalendarDate(range[bound])}
             valueColor="link"
             onPress={() => setEditedBound(bound)}
             hasChevron

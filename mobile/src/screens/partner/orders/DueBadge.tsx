@@ -9,7 +9,7 @@ const TICK_INTERVAL_MS = 30_000;
 
 export function DueBadge({ readyBy }: { readyBy: string }) {
   const { t } = useTranslation();
-  const { formatDate, formatDay, formatDurationFromNow, formatTime } = useFormat();
+  const { formatDate, formatDayTime, formatDurationFromNow, formatTime } = useFormat();
   const [currentTime, setCurrentTime] = useState(getServerTime);
 
   useEffect(() => {
@@ -21,6 +21,6 @@ export function DueBadge({ readyBy }: { readyBy: string }) {
     return <Badge tone="danger" label={t('partner.board.late', { duration: formatDurationFromNow(readyBy) })} />;
   }
   const isDueToday = formatDate(readyBy) === formatDate(currentTime);
-  const time = isDueToday ? formatTime(readyBy) : formatDay(readyBy, { isMidSentence: true });
+  const time = isDueToday ? formatTime(readyBy) : formatDayTime(readyBy, { isMidSentence: true, template: 'D MMM' });
   return <Badge tone={isDueToday ? 'warning' : 'neutral'} label={t('partner.board.due', { time })} />;
 }

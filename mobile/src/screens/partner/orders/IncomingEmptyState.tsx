@@ -21,6 +21,7 @@ export function IncomingEmptyState({ shop }: { shop: ShopResponse | undefined })
         action={{
           label: t('partner.incoming.resume'),
           isPending: update.isPending,
+          requiresConnection: true,
           onPress: () => update.mutate({ isOpen: true }, { onError: (error) => showErrorToast(error) }),
         }}
       />

@@ -45,6 +45,7 @@ export function WorkSummaryCard({ order }: { order: OrderSummary }) {
         leading={<ServiceTile kind={order.serviceKind} size={56} />}
         title={formatService(order)}
         titleVariant="heading"
+        minTitleWidth={120}
         subtitle={joinDetails(formatLoad(order), order.insured && t('partner.order.insured'))}
         trailing={<Deadline order={order} />}
       />
