@@ -1,10 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 
-/** At a font scale of 1. */
+import { useIsLargeText } from '../components/primitives/FontScaleLimit';
+
 const MIN_REGULAR_WIDTH = 360;
 
-/** Returns `true` on a small phone, and on a larger one whose font scale leaves as little width for text. */
+/** Returns `true` on a small phone, and with large text, which leaves as little width for a row. */
 export function useIsNarrowWindow(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width < MIN_REGULAR_WIDTH * fontScale;
+  const { width } = useWindowDimensions();
+  return useIsLargeText() || width < MIN_REGULAR_WIDTH;
 }

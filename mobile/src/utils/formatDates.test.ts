@@ -23,6 +23,10 @@ test.each([
   expect(createFormatters('en', utcOffsetMinutes).formatTime('2027-01-11T02:00:00Z')).toBe(expected);
 });
 
+test('formats a calendar date without applying the offset', () => {
+  expect(createFormatters('id', -300).formatCalendarDate('2026-12-01')).toBe('1 Des 2026');
+});
+
 test('omits the seconds of a time of day', () => {
   expect(indonesian.formatTimeOfDay('21:00:00')).toBe('21.00');
 });

@@ -25,6 +25,8 @@ type DateFormatterOptions = {
 export type DateFormatters = {
   /** Formats with a dayjs `template`, by default as `11 Jan 2027`. */
   formatDate: (timestamp: Timestamp, template?: string) => string;
+  /** As `formatDate`, for a `YYYY-MM-DD` `date`, which has no time zone. */
+  formatCalendarDate: (date: string, template?: string) => string;
   formatTime: (timestamp: Timestamp) => string;
   /** Localizes an `HH:mm` or `HH:mm:ss` time of day. */
   formatTimeOfDay: (timeOfDay: string) => string;
@@ -113,6 +115,7 @@ export function createDateFormatters({
     formatDuration,
     formatTimeAgo,
     formatDate: (timestamp, template = 'D MMM YYYY') => convertToRegionTime(timestamp).format(template),
+    formatCalendarDate: (date, template = 'D MMM YYYY') => dayjs(date).locale(language).format(template),
     formatSlot: (slotStart, options) => `${formatDay(slotStart, options)}, ${formatSlotRange(slotStart)}`,
     formatDurationFromNow: (timestamp) => formatDuration(Math.max(1, Math.abs(getElapsedMinutes(timestamp)))),
   };

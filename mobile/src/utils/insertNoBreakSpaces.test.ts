@@ -11,6 +11,6 @@ test('prevents a line from starting with a separator', () => {
   expect(insertNoBreakSpaces('Shoes · Express')).toBe('Shoes\u00A0· Express');
 });
 
-test('keeps the space between a number and a name', () => {
-  expect(insertNoBreakSpaces('No. 35 Coblong')).toBe('No. 35 Coblong');
+test.each(['No. 35 Coblong', 'Rp20,000 available', 'by 13:35 at the shop'])('leaves %s unchanged', (text) => {
+  expect(insertNoBreakSpaces(text)).toBe(text);
 });

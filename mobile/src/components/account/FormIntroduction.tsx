@@ -15,11 +15,11 @@ export function FormIntroduction({ icon, title, message }: FormIntroductionProps
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>
-      <Text color="textMuted" align="center">
+      <Text color="textMuted" align="center" style={styles.message}>
         {message}
       </Text>
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ container: { padding: spacing.sm } });
+const styles = StyleSheet.create({ container: { padding: spacing.sm }, message: { alignSelf: 'stretch' } });

@@ -79,7 +79,7 @@ export function Button({
         style={[
           styles.button,
           isSmall && styles.small,
-          isNarrowWindow && styles.narrow,
+          isSmall && isNarrowWindow && styles.narrow,
           variant === 'link' && styles.link,
           background && { backgroundColor: colors[background] },
           border && { borderWidth: 1.5, borderColor: colors[border] },

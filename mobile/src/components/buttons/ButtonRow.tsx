@@ -2,14 +2,14 @@ import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Row } from '../primitives/Flex';
-import { useFontScale } from '../primitives/FontScaleLimit';
+import { useIsLargeText } from '../primitives/FontScaleLimit';
 
 const MIN_BUTTON_WIDTH = 120;
 
-/** Lays out buttons at equal widths, and stacks them when the font scale leaves too little width. */
+/** Lays out buttons at equal widths. With large text, each takes its label's width and wraps if that does not fit. */
 export function ButtonRow({ children }: { children: ReactNode }) {
-  const fontScale = useFontScale();
-  const cellStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale };
+  const flexBasis = useIsLargeText() ? 'auto' : MIN_BUTTON_WIDTH;
+  const cellStyle = { flexGrow: 1, flexShrink: 1, flexBasis } as const;
   return (
     <Row align="flex-start" isWrapping>
       {Children.map(children, (child) => (child ? <View style={cellStyle}>{child}</View> : null))}

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, type ColorName } from '../../constants/theme';
-import { useFontScale } from '../primitives/FontScaleLimit';
+import { useIsLargeText } from '../primitives/FontScaleLimit';
 import { Text } from '../primitives/Text';
 
-/** `value` wraps below the label when that would be narrower than this at a font scale of 1. */
-const MIN_LABEL_WIDTH = 84;
+/** `value` wraps below the label when that would be narrower than this, or than its content with large text. */
+const MIN_LABEL_WIDTH = 96;
 
 type KeyValueRowProps = {
   label: string;
@@ -18,13 +18,13 @@ type KeyValueRowProps = {
 };
 
 export function KeyValueRow({ label, value, hint, valueColor, isTotal = false }: KeyValueRowProps) {
-  const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
       <Text
         variant={isTotal ? 'strong' : 'body'}
         color={isTotal ? 'text' : 'textMuted'}
-        style={{ flexGrow: 1, flexBasis: MIN_LABEL_WIDTH * fontScale }}
+        style={{ flexGrow: 1, flexBasis: isLargeText ? 'auto' : MIN_LABEL_WIDTH }}
       >
         {label}
       </Text>

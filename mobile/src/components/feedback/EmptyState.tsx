@@ -20,8 +20,8 @@ type EmptyStateProps = {
 };
 
 export function EmptyState({ illustration, title, message, action, isCompact = false, children }: EmptyStateProps) {
-  const { height } = useWindowDimensions();
-  const isSmall = isCompact || height < SHORT_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isSmall = isCompact || height < SHORT_WINDOW_HEIGHT * fontScale;
   return (
     <Column align="center" justify="center" gap="lg" style={[styles.container, isSmall && styles.compact]}>
       <Illustration name={illustration} width={isSmall ? COMPACT_ILLUSTRATION_WIDTH : undefined} />
@@ -33,7 +33,7 @@ export function EmptyState({ illustration, title, message, action, isCompact = f
           {message}
         </Text>
       </Column>
-      {action && <Button size={isSmall ? 'small' : 'regular'} style={styles.action} {...action} />}
+      {action && <Button size={isCompact ? 'small' : 'regular'} style={styles.action} {...action} />}
       {children}
     </Column>
   );

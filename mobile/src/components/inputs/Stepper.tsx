@@ -12,15 +12,14 @@ type StepperProps = {
   onChange: (value: number) => void;
   min: number;
   max: number;
-  step?: number;
   formatValue?: (value: number) => string;
 };
 
-export function Stepper({ label, value, onChange, min, max, step = 1, formatValue = String }: StepperProps) {
+export function Stepper({ label, value, onChange, min, max, formatValue = String }: StepperProps) {
   const { t } = useTranslation();
 
   function changeValue(delta: number): void {
-    // Rounding removes the floating-point error of a fractional `step`.
+    // Rounding removes the floating-point error of a fractional `value`.
     const nextValue = Math.min(max, Math.max(min, Number((value + delta).toFixed(2))));
     triggerHaptic('selection');
     AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
@@ -33,7 +32,7 @@ export function Stepper({ label, value, onChange, min, max, step = 1, formatValu
         icon="remove"
         label={t('common.field.decrease', { label })}
         isDisabled={value <= min}
-        onPress={() => changeValue(-step)}
+        onPress={() => changeValue(-1)}
       />
       <Text variant="heading" align="center" style={{ minWidth: 32 }}>
         {formatValue(value)}
@@ -42,7 +41,7 @@ export function Stepper({ label, value, onChange, min, max, step = 1, formatValu
         icon="add"
         label={t('common.field.increase', { label })}
         isDisabled={value >= max}
-        onPress={() => changeValue(step)}
+        onPress={() => changeValue(1)}
       />
     </Row>
   );

@@ -7,7 +7,7 @@ import { createStyles, useTheme } from '../../hooks/useTheme';
 import { Button, type ButtonAction } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
 import { Column, Row } from '../primitives/Flex';
-import { useFontScale } from '../primitives/FontScaleLimit';
+import { FontScaleLimit, useFontScale, useIsLargeText } from '../primitives/FontScaleLimit';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { FieldError } from './FieldError';
@@ -49,6 +49,7 @@ export function TextField({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  const isLargeText = useIsLargeText();
   const minHeight = MIN_MULTILINE_HEIGHT * useFontScale();
   const multilineHeights = { minHeight, maxHeight: Math.max(minHeight, MAX_MULTILINE_HEIGHT) };
 
@@ -57,7 +58,7 @@ export function TextField({
       {!isLabelHidden && (
         <Row justify="space-between" isWrapping>
           <Text variant="bodyStrong">{label}</Text>
-          {labelAction && <Button variant="link" style={styles.labelAction} {...labelAction} />}
+          {labelAction && <Button variant="link" style={!isLargeText && styles.labelAction} {...labelAction} />}
         </Row>
       )}
       <Row style={[styles.field, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
@@ -94,7 +95,7 @@ export function TextField({
             style={styles.passwordToggle}
           />
         )}
-        {trailing}
+        <FontScaleLimit>{trailing}</FontScaleLimit>
       </Row>
       {error ? <FieldError message={error} /> : null}
       {hint && !error ? (

@@ -11,6 +11,7 @@ import { Card } from '../display/Card';
 import { ListRow } from '../display/ListRow';
 import { ServiceTile } from '../illustrations/ServiceIllustration';
 import { Column, Row } from '../primitives/Flex';
+import { useIsLargeText } from '../primitives/FontScaleLimit';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { hasEndedUnpaid } from './displayStatus';
@@ -29,6 +30,7 @@ type OrderCardProps = {
 function OrderTotal({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();
   const { formatRupiah } = useFormat();
+  const isLargeText = useIsLargeText();
   if (hasEndedUnpaid(order)) {
     return (
       <Text variant="caption" color="textMuted">
@@ -37,7 +39,7 @@ function OrderTotal({ order }: { order: OrderSummary }) {
     );
   }
   return (
-    <Column align="flex-end">
+    <Column align={isLargeText ? 'flex-start' : 'flex-end'}>
       <Text variant="bodyStrong">{formatRupiah(order.total)}</Text>
       {!order.weighedAt && (
         <Text variant="caption" color="textMuted">

@@ -52,7 +52,7 @@ export function PriceBreakdown({
         isTotal
         label={totalLabel ?? t('common.total')}
         value={
-          <Row align="baseline" isWrapping style={styles.totals}>
+          <Row align="baseline" justify="flex-end" isWrapping style={styles.totals}>
             {previousTotal !== undefined && (
               <Text
                 color="textMuted"

@@ -5,6 +5,7 @@ import type { TextVariant } from '../../constants/theme';
 
 const MAX_FONT_SCALE = 2;
 const REDUCED_MAX_FONT_SCALE = 1.4;
+const MAX_REGULAR_FONT_SCALE = 1.3;
 
 const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
@@ -22,4 +23,8 @@ export function useMaxFontScale(variant: TextVariant): number {
 /** Returns the scale at which body text is rendered in the calling component. */
 export function useFontScale(): number {
   return Math.min(useWindowDimensions().fontScale, useContext(MaxFontScaleContext));
+}
+
+export function useIsLargeText(): boolean {
+  return useFontScale() > MAX_REGULAR_FONT_SCALE;
 }

@@ -1,3 +1,4 @@
+import { Children, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
 import { typography, type ColorName, type TextVariant } from '../../constants/theme';
@@ -11,11 +12,16 @@ type TextProps = NativeTextProps & {
   align?: TextStyle['textAlign'];
 };
 
+function formatChildren(children: ReactNode): ReactNode {
+  if (typeof children === 'string') return insertNoBreakSpaces(children);
+  return Array.isArray(children) ? Children.map(children, formatChildren) : children;
+}
+
 export function Text({ variant = 'body', color = 'text', align, style, children, ...textProps }: TextProps) {
   const { colors } = useTheme();
   const maxFontScale = useMaxFontScale(variant);
   // Selectable text is left unchanged, because it can be copied.
-  const content = typeof children === 'string' && !textProps.selectable ? insertNoBreakSpaces(children) : children;
+  const content = textProps.selectable ? children : formatChildren(children);
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScale}

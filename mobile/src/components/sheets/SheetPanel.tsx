@@ -11,6 +11,7 @@ import { durations, radii, spacing } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
 import { IconButton } from '../buttons/IconButton';
 import { Row } from '../primitives/Flex';
+import { FontScaleLimit } from '../primitives/FontScaleLimit';
 import { Text } from '../primitives/Text';
 
 const DISMISS_DISTANCE = 80;
@@ -64,9 +65,11 @@ export function SheetPanel({ isOpen, title, onRequestClose, onBackdropPress, chi
           <View collapsable={false}>
             <View style={styles.handle} />
             <Row justify="space-between" style={styles.header}>
-              <Text role="heading" variant="heading">
-                {title}
-              </Text>
+              <FontScaleLimit>
+                <Text role="heading" variant="heading">
+                  {title}
+                </Text>
+              </FontScaleLimit>
               <IconButton variant="plain" icon="close" label={t('common.close')} onPress={onRequestClose} />
             </Row>
           </View>

@@ -137,9 +137,9 @@ export const orders = {
     return_arrived: { title: 'Your laundry is here', message: 'Meet {{courier}} with your delivery code' },
     delivered: { title: 'Back with you', message: 'Delivered {{deliveryTime}}' },
     completed: { title: 'All done', message: 'Thanks for choosing {{shop}}' },
-    cancelled: { title: 'Order cancelled', message: '{{shop}} · {{closeTime}}' },
+    cancelled: { title: 'Order cancelled', message: '{{shop}}\n{{closeTime}}' },
     declined: { title: 'Order declined', message: 'Another laundry nearby may be able to take it' },
-    closed: { title: 'Order closed', message: '{{shop}} · {{closeTime}}' },
+    closed: { title: 'Order closed', message: '{{shop}}\n{{closeTime}}' },
   },
   detail: {
     title: 'Your order',

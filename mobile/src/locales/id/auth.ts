@@ -2,7 +2,7 @@ import type { auth as english } from '../en/auth';
 
 export const auth: typeof english = {
   tagline: 'Dijemput, ditimbang, kembali rapi.',
-  offline: 'Sambungkan internet dulu.',
+  offline: 'Cek koneksimu.',
   name: 'Nama kamu',
   nameRequired: 'Masukkan namamu.',
   identifier: 'Nomor HP atau email',

@@ -7,7 +7,7 @@ export const complaints: typeof english = {
   photoCount_one: '{{count}} foto',
   photoCount_other: '{{count}} foto',
   payout: 'Ganti rugi',
-  refund: 'Pengembalian dana',
+  refund: 'Dana kembali',
   form: {
     title: 'Laporkan masalah',
     category: 'Apa masalahnya?',

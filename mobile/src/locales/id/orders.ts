@@ -148,9 +148,9 @@ export const orders: typeof english = {
     return_arrived: { title: 'Cucianmu sudah tiba', message: 'Temui {{courier}} dan sebutkan kode pengantaran' },
     delivered: { title: 'Cucian sudah sampai', message: 'Diterima {{deliveryTime}}' },
     completed: { title: 'Semua beres', message: 'Terima kasih sudah memilih {{shop}}' },
-    cancelled: { title: 'Pesanan dibatalkan', message: '{{shop}} · {{closeTime}}' },
+    cancelled: { title: 'Pesanan dibatalkan', message: '{{shop}}\n{{closeTime}}' },
     declined: { title: 'Pesanan ditolak', message: 'Laundry lain di dekatmu mungkin bisa menerimanya' },
-    closed: { title: 'Pesanan ditutup', message: '{{shop}} · {{closeTime}}' },
+    closed: { title: 'Pesanan ditutup', message: '{{shop}}\n{{closeTime}}' },
   },
   detail: {
     title: 'Pesananmu',

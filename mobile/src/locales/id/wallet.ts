@@ -23,7 +23,7 @@ export const wallet: typeof english = {
       all: 'Semua',
       topups: 'Isi saldo',
       payments: 'Pembayaran',
-      refunds: 'Pengembalian dana',
+      refunds: 'Dana kembali',
       withdrawals: 'Penarikan',
     },
     emptyTitle: 'Belum ada transaksi',

@@ -25,7 +25,9 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
         <IconCircle name={getNotificationIcon(notification)} tone={read ? 'neutral' : 'warning'} />
         <Column flex={1}>
           <Row align="flex-start" justify="space-between">
-            <Text variant={read ? 'body' : 'bodyStrong'}>{insertWordJoiners(title)}</Text>
+            <Text variant={read ? 'body' : 'bodyStrong'} numberOfLines={4}>
+              {insertWordJoiners(title)}
+            </Text>
             <Row gap="xs" style={styles.time}>
               <Text variant="caption" color="textMuted">
                 {time}

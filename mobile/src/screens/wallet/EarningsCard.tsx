@@ -12,11 +12,10 @@ const DATE_TEMPLATES: Record<EarningsPeriod, { axis: string; spoken: string }> =
 };
 
 export function EarningsCard({ earnings }: { earnings: EarningsResponse }) {
-  const { t, i18n } = useTranslation();
-  const { formatRupiah } = useFormat();
+  const { t } = useTranslation();
+  const { formatCalendarDate, formatRupiah } = useFormat();
   const { period, startDate, endDate, buckets } = earnings;
   // These are calendar dates in the region, so unlike timestamps they take no UTC offset.
-  const formatCalendarDate = (date: string, template: string) => dayjs(date).locale(i18n.language).format(template);
   const startTemplate = dayjs(startDate).isSame(endDate, 'month') ? 'D' : 'D MMMM';
   const range = `${formatCalendarDate(startDate, startTemplate)}–${formatCalendarDate(endDate, 'D MMMM')}`;
   const bars = buckets.map((bucket) => ({

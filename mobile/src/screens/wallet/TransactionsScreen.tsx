@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Screen, StackHeader } from '../../components';
+import { EmptyState, QueryView, Screen, SkeletonList, StackHeader } from '../../components';
+import { useWallet } from '../../queries/wallet';
 import { TransactionList } from './history/TransactionList';
 import { AvailableBalanceCard } from './shared/AvailableBalanceCard';
 
@@ -9,16 +10,20 @@ export function TransactionsScreen() {
   const { t } = useTranslation();
   return (
     <Screen header={<StackHeader title={t('wallet.title')} />}>
-      <TransactionList
-        header={<AvailableBalanceCard />}
-        empty={
-          <EmptyState
-            illustration="wallet"
-            title={t('wallet.history.emptyTitle')}
-            message={t('wallet.withdrawal.emptyMessage')}
+      <QueryView query={useWallet()} skeleton={<SkeletonList variant="rows" />}>
+        {() => (
+          <TransactionList
+            header={<AvailableBalanceCard />}
+            empty={
+              <EmptyState
+                illustration="wallet"
+                title={t('wallet.history.emptyTitle')}
+                message={t('wallet.withdrawal.emptyMessage')}
+              />
+            }
           />
-        }
-      />
+        )}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormSkeleton, QueryView, Screen, StackHeader } from '../../../components';
+import { DetailSkeleton, QueryView, Screen, StackHeader } from '../../../components';
 import { useActiveAddress } from '../../../hooks/useActiveAddress';
 import { useFormat } from '../../../hooks/useFormat';
 import type { ScreenProps } from '../../../navigation/types';
@@ -25,7 +25,7 @@ export function NewOrderScreen({ route }: ScreenProps<'NewOrder'>) {
     <Screen header={<StackHeader title={t('booking.form.title')} subtitle={subtitle} />}>
       <SourceOrderView orderId={sourceOrderId}>
         {(sourceOrder) => (
-          <QueryView query={partnerQuery} skeleton={<FormSkeleton />}>
+          <QueryView query={partnerQuery} skeleton={<DetailSkeleton />}>
             {(partner) => <OrderForm partner={partner} prefill={{ ...prefill, sourceOrder }} />}
           </QueryView>
         )}

@@ -1,6 +1,6 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 
-import { FormSkeleton, QueryView } from '../../../components';
+import { DetailSkeleton, QueryView } from '../../../components';
 import { useOrder } from '../../../queries/orders';
 import type { OrderSummary } from '../../../services/api/generated';
 import { useActiveAddressStore } from '../../../store/activeAddress';
@@ -15,7 +15,7 @@ function SourceOrderLoader({ orderId, children }: Required<SourceOrderViewProps>
     if (addressId) selectAddress(addressId);
   }, [addressId, selectAddress]);
   return (
-    <QueryView query={query} skeleton={<FormSkeleton />}>
+    <QueryView query={query} skeleton={<DetailSkeleton />}>
       {children}
     </QueryView>
   );

@@ -6,7 +6,7 @@ import { Button, ButtonRow, Text } from '../../../components';
 import { OrderCard } from '../../../components/orders/OrderCard';
 import { ACTIVE_STATUSES } from '../../../queries/orders';
 import type { OrderSummary } from '../../../services/api/generated';
-import { getActionLayout } from './actionLayout';
+import { useActionLayout } from './actionLayout';
 import { PhaseProgress } from './PhaseProgress';
 import { useNavigationActions } from './useNavigationActions';
 import { useOrderPhase } from './useOrderPhase';
@@ -16,7 +16,7 @@ export function CustomerOrderCard({ order }: { order: OrderSummary }) {
   const navigation = useNavigation();
   const actions = useNavigationActions(order);
   const { phase, message } = useOrderPhase(order);
-  const { primary } = getActionLayout(order);
+  const { primary } = useActionLayout(order);
   const openOrder = () => navigation.navigate('OrderDetail', { orderId: order.id });
 
   function renderButtons(): ReactNode {

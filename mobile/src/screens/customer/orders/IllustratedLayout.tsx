@@ -12,14 +12,12 @@ import { useOrderPhase } from './useOrderPhase';
 
 const ILLUSTRATION_WIDTH_RATIO = 0.4;
 const MAX_ILLUSTRATION_WIDTH = 180;
-/** Above this font scale, the title needs the illustration's width. */
-const MAX_ILLUSTRATED_FONT_SCALE = 1.3;
 
 /** The detail layout outside a courier leg. The hero scrolls, because a fixed one would fill half of a small window. */
 export function IllustratedLayout({ order, onRefresh, footer, children }: DetailLayoutProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width: windowWidth } = useWindowDimensions();
   const { phase, title, message } = useOrderPhase(order);
   const { receipt } = useNavigationActions(order);
   const illustrationWidth = Math.min(windowWidth * ILLUSTRATION_WIDTH_RATIO, MAX_ILLUSTRATION_WIDTH);
@@ -45,7 +43,7 @@ export function IllustratedLayout({ order, onRefresh, footer, children }: Detail
                 {message}
               </Text>
             </Column>
-            {fontScale <= MAX_ILLUSTRATED_FONT_SCALE && <PhaseIllustration phase={phase} width={illustrationWidth} />}
+            <PhaseIllustration phase={phase} width={illustrationWidth} />
           </Row>
           <PhaseProgress phase={phase} hasLabels isOnHeader />
         </Column>

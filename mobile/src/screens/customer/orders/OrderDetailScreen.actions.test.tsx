@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { fakeApi, FakeApiError, fakeDevice, renderScreen, setOnline } from '../../../../test';
+import { buildUser, fakeApi, FakeApiError, fakeDevice, renderScreen, setOnline } from '../../../../test';
 import { buildOrder, buildOrderInStatus } from '../../../../test/factories/orders';
 import type { OrderResponse } from '../../../services/api/generated';
 import { OrderDetailScreen } from './OrderDetailScreen';
@@ -124,4 +124,12 @@ test.each([
   await pressButton(label);
 
   expect(getCurrentRoute()).toEqual({ name, params });
+});
+
+test('a suspended customer cannot repeat an order', async () => {
+  fakeApi.state.orders = [buildOrderInStatus('completed')];
+  await renderScreen(OrderDetailScreen, { params: { orderId }, user: buildUser({ status: 'suspended' }) });
+  await screen.findByRole('heading', { name: 'All done' });
+
+  expect(screen.queryByRole('button', { name: 'Order again' })).toBeNull();
 });

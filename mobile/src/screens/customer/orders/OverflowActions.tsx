@@ -1,10 +1,10 @@
 import { Card, ListRow } from '../../../components';
 import type { OrderSummary } from '../../../services/api/generated';
-import { getActionLayout } from './actionLayout';
+import { useActionLayout } from './actionLayout';
 import type { CustomerActions } from './useCustomerActions';
 
 export function OverflowActions({ order, actions }: { order: OrderSummary; actions: CustomerActions }) {
-  const { overflow } = getActionLayout(order);
+  const { overflow } = useActionLayout(order);
   if (overflow.length === 0) return null;
   return (
     <Card isDivided gap="sm">

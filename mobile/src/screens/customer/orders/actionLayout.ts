@@ -1,4 +1,5 @@
 import { hasChat } from '../../../components/orders/displayStatus';
+import { useCurrentUser } from '../../../queries/session';
 import type { CloseReason, OrderSummary } from '../../../services/api/generated';
 
 const MAX_SECONDARY_COUNT = 2;
@@ -8,7 +9,7 @@ function hasEnded({ deliveredAt, closeReason }: OrderSummary): boolean {
   return deliveredAt !== null || closeReason !== null;
 }
 
-function getAvailability(order: OrderSummary) {
+function getAvailability(order: OrderSummary, canBook: boolean) {
   const { allowedActions, closeReason, payment } = order;
   const wasRefusedByPartner = PARTNER_CLOSE_REASONS.includes(closeReason);
   return {
@@ -18,8 +19,8 @@ function getAvailability(order: OrderSummary) {
     continuePayment: payment.state === 'pending',
     rate: allowedActions.includes('review'),
     confirm: allowedActions.includes('complete'),
-    chooseAnother: wasRefusedByPartner,
-    reorder: hasEnded(order) && !wasRefusedByPartner && closeReason !== 'lost',
+    chooseAnother: canBook && wasRefusedByPartner,
+    reorder: canBook && hasEnded(order) && !wasRefusedByPartner && closeReason !== 'lost',
     receipt: Boolean(payment.paidAt),
     chat: hasChat(order),
     complain: allowedActions.includes('complain'),
@@ -57,8 +58,8 @@ function listSecondaryCandidates(order: OrderSummary, primary?: CustomerAction):
 }
 
 /** Assigns each action that `order` offers to exactly one position on the detail screen. */
-export function getActionLayout(order: OrderSummary): ActionLayout {
-  const availability = getAvailability(order);
+export function useActionLayout(order: OrderSummary): ActionLayout {
+  const availability = getAvailability(order, useCurrentUser().status !== 'suspended');
   const primary = PRIMARY_ACTIONS.find((action) => availability[action]);
   const remainingActions = (Object.keys(availability) as CustomerAction[]).filter(
     (action) => availability[action] && action !== primary,

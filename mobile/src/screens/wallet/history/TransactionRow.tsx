@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { Column, ListRow, Text } from '../../../components';
+import { useIsLargeText } from '../../../components/primitives/FontScaleLimit';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import type { TransactionResponse } from '../../../services/api/generated';
 import { getAmountColor, ICON_BY_TYPE, TONE_BY_STATE } from './transactionStyle';
 import { useOpenTransaction } from './useOpenTransaction';
@@ -9,15 +11,17 @@ import { useTransactionText } from './useTransactionText';
 export function TransactionRow({ transaction }: { transaction: TransactionResponse }) {
   const text = useTransactionText(transaction);
   const openTransaction = useOpenTransaction(transaction);
+  const isNarrowWindow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
   return (
     <ListRow
-      icon={ICON_BY_TYPE[transaction.type]}
+      icon={isNarrowWindow ? undefined : ICON_BY_TYPE[transaction.type]}
       title={text.title}
       subtitle={text.source}
       subtitleLines={2}
       onPress={openTransaction}
       trailing={
-        <Column align="flex-end">
+        <Column align={isLargeText ? 'flex-start' : 'flex-end'}>
           <Text
             variant="bodyStrong"
             color={getAmountColor(transaction)}
