@@ -64,7 +64,8 @@ export function HomeScreen() {
         <HomeFeed address={address} />
       ) : (
         <ScrollBody onRefresh={refreshHome}>
-          <BalanceCard />
+          {/* A loaded address replaces this scroll view, which would cancel a press on the card. */}
+          {!query.isLoading && <BalanceCard />}
           <HomeOrders />
           <QueryView isInline query={query} skeleton={<HomeSkeleton />}>
             {() => <NoAddressState />}
