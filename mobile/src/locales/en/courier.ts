@@ -209,7 +209,7 @@ export const courier = {
     photo: 'Photo of the handover',
     photoHint: 'Show the bag at the address',
     recipient: 'Who received it?',
-    recipientPlaceholder: 'e.g. Pak Dedi, security',
+    recipientPlaceholder: 'e.g. Pak Dedi',
     confirm: 'Confirm delivery',
   },
 };

@@ -222,7 +222,7 @@ export const courier: typeof english = {
     photo: 'Foto serah terima',
     photoHint: 'Tunjukkan cucian di alamat tujuan',
     recipient: 'Siapa yang menerima?',
-    recipientPlaceholder: 'Mis. Pak Dedi, satpam',
+    recipientPlaceholder: 'Mis. Pak Dedi',
     confirm: 'Konfirmasi pengantaran',
   },
 };

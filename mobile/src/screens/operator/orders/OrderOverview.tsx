@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, KeyValueRow, ListRow, ServiceTile } from '../../../components';
+import { Card, Column, Footnote, KeyValueRow, ListRow, ServiceTile } from '../../../components';
 import { useOrderText } from '../../../components/orders/useOrderText';
 import { sizes } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
@@ -17,12 +17,6 @@ export function OrderOverview({ order }: { order: OrderSummary }) {
       <ListRow
         leading={<ServiceTile kind={order.serviceKind} size={sizes.touchTarget} />}
         title={joinDetails(formatService(order), formatOrderQuantity(order))}
-        subtitle={order.notes}
-      />
-      <ListRow
-        icon="location-outline"
-        title={address.text ?? address.district}
-        subtitle={joinDetails(address.district, address.note)}
       />
       <Column gap="sm">
         <KeyValueRow label={t('operator.order.pickup')} value={formatSlot(order.slotStart)} />
@@ -32,6 +26,11 @@ export function OrderOverview({ order }: { order: OrderSummary }) {
           readyBy !== null && <KeyValueRow label={t('operator.order.readyBy')} value={formatDayTime(readyBy)} />
         )}
       </Column>
+      <ListRow icon="location-outline" title={address.text ?? address.district} subtitle={address.district} />
+      {address.note ? (
+        <Footnote icon="flag-outline" message={t('courier.job.landmark', { landmark: address.note })} />
+      ) : null}
+      {order.notes ? <Footnote icon="create-outline" message={order.notes} /> : null}
     </Card>
   );
 }
