@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radii, sizes, spacing, type ColorName } from '../../constants/theme';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { useIsNarrowWindow } from '../primitives/useIsNarrowWindow';
 
 type ButtonColors = { foreground: ColorName; background?: ColorName; border?: ColorName };
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AnimatedAmount, Button, Column, Row, TabHeader, Text } from '../../components';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../../components/primitives/useIsNarrowWindow';
 import type { WalletResponse } from '../../services/api/generated';
 import { HeldAmount } from './shared/HeldAmount';
 

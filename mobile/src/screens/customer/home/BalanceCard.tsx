@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AnimatedAmount, Button, Card, Column, IconCircle, Row, Text } from '../../../components';
+import { useIsNarrowWindow } from '../../../components/primitives/useIsNarrowWindow';
 import { radii, spacing } from '../../../constants/theme';
-import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { createStyles } from '../../../hooks/useTheme';
 import { useWallet } from '../../../queries/wallet';

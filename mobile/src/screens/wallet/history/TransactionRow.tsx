@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Column, ListRow, Text } from '../../../components';
 import { useIsLargeText } from '../../../components/primitives/FontScaleLimit';
-import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../../../components/primitives/useIsNarrowWindow';
 import type { TransactionResponse } from '../../../services/api/generated';
 import { getAmountColor, ICON_BY_TYPE, TONE_BY_STATE } from './transactionStyle';
 import { useOpenTransaction } from './useOpenTransaction';

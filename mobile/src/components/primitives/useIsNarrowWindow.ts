@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { useIsLargeText } from '../components/primitives/FontScaleLimit';
+import { useIsLargeText } from './FontScaleLimit';
 
 const MIN_REGULAR_WIDTH = 360;
 
