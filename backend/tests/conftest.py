@@ -2,6 +2,7 @@ import asyncio
 import os
 
 import pytest
+import structlog
 from dotenv import load_dotenv
 from hypothesis import settings as hypothesis_settings
 
@@ -18,6 +19,8 @@ from tests.support.order_driver import OrderDriver
 from tests.support.reset import reset_app
 
 load_dotenv()
+# The default formatter renders every local variable, which takes seconds for one logged exception.
+structlog.configure(processors=[structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback)])
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
 

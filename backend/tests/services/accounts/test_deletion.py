@@ -1,5 +1,6 @@
 from lipat.models.queue import QueueItem
 from tests.support.client import read_error, read_json
+from tests.support.interleaving import run_interleaved
 from tests.support.wallets import post_topup, post_withdrawal
 
 
@@ -92,3 +93,15 @@ async def test_a_deleted_shop_is_not_listed(partner, customer):
     await partner.delete("/me")
 
     assert await customer.list_items("/partners", **position) == []
+
+
+async def test_a_topup_during_the_deletion_is_refused(runtime, factory):
+    customer = await factory.create_customer(balance=0)
+    _, response = await run_interleaved(runtime, customer.delete("/me"), post_topup(customer))
+    assert read_error(response) == (404, "not_found")
+
+
+async def test_a_booking_in_progress_blocks_the_deletion(runtime, factory, orders):
+    orders.customer = await factory.create_customer(balance=0)
+    _, response = await run_interleaved(runtime, orders.create_order(), orders.customer.delete("/me"))
+    assert read_error(response) == (409, "deletion_blocked_by_active_order")

@@ -13,6 +13,7 @@ from lipat.models.user import User
 from lipat.models.wallet import WalletTxn
 from lipat.schemas.events import Resource
 from lipat.schemas.wallet_requests import TopupRequest
+from lipat.services.accounts.users import lock_user
 from lipat.services.events import publish_change
 from lipat.services.idempotency import reserve_resource_id
 from lipat.services.money.charge_outcomes import abandon_charge
@@ -28,6 +29,8 @@ from lipat.services.uploads.photos import attach_photo
 async def create_topup(
     uow: UnitOfWork, customer: User, request: TopupRequest, idempotency_key: str | None = None
 ) -> WalletTxn:
+    # Keeps a concurrent deletion of the account from missing this top-up.
+    await lock_user(uow, customer.id)
     topup_id, is_repeated = await reserve_resource_id(uow, customer, idempotency_key, "create_topup", request)
     if not is_repeated:
         topup = WalletTxn(

@@ -14,6 +14,7 @@ from lipat.models.partner import Partner
 from lipat.models.payment import Payment
 from lipat.models.user import User
 from lipat.schemas.order_requests import CreateOrderRequest
+from lipat.services.accounts.users import lock_user
 from lipat.services.idempotency import reserve_resource_id
 from lipat.services.orders.access import get_order
 from lipat.services.orders.quotes import Quote, calculate_quote
@@ -28,6 +29,8 @@ RESERVE_CODE_QUERY = select(~exists().where(Order.code == CODE) & func.pg_try_ad
 async def create_order(
     uow: UnitOfWork, customer: User, request: CreateOrderRequest, idempotency_key: str | None = None
 ) -> Order:
+    # Keeps a concurrent deletion of the account from missing this order.
+    await lock_user(uow, customer.id)
     order_id, is_repeated = await reserve_resource_id(uow, customer, idempotency_key, "create_order", request)
     if is_repeated:
         return await get_order(uow, customer, order_id)
