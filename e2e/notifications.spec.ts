@@ -44,7 +44,7 @@ for (const { notifSound, expectedFileNames } of SOUND_CASES) {
 }
 
 test('the bell leads to a notification that opens its order and becomes read', async ({ orders, openApp }) => {
-  const { customer, partner, order } = await orders.arrangeOrder('accepted');
+  const { customer, order } = await orders.arrangeOrder('accepted');
   const page = await openApp(customer);
 
   await page.getByRole('button', { name: 'Notifications, 1 new' }).click();

@@ -46,7 +46,7 @@ export class Recorder {
   }
 
   private async saveScreenshot(state: string): Promise<void> {
-    const { groupName, name } = this.identity;
+    const { name } = this.identity;
     const filePath = path.join(this.directory, `${name}.${state}.png`);
     await this.app.saveScreenshot(filePath);
     test.info().annotations.push({ type: 'screenshot', description: filePath });

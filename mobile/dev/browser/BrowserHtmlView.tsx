@@ -16,9 +16,9 @@ export function BrowserHtmlView({ html, accessibilityLabel, onMessage, ref }: Ht
     if (event.source === frameRef.current?.contentWindow) onMessage(event.data);
   });
   useEffect(() => {
-    const listener = (event: MessageEvent<string>) => handleMessage(event);
-    window.addEventListener('message', listener);
-    return () => window.removeEventListener('message', listener);
+    const forwardMessage = (event: MessageEvent<string>) => handleMessage(event);
+    window.addEventListener('message', forwardMessage);
+    return () => window.removeEventListener('message', forwardMessage);
   }, []);
 
   return (

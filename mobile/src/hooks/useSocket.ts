@@ -22,8 +22,8 @@ export function useSocketEvent<Name extends keyof SocketEvents>(
   const socket: Socket = useSocket();
   const handleEvent = useEffectEvent(handler);
   useEffect(() => {
-    const listener = (...payload: Parameters<SocketEvents[Name]>) => handleEvent(...payload);
-    socket.on<string>(eventName, listener);
-    return () => void socket.off<string>(eventName, listener);
+    const forwardEvent = (...payload: Parameters<SocketEvents[Name]>) => handleEvent(...payload);
+    socket.on<string>(eventName, forwardEvent);
+    return () => void socket.off<string>(eventName, forwardEvent);
   }, [socket, eventName]);
 }
