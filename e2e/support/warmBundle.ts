@@ -1,11 +1,19 @@
+import { request } from '@playwright/test';
+
 import { PREVIEW_URL } from './ports';
+
+const COLD_BUILD_TIMEOUT_MS = 900_000;
 
 /** Requests the web bundle once, so that Metro's first build does not count against a test timeout. */
 export default async function warmBundle(): Promise<void> {
-  const html = await (await fetch(PREVIEW_URL)).text();
+  const preview = await request.newContext({
+    baseURL: PREVIEW_URL,
+    timeout: COLD_BUILD_TIMEOUT_MS,
+    failOnStatusCode: true,
+  });
+  const html = await (await preview.get('/')).text();
   const bundlePath = /<script src="([^"]+)"/.exec(html)?.[1];
   if (!bundlePath) throw new Error(`${PREVIEW_URL} returned a page with no script element`);
-  const response = await fetch(new URL(bundlePath, PREVIEW_URL));
-  const body = await response.text();
-  if (!response.ok) throw new Error(`Metro returned ${response.status} for the web bundle: ${body.slice(0, 2_000)}`);
+  await preview.get(bundlePath);
+  await preview.dispose();
 }
