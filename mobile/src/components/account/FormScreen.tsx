@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentRef, ReactNode, Ref } from 'react';
 
 import { Button } from '../buttons/Button';
 import { Footer } from '../layout/Footer';
@@ -13,13 +13,14 @@ type FormScreenProps = {
   onSubmit: () => void;
   isPending: boolean;
   disabledReason?: string;
+  scrollRef?: Ref<ComponentRef<typeof ScrollBody>>;
   children: ReactNode;
 };
 
-export function FormScreen({ title, submitLabel, onSubmit, children, ...buttonProps }: FormScreenProps) {
+export function FormScreen({ title, submitLabel, onSubmit, scrollRef, children, ...buttonProps }: FormScreenProps) {
   return (
     <Screen background="surface" header={<StackHeader title={title} />}>
-      <ScrollBody>
+      <ScrollBody ref={scrollRef}>
         <Column gap="lg">{children}</Column>
       </ScrollBody>
       <Footer>

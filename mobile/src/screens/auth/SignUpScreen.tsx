@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Notice } from '../../components';
 import { CodeEntry } from '../../components/account/CodeEntry';
@@ -11,7 +12,7 @@ import { useSignUpForm } from './useSignUpForm';
 
 export function SignUpScreen() {
   const { t } = useTranslation();
-  const { form, sentCode, submitForm, isPending } = useSignUpForm();
+  const { form, sentCode, scrollRef, saveFieldOffset, submitForm, isPending } = useSignUpForm();
   const { control } = form;
   const [role, identifier] = useWatch({ control, name: ['role', 'identifier'] });
   const needsCode = isEmail(identifier) && !sentCode;
@@ -22,21 +23,28 @@ export function SignUpScreen() {
       submitLabel={t(needsCode ? 'common.continue' : 'auth.signUp.submit')}
       onSubmit={submitForm}
       isPending={isPending}
+      scrollRef={scrollRef}
     >
       {sentCode ? (
         <CodeEntry control={control} name="oneTimeCode" sentCode={sentCode} onComplete={submitForm} />
       ) : (
         <>
           <RoleField value={role} onChange={(value) => form.setValue('role', value)} />
-          <NameField control={control} name="name" onSubmitEditing={() => form.setFocus('identifier')} />
-          <IdentifierField control={control} name="identifier" onSubmitEditing={() => form.setFocus('password')} />
-          <NewPasswordField
-            control={control}
-            name="password"
-            label={t('auth.password')}
-            isOptional={needsCode}
-            onSubmitEditing={submitForm}
-          />
+          <View onLayout={(event) => saveFieldOffset('name', event)}>
+            <NameField control={control} name="name" onSubmitEditing={() => form.setFocus('identifier')} />
+          </View>
+          <View onLayout={(event) => saveFieldOffset('identifier', event)}>
+            <IdentifierField control={control} name="identifier" onSubmitEditing={() => form.setFocus('password')} />
+          </View>
+          <View onLayout={(event) => saveFieldOffset('password', event)}>
+            <NewPasswordField
+              control={control}
+              name="password"
+              label={t('auth.password')}
+              isOptional={needsCode}
+              onSubmitEditing={submitForm}
+            />
+          </View>
           {role !== 'customer' && <Notice message={t('auth.signUp.reviewNotice')} />}
         </>
       )}

@@ -5,6 +5,7 @@ import {
   Button,
   Card,
   ChipGroup,
+  Column,
   FieldError,
   Footer,
   Footnote,
@@ -40,11 +41,15 @@ export function ComplaintForm({ order }: { order: OrderSummary }) {
   return (
     <>
       <ScrollBody ref={scrollRef}>
-        <ComplaintLinks
-          title={t('complaints.form.earlier')}
-          complaints={earlierComplaints}
-          onOpen={(complaintId) => navigation.navigate('ComplaintDetail', { complaintId })}
-        />
+        {earlierComplaints.length > 0 && (
+          <Column gap="md" onLayout={({ nativeEvent: { layout } }) => form.setCategoryOffset(layout.y + layout.height)}>
+            <ComplaintLinks
+              title={t('complaints.form.earlier')}
+              complaints={earlierComplaints}
+              onOpen={(complaintId) => navigation.navigate('ComplaintDetail', { complaintId })}
+            />
+          </Column>
+        )}
         <SectionLabel title={t('complaints.form.category')} />
         <ChipGroup
           label={t('complaints.form.category')}
