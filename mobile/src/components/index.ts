@@ -46,7 +46,7 @@ export { MoneyField } from './inputs/MoneyField';
 export { RadioRow } from './inputs/RadioRow';
 export { SearchField } from './inputs/SearchField';
 export { Stepper } from './inputs/Stepper';
-export { SwitchRow } from './inputs/Switch';
+export { HeaderSwitchSkeleton, SwitchRow } from './inputs/Switch';
 export { TextField } from './inputs/TextField';
 export { Footer } from './layout/Footer';
 export { Screen } from './layout/Screen';

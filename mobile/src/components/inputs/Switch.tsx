@@ -11,6 +11,7 @@ import { Touchable } from '../primitives/Touchable';
 const THUMB_SIZE = 24;
 const THUMB_TRANSLATION = 20;
 const TRACK_PADDING = 3;
+const HEADER_PANEL_PADDING = 10;
 const TRACK_COLORS = { on: 'switchTrack', off: 'borderStrong' } as const;
 const HEADER_TRACK_COLORS = { on: 'accent', off: 'header' } as const;
 
@@ -77,6 +78,12 @@ export function SwitchRow({ value, onValueChange, isDisabled, isOnHeader = false
   );
 }
 
+/** Reserves the space of a `SwitchRow` with `isOnHeader` while its value is loading. */
+export function HeaderSwitchSkeleton() {
+  const styles = useStyles();
+  return <View style={[styles.headerPanel, styles.skeleton]} />;
+}
+
 const useStyles = createStyles(({ colors }) => ({
   control: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   disabled: { opacity: opacities.disabled },
@@ -88,8 +95,9 @@ const useStyles = createStyles(({ colors }) => ({
   thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: radii.full, backgroundColor: colors.onPrimary },
   headerPanel: {
     paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
+    paddingVertical: HEADER_PANEL_PADDING,
     borderRadius: radii.card,
     backgroundColor: colors.primary,
   },
+  skeleton: { height: sizes.touchTarget + 2 * HEADER_PANEL_PADDING, opacity: opacities.disabled },
 }));

@@ -13,6 +13,8 @@ import {
   ScrollBody,
   SectionLabel,
   showSuccessToast,
+  Skeleton,
+  SkeletonList,
   StackHeader,
 } from '../../components';
 import { useDeleteMe, useDeletionBlockers } from '../../queries/account';
@@ -46,12 +48,21 @@ function DeleteButton({ isBlocked }: { isBlocked: boolean }) {
   );
 }
 
+function DeletionSkeleton() {
+  return (
+    <>
+      <Skeleton width="35%" height={14} />
+      <SkeletonList variant="rows" count={2} />
+    </>
+  );
+}
+
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const blockersQuery = useDeletionBlockers();
   return (
     <Screen header={<StackHeader title={t('account.deletion.title')} />}>
-      <QueryView query={blockersQuery}>
+      <QueryView query={blockersQuery} skeleton={<DeletionSkeleton />}>
         {(blockers) => (
           <>
             <ScrollBody onRefresh={blockersQuery.refetch}>

@@ -19,6 +19,7 @@ import { useComplaint } from '../../queries/complaints';
 import type { ComplaintResponse } from '../../services/api/generated';
 import { ComplaintOutcome } from './ComplaintOutcome';
 import { ComplaintProgress } from './ComplaintProgress';
+import { ComplaintSkeleton } from './ComplaintSkeleton';
 
 function StepTimes({ complaint: { createdAt, reviewStartedAt, decidedAt } }: { complaint: ComplaintResponse }) {
   const { t } = useTranslation();
@@ -44,7 +45,7 @@ export function ComplaintDetailScreen({ navigation, route }: ScreenProps<'Compla
   );
   return (
     <Screen header={header}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ComplaintSkeleton />}>
         {(complaint) => (
           <ScrollBody onRefresh={query.refetch}>
             <ComplaintOutcome complaint={complaint} />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionCardsSkeleton, PagedList, Screen } from '../../components';
+import { ActionCardsSkeleton, HeaderSwitchSkeleton, PagedList, Screen } from '../../components';
 import { useShop } from '../../queries/shop';
 import { useIncomingOrders } from '../../queries/shopOrders';
 import type { OrderSummary } from '../../services/api/generated';
@@ -13,11 +13,16 @@ import { PartnerHeader } from './PartnerHeader';
 
 export function IncomingScreen() {
   const { t } = useTranslation();
-  const { data: shop } = useShop();
+  const { data: shop, isLoading: isShopLoading } = useShop();
   const [orderToDecline, setOrderToDecline] = useState<OrderSummary | null>(null);
   return (
     <Screen
-      header={<PartnerHeader title={t('partner.incoming.title')}>{shop && <OpenSwitch shop={shop} />}</PartnerHeader>}
+      header={
+        <PartnerHeader title={t('partner.incoming.title')}>
+          {isShopLoading && <HeaderSwitchSkeleton />}
+          {shop && <OpenSwitch shop={shop} />}
+        </PartnerHeader>
+      }
     >
       <PagedList
         query={useIncomingOrders()}

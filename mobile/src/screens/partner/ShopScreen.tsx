@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, Screen, ScrollBody } from '../../components';
+import { HeaderSwitchSkeleton, QueryView, Screen, ScrollBody } from '../../components';
 import { useShop } from '../../queries/shop';
 import { OpenSwitch } from './OpenSwitch';
 import { PartnerHeader } from './PartnerHeader';
@@ -16,7 +16,10 @@ export function ShopScreen() {
   return (
     <Screen
       header={
-        <PartnerHeader title={t('partner.shop.title')}>{query.data && <OpenSwitch shop={query.data} />}</PartnerHeader>
+        <PartnerHeader title={t('partner.shop.title')}>
+          {query.isLoading && <HeaderSwitchSkeleton />}
+          {query.data && <OpenSwitch shop={query.data} />}
+        </PartnerHeader>
       }
     >
       <QueryView query={query} skeleton={<ShopSkeleton />}>

@@ -6,6 +6,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { SourceOrderView } from '../booking/SourceOrderView';
 import { ActiveAddressView } from '../partners/AddressStates';
 import { useAddressAction } from '../partners/useAddressAction';
+import { CompareSkeleton } from './CompareSkeleton';
 import { OfferList } from './OfferList';
 
 export function ComparePartnersScreen({ route }: ScreenProps<'ComparePartners'>) {
@@ -17,7 +18,7 @@ export function ComparePartnersScreen({ route }: ScreenProps<'ComparePartners'>)
     <Screen header={<StackHeader title={t('booking.compare.title')} subtitle={subtitle} trailing={addressButton} />}>
       <SourceOrderView orderId={sourceOrderId}>
         {(sourceOrder) => (
-          <ActiveAddressView>
+          <ActiveAddressView skeleton={<CompareSkeleton />}>
             {(address) => (
               <OfferList
                 origin={address}

@@ -11,6 +11,7 @@ import type { Point } from '../../../utils/point';
 import { getInitialLoad } from '../booking/load';
 import { LoadStepper } from '../booking/LoadStepper';
 import { useAddressAction } from '../partners/useAddressAction';
+import { OffersSkeleton } from './CompareSkeleton';
 import { OfferCard } from './OfferCard';
 
 const SORT_ORDERS: OfferSort[] = ['price', 'ready_time', 'rating', 'distance'];
@@ -59,6 +60,7 @@ export function OfferList({ origin: { lat, lng }, initialKind, sourceOrder }: Of
     <PagedList
       query={query}
       header={header}
+      skeleton={<OffersSkeleton />}
       empty={
         <EmptyState
           illustration="search"

@@ -32,12 +32,14 @@ export function NoPartnersState() {
   );
 }
 
+type ActiveAddressViewProps = { skeleton: ReactNode; children: (address: AddressResponse) => ReactNode };
+
 /** Renders `children` with the active address, or prompts for one. */
-export function ActiveAddressView({ children }: { children: (address: AddressResponse) => ReactNode }) {
+export function ActiveAddressView({ skeleton, children }: ActiveAddressViewProps) {
   const { address, query } = useActiveAddress();
   if (address) return children(address);
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton={skeleton}>
       {() => (
         <ScrollBody>
           <NoAddressState />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import {
   Button,
@@ -25,6 +25,18 @@ import type { AddressResponse } from '../../../services/api/generated';
 import { ActiveAddressView, NoPartnersState } from './AddressStates';
 import { PartnerCard, PartnerCardSkeleton } from './PartnerCard';
 
+const SKELETON_HEIGHT_RATIO = 0.6;
+
+function MapSkeleton() {
+  const { height } = useWindowDimensions();
+  return (
+    <>
+      <Skeleton height={height * SKELETON_HEIGHT_RATIO} radius={radii.card} />
+      <PartnerCardSkeleton />
+    </>
+  );
+}
+
 function PartnerMap({ address }: { address: AddressResponse }) {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
@@ -35,15 +47,9 @@ function PartnerMap({ address }: { address: AddressResponse }) {
   const selectedPartner = partners.find(({ id }) => id === selectedId);
 
   if (partners.length === 0) {
-    const skeleton = (
-      <>
-        <Skeleton height={360} radius={radii.card} />
-        <PartnerCardSkeleton />
-      </>
-    );
     return (
       <ScrollBody>
-        <QueryView isInline query={query} skeleton={skeleton}>
+        <QueryView isInline query={query} skeleton={<MapSkeleton />}>
           {() => <NoPartnersState />}
         </QueryView>
       </ScrollBody>
@@ -101,7 +107,7 @@ export function PartnerMapScreen() {
   const subtitle = useActiveAddress().address?.text;
   return (
     <Screen header={<StackHeader title={t('booking.home.nearby')} subtitle={subtitle} />}>
-      <ActiveAddressView>{(address) => <PartnerMap address={address} />}</ActiveAddressView>
+      <ActiveAddressView skeleton={<MapSkeleton />}>{(address) => <PartnerMap address={address} />}</ActiveAddressView>
     </Screen>
   );
 }
