@@ -7,6 +7,7 @@ import { CustomerSummary } from './shared/CustomerSummary';
 import { JobFormScreen, type JobFormProps } from './shared/JobFormScreen';
 import { OrderNotes } from './shared/OrderNotes';
 import { useJob } from './shared/useJob';
+import { ApprovalWarning } from './weigh/ApprovalWarning';
 import { PerItemFields, PerKgFields } from './weigh/MeasurementFields';
 import { PricePreviewCard } from './weigh/PricePreviewCard';
 import { useWeighingForm } from './weigh/useWeighingForm';
@@ -29,10 +30,11 @@ function WeighingForm({ order, onSuccess }: JobFormProps) {
           onUploadingChange={setIsUploading}
         />
         <SectionLabel title={t('courier.weigh.preview')} />
-        <PricePreviewCard order={order} preview={preview} />
+        <PricePreviewCard preview={preview} />
         <OrderNotes order={order} />
       </ScrollBody>
       <Footer>
+        <ApprovalWarning order={order} preview={preview} />
         <Button
           icon="checkmark-circle-outline"
           label={t(isPerKg ? 'courier.weigh.confirmWeight' : 'courier.weigh.confirmCount')}

@@ -2,16 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Footnote, Notice, SkeletonCard, SkeletonGroup } from '../../../components';
 import { PriceBreakdown } from '../../../components/orders/PriceBreakdown';
-import { useOrderText } from '../../../components/orders/useOrderText';
 import { opacities } from '../../../constants/theme';
 import { getErrorMessage } from '../../../services/api/errors';
-import type { OrderSummary } from '../../../services/api/generated';
-import { getFirstName } from '../../../utils/getFirstName';
 import type { PricePreview } from './useWeighingForm';
 
-export function PricePreviewCard({ order, preview }: { order: OrderSummary; preview: PricePreview }) {
+export function PricePreviewCard({ preview }: { preview: PricePreview }) {
   const { t } = useTranslation();
-  const { formatEstimate } = useOrderText();
   const { query, measurement, isOutdated, fieldErrors } = preview;
 
   if (!measurement || Object.keys(fieldErrors).length > 0) {
@@ -39,18 +35,8 @@ export function PricePreviewCard({ order, preview }: { order: OrderSummary; prev
   }
 
   return (
-    <>
-      <Card variant="highlighted" style={isOutdated && { opacity: opacities.disabled }}>
-        <PriceBreakdown price={query.data} weightKg={measurement.weightKg} totalVariant="title" />
-      </Card>
-      {query.data.requiresApproval && (
-        <Notice
-          message={t('courier.weigh.needsApproval', {
-            estimate: formatEstimate(order),
-            customer: getFirstName(order.customer.name),
-          })}
-        />
-      )}
-    </>
+    <Card variant="highlighted" style={isOutdated && { opacity: opacities.disabled }}>
+      <PriceBreakdown price={query.data} weightKg={measurement.weightKg} totalVariant="title" />
+    </Card>
   );
 }
