@@ -17,6 +17,11 @@ export const extremeCustomerCaptures: Captures = {
   notifications: { route: 'Notifications', arrange: arrangeExtremeOrder('customer', 'washing') },
   profile: { route: 'Profile', arrange: arrangeExtremeOrder('customer', 'requested') },
   addresses: { route: 'Addresses', arrange: arrangeExtremeOrder('customer', 'requested') },
+  wallet: {
+    route: 'Wallet',
+    arrange: arrangeExtremeOrder('customer', 'requested'),
+    responseByPath: { '/notifications/unread': { unreadCount: 120 } },
+  },
   'wallet-500-rows': { route: 'Wallet', arrange: arrangeLongHistory, steps: [scrollToEnd] },
 };
 

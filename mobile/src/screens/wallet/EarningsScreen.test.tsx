@@ -42,6 +42,16 @@ test('lists an earning with its service and weight', async () => {
   expect(screen.getByText('+Rp2,500')).toBeOnTheScreen();
 });
 
+test('shows the time of each earning of one order', async () => {
+  fakeApi.state.transactions = [
+    buildOrderTransaction({ id: 'return', type: 'earning', createdAt: '2025-01-06T09:15:00Z' }),
+    buildOrderTransaction({ id: 'pickup', type: 'earning', createdAt: '2025-01-06T02:41:00Z' }),
+  ];
+  await renderEarnings();
+  expect(await screen.findByText('16:15')).toBeOnTheScreen();
+  expect(screen.getByText('09:41')).toBeOnTheScreen();
+});
+
 test('leads to a withdrawal', async () => {
   const { getCurrentRoute } = await renderEarnings();
   await userEvent.press(await screen.findByRole('button', { name: 'Withdraw' }));

@@ -14,6 +14,7 @@ import {
   SectionLabel,
   SwitchRow,
 } from '../../../components';
+import { useIsLargeText } from '../../../components/primitives/FontScaleLimit';
 import { useFormat } from '../../../hooks/useFormat';
 import { SplitCard } from './SplitCard';
 import type { PaymentSplit } from './usePaymentSplit';
@@ -24,7 +25,9 @@ export function SplitPaymentForm({ split, error, onSubmit }: PaymentFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatRupiah } = useFormat();
+  const isLargeText = useIsLargeText();
   const { balance, walletAmount, externalAmount } = split;
+  const maxAmountButton = <Button variant="link" label={t('wallet.payment.useAll')} onPress={split.applyMaxAmount} />;
   const footerTotal =
     externalAmount > 0
       ? { label: t('wallet.payment.leftToPay'), amount: externalAmount }
@@ -53,9 +56,10 @@ export function SplitPaymentForm({ split, error, onSubmit }: PaymentFormProps) {
               onChangeText={split.setAmountText}
               error={split.error}
               selectTextOnFocus
-              trailing={<Button variant="link" label={t('wallet.payment.useAll')} onPress={split.applyMaxAmount} />}
+              trailing={!isLargeText && maxAmountButton}
             />
           )}
+          {split.isBalanceUsed && isLargeText && maxAmountButton}
         </Card>
         {externalAmount > 0 && (
           <>
