@@ -19,7 +19,7 @@ from tests.support.database import create_database, drop_database
 HOST = "127.0.0.1"
 BANK_CODE = "014"
 REDIS_DOWNTIME_SECONDS = 2
-LIPAT_EXECUTABLE = Path(sys.executable).with_name("lipat")
+LIPAT_COMMAND = (sys.executable, "-m", "lipat")
 
 
 class Cluster:
@@ -96,7 +96,7 @@ class Cluster:
 
     async def _start_command(self, *arguments: str, stdout: int | IO[bytes]) -> Process:
         return await asyncio.create_subprocess_exec(
-            LIPAT_EXECUTABLE, *arguments, cwd=self.directory, env=os.environ | self._environment, stdout=stdout
+            *LIPAT_COMMAND, *arguments, cwd=self.directory, env=os.environ | self._environment, stdout=stdout
         )
 
     async def _start_redis(self) -> None:

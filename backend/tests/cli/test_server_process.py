@@ -3,7 +3,6 @@
 import asyncio
 import json
 import sys
-from pathlib import Path
 
 import aiohttp
 import pytest
@@ -30,8 +29,9 @@ async def is_port_open(port):
 @pytest.fixture
 async def server(monkeypatch, unused_tcp_port):
     monkeypatch.setenv("PORT", str(unused_tcp_port))
-    executable = Path(sys.executable).with_name("lipat")
-    process = await asyncio.create_subprocess_exec(executable, "serve", stdout=asyncio.subprocess.PIPE)
+    process = await asyncio.create_subprocess_exec(
+        sys.executable, "-m", "lipat", "serve", stdout=asyncio.subprocess.PIPE
+    )
     try:
         await wait_for_port(unused_tcp_port, is_open=True)
         yield process

@@ -1,0 +1,4 @@
+from lipat.cli import cli
+
+if __name__ == "__main__":
+    cli()
