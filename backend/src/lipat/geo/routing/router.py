@@ -4,6 +4,7 @@ import hashlib
 from collections.abc import Sequence
 from itertools import compress, pairwise
 from threading import Lock
+from typing import NamedTuple
 
 import numpy as np
 from cachetools import LRUCache, cachedmethod
@@ -11,9 +12,10 @@ from scipy.sparse.csgraph import dijkstra
 
 from lipat.domain.point import Point
 from lipat.geo.distance import measure_great_circles, stack_points
-from lipat.geo.routing.arcs import Arcs, append_source_node, build_matrix
+from lipat.geo.routing.arcs import Arcs, build_matrix
 from lipat.geo.routing.edges import list_entries, list_exits, measure_within_edge
 from lipat.geo.routing.snapping import EdgeSnapper, Snaps
+from lipat.geo.routing.sweep import DownwardSweep
 from lipat.geo.routing.tracing import PathTracer
 from lipat.geo.storage import Hierarchy, RoadNetwork
 from lipat.geo.types import BoolArray, Bounds, FloatArray, IndexArray, Route
@@ -23,6 +25,14 @@ CACHE_ENTRY_OVERHEAD_BYTES = 600
 CACHED_ROUTE_POINT_COUNT = 20_000
 CACHED_DESTINATION_LIST_COUNT = 32
 UNREACHABLE = -1
+
+
+class Targets(NamedTuple):
+    """What a search needs to know about its destinations, whatever its origin."""
+
+    snaps: Snaps
+    entry_lengths: FloatArray
+    sweep: DownwardSweep
 
 
 class Router:
@@ -45,7 +55,7 @@ class Router:
         self._route_cache: LRUCache[object, Route | None] = LRUCache(
             CACHED_ROUTE_POINT_COUNT, lambda route: len(route.polyline) if route else 1
         )
-        self._snap_cache: LRUCache[object, tuple[BoolArray, Snaps]] = LRUCache(CACHED_DESTINATION_LIST_COUNT)
+        self._target_cache: LRUCache[object, tuple[BoolArray, Targets]] = LRUCache(CACHED_DESTINATION_LIST_COUNT)
         self._cache_lock = Lock()
 
     def measure_distances(self, origin: Point, destinations: Sequence[Point], limit_meters: int) -> list[int | None]:
@@ -61,7 +71,7 @@ class Router:
         if not self._bounds.contains_point(origin) or not self._bounds.contains_point(destination):
             return None
         source, target = self._snapper.snap_points([origin]), self._snapper.snap_points([destination])
-        distance_meters = int(self._measure_snapped_distances(source, target, np.inf)[0])
+        distance_meters = int(self._measure_snapped_distances(source, self._prepare_targets(target), np.inf)[0])
         if _is_off_road_trip(source, target)[0]:
             return Route(distance_meters, [origin, destination])
         return Route(distance_meters, self._tracer.trace_path(source, target, distance_meters + 1))
@@ -81,32 +91,37 @@ class Router:
         return distances
 
     @cachedmethod(
-        lambda self: self._snap_cache,
+        lambda self: self._target_cache,
         key=lambda _self, _destinations, digest: digest,
         lock=lambda self: self._cache_lock,
     )
-    def _snap_destinations(self, destinations: Sequence[Point], _digest: bytes) -> tuple[BoolArray, Snaps]:
+    def _snap_destinations(self, destinations: Sequence[Point], _digest: bytes) -> tuple[BoolArray, Targets]:
         is_inside = [self._bounds.contains_point(point) for point in destinations]
-        return np.array(is_inside), self._snapper.snap_points(list(compress(destinations, is_inside)))
+        snaps = self._snapper.snap_points(list(compress(destinations, is_inside)))
+        return np.array(is_inside), self._prepare_targets(snaps)
 
-    def _measure_snapped_distances(self, source: Snaps, targets: Snaps, limit_meters: float) -> FloatArray:
+    def _prepare_targets(self, snaps: Snaps) -> Targets:
+        entry_nodes, entry_lengths = list_entries(self._network, snaps)
+        sweep = DownwardSweep(self._downward_levels, self._upward_matrix.shape[0], entry_nodes)
+        return Targets(snaps, entry_lengths, sweep)
+
+    def _measure_snapped_distances(self, source: Snaps, targets: Targets, limit_meters: float) -> FloatArray:
         """Return whole meters, which are exact up to `limit_meters` and upper bounds past it."""
+        snaps, entry_lengths, sweep = targets
         # The extra meter admits a distance that rounds down to limit_meters.
-        node_distances = self._measure_node_distances(source, limit_meters + 1)
-        entry_nodes, entry_lengths = list_entries(self._network, targets)
-        via_nodes = (node_distances[entry_nodes] + entry_lengths).min(axis=0)
-        meters: FloatArray = np.minimum(via_nodes, measure_within_edge(self._network, source, targets))
-        meters += source.gaps + targets.gaps
-        is_off_road = _is_off_road_trip(source, targets)
-        meters[is_off_road] = measure_great_circles(source.positions, targets.positions[is_off_road])
+        entry_distances = sweep.relax_arcs(self._search_upward(source, sweep.nodes, limit_meters + 1))
+        via_nodes = (entry_distances + entry_lengths).min(axis=0)
+        meters: FloatArray = np.minimum(via_nodes, measure_within_edge(self._network, source, snaps))
+        meters += source.gaps + snaps.gaps
+        is_off_road = _is_off_road_trip(source, snaps)
+        meters[is_off_road] = measure_great_circles(source.positions, snaps.positions[is_off_road])
         return meters.round()
 
-    def _measure_node_distances(self, source: Snaps, limit_meters: float) -> FloatArray:
-        """Run Dijkstra over the small core, then relax the contracted nodes one level at a time (PHAST)."""
-        matrix = append_source_node(self._upward_matrix, *list_exits(self._network, source))
-        distances: FloatArray = dijkstra(matrix, indices=matrix.shape[0] - 1, limit=limit_meters)
-        for level in self._downward_levels:
-            np.minimum.at(distances, level.heads, distances.take(level.tails) + level.lengths)
+    def _search_upward(self, source: Snaps, nodes: IndexArray, limit_meters: float) -> FloatArray:
+        """Run Dijkstra up into the hierarchy's small core from each end of the source's edge, and read `nodes`."""
+        exit_nodes, exit_lengths = list_exits(self._network, source)
+        distances_by_exit = dijkstra(self._upward_matrix, indices=exit_nodes, limit=limit_meters)
+        distances: FloatArray = (distances_by_exit.take(nodes, axis=1) + exit_lengths[:, None]).min(axis=0)
         return distances
 
 

@@ -16,7 +16,7 @@ from lipat.models.partner import Partner, Service
 from lipat.schemas.base import Page
 from lipat.schemas.opening_hours import OpeningStatusResponse
 from lipat.schemas.partners import PartnerListRequest, PartnerSummary
-from lipat.services.partners.positions import NearbyShops, find_nearby_shops
+from lipat.services.partners.positions import VERSION_QUERY, NearbyShops, find_nearby_shops, get_position_index
 from lipat.services.partners.profiles import HOURS_JSON, IS_PUBLIC
 from lipat.services.partners.ranking import SortKey, decode_cursor, select_page
 from lipat.services.partners.rows import Columns, fetch_rows
@@ -32,6 +32,7 @@ CHEAPEST_SERVICE = (
 SUMMARY_QUERY = (
     select(Partner.id, Partner.name, Partner.photo_url, Partner.rating_sum, Partner.rating_count)
     .add_columns(Partner.lat, Partner.lng, Partner.is_open, HOURS_JSON, CHEAPEST_SERVICE)
+    .add_columns(VERSION_QUERY.correlate(None).scalar_subquery().label("index_version"))
     .join(CHEAPEST_SERVICE, true())
     .where(Partner.id == any_(bindparam("shop_ids")), IS_PUBLIC)
 )
@@ -46,11 +47,21 @@ class ListedShop(NamedTuple):
 
 
 async def list_partners(uow: UnitOfWork, request: PartnerListRequest) -> Page[PartnerSummary]:
-    nearby = await find_nearby_shops(uow, Point(request.lat, request.lng))
-    shops, next_cursor = select_page(await _fetch_next_shops(uow, nearby, request), request)
+    shops, next_cursor = select_page(await _fetch_current_shops(uow, request), request)
     minute = uow.local_now.replace(second=0, microsecond=0)
     items = [_describe_shop(shop, minute) for shop in shops]
     return Page[PartnerSummary].model_validate({"items": items, "next_cursor": next_cursor})
+
+
+async def _fetch_current_shops(uow: UnitOfWork, request: PartnerListRequest) -> list[ListedShop]:
+    """Use the position index as it is, and check its version from the rows, which saves most requests a query."""
+    origin = Point(request.lat, request.lng)
+    index = get_position_index(uow.region)
+    used_version = index.version
+    shops = await _fetch_next_shops(uow, index.find_nearby_shops(origin), request)
+    if shops and shops[0].columns["index_version"] == used_version:
+        return shops
+    return await _fetch_next_shops(uow, await find_nearby_shops(uow, origin), request)
 
 
 async def _fetch_next_shops(uow: UnitOfWork, nearby: NearbyShops, request: PartnerListRequest) -> list[ListedShop]:

@@ -7,6 +7,7 @@ from array import array
 from bisect import bisect_left, bisect_right
 from collections.abc import Iterator, Sequence
 from functools import lru_cache
+from operator import itemgetter
 from typing import NamedTuple
 from uuid import UUID
 
@@ -71,18 +72,18 @@ class PositionIndex:
 
     def _measure_distances(self, origin: Point) -> NearbyShops:
         distances = measure_shop_distances(self._region, origin, list(self._positions.values()))
-        distance_by_id = {
-            shop_id: distance
+        shops = [
+            (shop_id, distance)
             for shop_id, distance in zip(self._positions, distances, strict=True)
             if distance is not None
-        }
-        ids = sorted(distance_by_id, key=distance_by_id.__getitem__)
-        return NearbyShops(tuple(ids), array("H", sorted(distance_by_id.values())))
+        ]
+        shops.sort(key=itemgetter(1))
+        return NearbyShops([shop_id for shop_id, _ in shops], array("H", [distance for _, distance in shops]))
 
 
 async def find_nearby_shops(uow: UnitOfWork, origin: Point) -> NearbyShops:
     """Return every shop with a pin in range of `origin`, whether or not customers may see it."""
-    index = _get_position_index(uow.region)
+    index = get_position_index(uow.region)
     version = (await uow.execute_statement(VERSION_QUERY)).scalar()
     if version != index.version:
         rows = await uow.execute_statement(POSITION_QUERY)
@@ -92,7 +93,7 @@ async def find_nearby_shops(uow: UnitOfWork, origin: Point) -> NearbyShops:
 
 def measure_shop_distance(uow: UnitOfWork, origin: Point, shop: Partner) -> int | None:
     """Return the road distance in tenths of a kilometer, or None if `shop` is out of range or has no pin."""
-    return _get_position_index(uow.region).measure_distance(origin, shop.id, shop.point) if shop.point else None
+    return get_position_index(uow.region).measure_distance(origin, shop.id, shop.point) if shop.point else None
 
 
 async def move_shop(uow: UnitOfWork, shop: Partner, point: Point) -> None:
@@ -103,5 +104,5 @@ async def move_shop(uow: UnitOfWork, shop: Partner, point: Point) -> None:
 
 
 @lru_cache(maxsize=1)
-def _get_position_index(region: Region) -> PositionIndex:
+def get_position_index(region: Region) -> PositionIndex:
     return PositionIndex(region)
