@@ -68,6 +68,13 @@ test('warns before a weight that needs approval is confirmed', async () => {
   expect(await screen.findByText(/far from the estimate of 4 kg, so Rina has to approve/)).toBeOnTheScreen();
 });
 
+test('repeats the total beside the approval warning', async () => {
+  fakeApi.setHandler('previewPrice', () => ({ ...buildPrice({ total: 299_000 }), requiresApproval: true }));
+  await renderWeighing();
+  await fillField('Weight in kg', '42');
+  expect(await screen.findAllByText('Rp299,000')).toHaveLength(2);
+});
+
 test('requires the weight and the photo', async () => {
   await renderWeighing();
   await pressButton('Confirm weight');

@@ -1,26 +1,35 @@
 import { useTranslation } from 'react-i18next';
 
-import { Footnote } from '../../../components';
+import { Column, Footnote, KeyValueRow } from '../../../components';
 import { useOrderText } from '../../../components/orders/useOrderText';
+import { opacities } from '../../../constants/theme';
+import { useFormat } from '../../../hooks/useFormat';
 import type { OrderSummary } from '../../../services/api/generated';
 import { getFirstName } from '../../../utils/getFirstName';
 import type { PricePreview } from './useWeighingForm';
 
-/** Renders nothing unless `preview` has a valid price that the customer must approve. */
+/**
+ * Renders nothing unless `preview` has a valid price that the customer must approve.
+ * Includes the total, because the taller footer covers the last row of `PricePreviewCard`.
+ */
 export function ApprovalWarning({ order, preview }: { order: OrderSummary; preview: PricePreview }) {
   const { t } = useTranslation();
   const { formatEstimate } = useOrderText();
-  const { query, measurement } = preview;
+  const { formatRupiah } = useFormat();
+  const { query, measurement, isOutdated } = preview;
   if (!measurement || query.error || !query.data?.requiresApproval) return null;
 
   return (
-    <Footnote
-      icon="warning"
-      color="warning"
-      message={t('courier.weigh.needsApproval', {
-        estimate: formatEstimate(order),
-        customer: getFirstName(order.customer.name),
-      })}
-    />
+    <Column gap="xs" style={isOutdated && { opacity: opacities.disabled }}>
+      <KeyValueRow isTotal label={t('common.total')} value={formatRupiah(query.data.total)} />
+      <Footnote
+        icon="warning"
+        color="warning"
+        message={t('courier.weigh.needsApproval', {
+          estimate: formatEstimate(order),
+          customer: getFirstName(order.customer.name),
+        })}
+      />
+    </Column>
   );
 }
