@@ -29,7 +29,7 @@ export function KeyValueRow({ label, value, hint, valueColor, isTotal = false }:
         {label}
       </Text>
       {typeof value === 'string' || typeof value === 'number' ? (
-        <Text variant={isTotal ? 'heading' : 'bodyStrong'} color={valueColor}>
+        <Text variant={isTotal ? 'heading' : 'bodyStrong'} color={valueColor} align="right">
           {value}
         </Text>
       ) : (

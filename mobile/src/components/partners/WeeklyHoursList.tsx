@@ -12,7 +12,9 @@ export function WeeklyHoursList({ hours }: { hours: DailyHours[] }) {
         return (
           <Row key={weekday} justify="space-between" isWrapping accessible>
             <Text {...textProps}>{name}</Text>
-            <Text {...textProps}>{hoursText}</Text>
+            <Text {...textProps} align="right" style={{ flexGrow: 1 }}>
+              {hoursText}
+            </Text>
           </Row>
         );
       })}

@@ -5,6 +5,7 @@ import { FieldError } from '../inputs/FieldError';
 import { RadioRow } from '../inputs/RadioRow';
 import { TextField } from '../inputs/TextField';
 import { Column } from '../primitives/Flex';
+import { useIsLargeText } from '../primitives/FontScaleLimit';
 import { ConfirmSheet, type ConfirmSheetProps } from './ConfirmSheet';
 
 const MAX_REASON_LENGTH = 500;
@@ -18,6 +19,7 @@ type ReasonSheetProps = Omit<ConfirmSheetProps, 'onConfirm'> & {
 
 function ReasonForm({ reasons = [], fieldLabel, onConfirm, children, ...sheetProps }: ReasonSheetProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [selectedOption, setSelectedOption] = useState('');
   const [customReason, setCustomReason] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -46,7 +48,7 @@ function ReasonForm({ reasons = [], fieldLabel, onConfirm, children, ...sheetPro
     >
       {children}
       {reasons.length > 0 && (
-        <Column role="radiogroup">
+        <Column role="radiogroup" gap={isLargeText ? 'lg' : 'none'}>
           {[...reasons, customOption].map((option) => (
             <RadioRow
               key={option}

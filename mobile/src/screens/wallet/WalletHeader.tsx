@@ -14,7 +14,7 @@ export function WalletHeader({ wallet }: { wallet: WalletResponse | undefined })
   return (
     <TabHeader title={t('wallet.title')} trailing={<NotificationBell />}>
       <Row justify="space-between" isWrapping>
-        <Column>
+        <Column style={{ maxWidth: '100%' }}>
           <Text color="onPrimaryMuted">{t('wallet.balance')}</Text>
           {wallet ? (
             <>
