@@ -45,9 +45,19 @@ export function CameraPermissionGate({ onOpenGallery, children }: CameraPermissi
       />
       <Button icon="images-outline" label={t('photos.gallery')} onPress={onOpenGallery} />
       {permission.canAskAgain ? (
-        <Button variant="outline" label={t('photos.permission.allow')} onPress={requestPermission} />
+        <Button
+          variant="outline"
+          icon="camera-outline"
+          label={t('photos.permission.allow')}
+          onPress={requestPermission}
+        />
       ) : (
-        <Button variant="outline" label={t('photos.permission.openSettings')} onPress={openSettings} />
+        <Button
+          variant="outline"
+          icon="settings-outline"
+          label={t('photos.permission.openSettings')}
+          onPress={openSettings}
+        />
       )}
     </>
   );
