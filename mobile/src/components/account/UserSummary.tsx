@@ -1,9 +1,27 @@
 import { useTranslation } from 'react-i18next';
 
+import { radii } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import type { UserResponse } from '../../services/api/generated';
+import { Skeleton } from '../data/Skeleton';
 import { Avatar } from '../display/Avatar';
 import { ListRow } from '../display/ListRow';
+import { Column, Row } from '../primitives/Flex';
+
+const AVATAR_SIZE = 60;
+
+/** Reserves the height of `UserSummary` in the header while the user loads. */
+export function UserSummarySkeleton() {
+  return (
+    <Row gap="md">
+      <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} radius={radii.full} color="onPrimaryFill" />
+      <Column flex={1} gap="sm">
+        <Skeleton width="45%" height={18} color="onPrimaryFill" />
+        <Skeleton width="65%" height={12} color="onPrimaryFill" />
+      </Column>
+    </Row>
+  );
+}
 
 /** The user's photo, name and role, for a slate header. */
 export function UserSummary({ user }: { user: UserResponse }) {
@@ -11,7 +29,7 @@ export function UserSummary({ user }: { user: UserResponse }) {
   const { formatDate } = useFormat();
   return (
     <ListRow
-      leading={<Avatar name={user.name} photoUrl={user.photoUrl} size={60} />}
+      leading={<Avatar name={user.name} photoUrl={user.photoUrl} size={AVATAR_SIZE} />}
       title={user.name}
       titleVariant="heading"
       titleLines={2}

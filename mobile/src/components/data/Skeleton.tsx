@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
-import { radii, sizes, spacing } from '../../constants/theme';
+import { radii, sizes, spacing, type ColorName } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { Card } from '../display/Card';
 import { Column, Row } from '../primitives/Flex';
@@ -11,7 +11,7 @@ import { Column, Row } from '../primitives/Flex';
 const PULSE_DURATION_MS = 800;
 const PULSE_MIN_OPACITY = 0.65;
 
-type SkeletonProps = { height: number; width?: DimensionValue; radius?: number };
+type SkeletonProps = { height: number; width?: DimensionValue; radius?: number; color?: ColorName };
 
 /** Pulses its children with one animation and exposes them as one loading indicator. */
 export function SkeletonGroup({ style, children }: { style?: StyleProp<ViewStyle>; children: ReactNode }) {
@@ -35,9 +35,9 @@ export function SkeletonGroup({ style, children }: { style?: StyleProp<ViewStyle
   );
 }
 
-export function Skeleton({ height, width = '100%', radius = radii.small }: SkeletonProps) {
+export function Skeleton({ height, width = '100%', radius = radii.small, color = 'skeleton' }: SkeletonProps) {
   const { colors } = useTheme();
-  return <View style={{ height, width, borderRadius: radius, backgroundColor: colors.skeleton }} />;
+  return <View style={{ height, width, borderRadius: radius, backgroundColor: colors[color] }} />;
 }
 
 export function SkeletonRow() {

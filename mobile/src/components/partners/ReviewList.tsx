@@ -10,6 +10,7 @@ import { EmptyState } from '../feedback/EmptyState';
 import { Column, Row } from '../primitives/Flex';
 import { Text } from '../primitives/Text';
 import { ReviewRow } from './ReviewRow';
+import { ReviewRowsSkeleton } from './ReviewsSkeleton';
 
 type ReviewListProps = { partner: PartnerIdentity; emptyMessage: string };
 
@@ -32,6 +33,7 @@ export function ReviewList({ partner: { id, ratingAvg, ratingCount }, emptyMessa
       variant="rows"
       query={usePartnerReviews(id)}
       header={ratingCount > 0 && summary}
+      skeleton={<ReviewRowsSkeleton />}
       empty={<EmptyState illustration="reviews" title={t('partner.reviews.emptyTitle')} message={emptyMessage} />}
       renderItem={(review) => <ReviewRow review={review} />}
     />

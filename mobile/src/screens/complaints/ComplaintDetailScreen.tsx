@@ -19,7 +19,7 @@ import { useComplaint } from '../../queries/complaints';
 import type { ComplaintResponse } from '../../services/api/generated';
 import { ComplaintOutcome } from './ComplaintOutcome';
 import { ComplaintProgress } from './ComplaintProgress';
-import { ComplaintSkeleton } from './ComplaintSkeleton';
+import { ComplaintProgressSkeleton, ComplaintSkeleton } from './ComplaintSkeleton';
 
 function StepTimes({ complaint: { createdAt, reviewStartedAt, decidedAt } }: { complaint: ComplaintResponse }) {
   const { t } = useTranslation();
@@ -40,7 +40,7 @@ export function ComplaintDetailScreen({ navigation, route }: ScreenProps<'Compla
   const query = useComplaint(route.params.complaintId);
   const header = (
     <StackHeader title={t(`complaints.kinds.${query.data?.kind ?? 'complaint'}`)} subtitle={query.data?.orderCode}>
-      {query.data && <ComplaintProgress complaint={query.data} />}
+      {query.data ? <ComplaintProgress complaint={query.data} /> : query.isLoading && <ComplaintProgressSkeleton />}
     </StackHeader>
   );
   return (

@@ -1,4 +1,24 @@
-import { Card, Row, Skeleton, SkeletonList } from '../../components';
+import { Card, Column, Row, Skeleton, SkeletonList } from '../../components';
+
+/** Reserves the height of `ComplaintProgress` in the header while the complaint loads. */
+export function ComplaintProgressSkeleton() {
+  return (
+    <Column gap="lg">
+      <Column gap="sm">
+        <Skeleton width="40%" height={30} color="onPrimaryFill" />
+        <Skeleton width="60%" height={16} color="onPrimaryFill" />
+      </Column>
+      <Row gap="xs">
+        {[0, 1, 2].map((index) => (
+          <Column key={index} flex={1} gap="md" align="center">
+            <Skeleton height={5} color="onPrimaryFill" />
+            <Skeleton width="40%" height={13} color="onPrimaryFill" />
+          </Column>
+        ))}
+      </Row>
+    </Column>
+  );
+}
 
 /** The submission, the step times and the links of a complaint. */
 export function ComplaintSkeleton() {

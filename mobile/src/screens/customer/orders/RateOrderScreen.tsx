@@ -8,7 +8,6 @@ import {
   QueryView,
   Screen,
   ScrollBody,
-  SkeletonCard,
   StackHeader,
   Stars,
   SuccessIllustration,
@@ -19,6 +18,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { useOrder } from '../../../queries/orders';
 import type { OrderSummary } from '../../../services/api/generated';
 import { RatingForm } from './RatingForm';
+import { RatingSkeleton } from './RatingSkeleton';
 
 function RatingConfirmation({ stars, onClose }: { stars: number; onClose: () => void }) {
   const { t } = useTranslation();
@@ -65,7 +65,7 @@ export function RateOrderScreen({ navigation, route }: ScreenProps<'RateOrder'>)
   const query = useOrder(route.params.orderId);
   return (
     <Screen header={<StackHeader title={t('orders.rate.title')} subtitle={query.data?.code} />}>
-      <QueryView query={query} skeleton={<SkeletonCard lineCount={3} hasButton />}>
+      <QueryView query={query} skeleton={<RatingSkeleton />}>
         {(order) => <RatingContent order={order} onClose={navigation.goBack} />}
       </QueryView>
     </Screen>

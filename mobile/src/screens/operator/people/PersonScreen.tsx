@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { DetailSkeleton, QueryView, Screen, ScrollBody, StackHeader } from '../../../components';
-import { UserSummary } from '../../../components/account/UserSummary';
+import { UserSummary, UserSummarySkeleton } from '../../../components/account/UserSummary';
 import type { ScreenProps } from '../../../navigation/types';
 import { usePerson } from '../../../queries/people';
 import { ApplicationActions } from './ApplicationActions';
@@ -16,7 +16,7 @@ export function PersonScreen({ route }: ScreenProps<'Person'>) {
   const user = personQuery.data?.user;
   const header = (
     <StackHeader title={t('account.people.detailTitle')} trailing={user && <StatusBadge status={user.status} />}>
-      {user && <UserSummary user={user} />}
+      {user ? <UserSummary user={user} /> : personQuery.isLoading && <UserSummarySkeleton />}
     </StackHeader>
   );
   return (

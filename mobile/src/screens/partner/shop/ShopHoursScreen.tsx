@@ -17,6 +17,7 @@ import { useWeeklyHours } from '../../../components/partners/useWeeklyHours';
 import { useShop, useUpdateShop } from '../../../queries/shop';
 import type { DailyHours } from '../../../services/api/generated';
 import { DayHoursCard, type TimeRange } from './DayHoursCard';
+import { HoursSkeleton } from './HoursSkeleton';
 import { useEditorExit } from './useEditorExit';
 
 function HoursForm({ savedHours }: { savedHours: DailyHours[] }) {
@@ -66,7 +67,9 @@ export function ShopHoursScreen() {
   const { t } = useTranslation();
   return (
     <Screen header={<StackHeader title={t('partner.hours.title')} />}>
-      <QueryView query={useShop()}>{(shop) => <HoursForm savedHours={shop.hours} />}</QueryView>
+      <QueryView query={useShop()} skeleton={<HoursSkeleton />}>
+        {(shop) => <HoursForm savedHours={shop.hours} />}
+      </QueryView>
     </Screen>
   );
 }
