@@ -60,6 +60,11 @@ test('a tap on the map moves the pin to that street', async ({ signUp, openApp }
 
   const map = page.getByTitle('Map with a movable pin');
   const { width, height } = (await map.boundingBox())!;
+  // Chromium routes input to a frame only some time after the loading overlay above it is removed.
+  await expect(async () => {
+    await map.hover();
+    expect(await map.contentFrame().locator('body:hover').count()).toBe(1);
+  }).toPass();
   // 100 pixels are 240 m at the initial zoom.
   await map.click({ position: { x: width / 2 - 100, y: height / 2 } });
   await expect(page.getByText(/^Jalan Ir\. H\. D?juanda$/i)).toBeVisible();

@@ -13,8 +13,13 @@ export type AppOptions = BrowserContextOptions & {
 
 type AppConnection = { apiPort: number; token: string | undefined; onConsoleProblem: (text: string) => void };
 
-// Chromium itself logs these for 4xx responses and lost connections, which tests provoke deliberately.
-const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+const IGNORED_LOG_PREFIXES = [
+  // Chromium itself logs these for 4xx responses and lost connections, which tests provoke deliberately.
+  'Failed to load resource',
+  'WebSocket connection to',
+  // sonner-native moves a toast with an easing that Reanimated implements on phones only.
+  '[Reanimated] Selected easing is not currently supported on web',
+];
 
 function storeInitialToken(token: string): void {
   // The script also runs in sandboxed frames and after a reload, where it must not undo a sign-out.
@@ -40,8 +45,8 @@ export async function openAppPage(
   const page = await context.newPage();
   page.on('pageerror', (error) => onConsoleProblem(error.stack ?? error.message));
   page.on('console', (message) => {
-    const isProblem = ['error', 'warning'].includes(message.type()) && !NETWORK_LOG_PATTERN.test(message.text());
-    if (isProblem) onConsoleProblem(message.text());
+    const isIgnored = IGNORED_LOG_PREFIXES.some((prefix) => message.text().startsWith(prefix));
+    if (['error', 'warning'].includes(message.type()) && !isIgnored) onConsoleProblem(message.text());
   });
 
   const url = new URL(path, PREVIEW_URL);
