@@ -3,13 +3,18 @@ import { execSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+const SERVER_EXPORT_PATHS = [
+  'backend/openapi.json',
+  'mobile/src/constants/limits.generated.json',
+  'mobile/test/transitions.generated.json',
+];
 const CLIENT_DIRECTORY = 'mobile/src/services/api/generated';
 
 function readGeneratedFiles() {
   const clientPaths = readdirSync(CLIENT_DIRECTORY, { recursive: true })
     .filter((name) => name.endsWith('.ts'))
     .map((name) => path.join(CLIENT_DIRECTORY, name));
-  const filePaths = ['backend/openapi.json', 'mobile/test/transitions.generated.json', ...clientPaths];
+  const filePaths = [...SERVER_EXPORT_PATHS, ...clientPaths];
   return new Map(filePaths.map((filePath) => [filePath, readFileSync(filePath, 'utf8')]));
 }
 

@@ -7,6 +7,9 @@ from typing import Annotated
 from pydantic import AfterValidator, AwareDatetime, Field, StringConstraints
 
 MAX_AMOUNT = 1_000_000_000
+MAX_SHORT_TEXT_LENGTH = 100
+MAX_MEDIUM_TEXT_LENGTH = 500
+MAX_LONG_TEXT_LENGTH = 2000
 
 # PostgreSQL cannot store NUL, and no other control character except tab and line breaks is text.
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f]")
@@ -41,9 +44,9 @@ Printable = AfterValidator(reject_control_characters)
 NotBlank = AfterValidator(reject_blank)
 BlankAsNone = AfterValidator(convert_blank_to_none)
 
-ShortText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=100), Printable]
-MediumText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=500), Printable]
-LongText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=2000), Printable]
+ShortText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=MAX_SHORT_TEXT_LENGTH), Printable]
+MediumText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=MAX_MEDIUM_TEXT_LENGTH), Printable]
+LongText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=MAX_LONG_TEXT_LENGTH), Printable]
 
 Name = Annotated[ShortText, NotBlank]
 Note = Annotated[MediumText, NotBlank]

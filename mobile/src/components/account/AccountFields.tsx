@@ -1,11 +1,11 @@
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import limits from '../../constants/limits.generated.json';
 import { FormTextField } from '../inputs/FormFields';
 import type { TextFieldProps } from '../inputs/TextField';
 
 // Checked here too, so that a short password is refused before a code is mailed.
-const MIN_PASSWORD_LENGTH = 8;
 
 type AccountFieldProps<Values extends FieldValues> = Partial<
   Pick<TextFieldProps, 'label' | 'labelAction' | 'hint' | 'autoFocus' | 'returnKeyType' | 'onSubmitEditing'>
@@ -66,9 +66,9 @@ export function NewPasswordField<Values extends FieldValues>({
   ...props
 }: AccountFieldProps<Values> & { isOptional?: boolean }) {
   const { t } = useTranslation();
-  const lengthRule = t('auth.passwordRule', { length: MIN_PASSWORD_LENGTH });
+  const lengthRule = t('auth.passwordRule', { length: limits.minPasswordLength });
   const validateLength = (password: string) =>
-    password.length >= MIN_PASSWORD_LENGTH || (isOptional && password === '') || lengthRule;
+    password.length >= limits.minPasswordLength || (isOptional && password === '') || lengthRule;
   return (
     <FormTextField
       label={t('auth.newPassword')}

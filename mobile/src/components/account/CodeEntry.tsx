@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import limits from '../../constants/limits.generated.json';
 import { useResendCode, type SentCode } from '../../queries/auth';
 import { isEmail } from '../../utils/isEmail';
 import { Button } from '../buttons/Button';
@@ -12,8 +13,6 @@ import { Sheet } from '../sheets/Sheet';
 import { CodeField } from './CodeField';
 import { FormIntroduction } from './FormIntroduction';
 import { SupportContacts } from './SupportContacts';
-
-const CODE_LENGTH = 6;
 
 type CodeEntryProps<Values extends FieldValues> = {
   control: Control<Values>;
@@ -34,12 +33,12 @@ export function CodeEntry<Values extends FieldValues>({ control, name, sentCode,
   } = useController({
     control,
     name,
-    rules: { validate: (code: string) => code.length === CODE_LENGTH || t('auth.code.incomplete') },
+    rules: { validate: (code: string) => code.length === limits.oneTimeCodeLength || t('auth.code.incomplete') },
   });
 
   function handleChange(code: string): void {
     onChange(code);
-    if (code.length === CODE_LENGTH) onComplete();
+    if (code.length === limits.oneTimeCodeLength) onComplete();
   }
 
   function handleResent(): void {
@@ -58,7 +57,7 @@ export function CodeEntry<Values extends FieldValues>({ control, name, sentCode,
         <CodeField
           ref={ref}
           label={t('auth.code.label')}
-          digitCount={CODE_LENGTH}
+          digitCount={limits.oneTimeCodeLength}
           value={value}
           onChange={handleChange}
           error={fieldState.error?.message}

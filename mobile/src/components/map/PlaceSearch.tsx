@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 
+import limits from '../../constants/limits.generated.json';
 import { spacing } from '../../constants/theme';
 import { useCurrentLocation } from '../../hooks/useCurrentLocation';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -16,8 +17,6 @@ import { ScrollBody } from '../layout/ScrollBody';
 import { appendHouseNumber } from './appendHouseNumber';
 import { LocationFailureNotice } from './LocationFailureNotice';
 import { PlaceResults } from './PlaceResults';
-
-const MAX_QUERY_LENGTH = 200;
 
 type PlaceSearchProps = {
   onSelect: (place: SelectedPlace) => void;
@@ -45,7 +44,7 @@ export function PlaceSearch({ onSelect, near }: PlaceSearchProps) {
           label={t('address.search.field')}
           value={text}
           onChangeText={setText}
-          maxLength={MAX_QUERY_LENGTH}
+          maxLength={limits.maxPlaceQueryLength}
           autoComplete="street-address"
           autoFocus
         />

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import limits from '../../constants/limits.generated.json';
 import { FieldError } from '../inputs/FieldError';
 import { RadioRow } from '../inputs/RadioRow';
 import { TextField } from '../inputs/TextField';
 import { Column } from '../primitives/Flex';
 import { useIsLargeText } from '../primitives/FontScaleLimit';
 import { ConfirmSheet, type ConfirmSheetProps } from './ConfirmSheet';
-
-const MAX_REASON_LENGTH = 500;
 
 type ReasonSheetProps = Omit<ConfirmSheetProps, 'onConfirm'> & {
   /** Preset reasons. When empty, the sheet shows only the text field. */
@@ -66,7 +65,7 @@ function ReasonForm({ reasons = [], fieldLabel, onConfirm, children, ...sheetPro
           value={customReason}
           onChangeText={setCustomReason}
           error={hasError ? t('common.reason.textRequired') : undefined}
-          maxLength={MAX_REASON_LENGTH}
+          maxLength={limits.maxMediumTextLength}
           autoFocus={reasons.length > 0}
           multiline
         />

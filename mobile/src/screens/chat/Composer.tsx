@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Footnote, IconButton, Row, Text } from '../../components';
 import { PhotoSourceSheet } from '../../components/photos/PhotoSourceSheet';
+import limits from '../../constants/limits.generated.json';
 import { radii } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useCurrentUser } from '../../queries/session';
@@ -15,7 +16,6 @@ import { MessageInput } from './MessageInput';
 import { QuickReplies } from './QuickReplies';
 
 // The server enforces this limit; the check here keeps an overlong draft editable.
-const MAX_BODY_LENGTH = 2_000;
 
 type ComposerProps = { orderId: string; recipientId: string; thread: ChatThreadResponse | undefined };
 
@@ -40,7 +40,7 @@ export function Composer({ orderId, recipientId, thread }: ComposerProps) {
   const [isPhotoSheetVisible, setIsPhotoSheetVisible] = useState(false);
   const body = draft.body.trim();
   const isEmpty = !body && !draft.localImageUri;
-  const isTooLong = body.length > MAX_BODY_LENGTH;
+  const isTooLong = body.length > limits.maxLongTextLength;
 
   function sendDraft(): void {
     enqueueMessage(orderId, recipientId, { ...draft, body });
@@ -70,7 +70,7 @@ export function Composer({ orderId, recipientId, thread }: ComposerProps) {
           color="danger"
           message={t('chat.composer.tooLong', {
             length: formatInteger(body.length),
-            maxLength: formatInteger(MAX_BODY_LENGTH),
+            maxLength: formatInteger(limits.maxLongTextLength),
           })}
         />
       )}

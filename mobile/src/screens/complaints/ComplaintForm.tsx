@@ -16,6 +16,7 @@ import {
 import { ComplaintLinks } from '../../components/complaints/ComplaintLinks';
 import { DiscardSheet } from '../../components/forms/DiscardSheet';
 import { PhotoListField } from '../../components/photos/PhotoListField';
+import limits from '../../constants/limits.generated.json';
 import { useComplaints } from '../../queries/complaints';
 import { getPageItems } from '../../queries/cursorQuery';
 import type { OrderSummary } from '../../services/api/generated';
@@ -29,7 +30,6 @@ const CATEGORIES = [
   { value: 'price', icon: 'pricetag-outline' },
   { value: 'other', icon: 'ellipsis-horizontal' },
 ] as const;
-const MAX_PHOTO_COUNT = 5;
 
 export function ComplaintForm({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();
@@ -82,7 +82,7 @@ export function ComplaintForm({ order }: { order: OrderSummary }) {
             value={photoUrls.field.value}
             onChange={photoUrls.field.onChange}
             onPendingChange={form.setIsUploading}
-            maxCount={MAX_PHOTO_COUNT}
+            maxCount={limits.maxComplaintPhotoCount}
             error={photoUrls.fieldState.error?.message}
           />
         </Card>

@@ -1,10 +1,12 @@
 import re
 import secrets
+import string
 
 # Without 0, 1 and L, which are misread on a handwritten bag label, and without vowels, which would spell words.
 ORDER_CODE_ALPHABET = "23456789BCDFGHJKMNPQRSTVWXYZ"
 ORDER_CODE_PREFIX = "LP-"
 MIN_ORDER_CODE_LENGTH = 4
+DELIVERY_CODE_LENGTH = 4
 MAX_DELIVERY_CODE_ATTEMPTS = 5
 
 
@@ -21,4 +23,4 @@ def normalize_order_code(text: str) -> str:
 
 
 def generate_delivery_code() -> str:
-    return f"{secrets.randbelow(10_000):04d}"
+    return "".join(secrets.choice(string.digits) for _ in range(DELIVERY_CODE_LENGTH))

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Column, Footer, Footnote, ScrollBody, Text, triggerHaptic } from '../../../components';
 import { CodeField } from '../../../components/account/CodeField';
+import limits from '../../../constants/limits.generated.json';
 import { useDeliverToCustomer } from '../../../queries/jobs';
 import { showFormErrors } from '../../../services/api/errors';
 import { getFirstName } from '../../../utils/getFirstName';
 import type { JobFormProps } from '../shared/JobFormScreen';
-
-const CODE_LENGTH = 4;
 
 export function CodeProofForm({ order, onSuccess, children }: PropsWithChildren<JobFormProps>) {
   const { t } = useTranslation();
@@ -21,7 +20,7 @@ export function CodeProofForm({ order, onSuccess, children }: PropsWithChildren<
   } = useController({
     control: form.control,
     name: 'deliveryCode',
-    rules: { validate: (code) => code.length === CODE_LENGTH || t('courier.deliver.codeIncomplete') },
+    rules: { validate: (code) => code.length === limits.deliveryCodeLength || t('courier.deliver.codeIncomplete') },
   });
 
   function handleChange(code: string): void {
@@ -50,7 +49,7 @@ export function CodeProofForm({ order, onSuccess, children }: PropsWithChildren<
           <CodeField
             ref={ref}
             label={t('courier.deliver.codeField')}
-            digitCount={CODE_LENGTH}
+            digitCount={limits.deliveryCodeLength}
             value={value}
             onChange={handleChange}
             error={error?.message}

@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, TextField, triggerHaptic } from '../../../components';
+import limits from '../../../constants/limits.generated.json';
 import { useCancelOrder } from '../../../queries/orderActions';
 import type { OrderSummary } from '../../../services/api/generated';
-
-const MAX_REASON_LENGTH = 500;
 
 type CancelOrderSheetProps = { order: OrderSummary; isVisible: boolean; onClose: () => void };
 
@@ -45,7 +44,7 @@ export function CancelOrderSheet({ order, isVisible, onClose }: CancelOrderSheet
         label={t('orders.cancel.reasonLabel')}
         value={reason}
         onChangeText={setReason}
-        maxLength={MAX_REASON_LENGTH}
+        maxLength={limits.maxMediumTextLength}
         returnKeyType="done"
       />
     </ConfirmSheet>

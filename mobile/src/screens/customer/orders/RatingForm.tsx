@@ -17,13 +17,13 @@ import {
 } from '../../../components';
 import { DiscardSheet } from '../../../components/forms/DiscardSheet';
 import { useOrderText } from '../../../components/orders/useOrderText';
+import limits from '../../../constants/limits.generated.json';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useReviewOrder } from '../../../queries/orderActions';
 import type { OrderSummary } from '../../../services/api/generated';
 import { joinDetails } from '../../../utils/joinDetails';
 import { useNavigationActions } from './useNavigationActions';
 
-const MAX_COMMENT_LENGTH = 2_000;
 const MAX_NEGATIVE_STARS = 2;
 /** Indexed by the star count minus 1. */
 const VERDICTS = ['poor', 'fair', 'okay', 'good', 'excellent'] as const;
@@ -75,7 +75,7 @@ export function RatingForm({ order }: { order: OrderSummary }) {
           hint={t('orders.rate.commentHint')}
           value={comment}
           onChangeText={setComment}
-          maxLength={MAX_COMMENT_LENGTH}
+          maxLength={limits.maxLongTextLength}
           multiline
         />
         {verdict && stars <= MAX_NEGATIVE_STARS && <Notice message={t('orders.rate.problemHint')} action={complain} />}
