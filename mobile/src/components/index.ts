@@ -1,6 +1,14 @@
 export { Button, type ButtonAction } from './buttons/Button';
 export { ButtonRow } from './buttons/ButtonRow';
 export { IconButton } from './buttons/IconButton';
+export { OnlineButtonRow } from './buttons/OnlineButtonRow';
+export {
+  ChipsSkeleton,
+  FieldSkeleton,
+  FooterSkeleton,
+  SectionLabelSkeleton,
+  TextSkeleton,
+} from './data/controlSkeletons';
 export { PagedList } from './data/PagedList';
 export { QueryView } from './data/QueryView';
 export {

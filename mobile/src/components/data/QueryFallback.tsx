@@ -8,10 +8,15 @@ export type QueryState = { error: unknown; isFetching: boolean; refetch: () => u
 
 type QueryFallbackProps = { query: QueryState; skeleton: ReactNode; isCompact?: boolean };
 
+/** Returns `false` once a `query` without data has failed or cannot run for lack of a connection. */
+export function useIsSkeletonVisible({ error, isFetching }: QueryState): boolean {
+  const hasFailed = Boolean(error) && !isFetching;
+  return useIsOnline() && !hasFailed;
+}
+
 /** Renders the loading, error or offline state of a `query` that has no data. */
 export function QueryFallback({ query, skeleton, isCompact }: QueryFallbackProps) {
-  const isOnline = useIsOnline();
-  const hasFailed = Boolean(query.error) && !query.isFetching;
-  if (isOnline && !hasFailed) return <SkeletonGroup>{skeleton}</SkeletonGroup>;
+  const isSkeletonVisible = useIsSkeletonVisible(query);
+  if (isSkeletonVisible) return <SkeletonGroup>{skeleton}</SkeletonGroup>;
   return <ErrorState error={query.error} onRetry={() => query.refetch()} isCompact={isCompact} />;
 }
