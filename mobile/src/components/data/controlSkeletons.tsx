@@ -1,59 +1,79 @@
 import type { DimensionValue } from 'react-native';
 
-import { radii, sizes, spacing, typography, type TextVariant } from '../../constants/theme';
+import { radii, sizes, typography, type ColorName, type TextVariant } from '../../constants/theme';
+import { SectionRow } from '../display/Section';
 import { Footer } from '../layout/Footer';
 import { Column, Row } from '../primitives/Flex';
-import { useFontScale } from '../primitives/FontScaleLimit';
 import { Skeleton } from './Skeleton';
 
-/** Takes the height of one line of `variant` text. */
-export function TextSkeleton({ width, variant = 'body' }: { width: DimensionValue; variant?: TextVariant }) {
-  const fontScale = useFontScale();
+type TextSkeletonProps = { variant?: TextVariant; width: DimensionValue; color?: ColorName };
+
+/** Occupies the height of one line of `variant` text. */
+export function TextSkeleton({ variant = 'body', width, color }: TextSkeletonProps) {
   const { fontSize, lineHeight } = typography[variant];
   return (
-    <Column justify="center" style={{ width, height: lineHeight * fontScale }}>
-      <Skeleton height={(fontSize - 2) * fontScale} />
+    <Column justify="center" style={{ width, height: lineHeight }}>
+      <Skeleton height={fontSize} color={color} />
     </Column>
   );
 }
 
-export function SectionLabelSkeleton({ width = '35%' }: { width?: DimensionValue }) {
+/** A title beside its badge, above a line of `subtitleVariant` text. */
+export function TitleSkeleton({ subtitleVariant }: { subtitleVariant: TextVariant }) {
   return (
-    <Column style={{ marginTop: spacing.xs, marginBottom: -spacing.xs }}>
-      <TextSkeleton variant="overline" width={width} />
+    <Column gap="xs">
+      <Row justify="space-between">
+        <TextSkeleton variant="title" width="55%" />
+        <Skeleton width={80} height={24} radius={radii.full} />
+      </Row>
+      <TextSkeleton variant={subtitleVariant} width="65%" />
     </Column>
   );
 }
 
-export function FieldSkeleton({ height = sizes.field, hasHint = false }: { height?: number; hasHint?: boolean }) {
+export function SectionLabelSkeleton() {
+  return (
+    <SectionRow>
+      <TextSkeleton variant="overline" width="28%" />
+    </SectionRow>
+  );
+}
+
+export function FieldSkeleton({ hasHint = false }: { hasHint?: boolean }) {
   return (
     <Column style={{ gap: 6 }}>
       <TextSkeleton width="35%" />
-      <Skeleton height={height} radius={radii.field} />
-      {hasHint && <TextSkeleton variant="caption" width="70%" />}
+      <Skeleton height={sizes.field} radius={radii.field} />
+      {hasHint && <TextSkeleton variant="caption" width="55%" />}
     </Column>
   );
 }
 
-export function ChipsSkeleton({ widths }: { widths: number[] }) {
+export function ChipRowSkeleton({ count = 3 }: { count?: number }) {
   return (
-    <Row isWrapping>
-      {widths.map((width, index) => (
-        <Skeleton key={index} width={width} height={sizes.touchTarget} radius={radii.full} />
+    <Row>
+      {Array.from({ length: count }, (_, index) => (
+        <Column key={index} flex={1}>
+          <Skeleton height={sizes.touchTarget} radius={radii.full} />
+        </Column>
       ))}
     </Row>
   );
 }
 
-export function FooterSkeleton({ buttonCount = 1 }: { buttonCount?: number }) {
+export function FooterSkeleton({ hasTotal = false }: { hasTotal?: boolean }) {
   return (
     <Footer>
-      <Row>
-        {Array.from({ length: buttonCount }, (_, index) => (
-          <Column key={index} flex={1}>
-            <Skeleton height={sizes.button} radius={radii.full} />
+      <Row testID="footer-skeleton">
+        {hasTotal && (
+          <Column flex={1}>
+            <TextSkeleton variant="caption" width="40%" />
+            <TextSkeleton variant="title" width="70%" />
           </Column>
-        ))}
+        )}
+        <Column flex={1}>
+          <Skeleton height={sizes.button} radius={radii.full} />
+        </Column>
       </Row>
     </Footer>
   );

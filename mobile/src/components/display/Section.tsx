@@ -8,7 +8,7 @@ import { Text } from '../primitives/Text';
 
 type SectionTitleProps = { title: string; action?: ButtonAction };
 
-function SectionRow({ action, children }: { action?: ButtonAction; children: ReactNode }) {
+export function SectionRow({ action, children }: { action?: ButtonAction; children: ReactNode }) {
   return (
     <Row justify="space-between" style={styles.row}>
       {children}

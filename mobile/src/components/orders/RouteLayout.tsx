@@ -1,16 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, spacing } from '../../constants/theme';
+import { radii } from '../../constants/theme';
 import { createStyles, useTheme } from '../../hooks/useTheme';
 import type { OrderSummary } from '../../services/api/generated';
 import type { Point } from '../../utils/point';
-import { IconButton } from '../buttons/IconButton';
+import { FooterSkeleton, TitleSkeleton } from '../data/controlSkeletons';
+import { SkeletonGroup } from '../data/Skeleton';
 import { Badge } from '../display/Badge';
 import { OfflineBanner } from '../feedback/OfflineBanner';
+import { FloatingBackButton } from '../layout/FloatingBackButton';
 import { Screen } from '../layout/Screen';
 import { ScrollBody } from '../layout/ScrollBody';
 import { RouteMap } from '../map/RouteMap';
@@ -34,55 +34,79 @@ type RouteLayoutProps = {
   children: ReactNode;
 };
 
-/** The detail layout during a courier leg: the route between the customer and the shop, above a sheet. */
-export function RouteLayout({ order, homePoint, title, message, onRefresh, footer, children }: RouteLayoutProps) {
-  const { t } = useTranslation();
+function RouteScreen({ map, footer, children }: { map?: ReactNode; footer: ReactNode; children: ReactNode }) {
   const { isDark } = useTheme();
   const styles = useStyles();
-  const navigation = useNavigation();
   const { top: topInset } = useSafeAreaInsets();
   const { height: windowHeight, fontScale } = useWindowDimensions();
   const mapHeight = (windowHeight * MAP_HEIGHT_RATIO) / Math.min(fontScale, MAX_MAP_REDUCTION);
-  const home = { kind: 'home', ...homePoint } as const;
-  const shop = { kind: 'shop', lat: order.partner.lat, lng: order.partner.lng } as const;
-  const [origin, destination] = order.leg === 'return' ? [shop, home] : [home, shop];
 
   return (
     <Screen statusBarStyle={isDark ? 'light' : 'dark'}>
-      <View style={{ height: topInset + mapHeight }}>
-        <RouteMap origin={origin} destination={destination} insets={{ top: topInset, bottom: radii.sheet }} />
+      <View style={[styles.map, { height: topInset + mapHeight }]}>
+        {map}
         <StatusBarScrim />
-        <View style={[styles.backButton, { top: topInset + spacing.md }]}>
-          <IconButton variant="floating" icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />
-        </View>
+        <FloatingBackButton />
       </View>
       <View style={styles.sheet}>
         <OfflineBanner />
-        <ScrollBody onRefresh={onRefresh}>
-          <Column gap="xs">
-            <Row gap="xs" isWrapping>
-              <Text
-                role="heading"
-                variant="title"
-                numberOfLines={2}
-                style={{ flexGrow: 1, flexBasis: MIN_TITLE_WIDTH * fontScale }}
-              >
-                {title}
-              </Text>
-              <Badge label={order.code} />
-            </Row>
-            <Text color="textMuted">{message}</Text>
-          </Column>
-          {children}
-        </ScrollBody>
+        {children}
       </View>
       {footer}
     </Screen>
   );
 }
 
+/** The loading state of `RouteLayout`. `children` are the skeletons of the sections below the title. */
+export function RouteLayoutSkeleton({ children }: { children: ReactNode }) {
+  return (
+    <RouteScreen footer={<FooterSkeleton />}>
+      <ScrollBody>
+        <SkeletonGroup>
+          <TitleSkeleton subtitleVariant="body" />
+          {children}
+        </SkeletonGroup>
+      </ScrollBody>
+    </RouteScreen>
+  );
+}
+
+/** The detail layout during a courier leg: the route between the customer and the shop, above a sheet. */
+export function RouteLayout({ order, homePoint, title, message, onRefresh, footer, children }: RouteLayoutProps) {
+  const { top: topInset } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const home = { kind: 'home', ...homePoint } as const;
+  const shop = { kind: 'shop', lat: order.partner.lat, lng: order.partner.lng } as const;
+  const [origin, destination] = order.leg === 'return' ? [shop, home] : [home, shop];
+
+  return (
+    <RouteScreen
+      map={<RouteMap origin={origin} destination={destination} insets={{ top: topInset, bottom: radii.sheet }} />}
+      footer={footer}
+    >
+      <ScrollBody onRefresh={onRefresh}>
+        <Column gap="xs">
+          <Row gap="xs" isWrapping>
+            <Text
+              role="heading"
+              variant="title"
+              numberOfLines={2}
+              style={{ flexGrow: 1, flexBasis: MIN_TITLE_WIDTH * fontScale }}
+            >
+              {title}
+            </Text>
+            <Badge label={order.code} />
+          </Row>
+          <Text color="textMuted">{message}</Text>
+        </Column>
+        {children}
+      </ScrollBody>
+    </RouteScreen>
+  );
+}
+
 const useStyles = createStyles(({ colors }) => ({
-  backButton: { position: 'absolute', left: spacing.gutter },
+  map: { backgroundColor: colors.surfaceMuted },
   sheet: {
     flex: 1,
     marginTop: -radii.sheet,
