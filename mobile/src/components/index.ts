@@ -6,6 +6,8 @@ export {
   ChipsSkeleton,
   FieldSkeleton,
   FooterSkeleton,
+  IconRowsSkeleton,
+  KeyValueRowsSkeleton,
   SectionLabelSkeleton,
   TextSkeleton,
 } from './data/controlSkeletons';
@@ -18,7 +20,7 @@ export {
   FormSkeleton,
   SummarySkeleton,
 } from './data/screenSkeletons';
-export { Skeleton, SkeletonCard, SkeletonGroup, SkeletonList, SkeletonRow } from './data/Skeleton';
+export { CircleSkeleton, Skeleton, SkeletonCard, SkeletonGroup, SkeletonList, SkeletonRow } from './data/Skeleton';
 export { AnimatedAmount } from './display/AnimatedAmount';
 export { Avatar } from './display/Avatar';
 export { Badge } from './display/Badge';

@@ -12,6 +12,7 @@ const PULSE_DURATION_MS = 800;
 const PULSE_MIN_OPACITY = 0.65;
 
 type SkeletonProps = { height: number; width?: DimensionValue; radius?: number; color?: ColorName };
+type SkeletonRowProps = { leading?: ReactNode; trailing?: ReactNode };
 
 /** Pulses its children with one animation and exposes them as one loading indicator. */
 export function SkeletonGroup({ style, children }: { style?: StyleProp<ViewStyle>; children: ReactNode }) {
@@ -40,15 +41,24 @@ export function Skeleton({ height, width = '100%', radius = radii.small, color =
   return <View style={{ height, width, borderRadius: radius, backgroundColor: colors[color] }} />;
 }
 
-export function SkeletonRow() {
+/** An avatar, an icon circle or an icon button. */
+export function CircleSkeleton() {
+  return <Skeleton width={sizes.touchTarget} height={sizes.touchTarget} radius={radii.full} />;
+}
+
+/** `leading` defaults to a service tile and `trailing` to a badge; `null` omits them. */
+export function SkeletonRow({
+  leading = <Skeleton width={sizes.touchTarget} height={sizes.touchTarget} radius={radii.field} />,
+  trailing = <Skeleton width={56} height={20} radius={radii.full} />,
+}: SkeletonRowProps) {
   return (
-    <Row gap="md">
-      <Skeleton width={sizes.touchTarget} height={sizes.touchTarget} radius={radii.field} />
+    <Row gap="md" style={{ minHeight: sizes.touchTarget }}>
+      {leading}
       <Column flex={1} gap="sm">
         <Skeleton width="70%" height={14} />
         <Skeleton width="45%" height={10} />
       </Column>
-      <Skeleton width={56} height={20} radius={radii.full} />
+      {trailing}
     </Row>
   );
 }

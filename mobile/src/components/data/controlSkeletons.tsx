@@ -1,10 +1,11 @@
 import type { DimensionValue } from 'react-native';
 
 import { radii, sizes, typography, type ColorName, type TextVariant } from '../../constants/theme';
+import { Card } from '../display/Card';
 import { SectionRow } from '../display/Section';
 import { Footer } from '../layout/Footer';
 import { Column, Row } from '../primitives/Flex';
-import { Skeleton } from './Skeleton';
+import { CircleSkeleton, Skeleton, SkeletonRow } from './Skeleton';
 
 type TextSkeletonProps = { variant?: TextVariant; width: DimensionValue; color?: ColorName };
 
@@ -58,6 +59,30 @@ export function ChipRowSkeleton({ count = 3 }: { count?: number }) {
         </Column>
       ))}
     </Row>
+  );
+}
+
+export function KeyValueRowsSkeleton({ count }: { count: number }) {
+  return (
+    <Column gap="sm">
+      {Array.from({ length: count }, (_, index) => (
+        <Row key={index} justify="space-between">
+          <TextSkeleton width={index % 2 === 0 ? '40%' : '30%'} />
+          <TextSkeleton width="25%" />
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+/** A card of list rows that each start with an avatar or an icon circle. */
+export function IconRowsSkeleton({ count }: { count: number }) {
+  return (
+    <Card isDivided>
+      {Array.from({ length: count }, (_, index) => (
+        <SkeletonRow key={index} leading={<CircleSkeleton />} trailing={null} />
+      ))}
+    </Card>
   );
 }
 
