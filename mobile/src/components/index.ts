@@ -3,6 +3,7 @@ export { ButtonRow } from './buttons/ButtonRow';
 export { IconButton } from './buttons/IconButton';
 export { OnlineButtonRow } from './buttons/OnlineButtonRow';
 export {
+  ChipRowSkeleton,
   ChipsSkeleton,
   FieldSkeleton,
   FooterSkeleton,
@@ -10,6 +11,7 @@ export {
   KeyValueRowsSkeleton,
   SectionLabelSkeleton,
   TextSkeleton,
+  TitleSkeleton,
 } from './data/controlSkeletons';
 export { PagedList } from './data/PagedList';
 export { QueryView } from './data/QueryView';

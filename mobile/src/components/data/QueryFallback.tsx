@@ -14,15 +14,9 @@ export function useIsSkeletonVisible({ error, isFetching }: QueryState): boolean
   return useIsOnline() && !hasFailed;
 }
 
-/** Returns whether a `query` that has no data is still expected to deliver it. */
-export function useIsAwaitingData(query: QueryState): boolean {
-  const hasFailed = Boolean(query.error) && !query.isFetching;
-  return useIsOnline() && !hasFailed;
-}
-
 /** Renders the loading, error or offline state of a `query` that has no data. */
 export function QueryFallback({ query, skeleton, isCompact }: QueryFallbackProps) {
-  const isAwaitingData = useIsAwaitingData(query);
-  if (isAwaitingData) return <SkeletonGroup>{skeleton}</SkeletonGroup>;
+  const isSkeletonVisible = useIsSkeletonVisible(query);
+  if (isSkeletonVisible) return <SkeletonGroup>{skeleton}</SkeletonGroup>;
   return <ErrorState error={query.error} onRetry={() => query.refetch()} isCompact={isCompact} />;
 }

@@ -5,16 +5,18 @@ import { Card } from '../display/Card';
 import { SectionRow } from '../display/Section';
 import { Footer } from '../layout/Footer';
 import { Column, Row } from '../primitives/Flex';
+import { useFontScale } from '../primitives/FontScaleLimit';
 import { CircleSkeleton, Skeleton, SkeletonRow } from './Skeleton';
 
 type TextSkeletonProps = { variant?: TextVariant; width: DimensionValue; color?: ColorName };
 
 /** Occupies the height of one line of `variant` text. */
 export function TextSkeleton({ variant = 'body', width, color }: TextSkeletonProps) {
+  const fontScale = useFontScale();
   const { fontSize, lineHeight } = typography[variant];
   return (
-    <Column justify="center" style={{ width, height: lineHeight }}>
-      <Skeleton height={fontSize} color={color} />
+    <Column justify="center" style={{ width, height: lineHeight * fontScale }}>
+      <Skeleton height={(fontSize - 2) * fontScale} color={color} />
     </Column>
   );
 }
@@ -32,24 +34,35 @@ export function TitleSkeleton({ subtitleVariant }: { subtitleVariant: TextVarian
   );
 }
 
-export function SectionLabelSkeleton() {
+export function SectionLabelSkeleton({ width = '35%' }: { width?: DimensionValue }) {
   return (
     <SectionRow>
-      <TextSkeleton variant="overline" width="28%" />
+      <TextSkeleton variant="overline" width={width} />
     </SectionRow>
   );
 }
 
-export function FieldSkeleton({ hasHint = false }: { hasHint?: boolean }) {
+export function FieldSkeleton({ height = sizes.field, hasHint = false }: { height?: number; hasHint?: boolean }) {
   return (
     <Column style={{ gap: 6 }}>
       <TextSkeleton width="35%" />
-      <Skeleton height={sizes.field} radius={radii.field} />
-      {hasHint && <TextSkeleton variant="caption" width="55%" />}
+      <Skeleton height={height} radius={radii.field} />
+      {hasHint && <TextSkeleton variant="caption" width="70%" />}
     </Column>
   );
 }
 
+export function ChipsSkeleton({ widths }: { widths: number[] }) {
+  return (
+    <Row isWrapping>
+      {widths.map((width, index) => (
+        <Skeleton key={index} width={width} height={sizes.touchTarget} radius={radii.full} />
+      ))}
+    </Row>
+  );
+}
+
+/** Chips of equal width that fill one row. */
 export function ChipRowSkeleton({ count = 3 }: { count?: number }) {
   return (
     <Row>
@@ -86,7 +99,7 @@ export function IconRowsSkeleton({ count }: { count: number }) {
   );
 }
 
-export function FooterSkeleton({ hasTotal = false }: { hasTotal?: boolean }) {
+export function FooterSkeleton({ buttonCount = 1, hasTotal = false }: { buttonCount?: number; hasTotal?: boolean }) {
   return (
     <Footer>
       <Row testID="footer-skeleton">
@@ -96,9 +109,11 @@ export function FooterSkeleton({ hasTotal = false }: { hasTotal?: boolean }) {
             <TextSkeleton variant="title" width="70%" />
           </Column>
         )}
-        <Column flex={1}>
-          <Skeleton height={sizes.button} radius={radii.full} />
-        </Column>
+        {Array.from({ length: buttonCount }, (_, index) => (
+          <Column key={index} flex={1}>
+            <Skeleton height={sizes.button} radius={radii.full} />
+          </Column>
+        ))}
       </Row>
     </Footer>
   );

@@ -1,6 +1,7 @@
-import { radii, sizes } from '../../constants/theme';
+import { radii } from '../../constants/theme';
 import { Card } from '../display/Card';
 import { Column, Row } from '../primitives/Flex';
+import { FieldSkeleton } from './controlSkeletons';
 import { Skeleton, SkeletonCard, SkeletonList } from './Skeleton';
 
 const BAR_HEIGHTS = [48, 64, 40, 76, 104, 88, 56];
@@ -22,12 +23,7 @@ export function DetailSkeleton() {
 }
 
 export function FormSkeleton() {
-  return [0, 1, 2].map((index) => (
-    <Column key={index} gap="sm">
-      <Skeleton width="35%" height={14} />
-      <Skeleton height={sizes.field} radius={radii.field} />
-    </Column>
-  ));
+  return [0, 1, 2].map((index) => <FieldSkeleton key={index} />);
 }
 
 export function ChartSkeleton() {
