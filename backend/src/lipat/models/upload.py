@@ -1,6 +1,7 @@
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from lipat.domain.photos import PhotoPurpose
@@ -9,8 +10,14 @@ from lipat.models.base import Entity
 
 class Upload(Entity):
     __tablename__ = "uploads"
+    __table_args__ = (
+        Index(None, "owner_id", "created_at"),
+        Index(None, "expires_at", postgresql_where=text("expires_at IS NOT NULL")),
+    )
 
-    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    expires_at: Mapped[datetime | None]
+    """When the expiry job deletes the upload unless it has an attachment. None once it is known to have one."""
 
     @property
     def url(self) -> str:
