@@ -8,10 +8,10 @@ export default defineConfig({
   testDir: '.',
   testIgnore: [],
   outputDir: `../../test-results/${FIRST_API_PORT}`,
-  globalSetup: ['../support/warmBundle.ts', './harness/startServer.ts'],
+  globalSetup: '../support/warmBundle.ts',
   timeout: 300_000,
   fullyParallel: true,
   workers: 3,
-  reporter: [['list'], ['./harness/ScreenshotReporter.ts']],
+  reporter: './harness/ScreenshotReporter.ts',
   reportSlowTests: null,
 });

@@ -1,5 +1,4 @@
-import { test as baseTest, expect } from '@playwright/test';
-
+import { test as baseTest, expect } from '../support/fixtures';
 import { CAPTURE_GROUPS } from './captures';
 import { AppDriver } from './harness/AppDriver';
 import { reportFindings } from './harness/Recorder';
@@ -7,7 +6,7 @@ import { findRoute, getScreenKey, readDeclaredRouteNames } from './harness/route
 import { runCapture } from './harness/runCapture';
 
 const test = baseTest.extend<object, { app: AppDriver }>({
-  app: [async ({ browser }, use) => use(await AppDriver.openPage(browser)), { scope: 'worker' }],
+  app: [async ({ browser, server }, use) => use(await AppDriver.openPage(browser, server)), { scope: 'worker' }],
 });
 
 test.afterEach(({ app }) => reportFindings(app.consoleProblems.splice(0).map((text) => `console: ${text}`)));

@@ -9,6 +9,8 @@ export const customerBookingCaptures: Captures = {
   home: { route: 'Home', hasDataStates: true },
   'home-no-address': { route: 'Home', arrange: arrangeAccount('customer') },
   'home-no-partners': { route: 'Home', arrange: arrangeRemoteCustomer },
+  'launch-timeout': { route: 'Home', pendingUrl: /\/me$/ },
+  crash: { route: 'Home', responseFieldsByPath: { '/partners': { items: [null] } }, expectsCrash: true },
   compare: { route: 'ComparePartners', hasDataStates: true },
   'compare-empty': { route: 'ComparePartners', arrange: arrangeRemoteCustomer },
   map: { route: 'PartnerMap', hasDataStates: true },
@@ -19,6 +21,11 @@ export const customerBookingCaptures: Captures = {
     route: 'NewOrder',
     arrange: arrangeMainShop,
     steps: [pressButton(en.booking.form.changeService)],
+  },
+  'new-order-no-gateway': {
+    route: 'NewOrder',
+    arrange: arrangeMainShop,
+    responseFieldsByPath: { '/orders/quote': { balanceShortfall: 13_000 } },
   },
   confirmation: { route: 'OrderConfirmation', arrange: arrangeOrder('customer', 'requested'), hasDataStates: true },
 };

@@ -20,7 +20,7 @@ export const extremeCustomerCaptures: Captures = {
   wallet: {
     route: 'Wallet',
     arrange: arrangeExtremeOrder('customer', 'requested'),
-    responseByPath: { '/notifications/unread': { unreadCount: 120 } },
+    responseFieldsByPath: { '/notifications/unread': { unreadCount: 120 } },
   },
   'wallet-500-rows': { route: 'Wallet', arrange: arrangeLongHistory, steps: [scrollToEnd] },
 };

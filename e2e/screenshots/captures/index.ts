@@ -4,6 +4,7 @@ import { customerAccountCaptures } from './customerAccount';
 import { customerBookingCaptures } from './customerBooking';
 import { customerOrderCaptures } from './customerOrders';
 import { customerWalletCaptures } from './customerWallet';
+import { courierDeadlineCaptures, customerDeadlineCaptures, partnerDeadlineCaptures } from './deadlines';
 import {
   extremeCourierCaptures,
   extremeCustomerCaptures,
@@ -15,6 +16,7 @@ import { partnerCaptures } from './partner';
 import { signedOutCaptures } from './signedOut';
 
 // Groups run in this order. The operator and the courier see every user's data, so they precede the groups that add it.
+// The deadline groups are last, because advancing the clock expires the seeded orders.
 export const CAPTURE_GROUPS: Record<string, CaptureGroup> = {
   operator: { audience: 'operator', captures: operatorCaptures },
   partner: { audience: 'partner', captures: partnerCaptures },
@@ -28,4 +30,7 @@ export const CAPTURE_GROUPS: Record<string, CaptureGroup> = {
   'partner-extreme': { audience: 'partner', captures: extremePartnerCaptures },
   'courier-extreme': { audience: 'courier', captures: extremeCourierCaptures },
   'operator-extreme': { audience: 'operator', captures: extremeOperatorCaptures },
+  'courier-deadlines': { audience: 'courier', captures: courierDeadlineCaptures },
+  'partner-deadlines': { audience: 'partner', captures: partnerDeadlineCaptures },
+  'customer-deadlines': { audience: 'customer', captures: customerDeadlineCaptures },
 };

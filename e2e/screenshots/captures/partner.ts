@@ -3,10 +3,12 @@ import { pressButton, selectOption } from '../harness/steps';
 import type { Captures } from '../harness/types';
 import { arrangeAccount } from '../scenarios/accounts';
 import { arrangeMainShop, createOpenShop } from '../scenarios/marketplace';
-import { arrangeOrder, arrangeSeededOrder } from '../scenarios/orders';
+import { arrangeOrder, arrangeSeededOrder, cancelOrder } from '../scenarios/orders';
 import { arrangeSeededTransaction } from '../scenarios/wallet';
+import { createDetailBuilder } from './orderDetail';
 
 const IDLE_SHOP = { name: 'Soreang Wangi', addressText: 'Jl. Raya Soreang No. 12' };
+const buildDetail = createDetailBuilder('partner');
 const arrangeNewShop = arrangeAccount('partner', 'approved');
 const arrangeReceived = arrangeSeededOrder('partner', 'at_partner');
 
@@ -34,9 +36,17 @@ export const partnerCaptures: Captures = {
   'inbound-empty': { route: 'InboundOrders', arrange: arrangeNewShop },
   history: { route: 'OrderHistory', hasDataStates: true },
   'history-empty': { route: 'OrderHistory', arrange: arrangeNewShop },
-  'order-requested': { route: 'OrderDetail', arrange: arrangeOrder('partner', 'requested') },
+  'order-requested': buildDetail('requested'),
+  'order-accepted': buildDetail('accepted'),
+  'order-courier-assigned': buildDetail('courier_assigned'),
+  'order-picked-up': buildDetail('paid'),
   'order-received': { route: 'OrderDetail', arrange: arrangeReceived, hasDataStates: true },
   'order-count': { route: 'OrderDetail', arrange: arrangeReceived, steps: [pressButton(en.partner.garments.count)] },
+  'order-washing': buildDetail('washing'),
+  'order-ready': buildDetail('ready'),
+  'order-out-for-delivery': buildDetail('out_for_delivery'),
+  'order-delivered': buildDetail('delivered'),
+  'order-cancelled': buildDetail('accepted', { update: cancelOrder }),
   'order-completed': { route: 'OrderDetail', arrange: arrangeSeededOrder('partner', 'completed') },
   'report-problem': { route: 'ReportProblem', arrange: arrangeReceived },
   chat: { route: 'Chat', arrange: arrangeSeededOrder('partner', 'washing') },

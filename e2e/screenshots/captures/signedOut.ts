@@ -1,5 +1,5 @@
 import { en } from '../../../mobile/src/locales/en';
-import { fillField, goOffline, pressButton } from '../harness/steps';
+import { fillField, goOffline, pressButton, scrollToHeading } from '../harness/steps';
 import type { Captures, Step } from '../harness/types';
 import { createEmail } from '../scenarios/accounts';
 
@@ -9,6 +9,8 @@ const enterNewEmail: Step = (page) => fillField(en.auth.identifier, createEmail(
 
 export const signedOutCaptures: Captures = {
   welcome: { route: 'SignIn' },
+  'welcome-weighing': { route: 'SignIn', steps: [scrollToHeading(en.auth.welcome.slides.weighing.title)] },
+  'welcome-done': { route: 'SignIn', steps: [scrollToHeading(en.auth.welcome.slides.done.title)] },
   'sign-in': { route: 'SignIn', steps: [openSignIn] },
   'sign-in-refused': {
     route: 'SignIn',

@@ -2,7 +2,7 @@ import type { Browser, CDPSession, Page, Route } from '@playwright/test';
 
 import type { RegisteredRoute } from '../../../mobile/dev/browser/automation/types';
 import { openAppPage } from '../../support/appPage';
-import { FIRST_API_PORT } from '../../support/ports';
+import type { ApiServer } from '../../support/server';
 import { setOnline } from './connectivity';
 import { disableReactTracing, waitForIdle } from './pageScripts';
 import type { Capture } from './types';
@@ -18,20 +18,21 @@ export class AppDriver {
 
   private constructor(
     readonly page: Page,
+    readonly server: ApiServer,
     readonly routes: RegisteredRoute[],
     readonly consoleProblems: string[],
     private readonly cdpSession: CDPSession,
   ) {}
 
-  static async openPage(browser: Browser): Promise<AppDriver> {
+  static async openPage(browser: Browser, server: ApiServer): Promise<AppDriver> {
     const consoleProblems: string[] = [];
     const onConsoleProblem = (text: string) => REDUCED_MOTION_WARNING.test(text) || consoleProblems.push(text);
-    const connection = { apiPort: FIRST_API_PORT, token: undefined, onConsoleProblem };
+    const connection = { apiPort: server.port, token: undefined, onConsoleProblem };
     const page = await openAppPage(browser, connection, { reducedMotion: 'reduce', initScript: disableReactTracing });
     await page.getByRole('button').first().waitFor({ timeout: 60_000 });
     await page.evaluate(() => window.automation.skipCoveredTabs());
     const routes = await page.evaluate(() => window.automation.listRoutes());
-    return new AppDriver(page, routes, consoleProblems, await page.context().newCDPSession(page));
+    return new AppDriver(page, server, routes, consoleProblems, await page.context().newCDPSession(page));
   }
 
   async unmountApp(): Promise<void> {
@@ -67,6 +68,16 @@ export class AppDriver {
         window.automation.setFontScale(fontScale);
       }, variant),
     ]);
+  }
+
+  async overrideResponseFields(apiPath: string, fields: object): Promise<void> {
+    await this.page.route(
+      ({ pathname }) => pathname === apiPath,
+      async (route) => {
+        const response = await route.fetch();
+        await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
+      },
+    );
   }
 
   /** Leaves the requests that match `url` unanswered until `failHeldRequests`, and fails them from then on. */

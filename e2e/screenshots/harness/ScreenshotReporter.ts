@@ -1,7 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { stripVTControlCharacters } from 'node:util';
 
-import type { FullConfig, FullResult, Reporter, Suite, TestCase } from '@playwright/test/reporter';
+import type { FullResult, Reporter, TestCase, TestError, TestResult } from '@playwright/test/reporter';
 
 import { writeContactSheets } from './contactSheets';
 import { OUTPUT_DIRECTORY } from './output';
@@ -10,37 +11,37 @@ function getAnnotations(test: TestCase, type: 'screenshot' | 'finding'): string[
   return test.annotations.flatMap((annotation) => (annotation.type === type ? (annotation.description ?? []) : []));
 }
 
-/** Lists each distinct finding once, followed by the captures that have it. */
-function formatFindings(tests: TestCase[]): string {
-  const findings = new Set(tests.flatMap((test) => getAnnotations(test, 'finding')));
-  const paragraphs = [...findings].map((finding) => {
-    const titles = tests.filter((test) => getAnnotations(test, 'finding').includes(finding)).map(({ title }) => title);
-    return `${finding}\n  in ${titles.join(', ')}\n`;
-  });
-  return paragraphs.join('\n');
-}
-
-/** Writes the contact sheets and findings.txt, and fails a run that has a finding. */
+/** Prints each capture's result, writes the contact sheets and findings.txt, and fails a run that has a finding. */
 export default class ScreenshotReporter implements Reporter {
-  private tests: TestCase[] = [];
+  private readonly screenshotPaths: string[] = [];
+  private readonly titlesByFinding = new Map<string, string[]>();
 
-  onBegin(_config: FullConfig, suite: Suite): void {
-    this.tests = suite.allTests();
+  onTestEnd(test: TestCase, { errors }: TestResult): void {
+    const errorMessages = errors.map(({ message = '' }) => stripVTControlCharacters(message));
+    const findings = new Set([...errorMessages, ...getAnnotations(test, 'finding')]);
+    console.log(findings.size === 0 ? 'ok    ' : 'FAILED', test.title);
+    for (const finding of findings) {
+      console.error(finding);
+      this.titlesByFinding.set(finding, [...(this.titlesByFinding.get(finding) ?? []), test.title]);
+    }
+    this.screenshotPaths.push(...getAnnotations(test, 'screenshot'));
   }
 
-  onTestEnd(test: TestCase): void {
-    for (const finding of new Set(getAnnotations(test, 'finding'))) console.error(finding);
+  onError(error: TestError): void {
+    console.error(error.stack ?? error.message);
   }
 
   async onEnd({ status }: FullResult): Promise<Pick<FullResult, 'status'>> {
-    const screenshots = this.tests.flatMap((test) => getAnnotations(test, 'screenshot'));
-    const findings = formatFindings(this.tests);
-    if (screenshots.length === 0 && !findings) return { status };
+    if (this.screenshotPaths.length > 0) await this.writeOutput();
+    const findingCount = this.titlesByFinding.size;
+    console.log(`\n${this.screenshotPaths.length} screenshots and ${findingCount} findings in ${OUTPUT_DIRECTORY}`);
+    return { status: findingCount > 0 ? 'failed' : status };
+  }
 
-    writeFileSync(path.join(OUTPUT_DIRECTORY, 'findings.txt'), findings);
-    await writeContactSheets([...new Set(screenshots.map((filePath) => path.basename(path.dirname(filePath))))]);
-    console.log(`\n${screenshots.length} screenshots and their contact sheets are in ${OUTPUT_DIRECTORY}`);
-    if (findings) console.error('The run FAILED. See findings.txt in that directory.');
-    return { status: findings ? 'failed' : status };
+  private async writeOutput(): Promise<void> {
+    const paragraphs = [...this.titlesByFinding].map(([finding, titles]) => `${finding}\n  in ${titles.join(', ')}\n`);
+    writeFileSync(path.join(OUTPUT_DIRECTORY, 'findings.txt'), paragraphs.join('\n'));
+    const groupNames = this.screenshotPaths.map((filePath) => path.basename(path.dirname(filePath)));
+    await writeContactSheets([...new Set(groupNames)]);
   }
 }

@@ -1,19 +1,17 @@
-import { stripVTControlCharacters } from 'node:util';
-
 import { expect, test } from '@playwright/test';
 
 import type { Audience } from '../../../mobile/dev/browser/automation/types';
-import { FIRST_API_PORT } from '../../support/ports';
 import { signIn } from '../scenarios/accounts';
+import { API_PORT } from './apiPort';
 import type { AppDriver } from './AppDriver';
 import { setOnline } from './connectivity';
-import { Recorder, reportFindings, type CaptureIdentity } from './Recorder';
+import { Recorder, type CaptureIdentity } from './Recorder';
 import { buildPath, createUrlPattern, findRoute } from './routes';
 import type { Capture } from './types';
 import { VARIANTS } from './variants';
 
 /** Every API request but those that the navigator needs before it renders a screen. */
-const SCREEN_REQUEST_URL = new RegExp(`:${FIRST_API_PORT}/(?!(me|config|health)$)`);
+const SCREEN_REQUEST_URL = new RegExp(`:${API_PORT}/(?!(me|config|health)$)`);
 
 async function recordVariants(app: AppDriver, recorder: Recorder): Promise<void> {
   for (const name of ['indonesian', 'small', 'dark', 'large-text'] as const) {
@@ -42,23 +40,22 @@ async function recordDataStates(app: AppDriver, recorder: Recorder, mountApp: ()
 async function recordCapture(app: AppDriver, recorder: Recorder, audience: Audience, capture: Capture): Promise<void> {
   await app.unmountApp();
   const scenario = await capture.arrange?.();
+  if (capture.elapsedMinutes) await app.server.advanceClock(capture.elapsedMinutes * 60);
   const token = audience === 'signedOut' ? null : (scenario?.account ?? (await signIn(audience))).token;
   const initialRoute = findRoute(app.routes, audience, capture.initialRoute ?? capture.route);
   const mountApp = () => app.mountApp(token, buildPath(initialRoute, scenario));
 
   await app.setPermissions(capture.permissions);
   if (capture.pendingUrl) await app.holdRequests(capture.pendingUrl);
-  for (const [apiPath, json] of Object.entries(capture.responseByPath ?? {})) {
-    await app.page.route(
-      ({ pathname }) => pathname === apiPath,
-      (route) => route.fulfill({ json }),
-    );
+  for (const [apiPath, fields] of Object.entries(capture.responseFieldsByPath ?? {})) {
+    await app.overrideResponseFields(apiPath, fields);
   }
   await mountApp();
   for (const runStep of capture.steps ?? []) {
     await runStep(app.page);
     await app.waitForIdle();
   }
+  if (capture.expectsCrash) app.consoleProblems.splice(0);
   await expect(app.page).toHaveURL(createUrlPattern(findRoute(app.routes, audience, capture.route)));
 
   await recorder.saveState('light', 2);
@@ -74,9 +71,8 @@ export async function runCapture(app: AppDriver, identity: CaptureIdentity, capt
   try {
     await recordCapture(app, recorder, identity.audience, capture);
   } catch (error) {
-    reportFindings([stripVTControlCharacters(String(error))]);
     await recorder.saveFailure();
-    // The finding fails the run. Marking the failure as expected keeps this worker and its page alive.
+    // The reporter fails the run. Marking the failure as expected keeps this worker and its page alive.
     test.fail();
     throw error;
   }

@@ -45,6 +45,11 @@ export function enterQuery(query: string): Step {
   return async (page) => enterText(await findControl(page, 'searchbox'), query);
 }
 
+export function scrollToHeading(name: string): Step {
+  return (page) =>
+    page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView({ inline: 'center' }));
+}
+
 /** Scrolls a paged list until it has no further page. */
 export const scrollToEnd: Step = async (page) => {
   while ((await page.evaluate(scrollContent, 100)) > 0) await page.evaluate(waitForIdle, false);

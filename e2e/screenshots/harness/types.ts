@@ -14,13 +14,17 @@ export type Capture = {
   initialRoute?: string;
   /** Creates the data through the API. The default account is the main seeded account of the group's audience. */
   arrange?: () => Promise<Scenario>;
+  /** Advances the server's clock after `arrange`. The offset remains for the worker's later captures. */
+  elapsedMinutes?: number;
   steps?: Step[];
   /** The state of the camera and location permissions. Defaults to granted. */
   permissions?: 'prompt' | 'denied';
   /** Matches the URL of a request that gets no response, to capture a pending state. */
   pendingUrl?: RegExp;
-  /** Replaces API responses, for a state that would require deleting data that other captures use. */
-  responseByPath?: Record<string, object>;
+  /** Overrides fields of API responses, for a state that needs other server settings or an empty database. */
+  responseFieldsByPath?: Record<string, object>;
+  /** Allows the console errors of a deliberate render error. */
+  expectsCrash?: boolean;
   /** Adds the offline, loading and error screenshots. */
   hasDataStates?: boolean;
 };

@@ -3,15 +3,15 @@ import { randomInt } from 'node:crypto';
 import type { Role } from '../../../mobile/src/services/api/generated';
 import { signInSeededAccount, signUpAccount, type Account, type SignUpRole } from '../../support/accounts';
 import { OrderFactory } from '../../support/orders';
-import { FIRST_API_PORT } from '../../support/ports';
+import { API_PORT } from '../harness/apiPort';
 import type { Scenario } from '../harness/types';
 
-export const API_URL = `http://127.0.0.1:${FIRST_API_PORT}`;
+export const API_URL = `http://127.0.0.1:${API_PORT}`;
 export const factory = new OrderFactory(API_URL);
 
 export type Arrange = () => Promise<Scenario>;
 
-type AccountState = 'new' | 'approved' | 'rejected' | 'suspended';
+export type AccountState = 'new' | 'approved' | 'rejected' | 'suspended';
 
 export function signIn(role: Role, index = 0): Promise<Account> {
   return signInSeededAccount(API_URL, role, index);

@@ -2,7 +2,7 @@ import type { QueueKind, Role, UpdateShopRequest } from '../../../mobile/src/ser
 import type { Account } from '../../support/accounts';
 import { uploadSamplePhoto } from '../../support/photos';
 import type { Scenario } from '../harness/types';
-import { createAccount, factory, getFirstItem, signIn, type Arrange } from './accounts';
+import { createAccount, factory, getFirstItem, signIn, type AccountState, type Arrange } from './accounts';
 
 /** Returns the owner of a shop in Soreang, which is too far from the seeded customers to appear in their lists. */
 export async function createOpenShop(ownerName: string, shop: UpdateShopRequest, unitPrice: number): Promise<Account> {
@@ -39,8 +39,8 @@ export function arrangePerson(role: Role): Arrange {
   return async () => ({ params: { userId: (await signIn(role)).user.id } });
 }
 
-export async function arrangeSuspendedPerson(): Promise<Scenario> {
-  return { params: { userId: (await createAccount('customer', 'suspended')).user.id } };
+export function arrangeNewPerson(state: AccountState): Arrange {
+  return async () => ({ params: { userId: (await createAccount('customer', state)).user.id } });
 }
 
 export async function arrangeResolvedComplaint(): Promise<Scenario> {
