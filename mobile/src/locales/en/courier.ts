@@ -13,6 +13,7 @@ export const courier = {
     jobCount_one: '{{count}} job in progress',
     jobCount_other: '{{count}} jobs in progress',
     paused: 'New jobs are hidden',
+    disconnected: 'Reconnect to change this',
     emptyTitle: 'Ready to ride?',
     emptyMessage: 'Go online to see the pickups and returns near you.',
     goOnline: 'Go online',

@@ -13,9 +13,11 @@ export const partner = {
     today: 'Today {{hours}}',
     closedToday: 'Closed today. Customers can book other days',
     paused: 'Paused. Customers cannot book',
+    offline: 'Reconnect to change this',
   },
   incoming: {
     title: 'Incoming orders',
+    offline: 'New orders cannot reach you.',
     pickup: 'Pickup',
     accept: 'Accept',
     acceptOrder: 'Accept {{code}}',
@@ -50,6 +52,7 @@ export const partner = {
   },
   board: {
     title: 'Order board',
+    offline: 'Reconnect to move orders.',
     columnsLabel: 'Columns',
     columns: { at_partner: 'Received', washing: 'Washing', ready: 'Ready' },
     emptyTitles: { at_partner: 'No bags waiting', washing: 'Nothing in the wash', ready: 'Nothing to hand over' },

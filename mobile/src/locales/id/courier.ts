@@ -15,6 +15,7 @@ export const courier: typeof english = {
     jobCount_one: '{{count}} tugas berjalan',
     jobCount_other: '{{count}} tugas berjalan',
     paused: 'Tugas baru tidak ditampilkan',
+    disconnected: 'Perlu koneksi untuk mengubah',
     emptyTitle: 'Siap jalan?',
     emptyMessage: 'Mulai online untuk melihat tugas jemput dan antar di dekatmu.',
     goOnline: 'Mulai online',

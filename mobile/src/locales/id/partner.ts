@@ -15,9 +15,11 @@ export const partner: typeof english = {
     today: 'Hari ini {{hours}}',
     closedToday: 'Hari ini tutup. Pelanggan bisa pesan untuk hari lain',
     paused: 'Dijeda. Pelanggan tidak bisa memesan',
+    offline: 'Perlu koneksi untuk mengubah',
   },
   incoming: {
     title: 'Pesanan masuk',
+    offline: 'Pesanan baru tidak bisa masuk.',
     pickup: 'Penjemputan',
     accept: 'Terima',
     acceptOrder: 'Terima {{code}}',
@@ -52,6 +54,7 @@ export const partner: typeof english = {
   },
   board: {
     title: 'Proses cucian',
+    offline: 'Pesanan belum bisa dipindah.',
     columnsLabel: 'Kolom',
     columns: { at_partner: 'Tiba', washing: 'Dicuci', ready: 'Siap' },
     emptyTitles: { at_partner: 'Belum ada cucian', washing: 'Tidak ada yang dicuci', ready: 'Belum ada yang siap' },

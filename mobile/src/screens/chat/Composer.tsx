@@ -15,8 +15,6 @@ import { enqueueMessage } from '../../store/outbox';
 import { MessageInput } from './MessageInput';
 import { QuickReplies } from './QuickReplies';
 
-// The server enforces this limit; the check here keeps an overlong draft editable.
-
 type ComposerProps = { orderId: string; recipientId: string; thread: ChatThreadResponse | undefined };
 
 function PhotoPreview({ uri, onRemove }: { uri: string; onRemove: () => void }) {
@@ -40,6 +38,7 @@ export function Composer({ orderId, recipientId, thread }: ComposerProps) {
   const [isPhotoSheetVisible, setIsPhotoSheetVisible] = useState(false);
   const body = draft.body.trim();
   const isEmpty = !body && !draft.localImageUri;
+  // The server enforces this limit; the check here keeps an overlong draft editable.
   const isTooLong = body.length > limits.maxLongTextLength;
 
   function sendDraft(): void {

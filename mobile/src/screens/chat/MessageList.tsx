@@ -73,6 +73,7 @@ export function MessageList({ rows, peerName, query }: MessageListProps) {
               label={t('chat.loadEarlier')}
               isPending={query.isFetchingNextPage}
               onPress={loadEarlierMessages}
+              requiresConnection
             />
           ) : null
         }

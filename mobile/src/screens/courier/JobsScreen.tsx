@@ -25,13 +25,14 @@ export function JobsScreen() {
   // "You are online" would contradict the offline banner.
   const onDutyTitle = t(isConnected ? 'courier.availability.online' : 'courier.availability.onDuty');
   const idleText = t(isSwitchOn ? 'courier.availability.idle' : 'courier.availability.paused');
+  const workloadText = jobCount > 0 ? t('courier.availability.jobCount', { count: jobCount }) : idleText;
 
   const header = (
     <CourierHeader title={t('courier.offers.title')}>
       <SwitchRow
         isOnHeader
         title={isSwitchOn ? onDutyTitle : t('courier.availability.offline')}
-        subtitle={jobCount > 0 ? t('courier.availability.jobCount', { count: jobCount }) : idleText}
+        subtitle={isConnected ? workloadText : t('courier.availability.disconnected')}
         value={isSwitchOn}
         onValueChange={setAvailability}
         isDisabled={!isConnected}

@@ -10,6 +10,7 @@ export function NextPageButton({ label, query }: { label: string; query: UseInfi
       label={label}
       onPress={query.fetchNextPage}
       isPending={query.isFetchingNextPage}
+      requiresConnection
     />
   );
 }

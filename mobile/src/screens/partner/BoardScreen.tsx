@@ -41,6 +41,7 @@ export function BoardScreen() {
 
   return (
     <Screen
+      offlineMessage={t('partner.board.offline')}
       header={
         <PartnerHeader
           title={t('partner.board.title')}

@@ -17,6 +17,7 @@ export function IncomingScreen() {
   const [orderToDecline, setOrderToDecline] = useState<OrderSummary | null>(null);
   return (
     <Screen
+      offlineMessage={t('partner.incoming.offline')}
       header={
         <PartnerHeader title={t('partner.incoming.title')}>
           {isShopLoading && <HeaderSwitchSkeleton />}

@@ -14,6 +14,7 @@ export function OpenSwitch({ shop }: { shop: ShopResponse }) {
   const isOpen = update.isPending ? Boolean(update.variables.isOpen) : shop.isOpen;
 
   function describeState(): string {
+    if (!isOnline) return t('partner.openSwitch.offline');
     if (!isOpen) return t('partner.openSwitch.paused');
     if (!today?.hours) return t('partner.openSwitch.closedToday');
     return isAllDay(today.hours) ? today.hoursText : t('partner.openSwitch.today', { hours: today.hoursText });

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, Sheet, type IconName } from '../../../components';
+import { Sheet, type IconName } from '../../../components';
+import { ActionRow } from '../../../components/display/ActionRow';
 import type { OrderSummary } from '../../../services/api/generated';
 import type { JobSheetProps, ProblemAction } from './sheetProps';
 
@@ -30,29 +31,20 @@ export function ProblemMenuSheet({ order, onOpenSheet, onClose }: JobSheetProps)
   return (
     <Sheet isVisible title={t('courier.problems.title')} onClose={onClose}>
       {PROBLEMS.map(({ action, icon }) => {
-        const row = { icon, title: t(`courier.problems.${action}.title`) };
-        if (order.allowedActions.includes(action)) {
-          return (
-            <ListRow
-              key={action}
-              {...row}
-              subtitle={t(`courier.problems.${action}.hint`)}
-              onPress={() => onOpenSheet(action)}
-            />
-          );
-        }
-        if (!isAllowedAfterWait(action, order)) return null;
+        const isAllowed = order.allowedActions.includes(action);
+        if (!isAllowed && !isAllowedAfterWait(action, order)) return null;
         return (
-          <ListRow
+          <ActionRow
             key={action}
-            {...row}
-            tone="muted"
-            titleColor="textMuted"
-            subtitle={t('courier.problems.afterWait')}
+            icon={icon}
+            title={t(`courier.problems.${action}.title`)}
+            subtitle={t(`courier.problems.${action}.hint`)}
+            onPress={() => onOpenSheet(action)}
+            disabledReason={isAllowed ? null : t('courier.problems.afterWait')}
           />
         );
       })}
-      <ListRow
+      <ActionRow
         icon="flag-outline"
         title={t('courier.problems.report_problem.title')}
         subtitle={t('courier.problems.report_problem.hint')}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, ButtonRow, Footer, ReasonSheet } from '../../../components';
+import { Footer, OnlineButtonRow, ReasonSheet } from '../../../components';
 import { useApproveCase, useRejectCase } from '../../../queries/queue';
 import type { CaseResponse } from '../../../services/api/generated';
 import { CreditSheet } from '../CreditSheet';
@@ -20,10 +20,12 @@ export function CaseActions({ complaint: { id, kind, author, maxAmount, decidedA
     <>
       {!decidedAt && (
         <Footer>
-          <ButtonRow>
-            <Button variant="danger" label={t('operator.reject')} onPress={rejection.openSheet} />
-            <Button label={t(`operator.cases.approve.${kind}`)} onPress={approval.openSheet} />
-          </ButtonRow>
+          <OnlineButtonRow
+            buttons={[
+              { variant: 'danger', label: t('operator.reject'), onPress: rejection.openSheet },
+              { label: t(`operator.cases.approve.${kind}`), onPress: approval.openSheet },
+            ]}
+          />
         </Footer>
       )}
       <CreditSheet

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, ListRow, RadioRow, ReasonSheet, SectionLabel } from '../../../components';
+import { Card, Column, RadioRow, ReasonSheet, SectionLabel } from '../../../components';
+import { ActionRow } from '../../../components/display/ActionRow';
 import { useFormat } from '../../../hooks/useFormat';
 import { useCloseOrder, useRefundOrder } from '../../../queries/operatorOrders';
 import { useCancelOrder } from '../../../queries/orderActions';
@@ -29,7 +30,7 @@ export function OrderActions({ order, remainingRefund }: { order: OrderSummary; 
           <SectionLabel title={t('operator.order.actions')} />
           <Card isDivided>
             {remainingRefund > 0 && (
-              <ListRow
+              <ActionRow
                 icon="return-down-back-outline"
                 title={t('operator.order.refund.action')}
                 subtitle={t('operator.order.refund.hint', { amount: formatRupiah(remainingRefund) })}
@@ -37,7 +38,7 @@ export function OrderActions({ order, remainingRefund }: { order: OrderSummary; 
               />
             )}
             {canCancel && (
-              <ListRow
+              <ActionRow
                 icon="close-circle-outline"
                 tone="danger"
                 title={t('operator.order.cancel.action')}
@@ -45,7 +46,7 @@ export function OrderActions({ order, remainingRefund }: { order: OrderSummary; 
               />
             )}
             {canClose && (
-              <ListRow
+              <ActionRow
                 icon="stop-circle-outline"
                 tone="danger"
                 title={t('operator.order.close.action')}

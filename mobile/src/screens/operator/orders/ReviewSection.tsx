@@ -24,7 +24,13 @@ export function ReviewSection({ order, review }: { order: OrderSummary; review: 
             })}
           />
         ) : (
-          <Button variant="danger" size="small" label={t('operator.order.review.action')} onPress={hiding.openSheet} />
+          <Button
+            variant="danger"
+            size="small"
+            label={t('operator.order.review.action')}
+            onPress={hiding.openSheet}
+            requiresConnection
+          />
         )}
       </Card>
       <ReasonSheet

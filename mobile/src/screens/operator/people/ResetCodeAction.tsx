@@ -26,6 +26,7 @@ export function ResetCodeAction({ user }: { user: UserResponse }) {
         confirmLabel: t('common.done'),
         onConfirm: closeSheet,
         hasCancelButton: false,
+        requiresConnection: false,
       }
     : {
         title: t('account.people.resetCode.title'),
@@ -36,7 +37,13 @@ export function ResetCodeAction({ user }: { user: UserResponse }) {
 
   return (
     <>
-      <Button variant="outline" icon="key-outline" label={t('account.people.resetCode.action')} onPress={openSheet} />
+      <Button
+        variant="outline"
+        icon="key-outline"
+        label={t('account.people.resetCode.action')}
+        onPress={openSheet}
+        requiresConnection
+      />
       <ConfirmSheet
         {...stepProps}
         isVisible={isVisible}

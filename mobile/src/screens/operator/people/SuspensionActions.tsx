@@ -13,10 +13,16 @@ export function SuspensionActions({ person: { user, allowedActions } }: { person
   return (
     <>
       {allowedActions.includes('suspend') && (
-        <Button variant="danger" icon="ban" label={t('account.people.suspend.action')} onPress={suspension.openSheet} />
+        <Button
+          variant="danger"
+          icon="ban"
+          label={t('account.people.suspend.action')}
+          onPress={suspension.openSheet}
+          requiresConnection
+        />
       )}
       {allowedActions.includes('reinstate') && (
-        <Button label={t('account.people.reinstate.action')} onPress={reinstatement.openSheet} />
+        <Button label={t('account.people.reinstate.action')} onPress={reinstatement.openSheet} requiresConnection />
       )}
       <ReasonSheet
         {...suspension.sheetProps}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, ButtonRow } from '../../../components';
+import { OnlineButtonRow } from '../../../components';
 import type { DecisionName } from '../../../queries/queue';
 
 const DECISIONS_BY_KIND = {
@@ -19,9 +19,11 @@ export function DecisionButtons({ kind, onSelect, size }: DecisionButtonsProps) 
   const { t } = useTranslation();
   const { approval, rejection } = DECISIONS_BY_KIND[kind];
   return (
-    <ButtonRow>
-      <Button variant="danger" size={size} label={t('operator.reject')} onPress={() => onSelect(rejection)} />
-      <Button size={size} label={t('operator.approve')} onPress={() => onSelect(approval)} />
-    </ButtonRow>
+    <OnlineButtonRow
+      buttons={[
+        { variant: 'danger', size, label: t('operator.reject'), onPress: () => onSelect(rejection) },
+        { size, label: t('operator.approve'), onPress: () => onSelect(approval) },
+      ]}
+    />
   );
 }

@@ -60,7 +60,11 @@ function TransferActions({ transfer }: TransferProps) {
       )}
       {transfer.canCreditLate && (
         <Footer>
-          <Button label={t('operator.transfer.creditLate')} onPress={() => setDecisionName('creditLateTopup')} />
+          <Button
+            label={t('operator.transfer.creditLate')}
+            onPress={() => setDecisionName('creditLateTopup')}
+            requiresConnection
+          />
         </Footer>
       )}
       {decisionName && (

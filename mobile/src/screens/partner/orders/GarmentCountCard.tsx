@@ -23,6 +23,7 @@ export function GarmentCountCard({ order }: { order: OrderSummary }) {
           icon="shirt-outline"
           label={t(isCounted ? 'partner.garments.recount' : 'partner.garments.count')}
           onPress={() => setIsCounting(true)}
+          requiresConnection
         />
       )}
       {isCounting && <GarmentCountSheet order={order} onClose={() => setIsCounting(false)} />}

@@ -48,7 +48,12 @@ function OrderContent({ order, onRefresh }: { order: Order; onRefresh: () => Pro
         )}
         <ReportProblemLink order={order} />
         {order.allowedActions.includes('cancel') && (
-          <Button variant="danger" label={t('partner.cancel.open')} onPress={() => setRefusalAction('cancel')} />
+          <Button
+            variant="danger"
+            label={t('partner.cancel.open')}
+            onPress={() => setRefusalAction('cancel')}
+            requiresConnection
+          />
         )}
       </ScrollBody>
       {order.allowedActions.includes('accept') && (
