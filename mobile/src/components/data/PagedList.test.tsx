@@ -1,8 +1,9 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { renderScreen, setOnline } from '../../../test';
 import { createCursorQueryOptions } from '../../queries/cursorQuery';
+import { queryClient } from '../../queries/queryClient';
 import { Text } from '../primitives/Text';
 import { PagedList } from './PagedList';
 
@@ -27,6 +28,12 @@ async function renderList(fetchPage: jest.Mock) {
     );
   }
   await renderScreen(List);
+}
+
+function getCellLayoutHandler(itemId: string): (event: object) => void {
+  let element = screen.getByText(itemId);
+  while (!element.props.onLayout) element = element.parent!;
+  return element.props.onLayout;
 }
 
 test('shows the skeleton while the first page loads', async () => {
@@ -77,4 +84,19 @@ test('labels a group once when it spans two pages', async () => {
   await screen.findByText('LP-0003');
 
   expect(screen.getAllByRole('heading').map((heading) => heading.props.children)).toEqual(['Today', 'Yesterday']);
+});
+
+test('ignores a layout event that was measured before the list shrank', async () => {
+  const lastItem = { id: 'LP-0002', day: 'Today' };
+  const fetchPage = jest.fn().mockResolvedValue(buildResponse([FIRST_ITEM, lastItem]));
+  await renderList(fetchPage);
+  await screen.findByText('LP-0002');
+  const staleLayoutHandler = getCellLayoutHandler('LP-0002');
+  fetchPage.mockResolvedValue(buildResponse([lastItem]));
+  await act(() => queryClient.invalidateQueries());
+  await waitFor(() => expect(screen.queryByText('LP-0001')).not.toBeOnTheScreen());
+
+  const event = { nativeEvent: { layout: { x: 0, y: 60, width: 390, height: 60 } } };
+
+  expect(() => staleLayoutHandler(event)).not.toThrow();
 });

@@ -11,6 +11,7 @@ import { Button } from '../buttons/Button';
 import { useContentBottomPadding } from '../layout/useBottomInset';
 import { useRefreshControl } from '../layout/useRefreshControl';
 import { Column } from '../primitives/Flex';
+import { FlashListCell } from './FlashListCell';
 import { ListCell } from './ListCell';
 import { QueryFallback } from './QueryFallback';
 import { SkeletonList } from './Skeleton';
@@ -84,6 +85,7 @@ export function PagedList<Item extends { id: string | number }>({
     <FlashList
       data={items}
       renderItem={renderCell}
+      CellRendererComponent={FlashListCell}
       keyExtractor={getItemKey}
       ListHeaderComponent={
         header ? (

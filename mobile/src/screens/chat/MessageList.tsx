@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
 import { Badge, Button, Column, IconButton, Row } from '../../components';
+import { FlashListCell } from '../../components/data/FlashListCell';
 import { spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { MessageBubble } from './MessageBubble';
@@ -61,6 +62,7 @@ export function MessageList({ rows, peerName, query }: MessageListProps) {
         ref={listRef}
         data={rows}
         renderItem={renderRow}
+        CellRendererComponent={FlashListCell}
         keyExtractor={(row) => row.key}
         getItemType={(row) => (row.imageUrl || row.localImageUri ? 'photo' : 'text')}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
