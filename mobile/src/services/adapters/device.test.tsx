@@ -18,7 +18,7 @@ function mockCreateCacheFile(name: string, text: string) {
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
-jest.mock('expo-secure-store', () => ({ setItemAsync: jest.fn() }));
+jest.mock('expo-secure-store', () => ({ setItemAsync: jest.fn(), WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'thisDeviceOnly' }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-print', () => ({
   printToFileAsync: async ({ html }: { html: string }) => ({ uri: mockCreateCacheFile('random.pdf', html) }),
@@ -45,9 +45,9 @@ async function readSharedFile() {
   return { fileName: file.name, mimeType: options?.mimeType, text: await file.text() };
 }
 
-test('stores the token in the secure store', async () => {
+test('stores the token in the secure store, for this device only', async () => {
   await adapters.tokenStore.setItem('lipat.session', 'secret');
-  expect(setItemAsync).toHaveBeenCalledWith('lipat.session', 'secret');
+  expect(setItemAsync).toHaveBeenCalledWith('lipat.session', 'secret', { keychainAccessible: 'thisDeviceOnly' });
 });
 
 test('reads a byte range of a bundled asset', async () => {

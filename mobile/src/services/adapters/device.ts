@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Asset } from 'expo-asset';
 import { File, FileMode } from 'expo-file-system';
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { deleteItemAsync, getItemAsync, setItemAsync, WHEN_UNLOCKED_THIS_DEVICE_ONLY } from 'expo-secure-store';
 import { Appearance, Linking } from 'react-native';
 
 import { NativeDateTimeInput } from './NativeDateTimeInput';
@@ -26,7 +26,12 @@ async function openAsset(moduleId: number): Promise<AssetReader> {
 export function createDeviceAdapters(apiUrl: string): Adapters {
   return {
     apiUrl,
-    tokenStore: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
+    tokenStore: {
+      getItem: getItemAsync,
+      // With the default accessibility, an iOS backup would restore the token to another device.
+      setItem: (key, value) => setItemAsync(key, value, { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY }),
+      removeItem: deleteItemAsync,
+    },
     storage: AsyncStorage,
     HtmlView: NativeHtmlView,
     DateTimeInput: NativeDateTimeInput,
