@@ -1,8 +1,8 @@
-from functools import partial
+from typing import Any
 
-import asyncpg
 from sqlalchemy import event
-from sqlalchemy.engine import AdaptedConnection, ExceptionContext
+from sqlalchemy.engine import AdaptedConnection, Dialect, ExceptionContext
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
@@ -10,6 +10,8 @@ from lipat.errors import UnavailableError
 from lipat.gateways.connection_pool import FifoPool
 
 CONNECT_TIMEOUT_SECONDS = 5
+# Per connection. The server has several hundred distinct statements, which would evict each other from the default 100.
+PREPARED_STATEMENT_CACHE_SIZE = 500
 # Connection exception, insufficient resources (a full disk), operator intervention (a shutdown) and system error.
 UNAVAILABLE_SQLSTATE_CLASSES = ("08", "53", "57", "58")
 
@@ -18,22 +20,27 @@ def create_engine(database_url: str, pool_size: int = 1) -> AsyncEngine:
     """Create an engine that raises `UnavailableError` when PostgreSQL fails. `database_url` is a libpq URL."""
     engine = create_async_engine(
         "postgresql+asyncpg://",
-        async_creator=partial(_open_connection, database_url),
+        connect_args={
+            "dsn": database_url,
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            "prepared_statement_cache_size": PREPARED_STATEMENT_CACHE_SIZE,
+        },
         poolclass=FifoPool,
         pool_size=pool_size,
         max_overflow=0,
         # Statement parameters hold personal data.
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "do_connect", _open_connection, named=True)
     event.listen(engine.sync_engine.pool, "checkout", _reject_closed_connection)
     event.listen(engine.sync_engine, "handle_error", _convert_outage)
     return engine
 
 
-async def _open_connection(database_url: str) -> asyncpg.Connection:
+def _open_connection(dialect: Dialect, cparams: dict[str, Any], **_: object) -> DBAPIConnection:
     try:
-        return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
-    except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
+        return dialect.connect(**cparams)
+    except (OSError, dialect.loaded_dbapi.Error) as error:
         raise UnavailableError("service_unavailable") from error
 
 
