@@ -20,6 +20,6 @@ class AuditEntry(Entity):
     amount: Mapped[Rupiah | None]
     note: Mapped[str | None]
 
-    operator: Mapped[User] = relationship(foreign_keys=[operator_id], lazy="raise", innerjoin=True)
-    user: Mapped[User | None] = relationship(foreign_keys=[user_id], lazy="raise")
-    order: Mapped[Order | None] = relationship(lazy="raise")
+    operator: Mapped[User] = relationship(foreign_keys=[operator_id], lazy="raise", viewonly=True, innerjoin=True)
+    user: Mapped[User | None] = relationship(foreign_keys=[user_id], lazy="raise", viewonly=True)
+    order: Mapped[Order | None] = relationship(lazy="raise", viewonly=True)

@@ -28,4 +28,4 @@ class CourierJob(Entity):
     origin_lat: Mapped[float]
     origin_lng: Mapped[float]
 
-    order: Mapped[Order] = relationship(lazy="raise", innerjoin=True)
+    order: Mapped[Order] = relationship(lazy="raise", viewonly=True, innerjoin=True)

@@ -59,7 +59,7 @@ class WalletTxn(Entity):
     account_holder: Mapped[str | None]
     receipt_photo_url: Mapped[str | None]
 
-    order: Mapped[Order | None] = relationship(lazy="raise")
+    order: Mapped[Order | None] = relationship(lazy="raise", viewonly=True)
     charge: Mapped[Charge | None] = relationship(lazy="raise")
 
     @property

@@ -66,8 +66,10 @@ async def _insert_order(
         updated_at=uow.now,
         slot_start=request.slot_start,
         notes=request.notes,
+        customer_id=customer.id,
         customer=customer,
         courier=None,
+        partner_id=partner.id,
         partner=partner,
         partner_user_id=partner.owner_user_id,
         partner_address_text=partner.address_text,
@@ -91,12 +93,13 @@ async def _insert_order(
         estimated_quantity=quote.quantity,
         estimated_total=quote.price.total,
         price=quote.price,
-        payment=Payment(created_at=uow.now),
         delivery_code=generate_delivery_code(),
         deadline_kind=DeadlineKind.ACCEPTANCE,
         deadline_at=uow.now + ACCEPTANCE_TIMEOUT,
     )
-    return await uow.insert_entity(order)
+    await uow.insert_entity(order)
+    order.payment = uow.add_entity(Payment(order_id=order.id))
+    return order
 
 
 async def _reserve_order_code(uow: UnitOfWork) -> str:
