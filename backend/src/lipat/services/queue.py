@@ -14,6 +14,7 @@ from lipat.schemas.events import Resource
 from lipat.services.events import publish_change
 from lipat.services.unit_of_work import UnitOfWork
 
+OPEN_ITEM = insert(QueueItem).on_conflict_do_nothing()
 CLOSE_ITEM = update(QueueItem).where(
     QueueItem.subject_id == bindparam("item_subject_id"), QueueItem.closed_at.is_(None)
 )
@@ -23,10 +24,14 @@ async def open_queue_item(
     uow: UnitOfWork, kind: QueueKind, subject_id: UUID, *, user_id: UUID, due_at: datetime, order_id: UUID | None = None
 ) -> None:
     """Queue `subject_id` unless it is queued already. The item with the earliest `due_at` is listed first."""
-    await uow.session.execute(
-        insert(QueueItem)
-        .values(kind=kind, subject_id=subject_id, user_id=user_id, order_id=order_id, due_at=due_at, created_at=uow.now)
-        .on_conflict_do_nothing()
+    await uow.execute_statement(
+        OPEN_ITEM,
+        kind=kind,
+        subject_id=subject_id,
+        user_id=user_id,
+        order_id=order_id,
+        due_at=due_at,
+        created_at=uow.now,
     )
     publish_change(uow, Role.OPERATOR, Resource.QUEUE)
 

@@ -2,7 +2,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, false, select
+from sqlalchemy import ColumnElement, bindparam, false, select
 from sqlalchemy.exc import IntegrityError
 
 from lipat.domain.identifiers import is_email
@@ -14,6 +14,13 @@ from lipat.services.events import publish_change, refresh_user_sockets
 from lipat.services.orders.access import match_party
 from lipat.services.unit_of_work import UnitOfWork
 
+LOCK_QUERY = (
+    select(User)
+    .where(User.id == bindparam("user_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+
 
 async def find_user(uow: UnitOfWork, identifier: str) -> User | None:
     column = User.email if is_email(identifier) else User.phone
@@ -22,7 +29,7 @@ async def find_user(uow: UnitOfWork, identifier: str) -> User | None:
 
 async def lock_user(uow: UnitOfWork, user_id: UUID) -> User:
     """Lock and reload an account that is not deleted. This lock is taken before any order lock."""
-    user = await uow.session.get(User, user_id, with_for_update={"key_share": True}, populate_existing=True)
+    user = await uow.session.scalar(LOCK_QUERY, {"user_id": user_id})
     if user is None or user.deleted_at is not None:
         raise NotFoundError("not_found")
     return user

@@ -16,7 +16,6 @@ from lipat.services.chat.access import CHAT_ROLES, get_peer_ids, get_thread_stat
 from lipat.services.chat.threads import get_public_profile
 from lipat.services.events import publish_event
 from lipat.services.notifications import notify_user
-from lipat.services.orders.access import match_party
 from lipat.services.orders.locking import lock_order
 from lipat.services.unit_of_work import UnitOfWork
 from lipat.services.uploads.photos import attach_photo
@@ -31,7 +30,7 @@ async def send_message(uow: UnitOfWork, sender: User, request: SendMessageReques
     if request.body is None and request.image_url is None:
         raise InvalidInputError("message_empty", field="body")
     # The lock serializes concurrent repetitions, and makes the commit order equal to the order of `sent_at`.
-    order = await lock_order(uow, request.order_id, match_party(sender))
+    order = await lock_order(uow, request.order_id, sender)
     message = await uow.session.scalar(
         select(ChatMessage).filter_by(sender_id=sender.id, order_id=order.id, client_id=request.client_id)
     )

@@ -14,7 +14,7 @@ from lipat.services.complaints.history import get_complaint
 from lipat.services.events import publish_change
 from lipat.services.idempotency import reserve_resource_id
 from lipat.services.notifications import notify_operators
-from lipat.services.orders.access import get_party, match_party
+from lipat.services.orders.access import get_party
 from lipat.services.orders.locking import lock_order
 from lipat.services.queue import open_queue_item
 from lipat.services.unit_of_work import UnitOfWork
@@ -39,7 +39,7 @@ async def _insert_complaint(
 ) -> None:
     action = OrderAction.REPORT_PROBLEM if kind is ComplaintKind.PROBLEM_REPORT else OrderAction.COMPLAIN
     # Not `begin_action`: it can commit an expired deadline, and with it the reservation of a refused request.
-    order = await lock_order(uow, request.order_id, match_party(author))
+    order = await lock_order(uow, request.order_id, author)
     check_action(order.state, get_party(order, author), action, uow.now)
     if kind is ComplaintKind.CLAIM:
         validate_claim(uow, order, request)

@@ -4,7 +4,7 @@ import asyncio
 from uuid import UUID
 
 import structlog
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import bindparam, select
 
 from lipat.domain.payments import CHARGE_LIFETIME, GATEWAY_TIMEOUT, ChargeState, FailureReason
 from lipat.domain.wallet import generate_reference
@@ -19,13 +19,20 @@ from lipat.services.orders.locking import lock_order
 from lipat.services.orders.timeline import publish_order
 from lipat.services.unit_of_work import UnitOfWork
 
+LOCK_QUERY = (
+    select(Charge)
+    .where(Charge.id == bindparam("charge_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+
 logger = structlog.get_logger(__name__)
 
 
-async def create_charge(uow: UnitOfWork, user_id: UUID, amount: int, order_id: UUID | None = None) -> Charge:
+def create_charge(uow: UnitOfWork, user_id: UUID, amount: int, order_id: UUID | None = None) -> Charge:
     if uow.gateways.payment is None:
         raise ConflictError("payment_gateway_unavailable")
-    return await uow.insert_entity(
+    return uow.add_entity(
         Charge(
             ref=generate_reference(),
             user_id=user_id,
@@ -38,9 +45,8 @@ async def create_charge(uow: UnitOfWork, user_id: UUID, amount: int, order_id: U
     )
 
 
-async def lock_charge(uow: UnitOfWork, condition: ColumnElement[bool]) -> Charge:
-    query = select(Charge).where(condition).with_for_update(key_share=True).execution_options(populate_existing=True)
-    return (await uow.session.scalars(query)).one()
+async def lock_charge(uow: UnitOfWork, charge_id: UUID) -> Charge:
+    return (await uow.session.scalars(LOCK_QUERY, {"charge_id": charge_id})).one()
 
 
 async def process_charge(uow: UnitOfWork, charge: Charge) -> None:
@@ -48,7 +54,7 @@ async def process_charge(uow: UnitOfWork, charge: Charge) -> None:
     await uow.commit_changes()
     result = await _call_gateway(uow, charge)
     order = await lock_order(uow, charge.order_id) if charge.order_id else None
-    charge = await lock_charge(uow, Charge.id == charge.id)
+    charge = await lock_charge(uow, charge.id)
     if charge.state not in (ChargeState.PENDING, ChargeState.ABANDONED):
         return
     match result.status:

@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from sqlalchemy import select
+
 from lipat.domain.orders.states import OrderAction
 from lipat.domain.orders.transitions import Party, check_action
 from lipat.domain.payments import FailureReason, PaymentState
@@ -18,7 +20,6 @@ from lipat.services.money.charge_outcomes import abandon_charge
 from lipat.services.money.charges import create_charge, lock_charge, process_charge
 from lipat.services.money.ledger import record_transaction
 from lipat.services.money.payment_outcomes import mark_payment_paid
-from lipat.services.orders.access import match_party
 from lipat.services.orders.actions import lock_current_order
 from lipat.services.orders.timeline import publish_order
 from lipat.services.unit_of_work import UnitOfWork
@@ -27,7 +28,7 @@ from lipat.services.unit_of_work import UnitOfWork
 async def pay_order(
     uow: UnitOfWork, customer: User, order_id: UUID, request: PayRequest, idempotency_key: str | None = None
 ) -> Order:
-    order = await lock_current_order(uow, order_id, match_party(customer))
+    order = await lock_current_order(uow, order_id, customer)
     # The key is read before the action is checked, because a repeated request finds its own payment in progress.
     reservation = await reserve_resource_id(uow, customer, idempotency_key, f"pay_order {order_id}", request)
     if reservation.is_repeated:
@@ -49,7 +50,7 @@ async def pay_order(
 
 
 async def abandon_payment(uow: UnitOfWork, customer: User, order_id: UUID) -> Order:
-    order = await lock_current_order(uow, order_id, match_party(customer))
+    order = await lock_current_order(uow, order_id, customer)
     if order.payment.paid_at is not None:
         raise ConflictError("order_already_paid")
     if order.payment.state is PaymentState.PENDING:
@@ -59,14 +60,14 @@ async def abandon_payment(uow: UnitOfWork, customer: User, order_id: UUID) -> Or
 
 async def abandon_attempt(uow: UnitOfWork, order: Order, reason: FailureReason) -> None:
     """End the pending attempt of the locked `order` and release its hold."""
-    charge = await lock_charge(uow, Charge.ref == order.payment.external_ref)
-    await abandon_charge(uow, charge, order, reason)
+    charge_id = (await uow.session.scalars(select(Charge.id).filter_by(ref=order.payment.external_ref))).one()
+    await abandon_charge(uow, await lock_charge(uow, charge_id), order, reason)
 
 
 async def _start_attempt(uow: UnitOfWork, order: Order, wallet_amount: int) -> Charge | None:
     """Take `wallet_amount` from the balance, and return the charge for the rest of the total if there is any."""
     external_amount = order.total - wallet_amount
-    charge = await create_charge(uow, order.customer_id, external_amount, order.id) if external_amount else None
+    charge = create_charge(uow, order.customer_id, external_amount, order.id) if external_amount else None
     if wallet_amount:
         debit = WalletTxn(
             user_id=order.customer_id,

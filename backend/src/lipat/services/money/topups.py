@@ -8,7 +8,6 @@ from lipat.domain.queue import QueueKind, QueueOutcome
 from lipat.domain.users import Role
 from lipat.domain.wallet import TRANSFER_TIMEOUT, TransactionMethod, TransactionState, TransactionType
 from lipat.errors import InvalidInputError
-from lipat.models.payment import Charge
 from lipat.models.user import User
 from lipat.models.wallet import WalletTxn
 from lipat.schemas.events import Resource
@@ -50,8 +49,8 @@ async def create_topup(
 
 async def cancel_topup(uow: UnitOfWork, customer: User, topup_id: UUID) -> WalletTxn:
     topup = await get_transaction(uow, customer, topup_id)
-    if topup.method is TransactionMethod.EXTERNAL:
-        charge = await lock_charge(uow, Charge.id == topup.charge_id)
+    if topup.type is TransactionType.TOPUP and topup.charge_id is not None:
+        charge = await lock_charge(uow, topup.charge_id)
         check_pending(await lock_transaction(uow, topup_id))
         await abandon_charge(uow, charge, None, FailureReason.CANCELLED)
     else:
@@ -71,8 +70,8 @@ async def set_transfer_receipt(uow: UnitOfWork, customer: User, topup_id: UUID, 
 
 
 async def _charge_topup(uow: UnitOfWork, topup: WalletTxn) -> None:
-    charge = await create_charge(uow, topup.user_id, topup.amount)
-    topup.charge_id = charge.id
+    charge = create_charge(uow, topup.user_id, topup.amount)
+    topup.charge = charge
     topup.reference = charge.ref
     topup.expires_at = charge.expires_at
     await record_transaction(uow, topup)

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, update
 
 from lipat.domain.orders.states import OrderAction
 from lipat.models.order import Order
@@ -12,6 +12,15 @@ from lipat.services.events import publish_change
 from lipat.services.orders.actions import begin_action
 from lipat.services.orders.timeline import notify_party, publish_order
 from lipat.services.unit_of_work import UnitOfWork
+
+ADJUST_RATING = (
+    update(Partner)
+    .where(Partner.id == bindparam("partner_id"))
+    .values(
+        rating_sum=Partner.rating_sum + bindparam("star_change"),
+        rating_count=Partner.rating_count + bindparam("count_change"),
+    )
+)
 
 
 async def review_order(uow: UnitOfWork, customer: User, order_id: UUID, request: ReviewRequest) -> Order:
@@ -34,10 +43,8 @@ async def review_order(uow: UnitOfWork, customer: User, order_id: UUID, request:
 
 async def adjust_rating(uow: UnitOfWork, order: Order, star_change: int, count_change: int) -> None:
     """Change the rating of the shop of `order` in one statement, so that concurrent reviews all count."""
-    await uow.session.execute(
-        update(Partner)
-        .where(Partner.id == order.partner_id)
-        .values(rating_sum=Partner.rating_sum + star_change, rating_count=Partner.rating_count + count_change)
+    await uow.execute_statement(
+        ADJUST_RATING, partner_id=order.partner_id, star_change=star_change, count_change=count_change
     )
     publish_change(uow, order.partner_user_id, Resource.PARTNERS)
     publish_change(uow, order.customer_id, Resource.PARTNERS)

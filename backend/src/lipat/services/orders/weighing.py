@@ -14,7 +14,7 @@ from lipat.models.order import Order
 from lipat.models.user import User
 from lipat.schemas.order_requests import MeasurementRequest, WeighRequest
 from lipat.schemas.orders import PricePreviewResponse
-from lipat.services.orders.access import get_order, get_party, match_party
+from lipat.services.orders.access import get_order, get_party
 from lipat.services.orders.actions import begin_action, lock_current_order
 from lipat.services.orders.serialization import describe_price
 from lipat.services.orders.timeline import notify_party, record_event, set_deadline
@@ -74,7 +74,7 @@ async def weigh_order(uow: UnitOfWork, courier: User, order_id: UUID, request: W
 
 
 async def approve_price(uow: UnitOfWork, customer: User, order_id: UUID, expected_total: int | None) -> Order:
-    order = await lock_current_order(uow, order_id, match_party(customer))
+    order = await lock_current_order(uow, order_id, customer)
     # The total comes first: a customer who approves a price that was since corrected must learn the new one.
     pricing.check_expected_total(expected_total, order.total)
     status = check_action(order.state, Party.CUSTOMER, OrderAction.APPROVE_PRICE, uow.now)
