@@ -13,13 +13,8 @@ export type AppOptions = BrowserContextOptions & {
 
 type AppConnection = { apiPort: number; token: string | undefined; onConsoleProblem: (text: string) => void };
 
-const IGNORED_LOG_PREFIXES = [
-  // Chromium itself logs these for 4xx responses and lost connections, which tests provoke deliberately.
-  'Failed to load resource',
-  'WebSocket connection to',
-  // sonner-native moves a toast with an easing that Reanimated implements on phones only.
-  '[Reanimated] Selected easing is not currently supported on web',
-];
+// Chromium itself logs these for 4xx responses and lost connections, which tests provoke deliberately.
+const IGNORED_LOG_PREFIXES = ['Failed to load resource', 'WebSocket connection to'];
 
 function storeInitialToken(token: string): void {
   // The script also runs in sandboxed frames and after a reload, where it must not undo a sign-out.

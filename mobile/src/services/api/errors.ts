@@ -21,12 +21,8 @@ export function getErrorMessage(error: unknown): string {
   return i18n.t(error.code === AxiosError.ETIMEDOUT ? 'app.errors.timeout' : 'app.errors.unreachable');
 }
 
-function showMessageToast(message: string): void {
-  showToast('error', message, { id: message });
-}
-
 export function showRequestErrorToast(error: unknown): void {
-  if (!isCancel(error)) showMessageToast(getErrorMessage(error));
+  if (!isCancel(error)) showToast('error', getErrorMessage(error));
 }
 
 /**
@@ -42,7 +38,7 @@ export function showFormErrors<Values extends FieldValues>(
   if (fieldErrors.length === 0) showRequestErrorToast(error);
   fieldErrors.forEach(([bodyField, message], index) => {
     const formField = fieldNames[bodyField] ?? (bodyField as FieldPath<Values>);
-    if (get(form.getValues(), formField) === undefined) showMessageToast(message);
+    if (get(form.getValues(), formField) === undefined) showToast('error', message);
     else form.setError(formField, { type: 'server', message }, { shouldFocus: index === 0 });
   });
 }
