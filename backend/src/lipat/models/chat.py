@@ -2,9 +2,10 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from lipat.models.base import Base, Entity
+from lipat.models.user import User
 
 
 class ChatMessage(Entity):
@@ -24,6 +25,9 @@ class ChatMessage(Entity):
     body: Mapped[str]
     image_url: Mapped[str | None]
     read_at: Mapped[datetime | None]
+
+    sender: Mapped[User] = relationship(foreign_keys=[sender_id], lazy="raise", viewonly=True)
+    recipient: Mapped[User] = relationship(foreign_keys=[recipient_id], lazy="raise", viewonly=True)
 
     @property
     def sent_at(self) -> datetime:

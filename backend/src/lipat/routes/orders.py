@@ -9,8 +9,8 @@ from lipat.schemas.base import Page
 from lipat.schemas.events import Resource
 from lipat.schemas.order_requests import CreateOrderRequest, OrderListRequest, QuoteRequest
 from lipat.schemas.orders import OrderResponse, OrderSummary, QuoteResponse
-from lipat.services.orders import access, booking, listing, quotes
-from lipat.services.orders.serialization import serialize_order
+from lipat.services.orders import booking, listing, quotes
+from lipat.services.orders.serialization import read_order, serialize_order
 
 router = APIRouter(prefix="/orders", tags=[Resource.ORDERS])
 
@@ -37,4 +37,4 @@ async def list_orders(
 
 @router.get("/{id}")
 async def get_order(uow: Uow, user: SignedInUser, id: UUID) -> OrderResponse:
-    return await serialize_order(uow, await access.get_order(uow, user, id), user)
+    return await read_order(uow, user, id)

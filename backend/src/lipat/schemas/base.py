@@ -1,5 +1,5 @@
 from collections.abc import Container
-from typing import Any, Generic, TypeVar
+from typing import Any, Generic, Self, TypeVar
 
 from pydantic import BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
@@ -17,6 +17,11 @@ class Schema(BaseModel):
         from_attributes=True,
         use_attribute_docstrings=True,
     )
+
+    @classmethod
+    def from_attributes(cls, source: object) -> Self:
+        """Like `model_validate`, without its failing lookup of each camelCase alias."""
+        return cls.model_validate(source, by_alias=False, by_name=True)
 
 
 class PatchRequest(Schema):

@@ -1,21 +1,25 @@
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import joinedload
-
 from lipat.domain.audit import AuditAction
 from lipat.models.audit import AuditEntry
 from lipat.models.order import Order
 from lipat.models.user import User
 from lipat.schemas.base import Page
 from lipat.schemas.reports import AuditEntryResponse, AuditLogRequest
-from lipat.services.pagination import fetch_page
+from lipat.services.conditions import bind_literal
+from lipat.services.pagination import ListQuery
+from lipat.services.projections import Join, select_projection
 from lipat.services.unit_of_work import UnitOfWork
 
-ENTRY_QUERY = select(AuditEntry).options(
-    joinedload(AuditEntry.operator).load_only(User.name),
-    joinedload(AuditEntry.user).load_only(User.name),
-    joinedload(AuditEntry.order).load_only(Order.code),
+ENTRY_LIST = ListQuery(
+    select_projection(
+        AuditEntry,
+        Join(AuditEntry.operator, User.name),
+        Join(AuditEntry.user, User.name),
+        Join(AuditEntry.order, Order.code),
+    ),
+    AuditEntry.created_at,
+    filters={"actions": AuditEntry.action.in_(bind_literal("actions"))},
 )
 
 
@@ -35,11 +39,8 @@ def record_audit_entry(
 
 
 async def list_audit_entries(uow: UnitOfWork, request: AuditLogRequest) -> Page[AuditEntryResponse]:
-    query = ENTRY_QUERY
-    if request.action:
-        query = query.where(AuditEntry.action.in_(request.action))
-    entries, next_cursor = await fetch_page(uow, query, AuditEntry.created_at, request)
-    return Page(items=[_serialize_entry(entry) for entry in entries], next_cursor=next_cursor)
+    entries, next_cursor = await ENTRY_LIST.fetch_page(uow, request, actions=request.action)
+    return Page[AuditEntryResponse](items=[_serialize_entry(entry) for entry in entries], next_cursor=next_cursor)
 
 
 def _serialize_entry(entry: AuditEntry) -> AuditEntryResponse:

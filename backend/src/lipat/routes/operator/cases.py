@@ -6,14 +6,14 @@ from lipat.routes.dependencies import CurrentOperator, Uow
 from lipat.schemas.events import Resource
 from lipat.schemas.queue import CaseApprovalRequest, CaseRejectionRequest, CaseResponse
 from lipat.services.operator import cases
-from lipat.services.operator.cases import serialize_case
+from lipat.services.operator.case_details import read_case, serialize_case
 
 router = APIRouter(prefix="/cases/{id}", tags=[Resource.QUEUE])
 
 
 @router.get("")
 async def get_case(uow: Uow, operator: CurrentOperator, id: UUID) -> CaseResponse:
-    return serialize_case(await cases.get_case(uow, id))
+    return await read_case(uow, id)
 
 
 @router.post("/open")

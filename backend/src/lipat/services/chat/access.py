@@ -2,18 +2,29 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, or_, select
+from sqlalchemy import ColumnElement, bindparam, exists, or_, select
 
 from lipat.domain.chat import ChatState, get_chat_state
 from lipat.domain.users import Role, UserStatus
 from lipat.errors import NotFoundError
 from lipat.models.chat import ChatMessage
 from lipat.models.order import Order
+from lipat.models.partner import Partner
 from lipat.models.user import User
-from lipat.services.orders.access import ORDER_BY_ID_QUERY
+from lipat.services.orders.access import PARTY_COLUMNS
+from lipat.services.projections import Join, select_projection
 from lipat.services.unit_of_work import UnitOfWork
 
 CHAT_ROLES = (Role.CUSTOMER, Role.PARTNER, Role.COURIER)
+CHAT_ORDER_QUERY = select_projection(
+    Order,
+    *PARTY_COLUMNS,
+    Order.code,
+    Order.status,
+    Order.accepted_at,
+    Order.closed_at,
+    Join(Order.partner, Partner.name, Partner.photo_url),
+).where(Order.id == bindparam("order_id"))
 
 
 def match_participant(user_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
@@ -22,7 +33,7 @@ def match_participant(user_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool
 
 async def get_chat_order(uow: UnitOfWork, user: User, order_id: UUID) -> Order:
     """Return the order if `user` is one of its parties or, like a released courier, has messages in it."""
-    order = await uow.session.scalar(ORDER_BY_ID_QUERY, {"order_id": order_id})
+    order = await uow.session.scalar(CHAT_ORDER_QUERY, {"order_id": order_id})
     if order is None or not (user.id in order.party_ids or await _has_messages(uow, user, order)):
         raise NotFoundError("order_not_found")
     return order

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import BindParameter, bindparam, case, func, select
+from sqlalchemy import BindParameter, bindparam, case, func
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from lipat.domain.chat import CHAT_CLOSING_DELAY
@@ -12,27 +12,31 @@ from lipat.models.user import User
 from lipat.schemas.chat import ChatMessageResponse, ChatPeer, ChatThreadResponse
 from lipat.services.chat.access import CHAT_ROLES, get_chat_order, get_peer_ids, get_thread_state, match_participant
 from lipat.services.chat.receipts import match_unread
+from lipat.services.projections import select_projection
 from lipat.services.unit_of_work import UnitOfWork
 
 USER_ID: BindParameter[UUID] = bindparam("user_id", type_=ChatMessage.sender_id.type)
 PEER_ID = case((ChatMessage.sender_id == USER_ID, ChatMessage.recipient_id), else_=ChatMessage.sender_id)
 THREAD_QUERY = (
-    select(PEER_ID, ChatMessage, func.count().filter(match_unread(USER_ID)).over(partition_by=PEER_ID))
+    select_projection(ChatMessage)
+    .add_columns(PEER_ID, func.count().filter(match_unread(USER_ID)).over(partition_by=PEER_ID))
     .ext(distinct_on(PEER_ID))
     .where(ChatMessage.order_id == bindparam("order_id"), match_participant(USER_ID))
     .order_by(PEER_ID, ChatMessage.created_at.desc(), ChatMessage.id.desc())
 )
-"""Each peer of a user in an order, with the thread's last message and unread count."""
+"""The last message, the peer and the unread count of each thread of a user in an order."""
+PEER_QUERY = select_projection(User, User.role, User.name, User.photo_url, User.phone, User.deleted_at).where(
+    User.id.in_(bindparam("peer_ids"))
+)
 
 
 async def list_threads(uow: UnitOfWork, user: User, order_id: UUID) -> list[ChatThreadResponse]:
     """Return the threads that `user` has in the order and those that they can start, ordered by the peer's role."""
     order = await get_chat_order(uow, user, order_id)
     rows = (await uow.session.execute(THREAD_QUERY, {"user_id": user.id, "order_id": order_id})).all()
-    last_messages = {peer_id: ChatMessageResponse.model_validate(message) for peer_id, message, _ in rows}
-    unread_counts = {peer_id: unread_count for peer_id, _, unread_count in rows}
-    # The order's parties are in the session already, so only a former courier takes a query.
-    peers = [await uow.session.get_one(User, peer_id) for peer_id in get_peer_ids(order, user) | set(last_messages)]
+    last_messages = {peer_id: ChatMessageResponse.from_attributes(message) for message, peer_id, _ in rows}
+    unread_counts = {peer_id: unread_count for _, peer_id, unread_count in rows}
+    peers = await uow.session.scalars(PEER_QUERY, {"peer_ids": list(get_peer_ids(order, user) | set(last_messages))})
     return [
         ChatThreadResponse(
             order_id=order.id,

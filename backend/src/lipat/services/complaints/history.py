@@ -2,8 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import bindparam
 
 from lipat.domain.complaints import ComplaintKind
 from lipat.errors import NotFoundError
@@ -13,33 +12,38 @@ from lipat.models.partner import Partner
 from lipat.models.user import User
 from lipat.schemas.base import Page
 from lipat.schemas.complaints import ComplaintListRequest, ComplaintResponse
-from lipat.services.pagination import fetch_page
+from lipat.services.conditions import bind_literal
+from lipat.services.pagination import ListQuery
+from lipat.services.projections import Join, select_projection
 from lipat.services.unit_of_work import UnitOfWork
 
-COMPLAINT_QUERY: Select[Complaint] = select(Complaint).options(
-    joinedload(Complaint.order)
-    .load_only(Order.code, Order.service_kind, Order.customer_id)
-    .joinedload(Order.partner)
-    .load_only(Partner.name)
+COMPLAINT_ORDER_ATTRIBUTES = (Order.code, Order.service_kind, Order.customer_id, Join(Order.partner, Partner.name))
+"""What `serialize_complaint` reads from the order."""
+COMPLAINT_QUERY = select_projection(Complaint, Join(Complaint.order, *COMPLAINT_ORDER_ATTRIBUTES))
+OWN_COMPLAINT_QUERY = COMPLAINT_QUERY.where(Complaint.author_id == bindparam("author_id"))
+COMPLAINT_BY_ID_QUERY = OWN_COMPLAINT_QUERY.where(Complaint.id == bindparam("id"))
+COMPLAINT_LIST = ListQuery(
+    OWN_COMPLAINT_QUERY,
+    Complaint.created_at,
+    filters={
+        "status": Complaint.status == bind_literal("status"),
+        "order_id": Complaint.order_id == bindparam("order_id"),
+    },
 )
-"""Complaints with what `serialize_complaint` reads."""
 
 
 async def get_complaint(uow: UnitOfWork, author: User, complaint_id: UUID) -> ComplaintResponse:
-    complaint = await uow.session.scalar(COMPLAINT_QUERY.filter_by(id=complaint_id, author_id=author.id))
+    complaint = await uow.session.scalar(COMPLAINT_BY_ID_QUERY, {"id": complaint_id, "author_id": author.id})
     if complaint is None:
         raise NotFoundError("complaint_not_found")
     return serialize_complaint(complaint)
 
 
 async def list_complaints(uow: UnitOfWork, author: User, request: ComplaintListRequest) -> Page[ComplaintResponse]:
-    query = COMPLAINT_QUERY.where(Complaint.author_id == author.id)
-    if request.status:
-        query = query.where(Complaint.status == request.status)
-    if request.order_id:
-        query = query.where(Complaint.order_id == request.order_id)
-    complaints, next_cursor = await fetch_page(uow, query, Complaint.created_at, request)
-    return Page(items=[serialize_complaint(complaint) for complaint in complaints], next_cursor=next_cursor)
+    complaints, next_cursor = await COMPLAINT_LIST.fetch_page(
+        uow, request, author_id=author.id, status=request.status, order_id=request.order_id
+    )
+    return Page[ComplaintResponse](items=[serialize_complaint(item) for item in complaints], next_cursor=next_cursor)
 
 
 def serialize_complaint(complaint: Complaint) -> ComplaintResponse:

@@ -2,8 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import bindparam
 
 from lipat.domain.catalog import ServiceUnit
 from lipat.domain.payments import ChargeState
@@ -18,23 +17,27 @@ from lipat.models.wallet import WalletTxn
 from lipat.schemas.base import Page
 from lipat.schemas.wallet import TransactionOrder, TransactionResponse
 from lipat.schemas.wallet_requests import TransactionListRequest
-from lipat.services.pagination import fetch_page
+from lipat.services.conditions import bind_literal
+from lipat.services.pagination import ListQuery
+from lipat.services.projections import Join, select_projection
 from lipat.services.unit_of_work import UnitOfWork
 
-TRANSACTION_QUERY: Select[WalletTxn] = select(WalletTxn).options(
-    joinedload(WalletTxn.charge).load_only(Charge.state, Charge.checkout_url),
-    joinedload(WalletTxn.order)
-    .load_only(Order.code, Order.service_kind, *QUANTITY_COLUMNS)
-    .joinedload(Order.partner, innerjoin=False)
-    .load_only(Partner.name),
+TRANSACTION_JOINS = (
+    Join(WalletTxn.charge, Charge.state, Charge.checkout_url),
+    Join(WalletTxn.order, Order.code, Order.service_kind, *QUANTITY_COLUMNS, Join(Order.partner, Partner.name)),
 )
-"""Transactions with what `serialize_transaction` reads."""
-TRANSACTION_BY_ID_QUERY = TRANSACTION_QUERY.where(WalletTxn.id == bindparam("id")).execution_options(
-    populate_existing=True
+"""What `serialize_transaction` reads."""
+TRANSACTION_QUERY = select_projection(WalletTxn, *TRANSACTION_JOINS)
+TRANSACTION_BY_ID_QUERY = TRANSACTION_QUERY.where(WalletTxn.id == bindparam("id"))
+TRANSACTION_LIST = ListQuery(
+    TRANSACTION_QUERY.where(WalletTxn.user_id == bindparam("user_id")),
+    WalletTxn.created_at,
+    filters={"types": WalletTxn.type.in_(bind_literal("types")), "state": WalletTxn.state == bind_literal("state")},
 )
 
 
 async def get_transaction(uow: UnitOfWork, reader: User, transaction_id: UUID) -> WalletTxn:
+    """Return a projection, which is read-only."""
     transaction = await uow.session.scalar(TRANSACTION_BY_ID_QUERY, {"id": transaction_id})
     if transaction is None or (transaction.user_id != reader.id and reader.role is not Role.OPERATOR):
         raise NotFoundError("transaction_not_found")
@@ -42,13 +45,12 @@ async def get_transaction(uow: UnitOfWork, reader: User, transaction_id: UUID) -
 
 
 async def list_transactions(uow: UnitOfWork, user: User, request: TransactionListRequest) -> Page[TransactionResponse]:
-    query = TRANSACTION_QUERY.where(WalletTxn.user_id == user.id)
-    if request.type:
-        query = query.where(WalletTxn.type.in_(request.type))
-    if request.state:
-        query = query.where(WalletTxn.state == request.state)
-    transactions, next_cursor = await fetch_page(uow, query, WalletTxn.created_at, request)
-    return Page(items=[serialize_transaction(transaction) for transaction in transactions], next_cursor=next_cursor)
+    transactions, next_cursor = await TRANSACTION_LIST.fetch_page(
+        uow, request, user_id=user.id, types=request.type, state=request.state
+    )
+    return Page[TransactionResponse](
+        items=[serialize_transaction(item) for item in transactions], next_cursor=next_cursor
+    )
 
 
 def serialize_transaction(transaction: WalletTxn) -> TransactionResponse:

@@ -14,11 +14,10 @@ from lipat.models.complaint import Complaint
 from lipat.models.order import Order
 from lipat.models.user import User
 from lipat.schemas.events import Resource
-from lipat.schemas.queue import CaseApprovalRequest, CaseResponse, QueueUser
+from lipat.schemas.queue import CaseApprovalRequest
 from lipat.services.audit import record_audit_entry
-from lipat.services.complaints.history import serialize_complaint
 from lipat.services.events import publish_change
-from lipat.services.money.refunds import get_remaining_payout, get_remaining_refund, pay_claim, refund_order
+from lipat.services.money.refunds import pay_claim, refund_order
 from lipat.services.notifications import notify_user
 from lipat.services.orders.locking import lock_order
 from lipat.services.queue import close_queue_item
@@ -72,21 +71,6 @@ async def reject_case(uow: UnitOfWork, operator: User, case_id: UUID, note: str)
     await close_queue_item(uow, complaint.id, QueueOutcome.REJECTED, operator, note)
     _record_step(uow, operator, complaint, AuditAction.CASE_REJECTED)
     return complaint
-
-
-def serialize_case(complaint: Complaint) -> CaseResponse:
-    max_amount_by_kind = {
-        ComplaintKind.CLAIM: get_remaining_payout(complaint.order),
-        ComplaintKind.COMPLAINT: get_remaining_refund(complaint.order),
-        ComplaintKind.PROBLEM_REPORT: 0,
-    }
-    return CaseResponse(
-        **vars(serialize_complaint(complaint)),
-        author=QueueUser.model_validate(complaint.author),
-        max_amount=max_amount_by_kind[complaint.kind],
-        operator_id=complaint.operator.id if complaint.operator else None,
-        operator_name=complaint.operator.name if complaint.operator else None,
-    )
 
 
 async def _lock_case(uow: UnitOfWork, case_id: UUID) -> Complaint:

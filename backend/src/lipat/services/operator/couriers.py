@@ -8,22 +8,28 @@ from lipat.models.courier_job import CourierJob
 from lipat.models.user import User
 from lipat.schemas.base import Page
 from lipat.schemas.operator_orders import AssignableCourier, CourierSearchRequest
-from lipat.services.pagination import fetch_page
+from lipat.services.conditions import inline_value, match_substring
+from lipat.services.pagination import ListQuery
+from lipat.services.projections import select_projection
 from lipat.services.unit_of_work import UnitOfWork
 
+COURIER_LIST = ListQuery(
+    select_projection(User, User.created_at, User.name, User.photo_url, User.vehicle_plate, User.is_online).where(
+        User.role == inline_value(Role.COURIER), User.status == inline_value(UserStatus.ACTIVE)
+    ),
+    User.created_at,
+    filters={
+        "is_online": User.is_online == bindparam("is_online"),
+        "text": or_(match_substring(User.name, "text"), match_substring(User.vehicle_plate, "text")),
+    },
+)
 JOB_HOLDER_QUERY = select(CourierJob.courier_id).where(
-    CourierJob.state == JobState.ASSIGNED, CourierJob.courier_id == any_(bindparam("courier_ids"))
+    CourierJob.state == inline_value(JobState.ASSIGNED), CourierJob.courier_id == any_(bindparam("courier_ids"))
 )
 
 
 async def list_assignable_couriers(uow: UnitOfWork, request: CourierSearchRequest) -> Page[AssignableCourier]:
-    query = select(User).filter_by(role=Role.COURIER, status=UserStatus.ACTIVE)
-    if request.is_online is not None:
-        query = query.where(User.is_online == request.is_online)
-    if request.query:
-        columns = (User.name, User.vehicle_plate)
-        query = query.where(or_(*(column.icontains(request.query, autoescape=True) for column in columns)))
-    couriers, next_cursor = await fetch_page(uow, query, User.created_at, request)
+    couriers, next_cursor = await COURIER_LIST.fetch_page(uow, request, is_online=request.is_online, text=request.query)
     job_counts = Counter(
         await uow.session.scalars(JOB_HOLDER_QUERY, {"courier_ids": [courier.id for courier in couriers]})
     )
@@ -38,4 +44,4 @@ async def list_assignable_couriers(uow: UnitOfWork, request: CourierSearchReques
         )
         for courier in couriers
     ]
-    return Page(items=items, next_cursor=next_cursor)
+    return Page[AssignableCourier](items=items, next_cursor=next_cursor)

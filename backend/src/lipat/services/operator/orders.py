@@ -8,7 +8,8 @@ from lipat.domain.audit import AuditAction
 from lipat.errors import ConflictError, NotFoundError
 from lipat.models.complaint import Complaint
 from lipat.models.order import Order
-from lipat.models.partner import Review
+from lipat.models.partner import Partner, Review
+from lipat.models.payment import Payment
 from lipat.models.user import User
 from lipat.schemas.operator_orders import OperatorOrderDetails, OrderReview, RefundRequest
 from lipat.schemas.pagination import MAX_PAGE_SIZE
@@ -16,12 +17,20 @@ from lipat.services.audit import record_audit_entry
 from lipat.services.complaints.history import COMPLAINT_QUERY, serialize_complaint
 from lipat.services.idempotency import reserve_resource_id
 from lipat.services.money.refunds import get_remaining_refund, refund_order
-from lipat.services.orders.access import get_order
+from lipat.services.orders.access import PARTY_COLUMNS, get_order
 from lipat.services.orders.locking import lock_order
 from lipat.services.orders.reviews import adjust_rating
 from lipat.services.orders.timeline import notify_party, publish_order
+from lipat.services.projections import Join, select_projection
 from lipat.services.unit_of_work import UnitOfWork
 
+ORDER_DETAILS_QUERY = select_projection(
+    Order,
+    *PARTY_COLUMNS,
+    Order.total,
+    Join(Order.payment, Payment.paid_at, Payment.refunded_amount),
+    Join(Order.partner, Partner.id, Join(Partner.owner, User.phone)),
+).where(Order.id == bindparam("order_id"))
 REVIEW_QUERY = select(Review).where(Review.order_id == bindparam("order_id"))
 ORDER_COMPLAINT_QUERY = (
     COMPLAINT_QUERY.where(Complaint.order_id == bindparam("order_id"))
@@ -31,7 +40,7 @@ ORDER_COMPLAINT_QUERY = (
 
 
 async def get_order_details(uow: UnitOfWork, operator: User, order_id: UUID) -> OperatorOrderDetails:
-    order = await get_order(uow, operator, order_id)
+    order = await get_order(uow, operator, order_id, ORDER_DETAILS_QUERY)
     review = await uow.session.scalar(REVIEW_QUERY, {"order_id": order.id})
     complaints = await uow.session.scalars(ORDER_COMPLAINT_QUERY, {"order_id": order.id})
     return OperatorOrderDetails(

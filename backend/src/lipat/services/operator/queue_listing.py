@@ -1,16 +1,12 @@
-"""Reads the operators' queue. A page takes three queries, whatever its size."""
+"""Reads the operators' queue."""
 
-from sqlalchemy import Select, any_, bindparam, func, select
-from sqlalchemy.orm import joinedload, load_only
+from sqlalchemy import bindparam, func, select
 
 from lipat.domain.queue import QueueKind
-from lipat.models.complaint import Complaint
 from lipat.models.order import Order
 from lipat.models.partner import Partner
-from lipat.models.payment import Payment
 from lipat.models.queue import QueueItem
 from lipat.models.user import User
-from lipat.models.wallet import WalletTxn
 from lipat.schemas.base import Page
 from lipat.schemas.queue import (
     QueueCountsResponse,
@@ -22,52 +18,50 @@ from lipat.schemas.queue import (
     QueueRequest,
     QueueUser,
 )
-from lipat.services.money.history import TRANSACTION_QUERY, serialize_transaction
-from lipat.services.operator.cases import serialize_case
-from lipat.services.pagination import fetch_page
+from lipat.services.conditions import bind_literal
+from lipat.services.money.history import TRANSACTION_JOINS, serialize_transaction
+from lipat.services.operator.case_details import CASE_JOINS, QUEUE_USER_COLUMNS, serialize_case
+from lipat.services.pagination import ListQuery
+from lipat.services.projections import Join, select_projection
 from lipat.services.unit_of_work import UnitOfWork
 
-USER_COLUMNS = (User.role, User.name, User.phone, User.vehicle_plate)
-# Items and cases load the same columns, so that the second query finds its orders complete in the session.
-ORDER_COLUMNS = load_only(
-    Order.code, Order.service_kind, Order.overdue_reason, Order.customer_id, Order.insured, Order.subtotal, Order.total
+ITEM_QUERY = select_projection(
+    QueueItem,
+    Join(QueueItem.user, *QUEUE_USER_COLUMNS),
+    Join(QueueItem.operator, User.name),
+    Join(
+        QueueItem.order,
+        Order.code,
+        Order.service_kind,
+        Order.overdue_reason,
+        Join(Order.partner, Partner.name),
+        Join(Order.courier, User.name),
+    ),
+    Join(QueueItem.complaint, *CASE_JOINS),
+    Join(QueueItem.transfer, *TRANSACTION_JOINS),
 )
-SHOP_NAME = joinedload(Order.partner, innerjoin=False).load_only(Partner.name)
-
-ITEM_QUERY = select(QueueItem).options(
-    joinedload(QueueItem.user).load_only(*USER_COLUMNS),
-    joinedload(QueueItem.operator).load_only(User.name),
-    joinedload(QueueItem.order).options(ORDER_COLUMNS, SHOP_NAME, joinedload(Order.courier).load_only(User.name)),
+ITEM_FILTERS = {
+    "kind": QueueItem.kind == bind_literal("kind"),
+    "subject_id": QueueItem.subject_id == bindparam("subject_id"),
+}
+OPEN_ITEM_LIST = ListQuery(
+    ITEM_QUERY.where(QueueItem.closed_at.is_(None)), QueueItem.due_at, ascending=True, filters=ITEM_FILTERS
 )
-SUBJECT_CASE_QUERY = (
-    select(Complaint)
-    .options(
-        joinedload(Complaint.author).load_only(*USER_COLUMNS),
-        joinedload(Complaint.operator).load_only(User.name),
-        joinedload(Complaint.order).options(
-            ORDER_COLUMNS,
-            SHOP_NAME,
-            joinedload(Order.payment).load_only(Payment.paid_at, Payment.refunded_amount, Payment.claim_payout_amount),
-        ),
-    )
-    .where(Complaint.id == any_(bindparam("subject_ids")))
-)
-SUBJECT_TRANSFER_QUERY = TRANSACTION_QUERY.where(WalletTxn.id == any_(bindparam("subject_ids")))
+CLOSED_ITEM_LIST = ListQuery(ITEM_QUERY, QueueItem.closed_at, filters=ITEM_FILTERS)
 OPEN_COUNT_QUERY = select(*(func.count().filter(QueueItem.kind == kind) for kind in QueueKind)).where(
     QueueItem.closed_at.is_(None)
 )
 
 
 async def list_open_items(uow: UnitOfWork, request: QueueRequest) -> Page[QueueItemResponse]:
-    query = _build_query(request).where(QueueItem.closed_at.is_(None))
-    return await _serialize_page(uow, *await fetch_page(uow, query, QueueItem.due_at, request, ascending=True))
+    return _serialize_page(*await OPEN_ITEM_LIST.fetch_page(uow, request, kind=request.kind))
 
 
 async def list_closed_items(uow: UnitOfWork, request: QueueHistoryRequest) -> Page[QueueItemResponse]:
-    query = _build_query(request).where(QueueItem.closed_at.is_not(None))
-    if request.subject_id:
-        query = query.where(QueueItem.subject_id == request.subject_id)
-    return await _serialize_page(uow, *await fetch_page(uow, query, QueueItem.closed_at, request))
+    items, next_cursor = await CLOSED_ITEM_LIST.fetch_page(
+        uow, request, kind=request.kind, subject_id=request.subject_id
+    )
+    return _serialize_page(items, next_cursor)
 
 
 async def count_open_items(uow: UnitOfWork) -> QueueCountsResponse:
@@ -76,32 +70,23 @@ async def count_open_items(uow: UnitOfWork) -> QueueCountsResponse:
     return QueueCountsResponse(total=sum(counts), kinds=kinds)
 
 
-def _build_query(request: QueueRequest) -> Select[QueueItem]:
-    return ITEM_QUERY.where(QueueItem.kind == request.kind) if request.kind else ITEM_QUERY
+def _serialize_page(items: list[QueueItem], next_cursor: str | None) -> Page[QueueItemResponse]:
+    return Page[QueueItemResponse](items=[_serialize_item(item) for item in items], next_cursor=next_cursor)
 
 
-async def _serialize_page(uow: UnitOfWork, items: list[QueueItem], next_cursor: str | None) -> Page[QueueItemResponse]:
-    parameters = {"subject_ids": [item.subject_id for item in items]}
-    complaints = await uow.session.scalars(SUBJECT_CASE_QUERY, parameters)
-    case_by_id = {complaint.id: serialize_case(complaint) for complaint in complaints}
-    transfers = await uow.session.scalars(SUBJECT_TRANSFER_QUERY, parameters)
-    transfer_by_id = {transfer.id: serialize_transaction(transfer) for transfer in transfers}
-    responses = [
-        QueueItemResponse(
-            id=item.subject_id,
-            entry_id=item.id,
-            kind=item.kind,
-            user=QueueUser.model_validate(item.user),
-            complaint=case_by_id.get(item.subject_id),
-            transfer=transfer_by_id.get(item.subject_id),
-            order=_serialize_order(item.order) if item.order else None,
-            decision=_serialize_decision(item),
-            created_at=item.created_at,
-            due_at=item.due_at,
-        )
-        for item in items
-    ]
-    return Page(items=responses, next_cursor=next_cursor)
+def _serialize_item(item: QueueItem) -> QueueItemResponse:
+    return QueueItemResponse(
+        id=item.subject_id,
+        entry_id=item.id,
+        kind=item.kind,
+        user=QueueUser.from_attributes(item.user),
+        complaint=serialize_case(item.complaint) if item.complaint else None,
+        transfer=serialize_transaction(item.transfer) if item.transfer else None,
+        order=_serialize_order(item.order) if item.order else None,
+        decision=_serialize_decision(item),
+        created_at=item.created_at,
+        due_at=item.due_at,
+    )
 
 
 def _serialize_order(order: Order) -> QueueOrder:

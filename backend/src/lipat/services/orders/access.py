@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, false, or_, select, true
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, bindparam, false, or_, select, true
 from sqlalchemy.orm import joinedload
 
 from lipat.domain.orders.transitions import Party
@@ -14,6 +14,14 @@ from lipat.models.user import User
 from lipat.services.unit_of_work import UnitOfWork
 
 COURIER_COLUMNS = (Order.courier_id, Order.pickup_courier_id)
+PARTY_COLUMNS = (Order.customer_id, Order.partner_user_id, *COURIER_COLUMNS)
+"""What `Order.party_ids` reads."""
+PARTY_COLUMNS_BY_ROLE: dict[Role, tuple[SQLColumnExpression[UUID | None], ...]] = {
+    Role.CUSTOMER: (Order.customer_id,),
+    Role.PARTNER: (Order.partner_user_id,),
+    Role.COURIER: COURIER_COLUMNS,
+    Role.OPERATOR: (),
+}
 ORDER_BY_ID_QUERY: Select[Order] = (
     select(Order)
     .options(joinedload(Order.customer), joinedload(Order.courier), joinedload(Order.payment))
@@ -26,15 +34,9 @@ ORDER_BY_ID_QUERY: Select[Order] = (
 
 def match_party(user: User) -> ColumnElement[bool]:
     """Return the condition on `Order` that holds for the orders that `user` may read."""
-    match user.role:
-        case Role.CUSTOMER:
-            return Order.customer_id == user.id
-        case Role.PARTNER:
-            return Order.partner_user_id == user.id
-        case Role.COURIER:
-            return or_(*(column == user.id for column in COURIER_COLUMNS))
-        case Role.OPERATOR:
-            return true() if user.is_active_operator else false()
+    if user.is_active_operator:
+        return true()
+    return or_(false(), *(column == user.id for column in PARTY_COLUMNS_BY_ROLE[user.role]))
 
 
 def get_party(order: Order, user: User) -> Party:
@@ -43,8 +45,9 @@ def get_party(order: Order, user: User) -> Party:
     return Party(user.role)
 
 
-async def get_order(uow: UnitOfWork, user: User, order_id: UUID) -> Order:
-    order = await uow.session.scalar(ORDER_BY_ID_QUERY, {"order_id": order_id})
+async def get_order(uow: UnitOfWork, user: User, order_id: UUID, query: Select[Order] = ORDER_BY_ID_QUERY) -> Order:
+    """`query` takes the parameter `order_id`. A caller that changes nothing can pass a projection."""
+    order = await uow.session.scalar(query, {"order_id": order_id})
     if order is None or not (user.id in order.party_ids or user.is_active_operator):
         raise NotFoundError("order_not_found")
     return order

@@ -2,8 +2,7 @@
 
 from math import cos, radians
 
-from sqlalchemy import ColumnElement, select
-from sqlalchemy.orm import joinedload, load_only
+from sqlalchemy import bindparam, func
 
 from lipat.domain.catalog import ServiceUnit
 from lipat.domain.opening_hours import SLOT_DURATION, get_opening_status
@@ -19,26 +18,30 @@ from lipat.models.user import User
 from lipat.schemas.base import Page
 from lipat.schemas.jobs import JobListRequest, JobResponse
 from lipat.schemas.opening_hours import OpeningStatusResponse
-from lipat.services.pagination import fetch_page
+from lipat.services.conditions import inline_value
+from lipat.services.pagination import ListQuery
+from lipat.services.projections import Join, select_projection
 from lipat.services.unit_of_work import UnitOfWork
 
-OPEN_JOB_QUERY = (
-    select(CourierJob)
-    .options(
-        joinedload(CourierJob.order).options(
-            load_only(
-                Order.district,
-                Order.partner_address_text,
-                Order.distance_tenths,
-                Order.delivery_fee,
-                Order.slot_start,
-                Order.service_kind,
-                *QUANTITY_COLUMNS,
-            ),
-            joinedload(Order.partner).load_only(Partner.name, Partner.hours),
-        )
-    )
-    .where(CourierJob.state == JobState.OPEN)
+JOB_QUERY = select_projection(
+    CourierJob,
+    Join(
+        CourierJob.order,
+        Order.district,
+        Order.partner_address_text,
+        Order.distance_tenths,
+        Order.delivery_fee,
+        Order.slot_start,
+        Order.service_kind,
+        *QUANTITY_COLUMNS,
+        Join(Order.partner, Partner.name, Partner.hours),
+    ),
+)
+NORTH_METERS = (CourierJob.origin_lat - bindparam("lat")) * METERS_PER_DEGREE
+EAST_METERS = (CourierJob.origin_lng - bindparam("lng")) * bindparam("meters_per_lng_degree")
+IS_NEARBY = func.sqrt(NORTH_METERS * NORTH_METERS + EAST_METERS * EAST_METERS) <= JOB_SEARCH_RADIUS_METERS
+OPEN_JOB_LIST = ListQuery(
+    JOB_QUERY.where(CourierJob.state == inline_value(JobState.OPEN), IS_NEARBY), CourierJob.due_at, ascending=True
 )
 
 
@@ -47,18 +50,17 @@ async def list_open_jobs(uow: UnitOfWork, courier: User, request: JobListRequest
     if not courier.is_online:
         return Page[JobResponse](items=[], next_cursor=None)
     position = Point(request.lat, request.lng)
-    query = OPEN_JOB_QUERY.where(_match_nearby(position))
-    jobs, next_cursor = await fetch_page(uow, query, CourierJob.due_at, request, ascending=True)
+    jobs, next_cursor = await OPEN_JOB_LIST.fetch_page(
+        uow,
+        request,
+        lat=position.lat,
+        lng=position.lng,
+        meters_per_lng_degree=METERS_PER_DEGREE * cos(radians(position.lat)),
+    )
     origins = stack_points([Point(job.origin_lat, job.origin_lng) for job in jobs])
     distances_meters = measure_great_circles(stack_points([position]), origins).tolist()
     items = [_serialize_job(uow, job, meters) for job, meters in zip(jobs, distances_meters, strict=True)]
     return Page[JobResponse](items=items, next_cursor=next_cursor)
-
-
-def _match_nearby(position: Point) -> ColumnElement[bool]:
-    north_meters = (CourierJob.origin_lat - position.lat) * METERS_PER_DEGREE
-    east_meters = (CourierJob.origin_lng - position.lng) * (METERS_PER_DEGREE * cos(radians(position.lat)))
-    return north_meters * north_meters + east_meters * east_meters <= float(JOB_SEARCH_RADIUS_METERS**2)
 
 
 def _serialize_job(uow: UnitOfWork, job: CourierJob, distance_meters: float) -> JobResponse:

@@ -1,4 +1,6 @@
-from sqlalchemy import ColumnElement, and_, or_, select, union_all
+from functools import cache
+
+from sqlalchemy import bindparam, func, or_, select
 
 from lipat.domain.orders.codes import normalize_order_code
 from lipat.domain.orders.states import LEG_BY_STATUS
@@ -9,50 +11,53 @@ from lipat.schemas.base import Page
 from lipat.schemas.order_requests import OrderListRequest, OrderSort
 from lipat.schemas.orders import OrderSummary
 from lipat.schemas.pagination import PageRequest
-from lipat.services.orders.access import COURIER_COLUMNS, match_party
+from lipat.services.conditions import bind_literal, match_substring
+from lipat.services.orders.access import PARTY_COLUMNS_BY_ROLE
 from lipat.services.orders.serialization import ORDER_SUMMARY_QUERY, summarize_order
-from lipat.services.pagination import TimeColumn, fetch_page, limit_to_page
+from lipat.services.pagination import ListQuery
 from lipat.services.unit_of_work import UnitOfWork
+
+CUSTOMER_NAME = select(User.name).where(User.id == Order.customer_id).scalar_subquery()
+STATUS_FILTER = Order.status.in_(bind_literal("statuses"))
+TEXT_FILTER = or_(func.starts_with(Order.code, bindparam("code")), match_substring(CUSTOMER_NAME, "text"))
+
+ACTIVE_JOB_LIST = ListQuery(
+    ORDER_SUMMARY_QUERY.where(Order.courier_id == bindparam("user_id"), STATUS_FILTER), Order.slot_start, ascending=True
+)
 
 
 async def list_orders(uow: UnitOfWork, user: User, request: OrderListRequest) -> Page[OrderSummary]:
-    time_column: TimeColumn = Order.ready_by if request.sort is OrderSort.READY_BY else Order.created_at
-    ascending = request.sort is not OrderSort.NEWEST
-    condition = match_page_candidates(user, _build_filters(request), time_column, request, ascending=ascending)
-    query = ORDER_SUMMARY_QUERY.where(condition)
-    return summarize_page(uow, user, *await fetch_page(uow, query, time_column, request, ascending=ascending))
+    if user.role is Role.OPERATOR and not user.is_active_operator:
+        return Page[OrderSummary](items=[], next_cursor=None)
+    orders, next_cursor = await get_order_list(user.role, request.sort).fetch_page(
+        uow,
+        request,
+        user_id=user.id,
+        statuses=request.status,
+        text=request.query,
+        code=request.query and normalize_order_code(request.query),
+    )
+    return summarize_page(uow, user, orders, next_cursor)
 
 
 async def list_active_jobs(uow: UnitOfWork, courier: User, request: PageRequest) -> Page[OrderSummary]:
-    query = ORDER_SUMMARY_QUERY.where(Order.courier_id == courier.id, Order.status.in_(LEG_BY_STATUS))
-    return summarize_page(uow, courier, *await fetch_page(uow, query, Order.slot_start, request, ascending=True))
+    orders, next_cursor = await ACTIVE_JOB_LIST.fetch_page(
+        uow, request, user_id=courier.id, statuses=list(LEG_BY_STATUS)
+    )
+    return summarize_page(uow, courier, orders, next_cursor)
 
 
-def match_page_candidates(
-    user: User, filters: list[ColumnElement[bool]], time_column: TimeColumn, page: PageRequest, *, ascending: bool
-) -> ColumnElement[bool]:
-    """Return an indexed condition for the orders of `user` that pass `filters`. It may omit those after `page`."""
-    if user.role is not Role.COURIER:
-        return and_(match_party(user), *filters)
-    # No index serves the OR of both columns in page order, so each column's index supplies a page of candidates.
-    candidates = [
-        limit_to_page(select(Order.id).where(column == user.id, *filters), time_column, page, ascending=ascending)
-        for column in COURIER_COLUMNS
-    ]
-    return Order.id.in_(union_all(*candidates))
+@cache
+def get_order_list(role: Role, sort: OrderSort) -> ListQuery[Order]:
+    """Return the list of the orders in which the parameter `user_id` has `role`. An operator's has all orders."""
+    return ListQuery(
+        ORDER_SUMMARY_QUERY,
+        Order.ready_by if sort is OrderSort.READY_BY else Order.created_at,
+        ascending=sort is not OrderSort.NEWEST,
+        filters={"statuses": STATUS_FILTER, "text": TEXT_FILTER},
+        alternatives=[column == bindparam("user_id") for column in PARTY_COLUMNS_BY_ROLE[role]],
+    )
 
 
 def summarize_page(uow: UnitOfWork, reader: User, orders: list[Order], next_cursor: str | None) -> Page[OrderSummary]:
     return Page[OrderSummary](items=[summarize_order(uow, order, reader) for order in orders], next_cursor=next_cursor)
-
-
-def _build_filters(request: OrderListRequest) -> list[ColumnElement[bool]]:
-    filters: list[ColumnElement[bool]] = []
-    if request.status:
-        filters.append(Order.status.in_(request.status))
-    if request.query:
-        matches_code = Order.code.startswith(normalize_order_code(request.query), autoescape=True)
-        filters.append(or_(matches_code, Order.customer.has(User.name.icontains(request.query, autoescape=True))))
-    if request.sort is OrderSort.READY_BY:
-        filters.append(Order.ready_by.is_not(None))
-    return filters

@@ -1,9 +1,9 @@
 """An order as one user may see it."""
 
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import Row, Select, bindparam, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import Row, bindparam, select
 
 from lipat.domain.catalog import ServiceKind, ServiceUnit
 from lipat.domain.opening_hours import SLOT_DURATION
@@ -26,7 +26,8 @@ from lipat.schemas.orders import (
     OrderSummary,
 )
 from lipat.schemas.payments import PaymentResponse
-from lipat.services.orders.access import get_party
+from lipat.services.orders.access import get_order, get_party
+from lipat.services.projections import Join, select_projection
 from lipat.services.unit_of_work import UnitOfWork
 
 CONTACT_READERS = frozenset({Party.CUSTOMER, Party.COURIER, Party.OPERATOR})
@@ -34,13 +35,15 @@ CONTACT_READERS = frozenset({Party.CUSTOMER, Party.COURIER, Party.OPERATOR})
 PRIVATE_READERS = frozenset({Party.CUSTOMER, Party.OPERATOR})
 """Who reads the payment split and the proof of delivery."""
 
-ORDER_SUMMARY_QUERY: Select[Order] = select(Order).options(
-    joinedload(Order.customer).load_only(User.name, User.photo_url, User.phone),
-    joinedload(Order.courier).load_only(User.name, User.photo_url, User.phone, User.vehicle_plate),
-    joinedload(Order.partner).load_only(Partner.name, Partner.photo_url),
-    joinedload(Order.payment),
+ORDER_SUMMARY_QUERY = select_projection(
+    Order,
+    Join(Order.customer, User.name, User.photo_url, User.phone),
+    Join(Order.courier, User.name, User.photo_url, User.phone, User.vehicle_plate),
+    Join(Order.partner, Partner.name, Partner.photo_url),
+    Join(Order.payment),
 )
 """Orders with what `summarize_order` reads."""
+SUMMARY_BY_ID_QUERY = ORDER_SUMMARY_QUERY.where(Order.id == bindparam("order_id"))
 EVENT_QUERY = (
     select(OrderEvent.id, OrderEvent.created_at, OrderEvent.kind, OrderEvent.status, OrderEvent.actor_role)
     .add_columns(OrderEvent.reason, OrderEvent.weight_tenths, OrderEvent.item_count, OrderEvent.garment_count)
@@ -49,6 +52,10 @@ EVENT_QUERY = (
     .where(OrderEvent.order_id == bindparam("order_id"))
     .order_by(OrderEvent.created_at, OrderEvent.id)
 )
+
+
+async def read_order(uow: UnitOfWork, reader: User, order_id: UUID) -> OrderResponse:
+    return await serialize_order(uow, await get_order(uow, reader, order_id, SUMMARY_BY_ID_QUERY), reader)
 
 
 async def serialize_order(uow: UnitOfWork, order: Order, reader: User) -> OrderResponse:
@@ -176,7 +183,7 @@ def _serialize_address(order: Order, party: Party) -> OrderAddress:
 def _serialize_payment(order: Order, party: Party) -> PaymentResponse:
     if party not in PRIVATE_READERS:
         return PaymentResponse(state=order.payment.state)
-    return PaymentResponse.model_validate(order.payment)
+    return PaymentResponse.from_attributes(order.payment)
 
 
 def _serialize_event(event: Row[*tuple[Any, ...]], party: Party) -> OrderEventResponse:

@@ -4,7 +4,6 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Text, bindparam, select
-from sqlalchemy.orm import joinedload
 
 from lipat.domain import opening_hours
 from lipat.domain.catalog import ServiceKind
@@ -18,8 +17,9 @@ from lipat.schemas.base import Page
 from lipat.schemas.opening_hours import OpeningStatusResponse, SlotResponse
 from lipat.schemas.pagination import PageRequest
 from lipat.schemas.partners import PartnerIdentity, PartnerRequest, PartnerResponse, ReviewResponse
-from lipat.services.pagination import fetch_page
+from lipat.services.pagination import ListQuery
 from lipat.services.partners.positions import measure_shop_distance
+from lipat.services.projections import Join, select_projection
 from lipat.services.unit_of_work import UnitOfWork
 
 OWNER_STATUS = select(User.status).where(User.id == Partner.owner_user_id).scalar_subquery()
@@ -29,6 +29,12 @@ HOURS_JSON = Partner.hours.cast(Text).label("hours_json")
 
 PUBLIC_SHOP_QUERY = select(Partner).where(Partner.id == bindparam("shop_id"), IS_PUBLIC)
 SERVICE_QUERY = select(Service).where(Service.partner_id == bindparam("shop_id"))
+REVIEW_LIST = ListQuery(
+    select_projection(Review, Join(Review.customer, User.name, User.deleted_at)).where(
+        Review.partner_id == bindparam("shop_id"), Review.hidden_at.is_(None)
+    ),
+    Review.created_at,
+)
 
 
 async def get_partner(uow: UnitOfWork, partner_id: UUID, request: PartnerRequest) -> PartnerResponse:
@@ -57,12 +63,7 @@ async def list_slots(uow: UnitOfWork, partner_id: UUID) -> Page[SlotResponse]:
 
 
 async def list_reviews(uow: UnitOfWork, partner_id: UUID, request: PageRequest) -> Page[ReviewResponse]:
-    query = (
-        select(Review)
-        .options(joinedload(Review.customer).load_only(User.name, User.deleted_at))
-        .where(Review.partner_id == partner_id, Review.hidden_at.is_(None))
-    )
-    reviews, next_cursor = await fetch_page(uow, query, Review.created_at, request)
+    reviews, next_cursor = await REVIEW_LIST.fetch_page(uow, request, shop_id=partner_id)
     return Page[ReviewResponse](items=[_serialize_review(review) for review in reviews], next_cursor=next_cursor)
 
 
