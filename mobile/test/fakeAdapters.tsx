@@ -2,8 +2,7 @@ import { TextInput, View } from 'react-native';
 
 import type { Adapters, DateTimeInputProps, HtmlViewProps, KeyValueStorage } from '../src/services/adapters/types';
 
-export function createMemoryStorage() {
-  const values = new Map<string, string>();
+export function createMemoryStorage(values = new Map<string, string>()) {
   const storage: KeyValueStorage = {
     getItem: async (key) => values.get(key) ?? null,
     setItem: async (key, value) => void values.set(key, value),

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { configQueryOptions } from '../queries/config';
@@ -22,19 +22,19 @@ function SignedOutNavigator() {
 
 export function RootNavigator() {
   const token = useSessionStore((state) => state.token);
-  // Dates depend on the region's UTC offset, so signed-in screens wait for the configuration.
   const configQuery = useQuery(configQueryOptions);
   if (!token) return <SignedOutNavigator />;
-  if (!configQuery.data) return <LaunchScreen query={configQuery} />;
-  return <SignedInNavigator token={token} />;
+  return <SignedInNavigator token={token} configQuery={configQuery} />;
 }
 
-function SignedInNavigator({ token }: { token: string }) {
+function SignedInNavigator({ token, configQuery }: { token: string; configQuery: UseQueryResult<unknown, unknown> }) {
   const userQuery = useQuery({
     ...getMeOptions(),
     // A suspended user has no socket that could report a reinstatement.
     refetchInterval: ({ state }) => state.data?.status === 'suspended' && SUSPENDED_REFETCH_INTERVAL_MS,
   });
+  // Dates depend on the region's UTC offset, so signed-in screens wait for the configuration.
+  if (!configQuery.data) return <LaunchScreen query={configQuery} />;
   if (!userQuery.data) return <LaunchScreen query={userQuery} />;
   return (
     <SessionProvider key={userQuery.data.id} token={token} user={userQuery.data}>

@@ -1,4 +1,5 @@
 import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import {
   acceptJob,
@@ -26,19 +27,21 @@ import {
 import type { Point } from '../utils/point';
 import { createCursorQueryOptions, getPageItems } from './cursorQuery';
 import { useOrderAction } from './orderActions';
-import { invalidateTags } from './queryClient';
+import { invalidateTags, queryClient } from './queryClient';
 
 const INLINE_ERROR_META = { skipErrorToast: true };
 
-// Each position and measurement has its own key, which must stay out of the persisted cache.
-const TRANSIENT_OPTIONS = { gcTime: 0, placeholderData: keepPreviousData };
-
 export function useOpenJobs({ lat, lng }: Point) {
+  // Each position has its own key. Only the current one stays in the persisted cache, for the next start.
+  useEffect(
+    () => () => queryClient.removeQueries({ queryKey: listOpenJobsQueryKey({ query: { lat, lng } }) }),
+    [lat, lng],
+  );
   return useInfiniteQuery({
     ...createCursorQueryOptions(listOpenJobsQueryKey({ query: { lat, lng } }), ({ cursor, signal }) =>
       listOpenJobs({ query: { lat, lng, cursor }, signal }),
     ),
-    ...TRANSIENT_OPTIONS,
+    placeholderData: keepPreviousData,
   });
 }
 
@@ -71,7 +74,9 @@ export function usePricePreview(id: string, body: MeasurementRequest | null) {
   return useQuery({
     queryKey: ['pricePreview', id, body],
     queryFn: body ? async ({ signal }) => (await previewPrice({ path: { id }, body, signal })).data : skipToken,
-    ...TRANSIENT_OPTIONS,
+    placeholderData: keepPreviousData,
+    // Each measurement has its own key, which must stay out of the persisted cache.
+    gcTime: 0,
     // A query paused while offline would keep showing the previous measurement's price.
     networkMode: 'always',
     refetchOnReconnect: true,

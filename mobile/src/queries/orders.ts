@@ -14,7 +14,7 @@ import {
   getOrderQueryKey,
   listOrdersQueryKey,
 } from '../services/api/generated/@tanstack/react-query.gen';
-import { createCursorQueryOptions, getPageItems } from './cursorQuery';
+import { createCursorQueryOptions, getPageItems, isCursorQueryKey } from './cursorQuery';
 import { hasAnyTag, queryClient } from './queryClient';
 
 /** `events` is undefined while only a list's copy of the order is available. */
@@ -45,7 +45,7 @@ export const STATUSES_BY_GROUP: Record<StatusGroup, OrderStatus[] | undefined> =
 
 /** Also matches the list of open jobs, whose item ids never equal an order id. */
 const ORDER_LIST_FILTERS: QueryFilters = {
-  predicate: ({ queryKey }) => hasAnyTag(queryKey, ['orders', 'jobs']) && queryKey.includes('infinite'),
+  predicate: ({ queryKey }) => hasAnyTag(queryKey, ['orders', 'jobs']) && isCursorQueryKey(queryKey),
 };
 
 export function useOrders(filter: OrderFilter = {}) {

@@ -1,4 +1,5 @@
 import { createMemoryStorage } from '../../test/fakeAdapters';
+import { createCursorQueryOptions } from './cursorQuery';
 import { persistQueryCache } from './persistence';
 import { queryClient } from './queryClient';
 
@@ -41,6 +42,19 @@ test('above the size limit, keeps the account and the most recent queries', asyn
     createKey('account'),
     createKey('orders', 2),
   ]);
+});
+
+test('stores only the first page of a list', async () => {
+  const options = createCursorQueryOptions(createKey('orders'), async ({ cursor = '1' }) => ({
+    data: { items: [`order-${cursor}`], nextCursor: String(Number(cursor) + 1) },
+  }));
+
+  await saveAndRestoreCache(() => queryClient.prefetchInfiniteQuery({ ...options, pages: 3 }));
+
+  expect(queryClient.getQueryData(options.queryKey)).toEqual({
+    pages: [{ items: ['order-1'], nextCursor: '2' }],
+    pageParams: [null],
+  });
 });
 
 test('deletes an unreadable stored cache', async () => {

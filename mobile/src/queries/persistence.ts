@@ -1,4 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { InfiniteData } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -8,6 +9,7 @@ import Constants from 'expo-constants';
 
 import type { KeyValueStorage } from '../services/adapters/types';
 import type { Resource } from '../services/api/generated';
+import { isCursorQueryKey } from './cursorQuery';
 import { CACHE_MAX_AGE_MS, hasAnyTag, queryClient } from './queryClient';
 
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
@@ -26,11 +28,19 @@ function removeError(query: PersistedQuery): PersistedQuery {
   return { ...query, state: { ...query.state, status: 'success', error: null, fetchFailureReason: null } };
 }
 
+/** A restored list refetches all of its pages one after another, and a long one would exceed MAX_CACHE_LENGTH. */
+function keepFirstPage(query: PersistedQuery): PersistedQuery {
+  if (!isCursorQueryKey(query.queryKey)) return query;
+  const { pages, pageParams } = query.state.data as InfiniteData<unknown>;
+  const data = { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
+  return { ...query, state: { ...query.state, data } };
+}
+
 /** Serializes priority queries, then the most recent ones, up to MAX_CACHE_LENGTH characters. */
 function serializeCache(cache: PersistedClient): string {
   const queries: PersistedQuery[] = [];
   let totalLength = 0;
-  for (const query of cache.clientState.queries.map(removeError).sort(compareByPriority)) {
+  for (const query of cache.clientState.queries.map(removeError).map(keepFirstPage).sort(compareByPriority)) {
     const queryLength = JSON.stringify(query).length;
     if (totalLength + queryLength > MAX_CACHE_LENGTH) continue;
     totalLength += queryLength;

@@ -17,6 +17,7 @@ class FakeApi {
   isReachable = true;
   private handlers: Handlers = { ...defaultHandlers };
   private requests: { name: OperationName; request: unknown }[] = [];
+  private deferredResponses: (() => void)[] | null = null;
 
   reset(): void {
     this.state = createFakeState();
@@ -24,6 +25,7 @@ class FakeApi {
     this.isReachable = true;
     this.handlers = { ...defaultHandlers };
     this.requests = [];
+    this.deferredResponses = null;
   }
 
   /** Replaces the handler of operation `name` for the current test. */
@@ -38,6 +40,23 @@ class FakeApi {
       this.handlers = { ...this.handlers, [name]: previousHandler };
       throw typeof failure === 'string' ? new AxiosError(failure, TRANSPORT_ERROR_CODES[failure]) : failure;
     });
+  }
+
+  /** Makes each later response wait for `sendDeferredResponses`. */
+  deferResponses(): void {
+    this.deferredResponses = [];
+  }
+
+  sendDeferredResponses(): void {
+    this.deferredResponses?.splice(0).forEach((sendResponse) => sendResponse());
+  }
+
+  /** Returns the sorted operation names of the recorded requests, and clears the record. */
+  takeRequestNames(): OperationName[] {
+    return this.requests
+      .splice(0)
+      .map(({ name }) => name)
+      .sort();
   }
 
   getRequests<Name extends OperationName>(name: Name): OperationRequest<Name>[] {
@@ -55,6 +74,7 @@ class FakeApi {
     const response = { config, headers: {}, statusText: '' };
     try {
       const result = await this.callHandler(config);
+      if (this.deferredResponses) await new Promise<void>((resolve) => this.deferredResponses?.push(resolve));
       // axios parses the JSON, which gives the app a copy of the state.
       return { ...response, status: 200, data: config.responseType === 'text' ? result : JSON.stringify(result) };
     } catch (error) {

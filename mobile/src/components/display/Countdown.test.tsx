@@ -26,6 +26,20 @@ test('a countdown re-renders only itself', () => {
   expect(Parent).toHaveBeenCalledTimes(1);
 });
 
+test('renders once per tick', () => {
+  const renderTime = jest.fn(() => null);
+  render(<Countdown deadline={DEADLINE}>{renderTime}</Countdown>);
+
+  advanceSeconds(1);
+  advanceSeconds(1);
+
+  expect(renderTime.mock.calls).toEqual([
+    ['15:00', 900],
+    ['14:59', 899],
+    ['14:58', 898],
+  ]);
+});
+
 test('uses the server time when the device clock is 5 minutes slow', () => {
   synchronizeServerClock('Mon, 11 Jan 2027 03:05:00 GMT');
 

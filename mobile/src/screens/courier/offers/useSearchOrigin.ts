@@ -16,14 +16,15 @@ export function useSearchOrigin(region: Region) {
   const queryClient = useQueryClient();
   const { area, setArea } = useJobAreaStore();
   const prompt = useCurrentLocation();
+  // The persisted position selects the cached jobs at start, because a new position can take 10 s.
   const device = useQuery({
     queryKey: DEVICE_LOCATION_KEY,
     queryFn: locateDeviceIfPermitted,
     enabled: area === null,
-    gcTime: 0,
     networkMode: 'always',
   });
 
+  const isAwaitingPosition = device.isFetching && !device.isFetchedAfterMount;
   const location = area ? null : device.data;
   const devicePoint = location?.point && containsPoint(region.bounds, location.point) ? location.point : null;
 
@@ -40,8 +41,8 @@ export function useSearchOrigin(region: Region) {
     areaName: area?.name,
     isDevice: devicePoint !== null,
     isOutsideRegion: Boolean(location?.point) && devicePoint === null,
-    isLocating: device.isLoading || prompt.isLocating,
-    failure: location?.point ? null : (prompt.failure ?? location?.failure),
+    isLocating: isAwaitingPosition || prompt.isLocating,
+    failure: location?.point || isAwaitingPosition ? null : (prompt.failure ?? location?.failure),
     followDevice,
     refreshPosition: () => void queryClient.invalidateQueries({ queryKey: DEVICE_LOCATION_KEY }),
   };
