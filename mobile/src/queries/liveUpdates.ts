@@ -3,18 +3,32 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { ResourceChangedEvent } from '../services/api/generated';
 import { checkReachability } from '../services/connectivity';
 import type { AppSocket } from '../services/socket';
-import { invalidateTags, queryClient } from './queryClient';
+import { invalidateMatchingQueries, invalidateTags, queryClient } from './queryClient';
 
 const RECONNECT_DELAY_MS = 2_000;
+const MAX_JOB_REFETCH_DELAY_MS = 3_000;
 
 /** Keeps `socket` connected while online and invalidates queries on its events. Returns the stop function. */
 export function startLiveUpdates(socket: AppSocket): () => void {
   // The server does not replay events that were emitted while the socket was disconnected.
   const handleConnect = () => void queryClient.invalidateQueries();
   const handleOrderStatus = () => void invalidateTags('orders', 'jobs');
-  const handleResourceChanged = ({ resource }: ResourceChangedEvent) => void invalidateTags(resource);
 
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  let jobRefetchTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function handleResourceChanged({ resource }: ResourceChangedEvent): void {
+    if (resource === 'jobs') scheduleJobRefetch();
+    else void invalidateTags(resource);
+  }
+
+  /** Every courier receives the event at the same instant, so a random delay spreads their requests. */
+  function scheduleJobRefetch(): void {
+    jobRefetchTimer ??= setTimeout(() => {
+      jobRefetchTimer = undefined;
+      void invalidateMatchingQueries({ queryKey: [{ _id: 'listOpenJobs' }] });
+    }, Math.random() * MAX_JOB_REFETCH_DELAY_MS);
+  }
 
   function handleConnectionLoss(): void {
     if (socket.active) return checkReachability();
@@ -41,6 +55,7 @@ export function startLiveUpdates(socket: AppSocket): () => void {
 
   return () => {
     clearTimeout(reconnectTimer);
+    clearTimeout(jobRefetchTimer);
     unsubscribeOnline();
     unsubscribeFocus();
     socket.off('connect', handleConnect);

@@ -32,8 +32,11 @@ export function hasAnyTag(queryKey: QueryKey, tags: Resource[]): boolean {
   return tags.some((tag) => operation.tags?.includes(tag));
 }
 
-export async function invalidateTags(...tags: Resource[]): Promise<void> {
-  const filters: QueryFilters = { predicate: ({ queryKey }) => hasAnyTag(queryKey, tags) };
+export function invalidateTags(...tags: Resource[]): Promise<void> {
+  return invalidateMatchingQueries({ predicate: ({ queryKey }) => hasAnyTag(queryKey, tags) });
+}
+
+export async function invalidateMatchingQueries(filters: QueryFilters): Promise<void> {
   const loadingQueries = queryClient
     .getQueryCache()
     .findAll({ ...filters, fetchStatus: 'fetching' })

@@ -1,8 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createDeferred, fakeApi, fakeDevice, fakeSocket, renderScreen } from '../../../test';
 import { buildCourier, buildJob } from '../../../test/factories/jobs';
 import { pressButton } from '../../../test/forms';
+import { queryClient } from '../../queries/queryClient';
 import { useJobAreaStore } from '../../store/jobArea';
 import { JobsScreen } from './JobsScreen';
 
@@ -59,15 +60,61 @@ test('explains and removes a job that another courier accepted first', async () 
   expect(getCurrentRoute().name).toBe('Subject');
 });
 
-test('shows a job that is published while the list is open', async () => {
-  fakeApi.state.openJobs = [];
-  await renderJobs();
-  await screen.findByText('No jobs right now');
+describe('after a change of the open jobs', () => {
+  const REFETCH_DELAY_MS = 1_500;
 
-  fakeApi.state.openJobs = [buildJob()];
-  await fakeSocket.emitFromServer('resource:changed', { resource: 'jobs' });
+  const announceChange = () => fakeSocket.emitFromServer('resource:changed', { resource: 'jobs' });
+  const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
-  expect(await screen.findByText('Dago Bersih')).toBeOnTheScreen();
+  beforeEach(async () => {
+    fakeApi.state.openJobs = [];
+    await renderJobsInArea();
+    await screen.findByText('No jobs right now');
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    fakeApi.state.openJobs = [buildJob()];
+    jest.spyOn(Math, 'random').mockReturnValue(0.5);
+    jest.useFakeTimers();
+  });
+
+  afterEach(() => {
+    jest.useRealTimers();
+    jest.mocked(Math.random).mockRestore();
+  });
+
+  test('shows a new job after a random delay', async () => {
+    await announceChange();
+    await advanceTime(REFETCH_DELAY_MS - 1);
+    expect(screen.queryByText('Dago Bersih')).toBeNull();
+
+    await advanceTime(100);
+    expect(screen.getByText('Dago Bersih')).toBeOnTheScreen();
+  });
+
+  test.each([
+    { intervalMs: 100, expectedCount: 1 },
+    { intervalMs: 2_000, expectedCount: 2 },
+  ])(
+    'a second change $intervalMs ms later makes $expectedCount requests in all',
+    async ({ intervalMs, expectedCount }) => {
+      const initialCount = fakeApi.getRequests('listOpenJobs').length;
+
+      await announceChange();
+      await advanceTime(intervalMs);
+      await announceChange();
+      await advanceTime(REFETCH_DELAY_MS);
+
+      expect(fakeApi.getRequests('listOpenJobs')).toHaveLength(initialCount + expectedCount);
+    },
+  );
+
+  test("does not refetch the courier's active jobs", async () => {
+    const initialCount = fakeApi.getRequests('listActiveJobs').length;
+
+    await announceChange();
+    await advanceTime(REFETCH_DELAY_MS);
+
+    expect(fakeApi.getRequests('listActiveJobs')).toHaveLength(initialCount);
+  });
 });
 
 test('shows offers after going online', async () => {
