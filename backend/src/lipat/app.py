@@ -22,6 +22,10 @@ from lipat.schemas.base import ErrorResponse
 from lipat.schemas.socket_payloads import SOCKET_PAYLOADS
 from lipat.services.unit_of_work import Runtime
 
+# Above the objects that one event to a large room allocates. With CPython's 700, each such event promotes temporary
+# objects to the oldest generation, and the resulting full collections scan every socket.
+GC_ALLOCATION_THRESHOLD = 10_000
+
 logger = structlog.get_logger(__name__)
 
 
@@ -53,6 +57,7 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
     # Modules and the region live as long as the worker. Scanning them would make each full collection a long pause.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     scheduler = create_scheduler(runtime)
     scheduler.start()
     logger.info("worker_started", version=app.version, host=runtime.settings.host, port=runtime.settings.port)
