@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from lipat.errors import ConflictError, NotFoundError
 from lipat.models.address import Address
@@ -12,6 +12,8 @@ from lipat.services.unit_of_work import UnitOfWork
 # All of a customer's addresses fit on one page.
 MAX_ADDRESS_COUNT = MAX_PAGE_SIZE
 
+ADDRESS_BY_ID_QUERY = select(Address).where(Address.id == bindparam("address_id"))
+
 
 async def list_addresses(uow: UnitOfWork, customer: User) -> list[Address]:
     query = select(Address).where(Address.user_id == customer.id).order_by(Address.created_at, Address.id)
@@ -19,7 +21,7 @@ async def list_addresses(uow: UnitOfWork, customer: User) -> list[Address]:
 
 
 async def get_address(uow: UnitOfWork, customer: User, address_id: UUID) -> Address:
-    address = await uow.session.get(Address, address_id)
+    address = await uow.session.scalar(ADDRESS_BY_ID_QUERY, {"address_id": address_id})
     if address is None or address.user_id != customer.id:
         raise NotFoundError("address_not_found", field="addressId")
     return address

@@ -22,16 +22,14 @@ async def get_operator_transaction(uow: Uow, operator: CurrentOperator, id: UUID
 async def approve_topup(
     uow: Uow, operator: CurrentOperator, id: UUID, request: TransferApprovalRequest | None = None
 ) -> OperatorTransactionResponse:
-    await transfers.approve_transfer(uow, operator, id, TransactionType.TOPUP, request.note if request else None)
-    return await transfers.get_operator_transaction(uow, operator, id)
+    return await transfers.approve_transfer(uow, operator, id, TransactionType.TOPUP, request.note if request else None)
 
 
 @router.post("/topups/{id}/reject")
 async def reject_topup(
     uow: Uow, operator: CurrentOperator, id: UUID, request: TransferRejectionRequest
 ) -> OperatorTransactionResponse:
-    await transfers.reject_transfer(uow, operator, id, TransactionType.TOPUP, request.note)
-    return await transfers.get_operator_transaction(uow, operator, id)
+    return await transfers.reject_transfer(uow, operator, id, TransactionType.TOPUP, request.note)
 
 
 @router.post("/topups/{id}/credit-late", status_code=HTTPStatus.CREATED)
@@ -39,21 +37,20 @@ async def credit_late_topup(
     uow: Uow, operator: CurrentOperator, id: UUID, request: TransferApprovalRequest | None = None
 ) -> OperatorTransactionResponse:
     """Returns the new top-up. The one named by `id` stays rejected."""
-    credit = await transfers.credit_late_transfer(uow, operator, id, request.note if request else None)
-    return await transfers.get_operator_transaction(uow, operator, credit.id)
+    return await transfers.credit_late_transfer(uow, operator, id, request.note if request else None)
 
 
 @router.post("/withdrawals/{id}/approve")
 async def approve_withdrawal(
     uow: Uow, operator: CurrentOperator, id: UUID, request: TransferApprovalRequest | None = None
 ) -> OperatorTransactionResponse:
-    await transfers.approve_transfer(uow, operator, id, TransactionType.WITHDRAWAL, request.note if request else None)
-    return await transfers.get_operator_transaction(uow, operator, id)
+    return await transfers.approve_transfer(
+        uow, operator, id, TransactionType.WITHDRAWAL, request.note if request else None
+    )
 
 
 @router.post("/withdrawals/{id}/reject")
 async def reject_withdrawal(
     uow: Uow, operator: CurrentOperator, id: UUID, request: TransferRejectionRequest
 ) -> OperatorTransactionResponse:
-    await transfers.reject_transfer(uow, operator, id, TransactionType.WITHDRAWAL, request.note)
-    return await transfers.get_operator_transaction(uow, operator, id)
+    return await transfers.reject_transfer(uow, operator, id, TransactionType.WITHDRAWAL, request.note)

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import ColumnElement, bindparam, exists, select
 
 from lipat.domain.audit import AuditAction
 from lipat.domain.payments import FailureReason
@@ -29,6 +29,7 @@ AUDIT_ACTION_BY_DECISION = {
     (TransactionType.WITHDRAWAL, QueueOutcome.REJECTED): AuditAction.WITHDRAWAL_REJECTED,
 }
 IS_BANK_TRANSFER = WalletTxn.method == TransactionMethod.BANK_TRANSFER
+HAS_LATE_CREDIT_QUERY = select(exists().where(WalletTxn.original_transaction_id == bindparam("topup_id")))
 
 
 async def lock_transfer(
@@ -52,24 +53,27 @@ async def expire_transfer(uow: UnitOfWork, topup: WalletTxn) -> None:
 
 async def approve_transfer(
     uow: UnitOfWork, operator: User, transfer_id: UUID, transaction_type: TransactionType, note: str | None
-) -> None:
+) -> OperatorTransactionResponse:
     transfer = await lock_transfer(uow, transfer_id, transaction_type)
     await complete_transaction(uow, transfer)
-    await _record_decision(uow, operator, transfer, QueueOutcome.APPROVED, note)
+    return await _record_decision(uow, operator, transfer, QueueOutcome.APPROVED, note)
 
 
 async def reject_transfer(
     uow: UnitOfWork, operator: User, transfer_id: UUID, transaction_type: TransactionType, note: str
-) -> None:
+) -> OperatorTransactionResponse:
     transfer = await lock_transfer(uow, transfer_id, transaction_type)
     await reject_transaction(uow, transfer, FailureReason.OPERATOR_REJECTED)
-    await _record_decision(uow, operator, transfer, QueueOutcome.REJECTED, note)
+    return await _record_decision(uow, operator, transfer, QueueOutcome.REJECTED, note)
 
 
-async def credit_late_transfer(uow: UnitOfWork, operator: User, topup_id: UUID, note: str | None) -> WalletTxn:
+async def credit_late_transfer(
+    uow: UnitOfWork, operator: User, topup_id: UUID, note: str | None
+) -> OperatorTransactionResponse:
     """Credit a transfer that was found after its top-up was rejected. Return the new, linked top-up."""
     topup = await lock_transfer(uow, topup_id, TransactionType.TOPUP)
-    if not await _can_credit_late(uow, topup):
+    owner = await uow.session.get_one(User, topup.user_id)
+    if not await _can_credit_late(uow, topup, owner):
         raise ConflictError("late_credit_unavailable")
     credit = WalletTxn(
         user_id=topup.user_id,
@@ -87,7 +91,7 @@ async def credit_late_transfer(uow: UnitOfWork, operator: User, topup_id: UUID, 
         uow, operator, AuditAction.LATE_TOPUP_CREDITED, user_id=topup.user_id, amount=topup.amount, note=note
     )
     publish_change(uow, Role.OPERATOR, Resource.QUEUE)
-    return credit
+    return await _serialize_for_operator(uow, await get_transaction(uow, operator, credit.id), owner)
 
 
 async def get_operator_transaction(
@@ -95,28 +99,34 @@ async def get_operator_transaction(
 ) -> OperatorTransactionResponse:
     transaction = await get_transaction(uow, operator, transaction_id)
     owner = await uow.session.get_one(User, transaction.user_id)
+    return await _serialize_for_operator(uow, transaction, owner)
+
+
+async def _serialize_for_operator(uow: UnitOfWork, transaction: WalletTxn, owner: User) -> OperatorTransactionResponse:
     return OperatorTransactionResponse(
         **vars(serialize_transaction(transaction)),
         user=TransactionOwner.model_validate(owner),
-        can_credit_late=await _can_credit_late(uow, transaction),
+        can_credit_late=await _can_credit_late(uow, transaction, owner),
     )
 
 
-async def _can_credit_late(uow: UnitOfWork, transaction: WalletTxn) -> bool:
+async def _can_credit_late(uow: UnitOfWork, transaction: WalletTxn, owner: User) -> bool:
     return (
         transaction.type is TransactionType.TOPUP
         and transaction.method is TransactionMethod.BANK_TRANSFER
         and transaction.state is TransactionState.REJECTED
-        and (await uow.session.get_one(User, transaction.user_id)).deleted_at is None
-        and not await uow.session.scalar(select(exists().where(WalletTxn.original_transaction_id == transaction.id)))
+        and owner.deleted_at is None
+        and not await uow.session.scalar(HAS_LATE_CREDIT_QUERY, {"topup_id": transaction.id})
     )
 
 
 async def _record_decision(
     uow: UnitOfWork, operator: User, transfer: WalletTxn, outcome: QueueOutcome, note: str | None
-) -> None:
+) -> OperatorTransactionResponse:
     transfer.note = note
     action = AUDIT_ACTION_BY_DECISION[transfer.type, outcome]
     record_audit_entry(uow, operator, action, user_id=transfer.user_id, amount=transfer.amount, note=note)
     await close_queue_item(uow, transfer.id, outcome, operator, note)
+    owner = await uow.session.get_one(User, transfer.user_id)
     await notify_settlement(uow, transfer)
+    return await _serialize_for_operator(uow, await get_transaction(uow, operator, transfer.id), owner)

@@ -6,7 +6,7 @@ from sqlalchemy import Text, bindparam, exists, func, select
 from lipat.domain.opening_hours import Slot, list_slots
 from lipat.domain.orders.codes import generate_delivery_code, generate_order_code
 from lipat.domain.orders.deadlines import ACCEPTANCE_TIMEOUT, DeadlineKind
-from lipat.domain.orders.states import OrderEventKind, OrderStatus
+from lipat.domain.orders.states import OrderStatus
 from lipat.domain.pricing import check_expected_total
 from lipat.errors import ConflictError, InvalidInputError
 from lipat.models.order import Order
@@ -18,7 +18,7 @@ from lipat.services.accounts.users import lock_user
 from lipat.services.idempotency import reserve_resource_id
 from lipat.services.orders.access import get_order
 from lipat.services.orders.quotes import Quote, calculate_quote
-from lipat.services.orders.timeline import notify_party, record_event
+from lipat.services.orders.timeline import notify_party, record_booking
 from lipat.services.unit_of_work import UnitOfWork
 
 CODE = bindparam("code", type_=Text)
@@ -43,7 +43,7 @@ async def create_order(
         raise ConflictError("balance_below_estimate", amount=quote.balance_shortfall)
 
     order = await _insert_order(uow, order_id, customer, request, quote)
-    await record_event(uow, order, OrderEventKind.REQUESTED, customer)
+    record_booking(uow, order)
     await notify_party(uow, order, order.partner_user_id, "order_requested", district=order.district)
     return order
 
@@ -106,6 +106,6 @@ async def _reserve_order_code(uow: UnitOfWork) -> str:
     collision_count = 0
     while True:
         code = generate_order_code(collision_count)
-        if await uow.session.scalar(RESERVE_CODE_QUERY, {"code": code}):
+        if (await uow.execute_statement(RESERVE_CODE_QUERY, code=code)).scalar_one():
             return code
         collision_count += 1

@@ -30,24 +30,19 @@ async def record_event(
         # An order that missed its ready time is still late when washing starts.
         if status is not OrderStatus.WASHING:
             await clear_overdue_flag(uow, order, actor)
-    uow.add_entity(
-        OrderEvent(
-            order_id=order.id,
-            kind=kind,
-            status=order.status,
-            actor_id=actor.id if actor else None,
-            actor_role=actor.role if actor else None,
-            courier_id=order.courier_id,
-            **evidence,
-        )
-    )
+    _append_event(uow, order, kind, actor, **evidence)
     publish_order(uow, order)
+
+
+def record_booking(uow: UnitOfWork, order: Order) -> None:
+    """Start the timeline of a new `order`. Unlike `record_event`, this does not update its row."""
+    _append_event(uow, order, OrderEventKind.REQUESTED, order.customer)
+    _publish_status(uow, order)
 
 
 def publish_order(uow: UnitOfWork, order: Order) -> None:
     order.updated_at = uow.now
-    event = OrderStatusEvent(order_id=order.id, status=order.status)
-    publish_event(uow, [*order.party_ids, Role.OPERATOR], "order:status", event)
+    _publish_status(uow, order)
 
 
 async def notify_party(uow: UnitOfWork, order: Order, user_id: UUID | None, kind: str, **parameters: str | int) -> None:
@@ -87,3 +82,24 @@ async def clear_overdue_flag(uow: UnitOfWork, order: Order, actor: User | None) 
     order.overdue_reason = None
     operator = actor if actor and actor.role is Role.OPERATOR else None
     await close_queue_item(uow, order.id, QueueOutcome.RESOLVED, operator)
+
+
+def _append_event(
+    uow: UnitOfWork, order: Order, kind: OrderEventKind, actor: User | None, **evidence: str | int | None
+) -> None:
+    uow.add_entity(
+        OrderEvent(
+            order_id=order.id,
+            kind=kind,
+            status=order.status,
+            actor_id=actor.id if actor else None,
+            actor_role=actor.role if actor else None,
+            courier_id=order.courier_id,
+            **evidence,
+        )
+    )
+
+
+def _publish_status(uow: UnitOfWork, order: Order) -> None:
+    event = OrderStatusEvent(order_id=order.id, status=order.status)
+    publish_event(uow, [*order.party_ids, Role.OPERATOR], "order:status", event)
