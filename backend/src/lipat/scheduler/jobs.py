@@ -8,9 +8,11 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from lipat.services.accounts.cleanup import delete_expired_credentials
 from lipat.services.chat.closing import close_expired_chats
+from lipat.services.idempotency import delete_expired_idempotency_keys
 from lipat.services.money.recovery import expire_transfers, recover_charges
 from lipat.services.orders.expiry import process_expired_deadlines
 from lipat.services.unit_of_work import Runtime
+from lipat.services.uploads.expiry import delete_unattached_uploads
 
 
 class PeriodicJob(NamedTuple):
@@ -24,6 +26,8 @@ PERIODIC_JOBS = [
     PeriodicJob(expire_transfers, interval_seconds=30),
     PeriodicJob(close_expired_chats, interval_seconds=60),
     PeriodicJob(delete_expired_credentials, interval_seconds=600),
+    PeriodicJob(delete_expired_idempotency_keys, interval_seconds=600),
+    PeriodicJob(delete_unattached_uploads, interval_seconds=600),
 ]
 
 

@@ -1,7 +1,9 @@
+from datetime import timedelta
 from hashlib import sha256
 from typing import NamedTuple
 from uuid import UUID
 
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from lipat.errors import ConflictError
@@ -9,8 +11,9 @@ from lipat.models.base import generate_id
 from lipat.models.idempotency_key import IdempotencyKey
 from lipat.models.user import User
 from lipat.schemas.base import Schema
-from lipat.services.unit_of_work import UnitOfWork
+from lipat.services.unit_of_work import Runtime, UnitOfWork
 
+KEY_LIFETIME = timedelta(days=30)
 INSERT_KEY = insert(IdempotencyKey).on_conflict_do_nothing()
 
 
@@ -40,3 +43,8 @@ async def reserve_resource_id(
     if earlier_request.request_digest != request_digest:
         raise ConflictError("idempotency_key_reused")
     return Reservation(earlier_request.resource_id, is_repeated=True)
+
+
+async def delete_expired_idempotency_keys(runtime: Runtime) -> None:
+    async with runtime.begin_work() as uow:
+        await uow.execute_statement(delete(IdempotencyKey).where(IdempotencyKey.created_at <= uow.now - KEY_LIFETIME))
