@@ -1,10 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy import ARRAY, ColumnElement, Uuid, bindparam, func, insert, select, update
 
 from lipat.domain.users import Role, UserStatus
 from lipat.errors import NotFoundError
 from lipat.locales import Language, format_message
+from lipat.models.base import generate_id
 from lipat.models.notification import Notification
 from lipat.models.user import User
 from lipat.schemas.base import Page
@@ -14,6 +15,21 @@ from lipat.schemas.pagination import PageRequest
 from lipat.services.events import publish_change, publish_event
 from lipat.services.pagination import fetch_page
 from lipat.services.unit_of_work import UnitOfWork
+
+INSERT_NOTIFICATIONS = (
+    insert(Notification)
+    .values(
+        id=func.unnest(bindparam("notification_ids", type_=ARRAY(Uuid))),
+        user_id=func.unnest(bindparam("user_ids", type_=ARRAY(Uuid))),
+    )
+    .inline()
+)
+"""One row for each pair of ids. The other columns are the same in every row."""
+OPERATOR_IDS_BY_LANGUAGE_QUERY = (
+    select(User.language, func.array_agg(User.id))
+    .where(User.role == Role.OPERATOR, User.status == UserStatus.ACTIVE, User.deleted_at.is_(None))
+    .group_by(User.language)
+)
 
 
 async def notify_user(
@@ -47,9 +63,17 @@ async def notify_user(
 
 
 async def notify_operators(uow: UnitOfWork, kind: str, parameters: dict[str, str | int], order_id: UUID) -> None:
-    operators = await uow.session.scalars(select(User).filter_by(role=Role.OPERATOR, status=UserStatus.ACTIVE))
-    for operator in operators:
-        await notify_user(uow, operator.id, kind, parameters, order_id=order_id)
+    """Like `notify_user` for each active operator, but with one insert and one formatted text per language."""
+    values = {"kind": kind, "parameters": parameters, "order_id": order_id, "read": False, "created_at": uow.now}
+    for language, user_ids in await uow.execute_statement(OPERATOR_IDS_BY_LANGUAGE_QUERY):
+        notification_ids = [generate_id() for _ in user_ids]
+        await uow.execute_statement(
+            INSERT_NOTIFICATIONS, notification_ids=notification_ids, user_ids=user_ids, **values
+        )
+        template = serialize_notification(Notification(id=notification_ids[0], user_id=user_ids[0], **values), language)
+        for notification_id, user_id in zip(notification_ids, user_ids, strict=True):
+            payload = template.model_copy(update={"id": notification_id, "user_id": user_id})
+            publish_event(uow, [user_id], "notification:new", payload)
 
 
 async def list_notifications(
