@@ -7,13 +7,11 @@ from sqlalchemy import bindparam, or_, select
 from lipat.errors import NotFoundError
 from lipat.models.order import Order
 from lipat.models.user import User
-from lipat.services.orders.access import COURIER_COLUMNS, ORDER_BY_ID_QUERY
+from lipat.services.orders.access import ORDER_BY_ID_QUERY, PARTY_COLUMNS
 from lipat.services.unit_of_work import UnitOfWork
 
 LOCK_QUERY = select(Order.id).where(Order.id == bindparam("order_id")).with_for_update(key_share=True)
-PARTY_LOCK_QUERY = LOCK_QUERY.where(
-    or_(*(column == bindparam("user_id") for column in (Order.customer_id, Order.partner_user_id, *COURIER_COLUMNS)))
-)
+PARTY_LOCK_QUERY = LOCK_QUERY.where(or_(*(column == bindparam("user_id") for column in PARTY_COLUMNS)))
 RELOAD_QUERY = ORDER_BY_ID_QUERY.execution_options(populate_existing=True)
 
 
