@@ -8,12 +8,14 @@ from scipy.sparse.csgraph import dijkstra
 from lipat.domain.point import Point
 from lipat.geo.builder.contraction import contract_network
 from lipat.geo.builder.features import Road
-from lipat.geo.builder.network import build_network
-from lipat.geo.routing.arcs import Arcs, add_reverse_arcs, build_matrix
+from lipat.geo.builder.network import build_matrix, build_network
+from lipat.geo.distance import measure_great_circles, stack_points
+from lipat.geo.routing.arcs import Arcs, add_reverse_arcs
 from lipat.geo.routing.router import Router
 from lipat.geo.types import Bounds
 
 GRID_SIZE = 30
+SAMPLE = slice(None, None, 40)
 
 
 def build_random_grid(seed):
@@ -35,13 +37,41 @@ def build_random_grid(seed):
     return network
 
 
-@pytest.mark.parametrize("seed", range(3))
-def test_contracted_distances_equal_plain_dijkstra(seed):
-    network = build_random_grid(seed)
-    junctions = [Point(*position) for position in network.vertex_positions[network.first_vertices[:-1]]]
+@pytest.fixture(scope="module", params=range(3))
+def network(request):
+    return build_random_grid(seed=request.param)
+
+
+@pytest.fixture(scope="module")
+def router(network):
+    return Router(network, contract_network(network), Bounds(south=0, west=0, north=1, east=1))
+
+
+@pytest.fixture
+def junctions(network):
+    return [Point(*position) for position in network.vertex_positions[network.first_vertices[:-1]]]
+
+
+@pytest.fixture
+def expected_meters(network):
+    """The distance from the first of `junctions` to each, by plain Dijkstra."""
     arcs = add_reverse_arcs(Arcs(network.start_nodes, network.end_nodes, network.lengths), network.is_two_way)
-    expected = dijkstra(build_matrix(arcs, network.count_nodes()), indices=network.start_nodes[0])
+    distances = dijkstra(build_matrix(arcs, network.count_nodes()), indices=network.start_nodes[0])
+    return distances[network.start_nodes].round()
 
-    router = Router(network, contract_network(network), Bounds(south=0, west=0, north=1, east=1))
 
-    assert router.measure_distances(junctions[0], junctions, 50_000) == expected[network.start_nodes].round().tolist()
+@pytest.mark.parametrize("limit_meters", [2_000, 50_000])
+def test_contracted_distances_equal_plain_dijkstra(router, junctions, expected_meters, limit_meters):
+    distances = router.measure_distances(junctions[0], router.prepare_destinations(junctions), limit_meters)
+    assert distances.tolist() == np.where(expected_meters <= limit_meters, expected_meters, np.inf).tolist()
+
+
+def test_single_distances_equal_plain_dijkstra(router, junctions, expected_meters):
+    distances = [router.measure_distance(junctions[0], junction) for junction in junctions[SAMPLE]]
+    assert distances == expected_meters[SAMPLE].tolist()
+
+
+def test_polyline_lengths_equal_plain_dijkstra(router, junctions, expected_meters):
+    polylines = [stack_points(router.find_route(junctions[0], junction).polyline) for junction in junctions[SAMPLE]]
+    lengths = [measure_great_circles(positions[:-1], positions[1:]).sum() for positions in polylines]
+    assert lengths == pytest.approx(expected_meters[SAMPLE], abs=2)

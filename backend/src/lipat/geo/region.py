@@ -11,9 +11,10 @@ from lipat.domain.point import Point
 from lipat.geo import storage
 from lipat.geo.errors import RegionError
 from lipat.geo.reverse_lookup import DistrictGrid, PlaceLocator
+from lipat.geo.routing.destinations import Destinations
 from lipat.geo.routing.router import Router
 from lipat.geo.search.engine import PlaceSearch
-from lipat.geo.types import District, Place, Route
+from lipat.geo.types import District, FloatArray, Place, Route
 
 BUILD_REMEDY = "Build it with `lipat build-region`, or correct REGION_DIRECTORY."
 
@@ -28,6 +29,8 @@ class Region:
         self.bounds = manifest.bounds
         self.tiles_path = directory / storage.TILES_FILE
 
+        # First, so that the place index reuses the memory of the router's temporary arrays.
+        self._router = load_router(directory, manifest)
         with np.load(directory / storage.LOOKUP_FILE) as arrays:
             tables = storage.LookupTables(**arrays)
         with (directory / storage.PLACES_FILE).open("rb") as lines:
@@ -35,7 +38,6 @@ class Region:
         self._grid = DistrictGrid(manifest.districts, manifest.bounds, tables.district_grid)
         self._locator = PlaceLocator([record.place for record in records], tables, self._grid)
         self._search = PlaceSearch(records, self._locator)
-        self._router = load_router(directory, manifest)
 
     def contains_point(self, point: Point) -> bool:
         return self.bounds.contains_point(point)
@@ -55,8 +57,16 @@ class Region:
         """Return the nearest street or landmark, or None when `point` is outside the region or far from any."""
         return self._locator.find_nearest_place(point) if self.contains_point(point) else None
 
-    def measure_distances(self, origin: Point, destinations: Sequence[Point], limit_meters: int) -> list[int | None]:
-        """Return the road meters to each destination, or None past `limit_meters` or outside the region."""
+    def measure_distance(self, origin: Point, destination: Point) -> int | None:
+        """Return the road meters, or None when either end is outside the region."""
+        return self._router.measure_distance(origin, destination)
+
+    def prepare_destinations(self, points: Sequence[Point]) -> Destinations:
+        """Do the part of `measure_distances` that is the same for every origin."""
+        return self._router.prepare_destinations(points)
+
+    def measure_distances(self, origin: Point, destinations: Destinations, limit_meters: int) -> FloatArray:
+        """Return the whole road meters to each destination, or infinity past `limit_meters` or outside the region."""
         return self._router.measure_distances(origin, destinations, limit_meters)
 
     def find_route(self, origin: Point, destination: Point) -> Route | None:

@@ -4,10 +4,10 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
 import numpy as np
-from scipy.spatial import KDTree
 
 from lipat.domain.point import Point
 from lipat.geo.distance import compute_meter_scale
+from lipat.geo.point_grid import PointGrid
 from lipat.geo.storage import LookupTables
 from lipat.geo.types import Bounds, District, IndexArray, Place
 
@@ -33,11 +33,13 @@ class PlaceLocator:
         self._tables = tables
         self._grid = grid
         self._scale = compute_meter_scale(grid.bounds.south)
-        self._anchor_tree = KDTree(tables.anchor_positions * self._scale, leafsize=64)
+        self._anchor_grid = PointGrid(tables.anchor_positions * self._scale)
 
     def find_nearest_place(self, point: Point) -> Place | None:
-        distance_meters, anchor = self._anchor_tree.query(self._scale * point)
-        return self._describe_anchor(anchor) if distance_meters <= NEAREST_PLACE_LIMIT_METERS else None
+        for anchor in self._anchor_grid.find_nearest(self._scale * point, count=1):
+            if np.hypot(*(self._tables.anchor_positions[anchor] - point) * self._scale) <= NEAREST_PLACE_LIMIT_METERS:
+                return self._describe_anchor(anchor)
+        return None
 
     def find_nearest_section(self, place_index: int, point: Point) -> Place:
         """Return the street at `place_index`, positioned where it is nearest to `point`."""

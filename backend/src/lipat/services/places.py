@@ -2,7 +2,6 @@ from lipat.domain.point import Point
 from lipat.errors import InvalidInputError, NotFoundError
 from lipat.geo.region import Region
 from lipat.schemas.places import PlaceListResponse, PlaceResponse, PlaceSearchRequest, RouteRequest, RouteResponse
-from lipat.schemas.system import Coordinates
 
 RESULT_LIMIT = 10
 SUGGESTION_LIMIT = 6
@@ -32,7 +31,4 @@ def find_route(region: Region, request: RouteRequest) -> RouteResponse:
     )
     if route is None:
         raise InvalidInputError("outside_region", region=region.name)
-    return RouteResponse(
-        distance_meters=route.distance_meters,
-        polyline=[Coordinates(lat=point.lat, lng=point.lng) for point in route.polyline],
-    )
+    return RouteResponse.model_validate(route)

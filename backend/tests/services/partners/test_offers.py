@@ -1,6 +1,9 @@
+from datetime import datetime
+
 import pytest
 
 from lipat.domain.catalog import ServiceKind, ServiceUnit
+from lipat.domain.opening_hours import MIN_BOOKING_LEAD, SLOT_DURATION
 from tests.geo.fixture_region import locate_point
 
 REQUEST = locate_point(0)._asdict() | {"kind": "wash_fold", "estimatedKg": 4}
@@ -66,6 +69,20 @@ async def test_the_ready_time_follows_the_first_open_slot(factory, customer):
 
     assert offer["earliestSlotStart"] == "2080-01-02T08:00:00+07:00"
     assert offer["earliestReadyAt"] == "2080-01-03T09:00:00+07:00"
+
+
+async def test_a_slot_is_offered_until_exactly_30_minutes_before_it(factory, customer, clock):
+    await factory.create_partner()
+    [offer] = await customer.list_items("/offers", **REQUEST)
+    slot_start = datetime.fromisoformat(offer["earliestSlotStart"])
+
+    clock.time = slot_start - MIN_BOOKING_LEAD
+    [last_offer] = await customer.list_items("/offers", **REQUEST)
+    clock.advance_time(seconds=1)
+    [next_offer] = await customer.list_items("/offers", **REQUEST)
+
+    assert last_offer["earliestSlotStart"] == slot_start.isoformat()
+    assert next_offer["earliestSlotStart"] == (slot_start + SLOT_DURATION).isoformat()
 
 
 @pytest.mark.parametrize("values", [{"is_open": False}, {"hours": []}, {"distance_km": 11}])

@@ -5,6 +5,7 @@ Each round removes an independent set of low-degree nodes and joins their neighb
 
 import numpy as np
 
+from lipat.geo.groups import concatenate_ranges
 from lipat.geo.routing.arcs import Arcs, add_reverse_arcs, concatenate_arcs, deduplicate_arcs, filter_arcs
 from lipat.geo.storage import Hierarchy, RoadNetwork
 from lipat.geo.types import BoolArray
@@ -40,7 +41,7 @@ def _create_shortcuts(incoming: Arcs, outgoing: Arcs) -> Arcs:
     starts = np.searchsorted(outgoing.tails, incoming.heads, side="left")
     counts = np.searchsorted(outgoing.tails, incoming.heads, side="right") - starts
     first_arcs = np.repeat(np.arange(len(counts)), counts)
-    second_arcs = np.arange(counts.sum()) + (starts - (counts.cumsum() - counts))[first_arcs]
+    second_arcs = concatenate_ranges(starts, counts)
     return Arcs(
         incoming.tails[first_arcs],
         outgoing.heads[second_arcs],

@@ -2,16 +2,17 @@
 
 import numpy as np
 import shapely
+from scipy.sparse import csr_array
 from scipy.sparse.csgraph import connected_components
 
 from lipat.geo.builder.features import COORDINATE_DECIMALS, Road
 from lipat.geo.distance import METERS_PER_DEGREE, measure_great_circles
 from lipat.geo.errors import RegionError
-from lipat.geo.routing.arcs import Arcs, add_reverse_arcs, build_matrix, filter_arcs
+from lipat.geo.routing.arcs import Arcs, add_reverse_arcs, filter_arcs
 from lipat.geo.storage import RoadNetwork
 from lipat.geo.types import BoolArray, FloatArray, IndexArray
 
-# Snapping finds segments by their midpoints, which is accurate only for short segments.
+# Snapping finds segments by their vertices, which is accurate only for short segments.
 MAX_SEGMENT_DEGREES = 50 / METERS_PER_DEGREE
 
 NO_ROADS_MESSAGE = "The source has no connected roads that a motorcycle may use. Use a source that includes streets."
@@ -31,6 +32,10 @@ def build_network(roads: list[Road]) -> tuple[RoadNetwork, list[Road]]:
     segments, segment_roads = filter_arcs(segments, is_connected), segment_roads[is_connected]
     network = _join_segments(positions, segments, is_two_way[is_connected], _find_edge_starts(segments, segment_roads))
     return network, disconnected_roads
+
+
+def build_matrix(arcs: Arcs, node_count: int) -> csr_array:
+    return csr_array((arcs.lengths, (arcs.tails, arcs.heads)), shape=(node_count, node_count))
 
 
 def _split_segments(roads: list[Road]) -> tuple[FloatArray, Arcs, IndexArray]:

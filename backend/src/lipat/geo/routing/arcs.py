@@ -1,7 +1,6 @@
 from typing import NamedTuple
 
 import numpy as np
-from scipy.sparse import csr_array
 
 from lipat.geo.types import BoolArray, FloatArray, IndexArray
 
@@ -30,20 +29,9 @@ def deduplicate_arcs(arcs: Arcs) -> Arcs:
     return filter_arcs(Arcs(tails, heads, arcs.lengths[order]), is_first & (tails != heads))
 
 
+def reverse_arcs(arcs: Arcs) -> Arcs:
+    return Arcs(arcs.heads, arcs.tails, arcs.lengths)
+
+
 def add_reverse_arcs(arcs: Arcs, is_two_way: BoolArray) -> Arcs:
-    reverse_arcs = filter_arcs(Arcs(arcs.heads, arcs.tails, arcs.lengths), is_two_way)
-    return deduplicate_arcs(concatenate_arcs(arcs, reverse_arcs))
-
-
-def build_matrix(arcs: Arcs, node_count: int) -> csr_array:
-    return csr_array((arcs.lengths, (arcs.tails, arcs.heads)), shape=(node_count, node_count))
-
-
-def append_source_node(matrix: csr_array, heads: IndexArray, lengths: FloatArray) -> csr_array:
-    """Return `matrix` with a last node that has arcs to `heads`, so that a search can start within an edge."""
-    node_count = matrix.shape[0] + 1
-    row_offsets = np.append(matrix.indptr, np.int32(matrix.nnz + len(heads)))
-    return csr_array(
-        (np.append(matrix.data, lengths), np.append(matrix.indices, heads), row_offsets),
-        shape=(node_count, node_count),
-    )
+    return deduplicate_arcs(concatenate_arcs(arcs, reverse_arcs(filter_arcs(arcs, is_two_way))))

@@ -1,38 +1,37 @@
 """Distances along the edge of a snapped point. Travel against a one-way edge has infinite length."""
 
-import numpy as np
+from math import inf
 
-from lipat.geo.routing.snapping import Snaps
+from lipat.geo.routing.graph import NodeDistances
+from lipat.geo.routing.snapping import Snap
 from lipat.geo.storage import RoadNetwork
-from lipat.geo.types import BoolArray, FloatArray, IndexArray
 
 # A point on a junction may snap to any of its edges, one-way edges included.
 JUNCTION_TOLERANCE_METERS = 0.1
 
 
-def list_exits(network: RoadNetwork, source: Snaps) -> tuple[IndexArray, FloatArray]:
-    """Return the nodes that are reachable along the single `source`'s edge, and the distance to each."""
-    nodes, displacements = _list_edge_ends(network, source)
-    lengths = _measure_displacements(displacements, network.is_two_way[source.edges])
-    return nodes[np.isfinite(lengths)], lengths[np.isfinite(lengths)]
+def measure_exits(network: RoadNetwork, source: Snap) -> NodeDistances:
+    """Return the distance from `source` to both nodes of its edge."""
+    ends = _list_ends(network, source.edge)
+    return {node: _measure_travel(network, source.edge, source.offset, offset) for node, offset in ends}
 
 
-def list_entries(network: RoadNetwork, targets: Snaps) -> tuple[IndexArray, FloatArray]:
-    """Return the start nodes (row 0) and end nodes (row 1) of the targets' edges, and the distance from each."""
-    nodes, displacements = _list_edge_ends(network, targets)
-    return nodes, _measure_displacements(-displacements, network.is_two_way[targets.edges])
+def measure_entries(network: RoadNetwork, target: Snap) -> NodeDistances:
+    """Return the distance to `target` from both nodes of its edge."""
+    ends = _list_ends(network, target.edge)
+    return {node: _measure_travel(network, target.edge, offset, target.offset) for node, offset in ends}
 
 
-def measure_within_edge(network: RoadNetwork, source: Snaps, targets: Snaps) -> FloatArray:
-    """Return the distance to each target on the source's edge, and infinity for the others."""
-    lengths = _measure_displacements(targets.offsets - source.offsets, network.is_two_way[targets.edges])
-    return np.where(targets.edges == source.edges, lengths, np.inf)
+def measure_within_edge(network: RoadNetwork, source: Snap, target: Snap) -> float:
+    """Return the distance without passing a node, which is infinite between different edges."""
+    return _measure_travel(network, source.edge, source.offset, target.offset) if source.edge == target.edge else inf
 
 
-def _list_edge_ends(network: RoadNetwork, snaps: Snaps) -> tuple[IndexArray, FloatArray]:
-    nodes = np.stack([network.start_nodes[snaps.edges], network.end_nodes[snaps.edges]])
-    return nodes, np.stack([-snaps.offsets, network.lengths[snaps.edges] - snaps.offsets])
+def _list_ends(network: RoadNetwork, edge: int) -> list[tuple[int, float]]:
+    """Return the node and offset of each end of `edge`."""
+    return [(network.start_nodes.item(edge), 0), (network.end_nodes.item(edge), network.lengths.item(edge))]
 
 
-def _measure_displacements(displacements: FloatArray, is_two_way: BoolArray) -> FloatArray:
-    return np.where(is_two_way | (displacements > -JUNCTION_TOLERANCE_METERS), np.abs(displacements), np.inf)
+def _measure_travel(network: RoadNetwork, edge: int, from_offset: float, to_offset: float) -> float:
+    displacement = to_offset - from_offset
+    return abs(displacement) if network.is_two_way[edge] or displacement > -JUNCTION_TOLERANCE_METERS else inf

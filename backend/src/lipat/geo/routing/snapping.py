@@ -1,30 +1,26 @@
-"""Projection of points onto the nearest edge of the road network."""
+"""Projection of a point onto the nearest edge of the road network."""
 
-from collections.abc import Sequence
-from threading import Lock
 from typing import NamedTuple
 
 import numpy as np
-from cachetools import FIFOCache
-from scipy.spatial import KDTree
 
 from lipat.domain.point import Point
-from lipat.geo.distance import compute_meter_scale, measure_great_circles, stack_points
+from lipat.geo.distance import compute_meter_scale, measure_great_circles
+from lipat.geo.point_grid import PointGrid
 from lipat.geo.storage import RoadNetwork
 from lipat.geo.types import FloatArray, IndexArray
 
 CANDIDATE_VERTEX_COUNT = 16
-CACHED_POINT_COUNT = 5_000
 
 
-class Snaps(NamedTuple):
-    """One row per point. `offsets` are meters from the edge's start node; `gaps` are meters off the road."""
+class Snap(NamedTuple):
+    """`offset` is meters from the edge's start node to `road_point`; `gap` is meters from there to `point`."""
 
-    positions: FloatArray
-    road_positions: FloatArray
-    edges: IndexArray
-    offsets: FloatArray
-    gaps: FloatArray
+    point: Point
+    road_point: Point
+    edge: int
+    offset: float
+    gap: float
 
 
 class EdgeSnapper:
@@ -32,52 +28,38 @@ class EdgeSnapper:
 
     def __init__(self, network: RoadNetwork) -> None:
         self._network = network
-        self._scale = compute_meter_scale(float(network.vertex_positions[:, 0].mean()))
+        self._squared_scale = compute_meter_scale(float(network.vertex_positions[:, 0].mean())) ** 2
         self._is_last_vertex = np.zeros(len(network.vertex_positions), dtype=np.bool_)
         self._is_last_vertex[network.first_vertices[1:] - 1] = True
-        # In degrees, so that the tree shares the network's array. Its candidates are then compared in meters.
-        self._vertex_tree = KDTree(network.vertex_positions, leafsize=128, balanced_tree=False)
-        self._segment_cache: FIFOCache[Point, int] = FIFOCache(CACHED_POINT_COUNT)
-        self._cache_lock = Lock()
+        # In degrees, so that the grid shares the network's array. Its candidates are then compared in meters.
+        self._vertex_grid = PointGrid(network.vertex_positions)
 
-    def snap_points(self, points: Sequence[Point]) -> Snaps:
-        positions = stack_points(points)
-        segments = self._get_segments(points)
-        road_positions = self._project_positions(positions, segments)
-        along_segment = measure_great_circles(self._network.vertex_positions[segments], road_positions)
-        return Snaps(
-            positions=positions,
-            road_positions=road_positions,
-            edges=(np.searchsorted(self._network.first_vertices, segments, side="right") - 1).astype(np.int32),
-            offsets=self._network.vertex_offsets[segments] + along_segment,
-            gaps=measure_great_circles(positions, road_positions),
+    def snap_point(self, point: Point) -> Snap:
+        network, position = self._network, np.array(point)
+        segment, road_position = self._project_position(position, self._list_nearby_segments(position))
+        along_segment, gap = measure_great_circles(
+            np.array([network.vertex_positions[segment], position]), road_position
+        )
+        return Snap(
+            point=point,
+            road_point=Point(*road_position.tolist()),
+            edge=int(network.first_vertices.searchsorted(segment, side="right")) - 1,
+            offset=float(network.vertex_offsets[segment] + along_segment),
+            gap=float(gap),
         )
 
-    def _get_segments(self, points: Sequence[Point]) -> IndexArray:
-        with self._cache_lock:
-            segments = np.array([self._segment_cache.get(point, -1) for point in points], dtype=np.int32)
-            missing_indices = np.flatnonzero(segments < 0)
-            if missing_points := [points[index] for index in missing_indices.tolist()]:
-                segments[missing_indices] = self._find_nearest_segments(stack_points(missing_points))
-                self._segment_cache.update(zip(missing_points, segments[missing_indices].tolist(), strict=True))
+    def _list_nearby_segments(self, position: FloatArray) -> IndexArray:
+        vertices = self._vertex_grid.find_nearest(position, CANDIDATE_VERTEX_COUNT)
+        starts = np.concatenate([vertices, vertices - 1])
+        segments: IndexArray = starts[~self._is_last_vertex[starts]]
         return segments
 
-    def _find_nearest_segments(self, positions: FloatArray) -> IndexArray:
-        vertex_count = min(CANDIDATE_VERTEX_COUNT, self._vertex_tree.n)
-        _, vertices = self._vertex_tree.query(positions, vertex_count)
-        # At either end of an edge, the vertex's only segment stands in for the missing one.
-        following_segments = np.where(self._is_last_vertex[vertices], vertices - 1, vertices)
-        preceding_segments = np.where(self._is_last_vertex[vertices - 1], vertices, vertices - 1)
-        candidates = np.hstack([following_segments, preceding_segments])
-        residuals = self._project_positions(positions[:, None], candidates) - positions[:, None]
-        nearest = np.linalg.norm(residuals * self._scale, axis=-1).argmin(axis=1)
-        segments: IndexArray = candidates[np.arange(len(positions)), nearest]
-        return segments
-
-    def _project_positions(self, positions: FloatArray, segments: IndexArray) -> FloatArray:
-        starts = self._network.vertex_positions[segments]
-        directions = self._network.vertex_positions[segments + 1] - starts
-        weighted = directions * self._scale**2
-        fractions = ((positions - starts) * weighted).sum(axis=-1) / (directions * weighted).sum(axis=-1)
-        projections: FloatArray = starts + directions * fractions.clip(0, 1)[..., None]
-        return projections
+    def _project_position(self, position: FloatArray, segments: IndexArray) -> tuple[np.int32, FloatArray]:
+        """Return the one of `segments` that is nearest to `position`, and its nearest position."""
+        starts = self._network.vertex_positions.take(segments, axis=0)
+        directions = self._network.vertex_positions.take(segments + 1, axis=0) - starts
+        weighted = directions * self._squared_scale
+        fractions = np.vecdot(position - starts, weighted) / np.vecdot(directions, weighted)
+        projections = starts + directions * fractions.clip(0, 1)[:, None]
+        nearest = np.vecdot((projections - position) ** 2, self._squared_scale).argmin()
+        return segments[nearest], projections[nearest]

@@ -1,73 +1,75 @@
 """The geometry of a shortest path."""
 
-from itertools import groupby, pairwise
+from collections.abc import Iterator
+from itertools import groupby
+from math import inf
+from typing import NamedTuple
 
 import numpy as np
-from scipy.sparse.csgraph import dijkstra
 
 from lipat.domain.point import Point
-from lipat.geo.routing.arcs import Arcs, add_reverse_arcs, append_source_node, build_matrix
-from lipat.geo.routing.edges import list_entries, list_exits, measure_within_edge
-from lipat.geo.routing.snapping import Snaps
+from lipat.geo.groups import Groups
+from lipat.geo.routing.edges import measure_within_edge
+from lipat.geo.routing.path_search import PathSearch
+from lipat.geo.routing.snapping import Snap
 from lipat.geo.storage import RoadNetwork
-from lipat.geo.types import FloatArray
 
 POLYLINE_DECIMALS = 6
 
 
+class Arrival(NamedTuple):
+    """An edge that leads to a node from the node `tail`, with its vertices in the order of travel."""
+
+    tail: int
+    length: float
+    vertices: range
+
+
 class PathTracer:
-    """Searches the junction graph, since the shortcuts of the contracted graph have no geometry."""
+    """Walks the junction graph back from the target, since the shortcuts of the contracted graph have no geometry."""
 
     def __init__(self, network: RoadNetwork) -> None:
         self._network = network
-        arcs = add_reverse_arcs(Arcs(network.start_nodes, network.end_nodes, network.lengths), network.is_two_way)
-        self._matrix = build_matrix(arcs, network.count_nodes())
+        # Edge i has the ends 2i and 2i + 1.
+        self._ends_by_node = Groups(
+            np.column_stack([network.start_nodes, network.end_nodes]).ravel(), network.count_nodes()
+        )
 
-    def trace_path(self, source: Snaps, target: Snaps, limit_meters: float) -> list[Point]:
-        """Return the polyline from `source` to `target`, whose length must not exceed `limit_meters`."""
-        vertices = self._find_vertices(source, target, limit_meters)
-        positions = np.vstack(
-            [source.positions, source.road_positions, vertices, target.road_positions, target.positions]
+    def trace_path(self, source: Snap, target: Snap, search: PathSearch) -> list[Point]:
+        vertex_positions = self._network.vertex_positions[self._find_vertices(source, target, search)]
+        positions = np.concatenate(
+            [[source.point, source.road_point], vertex_positions, [target.road_point, target.point]]
         )
         return [Point(*position) for position, _ in groupby(positions.round(POLYLINE_DECIMALS).tolist())]
 
-    def _find_vertices(self, source: Snaps, target: Snaps, limit_meters: float) -> FloatArray:
-        matrix = append_source_node(self._matrix, *list_exits(self._network, source))
-        source_node = matrix.shape[0] - 1
-        distances, predecessors = dijkstra(matrix, indices=source_node, limit=limit_meters, return_predecessors=True)
-        entry_nodes, entry_lengths = list_entries(self._network, target)
-        via_nodes = distances[entry_nodes] + entry_lengths
-        if measure_within_edge(self._network, source, target)[0] <= via_nodes.min():
-            return self._slice_edge(source.edges[0], source.offsets[0], target.offsets[0])
+    def _find_vertices(self, source: Snap, target: Snap, search: PathSearch) -> list[int]:
+        if measure_within_edge(self._network, source, target) <= search.length:
+            return self._slice_edge(source.edge, source.offset, target.offset)
+        node = min(search.entries, key=lambda entry: search.measure_node(entry) + search.entries[entry])
+        reversed_vertices = self._slice_to_node(target, node)
+        while search.measure_node(node) < search.exits.get(node, inf):
+            node, _, vertices = min(
+                self._iterate_arrivals(node), key=lambda arrival: search.measure_node(arrival.tail) + arrival.length
+            )
+            reversed_vertices += reversed(vertices)
+        return self._slice_to_node(source, node) + reversed_vertices[::-1]
 
-        nodes = [int(entry_nodes.flat[via_nodes.argmin()])]
-        while (predecessor := int(predecessors[nodes[-1]])) != source_node:
-            nodes.append(predecessor)
-        nodes.reverse()
-        departure, arrival = self._slice_to_node(source, nodes[0]), self._slice_to_node(target, nodes[-1])[::-1]
-        return np.vstack([departure, *self._slice_between_nodes(nodes), arrival])
-
-    def _slice_to_node(self, snap: Snaps, node: int) -> FloatArray:
-        edge = snap.edges[0]
-        return self._slice_edge(edge, snap.offsets[0], 0 if self._network.start_nodes[edge] == node else np.inf)
-
-    def _slice_between_nodes(self, nodes: list[int]) -> list[FloatArray]:
+    def _iterate_arrivals(self, node: int) -> Iterator[Arrival]:
         network = self._network
-        is_on_path = np.zeros(self._matrix.shape[0], dtype=np.bool_)
-        is_on_path[nodes] = True
-        edges = np.flatnonzero(is_on_path.take(network.start_nodes) & is_on_path.take(network.end_nodes))
-        vertices_by_arc = {}
-        # Longest first, so that the shortest of parallel edges remains.
-        for edge in edges[np.argsort(-network.lengths[edges])]:
-            vertices = self._slice_edge(edge, 0, np.inf)
-            vertices_by_arc[network.start_nodes[edge], network.end_nodes[edge]] = vertices
-            if network.is_two_way[edge]:
-                vertices_by_arc[network.end_nodes[edge], network.start_nodes[edge]] = vertices[::-1]
-        return [vertices_by_arc[arc] for arc in pairwise(nodes)]
+        for end in self._ends_by_node.get_indices(node, node).tolist():
+            edge, is_end_node = divmod(end, 2)
+            vertices = range(network.first_vertices.item(edge), network.first_vertices.item(edge + 1))
+            if is_end_node:
+                yield Arrival(network.start_nodes.item(edge), network.lengths.item(edge), vertices)
+            elif network.is_two_way[edge]:
+                yield Arrival(network.end_nodes.item(edge), network.lengths.item(edge), vertices[::-1])
 
-    def _slice_edge(self, edge: int, from_offset: float, to_offset: float) -> FloatArray:
-        vertices = slice(self._network.first_vertices[edge], self._network.first_vertices[edge + 1])
-        offsets = self._network.vertex_offsets[vertices]
-        is_between = (min(from_offset, to_offset) <= offsets) & (offsets <= max(from_offset, to_offset))
-        positions = self._network.vertex_positions[vertices][is_between]
-        return positions if from_offset <= to_offset else positions[::-1]
+    def _slice_to_node(self, snap: Snap, node: int) -> list[int]:
+        return self._slice_edge(snap.edge, snap.offset, 0 if self._network.start_nodes[snap.edge] == node else inf)
+
+    def _slice_edge(self, edge: int, from_offset: float, to_offset: float) -> list[int]:
+        start, stop = self._network.first_vertices[edge : edge + 2].tolist()
+        min_offset, max_offset = sorted([from_offset, to_offset])
+        offsets = self._network.vertex_offsets[start:stop].tolist()
+        vertices = [vertex for vertex, offset in enumerate(offsets, start) if min_offset <= offset <= max_offset]
+        return vertices if from_offset <= to_offset else vertices[::-1]

@@ -1,6 +1,7 @@
 """Scores how well each name of a place matches a query."""
 
 import re
+import sys
 from collections import defaultdict
 from collections.abc import Sequence
 
@@ -105,5 +106,6 @@ def _tokenize_names(record: PlaceRecord) -> list[tuple[str, ...]]:
     """A display name such as "Cihampelas Walk (CiWalk)" also counts as two alternative names."""
     parenthetical = PARENTHETICAL_PATTERN.fullmatch(record.place.name)
     names = (record.place.name, *record.alternative_names, *(parenthetical.groups() if parenthetical else ()))
-    tokenized_names = (tuple(tokenize_text(name)[:MAX_NAME_WORD_COUNT]) for name in names)
+    # Interned, because most words recur in many names.
+    tokenized_names = (tuple(map(sys.intern, tokenize_text(name)[:MAX_NAME_WORD_COUNT])) for name in names)
     return [words for words in dict.fromkeys(tokenized_names) if words]

@@ -2,7 +2,7 @@
 
 import json
 from datetime import datetime
-from functools import lru_cache
+from functools import lru_cache, partial
 from typing import Any, NamedTuple
 from uuid import UUID
 
@@ -16,7 +16,8 @@ from lipat.models.partner import Partner, Service
 from lipat.schemas.base import Page
 from lipat.schemas.opening_hours import OpeningStatusResponse
 from lipat.schemas.partners import PartnerListRequest, PartnerSummary
-from lipat.services.partners.positions import VERSION_QUERY, NearbyShops, find_nearby_shops, get_position_index
+from lipat.services.partners.nearby import NearbyShops
+from lipat.services.partners.positions import INDEX_VERSION, fetch_nearby_items
 from lipat.services.partners.profiles import HOURS_JSON, IS_PUBLIC
 from lipat.services.partners.ranking import SortKey, decode_cursor, select_page
 from lipat.services.partners.rows import Columns, fetch_rows
@@ -31,8 +32,7 @@ CHEAPEST_SERVICE = (
 )
 SUMMARY_QUERY = (
     select(Partner.id, Partner.name, Partner.photo_url, Partner.rating_sum, Partner.rating_count)
-    .add_columns(Partner.lat, Partner.lng, Partner.is_open, HOURS_JSON, CHEAPEST_SERVICE)
-    .add_columns(VERSION_QUERY.correlate(None).scalar_subquery().label("index_version"))
+    .add_columns(Partner.lat, Partner.lng, Partner.is_open, HOURS_JSON, CHEAPEST_SERVICE, INDEX_VERSION)
     .join(CHEAPEST_SERVICE, true())
     .where(Partner.id == any_(bindparam("shop_ids")), IS_PUBLIC)
 )
@@ -47,24 +47,14 @@ class ListedShop(NamedTuple):
 
 
 async def list_partners(uow: UnitOfWork, request: PartnerListRequest) -> Page[PartnerSummary]:
-    shops, next_cursor = select_page(await _fetch_current_shops(uow, request), request)
+    shops = await fetch_nearby_items(uow, Point(request.lat, request.lng), partial(_fetch_next_shops, uow, request))
+    page, next_cursor = select_page(shops, request)
     minute = uow.local_now.replace(second=0, microsecond=0)
-    items = [_describe_shop(shop, minute) for shop in shops]
+    items = [_describe_shop(shop, minute) for shop in page]
     return Page[PartnerSummary].model_validate({"items": items, "next_cursor": next_cursor})
 
 
-async def _fetch_current_shops(uow: UnitOfWork, request: PartnerListRequest) -> list[ListedShop]:
-    """Use the position index as it is, and check its version from the rows, which saves most requests a query."""
-    origin = Point(request.lat, request.lng)
-    index = get_position_index(uow.region)
-    used_version = index.version
-    shops = await _fetch_next_shops(uow, index.find_nearby_shops(origin), request)
-    if shops and shops[0].columns["index_version"] == used_version:
-        return shops
-    return await _fetch_next_shops(uow, await find_nearby_shops(uow, origin), request)
-
-
-async def _fetch_next_shops(uow: UnitOfWork, nearby: NearbyShops, request: PartnerListRequest) -> list[ListedShop]:
+async def _fetch_next_shops(uow: UnitOfWork, request: PartnerListRequest, nearby: NearbyShops) -> list[ListedShop]:
     """Read outward from the cursor until there is more than a page of listed shops, or none is left in range."""
     previous_key = decode_cursor(request.cursor)
     min_distance_tenths = previous_key[0] if previous_key else 0
