@@ -1,5 +1,6 @@
 from http import HTTPStatus
 
+from starlette.formparsers import MultiPartParser
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.requests import Request
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
@@ -9,6 +10,9 @@ from lipat.errors import ContentTooLargeError
 from lipat.middleware.error_handlers import handle_lipat_error
 
 MAX_JSON_BODY_BYTES = 64 * 1024
+
+# A larger upload waits on disk. With the default of 1 MB, a burst of photos would stay in memory until converted.
+MultiPartParser.spool_max_size = MAX_JSON_BODY_BYTES
 
 
 class BodyLimitMiddleware:

@@ -1,10 +1,14 @@
+import sys
 from io import BytesIO
 
 import pytest
 from PIL import ExifTags, Image
+from pillow_heif import register_heif_opener
 
 from lipat.domain.photos import MAX_UPLOAD_BYTES
 from tests.support.client import create_image, read_error, read_json
+
+register_heif_opener()
 
 
 async def post_file(client, content):
@@ -55,6 +59,12 @@ async def test_more_than_64_megapixels_is_refused(courier):
     content = BytesIO()
     Image.new("1", (8001, 8000)).save(content, "PNG")
     assert read_error(await post_file(courier, content.getvalue())) == (422, "photo_too_many_pixels")
+
+
+async def test_a_converter_that_runs_out_of_memory_is_not_blamed_on_the_photo(courier, monkeypatch):
+    command = [sys.executable, "-c", "import sys; sys.stdin.buffer.read(); raise MemoryError"]
+    monkeypatch.setattr("lipat.services.uploads.images.CONVERTER_COMMAND", command)
+    assert read_error(await post_file(courier, create_image())) == (503, "storage_unavailable")
 
 
 async def test_more_than_15_mb_is_refused(courier):
