@@ -18,7 +18,12 @@ module.exports = {
     displayName: platform,
     testMatch: ['<rootDir>/**/*.test.ts?(x)'],
     clearMocks: true,
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/nativeMocks.ts'],
+    setupFiles: [
+      // The automatic cleanup lets timers run outside act() before it unmounts, so setup.ts unmounts instead.
+      '@testing-library/react-native/dont-cleanup-after-each',
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/nativeMocks.ts',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     transform: { '\\.pmtiles$': 'jest-expo/src/preset/assetFileTransformer.js' },
     transformIgnorePatterns: [

@@ -11,10 +11,15 @@ import { createFakeAdapters } from './fakeAdapters';
 import { resetFakeDevice } from './fakeDevice';
 import { fakeSocket } from './FakeSocket';
 
+declare const IS_REACT_ACT_ENVIRONMENT: boolean;
+
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 client.setConfig(fakeApi.clientConfig);
-notifyManager.setNotifyFunction((notify) => act(() => void notify()));
+
+// During waitFor and userEvent the flag is false, and act() renders a query result together with its effects.
+// Otherwise an async act() scope is open, and a second scope could discard its queue before it ends.
+notifyManager.setNotifyFunction((notify) => (IS_REACT_ACT_ENVIRONMENT ? notify() : act(() => void notify())));
 
 // A finite gcTime starts timers that would keep the Jest process alive.
 const { queries, mutations } = queryClient.getDefaultOptions();
@@ -22,9 +27,6 @@ queryClient.setDefaultOptions({
   queries: { ...queries, gcTime: Infinity },
   mutations: { ...mutations, gcTime: Infinity },
 });
-
-// Query notifications run on real timers, so under CPU load one can land between two act() scopes.
-const ACT_WARNING = 'was not wrapped in act(';
 
 let consoleErrors: string[] = [];
 
@@ -42,6 +44,6 @@ beforeEach(async () => {
 
 afterEach(async () => {
   await cleanupAsync();
-  const problems = [...new Set([...fakeApi.problems, ...consoleErrors])].filter((text) => !text.includes(ACT_WARNING));
+  const problems = [...new Set([...fakeApi.problems, ...consoleErrors])];
   if (problems.length > 0) throw new Error(problems.join('\n\n'));
 });
