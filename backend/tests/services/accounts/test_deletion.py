@@ -1,11 +1,24 @@
+import pytest
+
+from lipat.gateways.payment import ChargeStatus
 from lipat.models.queue import QueueItem
 from tests.support.client import read_error, read_json
 from tests.support.interleaving import run_interleaved
-from tests.support.wallets import post_topup, post_withdrawal
+from tests.support.wallets import post_payment, post_topup, post_withdrawal, run_recovery
 
 
 async def list_blockers(client):
     return await client.list_items("/me/deletion-blockers")
+
+
+@pytest.fixture
+async def abandoned_topup(factory, payment_gateway):
+    """A customer with no balance, and the top-up that they cancelled while its charge was pending."""
+    customer = await factory.create_customer(balance=0)
+    payment_gateway.initial_status = ChargeStatus.PENDING
+    topup = read_json(await post_topup(customer, method="external"))
+    await customer.post_json(f"/wallet/topups/{topup['id']}/cancel")
+    return customer, topup
 
 
 async def test_a_balance_blocks_deletion(customer):
@@ -31,6 +44,56 @@ async def test_a_pending_withdrawal_of_the_whole_balance_blocks_deletion(custome
     await post_withdrawal(customer, 20_000)
 
     assert read_error(await customer.delete("/me")) == (409, "deletion_blocked_by_pending_transaction")
+
+
+async def test_an_abandoned_charge_blocks_deletion(abandoned_topup):
+    customer, _ = abandoned_topup
+
+    assert read_error(await customer.delete("/me")) == (409, "deletion_blocked_by_pending_transaction")
+
+
+async def test_an_abandoned_charge_stops_blocking_when_it_fails(runtime, payment_gateway, abandoned_topup):
+    customer, topup = abandoned_topup
+    payment_gateway.charges[topup["reference"]].status = ChargeStatus.FAILED
+
+    await run_recovery(runtime, minutes=1)
+
+    assert (await customer.delete("/me")).is_success
+
+
+async def test_an_abandoned_charge_blocks_as_a_balance_when_it_succeeds(runtime, payment_gateway, abandoned_topup):
+    customer, topup = abandoned_topup
+    payment_gateway.charges[topup["reference"]].status = ChargeStatus.SUCCEEDED
+
+    await run_recovery(runtime, minutes=1)
+
+    assert read_error(await customer.delete("/me")) == (409, "deletion_blocked_by_balance")
+
+
+async def test_an_abandoned_charge_does_not_block_another_user(abandoned_topup, courier):
+    assert await list_blockers(courier) == []
+
+
+async def test_the_abandoned_charge_of_a_topup_is_listed_with_the_topup(abandoned_topup):
+    customer, topup = abandoned_topup
+
+    assert await list_blockers(customer) == [
+        {"kind": "pending_transaction", "id": topup["id"], "orderCode": None, "amount": 50_000}
+    ]
+
+
+async def test_the_abandoned_charges_of_an_order_are_listed_once_with_the_order(orders, customer, payment_gateway):
+    order = await orders.create_order("picked_up")
+    payment_gateway.initial_status = ChargeStatus.PENDING
+    for wallet_amount in (0, 20_000):
+        await post_payment(customer, order, wallet_amount)
+        await customer.post_json(f"/orders/{order['id']}/abandon-payment")
+
+    blockers = [blocker for blocker in await list_blockers(customer) if blocker["kind"] == "pending_transaction"]
+
+    assert blockers == [
+        {"kind": "pending_transaction", "id": order["id"], "orderCode": order["code"], "amount": 34_400 + 14_400}
+    ]
 
 
 async def test_an_open_complaint_blocks_deletion(orders, customer):

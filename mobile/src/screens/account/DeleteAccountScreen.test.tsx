@@ -24,6 +24,11 @@ test.each<[DeletionBlocker, RegExp, object]>([
     /Rp50,000 is pending/,
     { name: 'TransactionDetail', params: { transactionId: 'topup-1' } },
   ],
+  [
+    { kind: 'pending_transaction', id: 'order-1', orderCode: 'LP-4K7Q', amount: 14_400 },
+    /Rp14,400 is pending/,
+    { name: 'OrderDetail', params: { orderId: 'order-1' } },
+  ],
   [BALANCE_BLOCKER, /Balance of Rp20,000/, { name: 'Withdraw' }],
 ])('the blocker %j links to its screen', async (blocker, name, expectedRoute) => {
   fakeApi.state.deletionBlockers = [blocker];

@@ -75,7 +75,7 @@ export function DeleteAccountScreen() {
                   />
                   <Card isDivided>
                     {blockers.map((blocker) => (
-                      <DeletionBlockerRow key={blocker.id} blocker={blocker} />
+                      <DeletionBlockerRow key={`${blocker.kind}:${blocker.id}`} blocker={blocker} />
                     ))}
                   </Card>
                 </>

@@ -9,10 +9,12 @@ export function DeletionBlockerRow({ blocker: { kind, id, orderCode, amount } }:
   const { t } = useTranslation();
   const { formatRupiah } = useFormat();
   const { navigate } = useNavigation();
+  const openOrder = () => navigate('OrderDetail', { orderId: id });
+  const openTransaction = () => navigate('TransactionDetail', { transactionId: id });
   const linkByKind: Record<DeletionBlockerKind, { icon: IconName; onPress: () => void }> = {
-    active_order: { icon: 'receipt', onPress: () => navigate('OrderDetail', { orderId: id }) },
+    active_order: { icon: 'receipt', onPress: openOrder },
     open_complaint: { icon: 'chatbox-ellipses', onPress: () => navigate('ComplaintDetail', { complaintId: id }) },
-    pending_transaction: { icon: 'time', onPress: () => navigate('TransactionDetail', { transactionId: id }) },
+    pending_transaction: { icon: 'time', onPress: orderCode ? openOrder : openTransaction },
     balance: { icon: 'wallet', onPress: () => navigate('Withdraw') },
   };
   return (

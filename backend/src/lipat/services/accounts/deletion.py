@@ -1,11 +1,13 @@
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, func, select
 
 from lipat.domain.accounts import DeletionBlockerKind
 from lipat.domain.orders.states import ACTIVE_STATUSES
+from lipat.domain.payments import ChargeState
 from lipat.domain.wallet import TransactionState
 from lipat.errors import ConflictError
 from lipat.models.complaint import Complaint
 from lipat.models.order import Order
+from lipat.models.payment import Charge
 from lipat.models.user import User
 from lipat.models.wallet import WalletTxn
 from lipat.schemas.pagination import DEFAULT_PAGE_SIZE
@@ -34,14 +36,30 @@ PENDING_TRANSACTION_QUERY = (
     .order_by(WalletTxn.created_at, WalletTxn.id)
     .limit(DEFAULT_PAGE_SIZE)
 )
+# A charge for an order may have no wallet transaction, so its blocker names the order.
+CHARGE_SUBJECT_ID = func.coalesce(Charge.order_id, WalletTxn.id)
+ABANDONED_CHARGE_QUERY = (
+    select(CHARGE_SUBJECT_ID, Order.code, func.sum(Charge.amount))
+    .select_from(Charge)
+    .outerjoin(Order, Order.id == Charge.order_id)
+    .outerjoin(WalletTxn, WalletTxn.charge_id == Charge.id)
+    .where(Charge.user_id == bindparam("user_id"), Charge.state == ChargeState.ABANDONED)
+    # True of every abandoned charge. It lets PostgreSQL use the partial index on `next_poll_at`.
+    .where(Charge.next_poll_at.is_not(None))
+    .group_by(CHARGE_SUBJECT_ID, Order.code)
+    .order_by(CHARGE_SUBJECT_ID)
+    .limit(DEFAULT_PAGE_SIZE)
+)
 
 
 async def list_deletion_blockers(uow: UnitOfWork, user: User) -> list[DeletionBlocker]:
-    """Return at most `DEFAULT_PAGE_SIZE` blockers of each kind."""
+    """Return at most `DEFAULT_PAGE_SIZE` blockers from each query."""
     blockers = [
         *await _list_active_orders(uow, user),
         *await _list_open_complaints(uow, user),
         *await _list_pending_transactions(uow, user),
+        # After the orders and transactions, so that a charge that is abandoned meanwhile is not missed.
+        *await _list_abandoned_charges(uow, user),
     ]
     if balance := await get_balance(uow, user.id):
         blockers.append(DeletionBlocker(kind=DeletionBlockerKind.BALANCE, id=user.id, amount=balance))
@@ -73,3 +91,12 @@ async def _list_open_complaints(uow: UnitOfWork, user: User) -> list[DeletionBlo
 async def _list_pending_transactions(uow: UnitOfWork, user: User) -> list[DeletionBlocker]:
     rows = await uow.execute_statement(PENDING_TRANSACTION_QUERY, user_id=user.id)
     return [DeletionBlocker(kind=DeletionBlockerKind.PENDING_TRANSACTION, id=id, amount=amount) for id, amount in rows]
+
+
+async def _list_abandoned_charges(uow: UnitOfWork, user: User) -> list[DeletionBlocker]:
+    """The gateway may still complete an abandoned charge, whose amount is then credited to the wallet."""
+    rows = await uow.execute_statement(ABANDONED_CHARGE_QUERY, user_id=user.id)
+    return [
+        DeletionBlocker(kind=DeletionBlockerKind.PENDING_TRANSACTION, id=id, order_code=code, amount=amount)
+        for id, code, amount in rows
+    ]
