@@ -1,8 +1,11 @@
+import asyncio
+
 import pytest
 from sqlalchemy import delete, update
 
+from lipat.models.payment import Charge
 from lipat.models.wallet import Wallet, WalletTxn
-from lipat.services.money import reconciliation
+from lipat.services.money import discrepancies, reconciliation
 from tests.support.client import read_json
 from tests.support.wallets import issue_refund, post_payment, post_topup, post_withdrawal, run_reconciliation
 
@@ -79,6 +82,33 @@ async def test_missing_hold_is_traced_to_its_order(runtime, order, pending_charg
     discrepancy = (await run_reconciliation(runtime)).discrepancies[-1]
 
     assert (discrepancy.kind, discrepancy.label) == ("order_hold", order["code"])
+
+
+async def test_each_kind_has_its_own_limit(runtime, orders, monkeypatch):
+    monkeypatch.setattr(discrepancies, "MAX_DISCREPANCIES_PER_KIND", 1)
+    await orders.create_order("delivered")
+    await orders.create_order("delivered")
+    await execute_statement(runtime, delete(WalletTxn))
+    await execute_statement(runtime, delete(Charge))
+
+    report = await run_reconciliation(runtime)
+
+    kinds = [discrepancy.kind for discrepancy in report.discrepancies]
+    assert kinds == ["wallet_balance", "order_payment", "order_earnings"]
+
+
+async def test_concurrent_runs_hold_one_connection_at_a_time(runtime, monkeypatch):
+    connection_counts = []
+
+    async def record_connection_count(uow):
+        connection_counts.append(runtime.engine.pool.checkedout())
+        return []
+
+    monkeypatch.setattr(reconciliation, "list_discrepancies", record_connection_count)
+
+    await asyncio.gather(*(run_reconciliation(runtime) for _ in range(3)))
+
+    assert connection_counts == [1, 1, 1]
 
 
 async def test_change_committed_during_the_run_is_not_seen(runtime, customer, monkeypatch):

@@ -1,8 +1,20 @@
 """The row-by-row checks of reconciliation. Each compares two records of the same money that are written separately."""
 
-from typing import Any
+from typing import Any, NamedTuple
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, func, select
+from sqlalchemy import (
+    CTE,
+    ColumnElement,
+    Executable,
+    Select,
+    SQLColumnExpression,
+    case,
+    func,
+    literal,
+    or_,
+    select,
+    union_all,
+)
 
 from lipat.domain.payments import ChargeState, PaymentState
 from lipat.domain.wallet import DEBIT_TYPES, TransactionState, TransactionType
@@ -30,74 +42,99 @@ ORDER_COMPENSATION = Payment.refunded_amount + Payment.claim_payout_amount
 Query = Select[*tuple[Any, ...]]
 
 
+class Comparison(NamedTuple):
+    """Two amounts that must be equal. Null counts as 0."""
+
+    expected: SQLColumnExpression[int]
+    actual: SQLColumnExpression[int]
+
+
 def sum_amounts(amount: SQLColumnExpression[int], condition: ColumnElement[bool]) -> ColumnElement[int]:
     return func.coalesce(func.sum(amount).filter(condition), 0)
 
 
 async def list_discrepancies(uow: UnitOfWork) -> list[Discrepancy]:
-    queries = {
-        DiscrepancyKind.WALLET_BALANCE: _build_wallet_check(),
-        DiscrepancyKind.ORDER_PAYMENT: _build_payment_check(),
-        DiscrepancyKind.ORDER_HOLD: _build_order_check(
-            case((Payment.state == PaymentState.PENDING, Payment.wallet_amount)), IS_HOLD
-        ),
-        DiscrepancyKind.ORDER_EARNINGS: _build_order_check(ORDER_EARNINGS, WalletTxn.type == TransactionType.EARNING),
-        DiscrepancyKind.ORDER_COMPENSATION: _build_order_check(ORDER_COMPENSATION, IS_COMPENSATION),
-        DiscrepancyKind.CHARGE_CREDIT: _build_charge_check(),
-    }
     return [
         Discrepancy(kind=kind, subject_id=subject_id, label=label, expected_amount=expected, actual_amount=actual)
-        for kind, query in queries.items()
-        for subject_id, label, expected, actual in await uow.session.execute(query)
+        for query in (_build_wallet_check(), _build_order_checks(), _build_charge_check())
+        for kind, subject_id, label, expected, actual in await uow.session.execute(query)
     ]
 
 
-def _build_wallet_check() -> Query:
+def _build_wallet_check() -> Executable:
     """A balance equals the sum of its transactions."""
     total = sum_amounts(case((IS_DEBIT, -WalletTxn.amount), else_=WalletTxn.amount), IS_DONE | IS_HOLD)
     ledger = select(WalletTxn.user_id, total.label("amount")).group_by(WalletTxn.user_id).subquery()
-    users = select(User.id, User.name).outerjoin(Wallet).outerjoin(ledger, ledger.c.user_id == User.id)
-    return _select_mismatches(users, ledger.c.amount, Wallet.balance)
+    users = select(User.id, User.name.label("label")).outerjoin(Wallet).outerjoin(ledger, ledger.c.user_id == User.id)
+    return _select_mismatches(users, {DiscrepancyKind.WALLET_BALANCE: Comparison(ledger.c.amount, Wallet.balance)})
 
 
-def _build_payment_check() -> Query:
-    """The debits of a paid order cover what its charges leave of the total, and an unpaid order has neither."""
+def _build_order_checks() -> Executable:
+    """The transactions of an order add up to what its payment and its progress record."""
+    ledger = (
+        select(
+            WalletTxn.order_id,
+            sum_amounts(WalletTxn.amount, IS_DEBIT & IS_DONE).label("debits"),
+            sum_amounts(WalletTxn.amount, IS_HOLD).label("holds"),
+            sum_amounts(WalletTxn.amount, WalletTxn.type == TransactionType.EARNING).label("earnings"),
+            sum_amounts(WalletTxn.amount, IS_COMPENSATION).label("compensation"),
+        )
+        .group_by(WalletTxn.order_id)
+        .subquery()
+    )
     charges = (
         select(Charge.order_id, func.sum(Charge.amount).label("amount"))
         .where(Charge.state == ChargeState.SUCCEEDED)
         .group_by(Charge.order_id)
         .subquery()
     )
-    expected = case((Payment.paid_at.is_not(None), Order.total), else_=0) - func.coalesce(charges.c.amount, 0)
-    return _build_order_check(expected, IS_DEBIT & IS_DONE).outerjoin(charges, charges.c.order_id == Order.id)
-
-
-def _build_order_check(expected: SQLColumnExpression[int], condition: ColumnElement[bool]) -> Query:
-    """The transactions of an order that meet `condition` add up to `expected`."""
-    ledger = (
-        select(WalletTxn.order_id, func.sum(WalletTxn.amount).label("amount"))
-        .where(condition)
-        .group_by(WalletTxn.order_id)
-        .subquery()
+    orders = (
+        select(Order.id, Order.code.label("label"))
+        .join(Payment)
+        .outerjoin(ledger, ledger.c.order_id == Order.id)
+        .outerjoin(charges, charges.c.order_id == Order.id)
     )
-    orders = select(Order.id, Order.code).join(Payment).outerjoin(ledger, ledger.c.order_id == Order.id)
-    return _select_mismatches(orders, expected, ledger.c.amount)
+    paid_amount = case((Payment.paid_at.is_not(None), Order.total), else_=0)
+    held_amount = case((Payment.state == PaymentState.PENDING, Payment.wallet_amount))
+    comparisons = {
+        DiscrepancyKind.ORDER_PAYMENT: Comparison(paid_amount - func.coalesce(charges.c.amount, 0), ledger.c.debits),
+        DiscrepancyKind.ORDER_HOLD: Comparison(held_amount, ledger.c.holds),
+        DiscrepancyKind.ORDER_EARNINGS: Comparison(ORDER_EARNINGS, ledger.c.earnings),
+        DiscrepancyKind.ORDER_COMPENSATION: Comparison(ORDER_COMPENSATION, ledger.c.compensation),
+    }
+    return _select_mismatches(orders, comparisons)
 
 
-def _build_charge_check() -> Query:
+def _build_charge_check() -> Executable:
     """A successful charge that paid for no order is credited to the wallet exactly once."""
     ledger = (
         select(WalletTxn.charge_id, func.sum(WalletTxn.amount).label("amount"))
-        .where(WalletTxn.type == TransactionType.TOPUP, IS_DONE)
+        .where(WalletTxn.charge_id.is_not(None), WalletTxn.type == TransactionType.TOPUP, IS_DONE)
         .group_by(WalletTxn.charge_id)
         .subquery()
     )
     is_topup = (Charge.state == ChargeState.SUCCEEDED) & Charge.order_id.is_(None)
     expected = case((is_topup | (Charge.state == ChargeState.CREDITED), Charge.amount))
-    charges = select(Charge.id, Charge.ref).outerjoin(ledger, ledger.c.charge_id == Charge.id)
-    return _select_mismatches(charges, expected, ledger.c.amount)
+    charges = select(Charge.id, Charge.ref.label("label")).outerjoin(ledger, ledger.c.charge_id == Charge.id)
+    return _select_mismatches(charges, {DiscrepancyKind.CHARGE_CREDIT: Comparison(expected, ledger.c.amount)})
 
 
-def _select_mismatches(subjects: Query, expected: SQLColumnExpression[int], actual: SQLColumnExpression[int]) -> Query:
-    expected, actual = func.coalesce(expected, 0), func.coalesce(actual, 0)
-    return subjects.add_columns(expected, actual).where(expected != actual).limit(MAX_DISCREPANCIES_PER_KIND)
+def _select_mismatches(subjects: Query, comparisons: dict[DiscrepancyKind, Comparison]) -> Executable:
+    """Apply all `comparisons` in one pass over `subjects`, which selects an `id` and a `label`."""
+    conditions = []
+    for kind, comparison in comparisons.items():
+        expected, actual = func.coalesce(comparison.expected, 0), func.coalesce(comparison.actual, 0)
+        subjects = subjects.add_columns(expected.label(f"expected_{kind}"), actual.label(f"actual_{kind}"))
+        conditions.append(expected != actual)
+    # Materialized to hide the limits from the planner, which would expect early matches and read whole tables by index.
+    mismatches = subjects.where(or_(*conditions)).cte().prefix_with("MATERIALIZED")
+    return union_all(*(_select_kind(mismatches, kind) for kind in comparisons))
+
+
+def _select_kind(mismatches: CTE, kind: DiscrepancyKind) -> Query:
+    expected, actual = mismatches.c[f"expected_{kind}"], mismatches.c[f"actual_{kind}"]
+    return (
+        select(literal(kind.value), mismatches.c.id, mismatches.c.label, expected, actual)
+        .where(expected != actual)
+        .limit(MAX_DISCREPANCIES_PER_KIND)
+    )

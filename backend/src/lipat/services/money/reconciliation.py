@@ -1,5 +1,7 @@
 """Checks that every rupiah received is accounted for."""
 
+import asyncio
+
 from sqlalchemy import ColumnElement, FromClause, join, select, true
 
 from lipat.domain.payments import ChargeState
@@ -20,12 +22,21 @@ from lipat.services.money.discrepancies import (
 from lipat.services.money.transfers import IS_BANK_TRANSFER
 from lipat.services.unit_of_work import UnitOfWork
 
+# A run holds a connection while it reads the whole ledger, so concurrent runs would exhaust the pool.
+RECONCILIATION_LOCK = asyncio.Lock()
+
 
 async def reconcile_money(uow: UnitOfWork) -> ReconciliationReport:
     """Commit `uow`, then read one snapshot, so that concurrent payments cause no false difference."""
     await uow.commit_changes()
-    await uow.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    async with RECONCILIATION_LOCK:
+        await uow.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+        report = await _build_report(uow)
+        await uow.commit_changes()
+    return report
 
+
+async def _build_report(uow: UnitOfWork) -> ReconciliationReport:
     is_charged = Charge.state.in_([ChargeState.SUCCEEDED, ChargeState.CREDITED])
     [charged] = await _fetch_totals(uow, Charge, sum_amounts(Charge.amount, is_charged))
     [balances] = await _fetch_totals(uow, Wallet, sum_amounts(Wallet.balance, true()))
@@ -46,7 +57,6 @@ async def reconcile_money(uow: UnitOfWork) -> ReconciliationReport:
         sum_amounts(ORDER_COMPENSATION, is_paid),
     )
     discrepancies = await list_discrepancies(uow)
-    await uow.commit_changes()
 
     received = charged + transferred
     platform_income = margin - compensation
