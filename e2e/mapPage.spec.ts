@@ -54,3 +54,13 @@ test('of two overlapping labels, only the selected one is visible', async ({ pag
   await expect(page.getByText('Kiloan Melati')).toHaveCSS('opacity', '1');
   await expect(page.getByText('Dago Bersih')).toHaveCSS('opacity', '0');
 });
+
+test('a shop that would overlap another is a dot until the map zooms in', async ({ page }) => {
+  await openMapPage(page, [shop, { ...shop, id: 'shop-2', lng: 107.6276, label: 'Kiloan Melati' }]);
+  const marker = page.getByRole('button', { name: 'Kiloan Melati' });
+  await expect(marker).toHaveCSS('width', '24px');
+
+  await page.locator('#map').press('=');
+
+  await expect(marker).toHaveCSS('width', '44px');
+});

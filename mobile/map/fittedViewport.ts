@@ -4,9 +4,9 @@ import type { MapInsets, MapScene } from '../src/components/map/messages';
 
 const MAX_FIT_ZOOM = 16;
 
-/** Leaves room for a marker and its label inside `insets`. */
+/** Leaves room for a marker and its label inside `insets`, above the attribution. */
 function getPadding(insets: MapInsets, hasLabels: boolean): FitBoundsOptions {
-  return { paddingTopLeft: [56, insets.top + 24], paddingBottomRight: [56, insets.bottom + (hasLabels ? 48 : 32)] };
+  return { paddingTopLeft: [56, insets.top + 24], paddingBottomRight: [56, insets.bottom + (hasLabels ? 64 : 32)] };
 }
 
 /** Keeps a scene's markers and route in view. Returns the function that applies a scene. */
@@ -21,10 +21,10 @@ export function createFittedViewport(map: LeafletMap): (scene: MapScene) => void
   return ({ markers, route, insets }) => {
     if (markers.length + route.length === 0) return;
     const sceneBounds = latLngBounds([...markers, ...route]);
-    padding = getPadding(
-      insets,
-      markers.some(({ label }) => label !== undefined),
-    );
+    const hasLabels = markers.some(({ label }) => label !== undefined);
+    padding = getPadding(insets, hasLabels);
+    // Half zoom levels spread the shops further apart in a small window, at the cost of smaller street names.
+    map.options.zoomSnap = hasLabels ? 0.5 : 1;
     // A change that moves nothing, such as a selection, must not undo the user's own zoom.
     if (!sceneBounds.equals(bounds)) {
       bounds = sceneBounds;

@@ -46,6 +46,18 @@ body,
   fill: var(--onPrimary);
 }
 
+.marker-dot {
+  width: 16px;
+  height: 16px;
+  margin: 4px;
+  padding: 0;
+  border-width: 2px;
+}
+
+.marker-dot svg {
+  display: none;
+}
+
 .marker-selected {
   border-color: var(--accent);
   transform: scale(1.18);
@@ -53,7 +65,7 @@ body,
 
 .marker-label {
   position: absolute;
-  top: 38px;
+  top: calc(100% + 6px);
   left: 50%;
   max-width: 120px;
   padding: 2px 8px;

@@ -5,7 +5,7 @@ import type { MapScene } from '../src/components/map/messages';
 import { createBaseLayer } from './baseLayer';
 import { sendMessage } from './bridge';
 import { createFittedViewport } from './fittedViewport';
-import { createMarker, hideOverlappingLabels } from './markers';
+import { createMarkers, hideOverlappingLabels } from './markers';
 import { palettes } from './palette';
 import { createPinViewport } from './pinViewport';
 import { createRouteLines } from './route';
@@ -33,13 +33,24 @@ function setColorProperties(colors: Record<string, string>): void {
 
 /** Creates the map and returns the function that draws a scene on it. */
 export function createRenderer(archive: PMTiles, header: Header): (scene: MapScene) => void {
-  const map = createMap(header).on('zoomend', hideOverlappingLabels);
+  const map = createMap(header);
   const overlays = layerGroup().addTo(map);
   let baseLayer: GridLayer | undefined;
   let colorScheme: MapScene['colorScheme'] | undefined;
   let updateViewport: ((scene: MapScene) => void) | undefined;
+  let currentScene: MapScene;
+
+  function drawOverlays(): void {
+    const { route, markers } = currentScene;
+    overlays.clearLayers();
+    for (const layer of [...createRouteLines(route), ...createMarkers(map, markers)]) overlays.addLayer(layer);
+    hideOverlappingLabels();
+  }
+
+  map.on('zoomend', drawOverlays);
 
   return (scene) => {
+    currentScene = scene;
     const palette = palettes[scene.colorScheme];
     setColorProperties({ ...scene.colors, land: palette.land });
 
@@ -54,9 +65,6 @@ export function createRenderer(archive: PMTiles, header: Header): (scene: MapSce
         .addTo(map);
     }
 
-    overlays.clearLayers();
-    for (const layer of [...createRouteLines(scene.route), ...scene.markers.map(createMarker)])
-      overlays.addLayer(layer);
-    hideOverlappingLabels();
+    drawOverlays();
   };
 }
