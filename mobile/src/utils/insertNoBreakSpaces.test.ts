@@ -11,6 +11,10 @@ test('prevents a line from starting with a separator', () => {
   expect(insertNoBreakSpaces('Shoes · Express')).toBe('Shoes\u00A0· Express');
 });
 
-test.each(['No. 35 Coblong', 'Rp20,000 available', 'by 13:35 at the shop'])('leaves %s unchanged', (text) => {
+test('joins a house number to its prefix only', () => {
+  expect(insertNoBreakSpaces('No. 35 Coblong')).toBe('No.\u00A035 Coblong');
+});
+
+test.each(['Rp20,000 available', 'by 13:35 at the shop'])('leaves %s unchanged', (text) => {
   expect(insertNoBreakSpaces(text)).toBe(text);
 });

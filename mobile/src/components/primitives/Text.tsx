@@ -3,7 +3,9 @@ import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle }
 
 import { typography, type ColorName, type TextVariant } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { insertEmailBreaks } from '../../utils/insertEmailBreaks';
 import { insertNoBreakSpaces } from '../../utils/insertNoBreakSpaces';
+import { insertWordJoiners } from '../../utils/insertWordJoiners';
 import { useMaxFontScale } from './FontScaleLimit';
 
 type TextProps = NativeTextProps & {
@@ -13,7 +15,7 @@ type TextProps = NativeTextProps & {
 };
 
 function formatChildren(children: ReactNode): ReactNode {
-  if (typeof children === 'string') return insertNoBreakSpaces(children);
+  if (typeof children === 'string') return insertEmailBreaks(insertWordJoiners(insertNoBreakSpaces(children)));
   return Array.isArray(children) ? Children.map(children, formatChildren) : children;
 }
 

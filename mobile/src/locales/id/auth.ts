@@ -50,7 +50,7 @@ export const auth: typeof english = {
   code: {
     label: 'Kode enam angka',
     heading: 'Cek emailmu',
-    sentToEmail: 'Kode enam angka sudah dikirim ke {{identifier}} dan berlaku 10 menit.',
+    sentToEmail: 'Kode enam angka sudah dikirim ke\n{{identifier}}\nKode berlaku 10 menit.',
     sentForPhone:
       'Kode dikirim lewat email, bukan SMS. Kalau {{identifier}} punya akun dengan alamat email, kodenya ada di sana.',
     incomplete: 'Masukkan keenam angkanya.',

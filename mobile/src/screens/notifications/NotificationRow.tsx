@@ -6,7 +6,6 @@ import { radii, typography } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { createStyles } from '../../hooks/useTheme';
 import type { NotificationResponse } from '../../services/api/generated';
-import { insertWordJoiners } from '../../utils/insertWordJoiners';
 import { getNotificationIcon } from './notificationIcons';
 
 type NotificationRowProps = { notification: NotificationResponse; onPress: () => void };
@@ -26,7 +25,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
         <Column flex={1}>
           <Row align="flex-start" justify="space-between">
             <Text variant={read ? 'body' : 'bodyStrong'} numberOfLines={4}>
-              {insertWordJoiners(title)}
+              {title}
             </Text>
             <Row gap="xs" style={styles.time}>
               <Text variant="caption" color="textMuted">
@@ -36,7 +35,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
             </Row>
           </Row>
           <Text variant="caption" color="textMuted">
-            {insertWordJoiners(body)}
+            {body}
           </Text>
         </Column>
       </Row>
