@@ -33,8 +33,8 @@ function restoreStyle(element: HTMLElement): void {
 }
 
 function getScaledStyle(element: HTMLElement): Partial<CSSStyleDeclaration> {
-  const { allowFontScaling = true, maxFontSizeMultiplier } = getTextProps(element);
-  const multiplier = allowFontScaling ? Math.min(currentFontScale, maxFontSizeMultiplier || Infinity) : 1;
+  const { maxFontSizeMultiplier } = getTextProps(element);
+  const multiplier = Math.min(currentFontScale, maxFontSizeMultiplier || Infinity);
   if (multiplier === 1) return {};
   const scaleLength = (length: string) => (length === 'normal' ? length : `${parseFloat(length) * multiplier}px`);
   const { fontSize, lineHeight } = getComputedStyle(element);
@@ -51,7 +51,9 @@ function shrinkToFit(element: HTMLElement): void {
 }
 
 export function scaleText(): void {
-  const elements = [...document.body.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span')];
+  const textElements = [...document.body.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span')];
+  // Text that does not scale, such as an icon, may set its own size, which `restoreStyle` would overwrite.
+  const elements = textElements.filter((element) => getTextProps(element).allowFontScaling !== false);
   elements.forEach(restoreStyle);
   // Nested text inherits its size, so all sizes are read before any is written.
   const scaledStyles = elements.map(getScaledStyle);

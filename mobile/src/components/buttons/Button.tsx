@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radii, sizes, spacing, type ColorName } from '../../constants/theme';
+import { sizes, spacing, type ColorName } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTheme } from '../../hooks/useTheme';
+import { useIsLargeText } from '../primitives/FontScaleLimit';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
@@ -61,6 +62,8 @@ export function Button({
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const isNarrowWindow = useIsNarrowWindow();
+  // A large label needs the width of the icons to stay on one line.
+  const hasIcons = !useIsLargeText();
 
   const reason = requiresConnection && !isOnline ? t('common.offline.actionUnavailable') : disabledReason;
   const isUnavailable = isDisabled || Boolean(reason);
@@ -86,11 +89,11 @@ export function Button({
         ]}
       >
         <View style={[styles.content, isPending && styles.hidden]}>
-          {icon && <Icon name={icon} size={iconSize} color={foreground} />}
+          {hasIcons && icon && <Icon name={icon} size={iconSize} color={foreground} />}
           <Text variant={isSmall ? 'bodyStrong' : 'strong'} color={foreground} align="center">
             {label}
           </Text>
-          {trailingIcon && <Icon name={trailingIcon} size={iconSize} color={foreground} />}
+          {hasIcons && trailingIcon && <Icon name={trailingIcon} size={iconSize} color={foreground} />}
         </View>
         {isPending && <ActivityIndicator aria-hidden color={colors[foreground]} style={StyleSheet.absoluteFill} />}
       </Touchable>
@@ -110,7 +113,8 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
-    borderRadius: radii.full,
+    // Unlike `radii.full`, this does not cut into the corners of a label that wraps.
+    borderRadius: sizes.button / 2,
     justifyContent: 'center',
   },
   small: { minHeight: sizes.touchTarget },

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { radii, spacing, tones, type Tone } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { Row } from '../primitives/Flex';
+import { useIconScale } from '../primitives/FontScaleLimit';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 
@@ -18,6 +19,7 @@ type BadgeProps = {
 
 export function Badge({ label, tone = 'neutral', icon, isOnTint = false, hasTabularDigits = false }: BadgeProps) {
   const { colors } = useTheme();
+  const iconScale = useIconScale();
   const { foreground, background } = tones[tone];
   return (
     <Row
@@ -25,7 +27,7 @@ export function Badge({ label, tone = 'neutral', icon, isOnTint = false, hasTabu
       justify="center"
       style={[styles.badge, { backgroundColor: colors[isOnTint ? 'surface' : background] }]}
     >
-      {icon && <Icon name={icon} size={14} color={foreground} />}
+      {icon && <Icon name={icon} size={14 * iconScale} color={foreground} />}
       <Text variant="captionStrong" color={foreground} style={hasTabularDigits && styles.tabularDigits}>
         {label}
       </Text>

@@ -32,7 +32,7 @@ export function CopyRow({ label, value, copyValue = value }: CopyRowProps) {
         <Text variant="caption" color="textMuted">
           {label}
         </Text>
-        <Text variant="strong" selectable>
+        <Text variant="strong" numberOfLines={1} adjustsFontSizeToFit selectable>
           {value}
         </Text>
       </Column>

@@ -19,15 +19,20 @@ type KeyValueRowProps = {
 
 export function KeyValueRow({ label, value, hint, valueColor, isTotal = false }: KeyValueRowProps) {
   const isLargeText = useIsLargeText();
+  const hintText = hint ? (
+    <Text variant="caption" color="textMuted" style={styles.hint}>
+      {hint}
+    </Text>
+  ) : null;
   return (
     <View style={styles.row}>
-      <Text
-        variant={isTotal ? 'strong' : 'body'}
-        color={isTotal ? 'text' : 'textMuted'}
-        style={{ flexGrow: 1, flexBasis: isLargeText ? 'auto' : MIN_LABEL_WIDTH }}
-      >
-        {label}
-      </Text>
+      <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: isLargeText ? 'auto' : MIN_LABEL_WIDTH }}>
+        <Text variant={isTotal ? 'strong' : 'body'} color={isTotal ? 'text' : 'textMuted'}>
+          {label}
+        </Text>
+        {/* A wrapped `value` would otherwise separate `hint` from `label`. */}
+        {isLargeText && hintText}
+      </View>
       {typeof value === 'string' || typeof value === 'number' ? (
         <Text variant={isTotal ? 'heading' : 'bodyStrong'} color={valueColor} align="right">
           {value}
@@ -35,11 +40,7 @@ export function KeyValueRow({ label, value, hint, valueColor, isTotal = false }:
       ) : (
         value
       )}
-      {hint ? (
-        <Text variant="caption" color="textMuted" style={styles.hint}>
-          {hint}
-        </Text>
-      ) : null}
+      {!isLargeText && hintText}
     </View>
   );
 }

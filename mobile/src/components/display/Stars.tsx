@@ -4,6 +4,7 @@ import { spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { triggerHaptic } from '../feedback/haptics';
 import { Row } from '../primitives/Flex';
+import { useIconScale } from '../primitives/FontScaleLimit';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Touchable } from '../primitives/Touchable';
 
@@ -20,10 +21,11 @@ function getStarIcon(starValue: number, rating: number): IconName {
 export function Stars({ rating, size = 14 }: { rating: number; size?: number }) {
   const { t } = useTranslation();
   const { formatRating } = useFormat();
+  const iconScale = useIconScale();
   return (
     <Row gap="none" accessible role="img" aria-label={t('common.ratedOutOfFive', { rating: formatRating(rating) })}>
       {STAR_VALUES.map((starValue) => (
-        <Icon key={starValue} name={getStarIcon(starValue, rating)} size={size} color="accentStrong" />
+        <Icon key={starValue} name={getStarIcon(starValue, rating)} size={size * iconScale} color="accentStrong" />
       ))}
     </Row>
   );

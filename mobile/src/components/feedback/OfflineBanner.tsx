@@ -5,7 +5,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { createStyles } from '../../hooks/useTheme';
 import { Row } from '../primitives/Flex';
 import { Icon } from '../primitives/Icon';
-import { FontScaleLimit } from '../primitives/FontScaleLimit';
+import { ShortWindowFontScaleLimit } from '../primitives/FontScaleLimit';
 import { Text } from '../primitives/Text';
 
 type OfflineBannerProps = {
@@ -26,14 +26,14 @@ export function OfflineBanner({ message, topOverlap = 0 }: OfflineBannerProps) {
       style={[styles.banner, { marginTop: -topOverlap, paddingTop: topOverlap + spacing.sm }]}
     >
       <Icon name="cloud-offline-outline" size={18} color="warning" />
-      <FontScaleLimit>
+      <ShortWindowFontScaleLimit>
         <Text color="warning">
           <Text variant="bodyStrong" color="warning">
             {t('common.offline.title')}
           </Text>{' '}
           {message ?? t('common.offline.message')}
         </Text>
-      </FontScaleLimit>
+      </ShortWindowFontScaleLimit>
     </Row>
   );
 }

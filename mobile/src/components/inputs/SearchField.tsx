@@ -5,8 +5,12 @@ import { radii, spacing } from '../../constants/theme';
 import { createStyles, useTheme } from '../../hooks/useTheme';
 import { IconButton } from '../buttons/IconButton';
 import { Row } from '../primitives/Flex';
+import { MAX_FONT_SCALE } from '../primitives/FontScaleLimit';
 import { Icon } from '../primitives/Icon';
 import { inputStyle } from './inputStyle';
+
+/** The placeholder is the field's only visible label, and it cannot wrap. */
+const MAX_PLACEHOLDER_FONT_SCALE = 1.5;
 
 type SearchFieldProps = Omit<TextInputProps, 'style'> & {
   label: string;
@@ -33,7 +37,7 @@ export function SearchField({ label, isOnHeader = false, ...inputProps }: Search
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={inputProps.value === '' ? MAX_PLACEHOLDER_FONT_SCALE : MAX_FONT_SCALE}
         {...inputProps}
         style={[inputStyle, { color: isOnHeader ? colors.onPrimary : colors.text }]}
       />

@@ -7,7 +7,7 @@ import { createStyles, useTheme } from '../../hooks/useTheme';
 import { Button, type ButtonAction } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
 import { Column, Row } from '../primitives/Flex';
-import { FontScaleLimit, useFontScale, useIsLargeText } from '../primitives/FontScaleLimit';
+import { FontScaleLimit, MAX_FONT_SCALE, useFontScale, useIsLargeText } from '../primitives/FontScaleLimit';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { FieldError } from './FieldError';
@@ -19,6 +19,7 @@ const MAX_MULTILINE_HEIGHT = 200;
 export type TextFieldProps = TextInputProps & {
   label: string;
   isLabelHidden?: boolean;
+  /** Displayed beside `label`, or below the field with large text. */
   labelAction?: ButtonAction;
   icon?: IconName;
   prefix?: string;
@@ -58,7 +59,7 @@ export function TextField({
       {!isLabelHidden && (
         <Row justify="space-between" isWrapping>
           <Text variant="bodyStrong">{label}</Text>
-          {labelAction && <Button variant="link" style={!isLargeText && styles.labelAction} {...labelAction} />}
+          {labelAction && !isLargeText && <Button variant="link" style={styles.labelAction} {...labelAction} />}
         </Row>
       )}
       <Row style={[styles.field, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
@@ -73,7 +74,7 @@ export function TextField({
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textMuted}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...(isPassword && { secureTextEntry: !isPasswordVisible, autoCapitalize: 'none', autoCorrect: false })}
           {...inputProps}
           onFocus={(event) => {
@@ -103,6 +104,7 @@ export function TextField({
           {hint}
         </Text>
       ) : null}
+      {labelAction && isLargeText && <Button variant="link" style={styles.stackedAction} {...labelAction} />}
     </Column>
   );
 }
@@ -110,6 +112,7 @@ export function TextField({
 const useStyles = createStyles(({ colors }) => ({
   container: { gap: 6 },
   labelAction: { marginVertical: -spacing.md },
+  stackedAction: { alignSelf: 'flex-start' },
   field: {
     minHeight: sizes.field,
     paddingHorizontal: spacing.lg,

@@ -6,7 +6,7 @@ import { spacing } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
 import { AnimatedAmount } from '../display/AnimatedAmount';
 import { Column, Row } from '../primitives/Flex';
-import { FontScaleLimit } from '../primitives/FontScaleLimit';
+import { ShortWindowFontScaleLimit } from '../primitives/FontScaleLimit';
 import { Text } from '../primitives/Text';
 import { FooterHeightContext } from './FooterHeightContext';
 import { useBottomInset } from './useBottomInset';
@@ -30,7 +30,7 @@ export function Footer({ total, children }: FooterProps) {
 
   return (
     <KeyboardStickyView offset={{ opened: bottomInset }}>
-      <FontScaleLimit>
+      <ShortWindowFontScaleLimit>
         <Row
           isWrapping
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
@@ -54,7 +54,7 @@ export function Footer({ total, children }: FooterProps) {
             {children}
           </Column>
         </Row>
-      </FontScaleLimit>
+      </ShortWindowFontScaleLimit>
     </KeyboardStickyView>
   );
 }

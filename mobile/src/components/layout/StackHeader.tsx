@@ -7,7 +7,7 @@ import { radii, sizes, spacing } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
 import { IconButton } from '../buttons/IconButton';
 import { Column, Row } from '../primitives/Flex';
-import { FontScaleLimit } from '../primitives/FontScaleLimit';
+import { FontScaleLimit, ShortWindowFontScaleLimit } from '../primitives/FontScaleLimit';
 import { Text } from '../primitives/Text';
 
 type StackHeaderProps = {
@@ -24,11 +24,11 @@ export function StackHeader({ title, subtitle, trailing, children }: StackHeader
   const navigation = useNavigation();
 
   return (
-    <FontScaleLimit>
-      <Column
-        gap="md"
-        style={[styles.header, { paddingTop: insets.top + spacing.md }, Boolean(children) && styles.rounded]}
-      >
+    <Column
+      gap="md"
+      style={[styles.header, { paddingTop: insets.top + spacing.md }, Boolean(children) && styles.rounded]}
+    >
+      <FontScaleLimit>
         <Row gap="md" style={styles.titleRow}>
           <IconButton variant="header" icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />
           <Column flex={1}>
@@ -43,9 +43,9 @@ export function StackHeader({ title, subtitle, trailing, children }: StackHeader
           </Column>
           {trailing}
         </Row>
-        {children}
-      </Column>
-    </FontScaleLimit>
+      </FontScaleLimit>
+      <ShortWindowFontScaleLimit>{children}</ShortWindowFontScaleLimit>
+    </Column>
   );
 }
 

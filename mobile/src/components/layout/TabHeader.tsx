@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
 import { Column, Row } from '../primitives/Flex';
-import { FontScaleLimit } from '../primitives/FontScaleLimit';
+import { FontScaleLimit, ShortWindowFontScaleLimit } from '../primitives/FontScaleLimit';
 import { Text } from '../primitives/Text';
 
 type TabHeaderProps = {
@@ -21,8 +21,8 @@ export function TabHeader({ title, eyebrow, leading, trailing, isRounded = true,
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <FontScaleLimit>
-      <Column gap="md" style={[styles.header, { paddingTop: insets.top + spacing.md }, isRounded && styles.rounded]}>
+    <Column gap="md" style={[styles.header, { paddingTop: insets.top + spacing.md }, isRounded && styles.rounded]}>
+      <FontScaleLimit>
         <Row gap="md" justify="space-between" style={styles.titleRow}>
           {leading}
           {title ? (
@@ -39,9 +39,9 @@ export function TabHeader({ title, eyebrow, leading, trailing, isRounded = true,
           ) : null}
           {trailing}
         </Row>
-        {children}
-      </Column>
-    </FontScaleLimit>
+      </FontScaleLimit>
+      <ShortWindowFontScaleLimit>{children}</ShortWindowFontScaleLimit>
+    </Column>
   );
 }
 

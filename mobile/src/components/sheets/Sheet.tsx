@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { spacing } from '../../constants/theme';
 import { Toaster } from '../feedback/Toaster';
 import { Column } from '../primitives/Flex';
-import { FontScaleLimit } from '../primitives/FontScaleLimit';
+import { ShortWindowFontScaleLimit } from '../primitives/FontScaleLimit';
 import { Text } from '../primitives/Text';
 import { DiscardPrompt } from './DiscardPrompt';
 import { SheetPanel } from './SheetPanel';
@@ -85,7 +85,7 @@ export function Sheet({
           </ScrollView>
           {activeFooter && (
             <Column gap="sm" style={styles.footer}>
-              <FontScaleLimit>{activeFooter}</FontScaleLimit>
+              <ShortWindowFontScaleLimit>{activeFooter}</ShortWindowFontScaleLimit>
             </Column>
           )}
         </SheetPanel>

@@ -11,7 +11,7 @@ import { durations, radii, spacing } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
 import { IconButton } from '../buttons/IconButton';
 import { Row } from '../primitives/Flex';
-import { FontScaleLimit } from '../primitives/FontScaleLimit';
+import { ShortWindowFontScaleLimit } from '../primitives/FontScaleLimit';
 import { Text } from '../primitives/Text';
 
 const DISMISS_DISTANCE = 80;
@@ -65,11 +65,11 @@ export function SheetPanel({ isOpen, title, onRequestClose, onBackdropPress, chi
           <View collapsable={false}>
             <View style={styles.handle} />
             <Row justify="space-between" style={styles.header}>
-              <FontScaleLimit>
+              <ShortWindowFontScaleLimit>
                 <Text role="heading" variant="heading">
                   {title}
                 </Text>
-              </FontScaleLimit>
+              </ShortWindowFontScaleLimit>
               <IconButton variant="plain" icon="close" label={t('common.close')} onPress={onRequestClose} />
             </Row>
           </View>

@@ -5,6 +5,7 @@ import { Avatar, Card, Column, ListRow, Row, Text } from '../../../components';
 import { CallButton } from '../../../components/chat/CallButton';
 import { ChatButton } from '../../../components/chat/ChatButton';
 import { hasChat } from '../../../components/orders/displayStatus';
+import { useIsNarrowWindow } from '../../../components/primitives/useIsNarrowWindow';
 import type { OrderCourier, OrderSummary } from '../../../services/api/generated';
 import { getFirstName } from '../../../utils/getFirstName';
 import { NO_BREAK_SPACE } from '../../../utils/insertNoBreakSpaces';
@@ -15,6 +16,7 @@ function CourierRow({ order, courier }: { order: OrderSummary; courier: OrderCou
   const { id, name, phone, photoUrl, vehiclePlate } = courier;
   const hasLeftWithBag = order.leg === 'pickup' && Boolean(order.payment.paidAt);
   const isAtDoor = order.arrivedAt !== null && !hasLeftWithBag;
+  const isRoleVisible = !useIsNarrowWindow() || !vehiclePlate;
   return (
     <Row gap="md">
       <Avatar name={name} photoUrl={photoUrl} />
@@ -23,7 +25,7 @@ function CourierRow({ order, courier }: { order: OrderSummary; courier: OrderCou
           {isAtDoor ? t('orders.detail.courierAtDoor', { name: getFirstName(name) }) : name}
         </Text>
         <Text variant="caption" color="textMuted">
-          {joinDetails(t('common.roles.courier'), vehiclePlate?.replaceAll(' ', NO_BREAK_SPACE))}
+          {joinDetails(isRoleVisible && t('common.roles.courier'), vehiclePlate?.replaceAll(' ', NO_BREAK_SPACE))}
         </Text>
       </Column>
       <Row>

@@ -17,6 +17,7 @@ export function DeadlineCard({ order: { acceptBy, courierWaitsUntil, status } }:
       <ListRow
         title={t(acceptBy ? 'orders.detail.answerTime' : 'orders.detail.courierWaits')}
         subtitle={acceptBy ? t('orders.detail.answerHint') : waitHint}
+        minTitleWidth={140}
         trailing={<Countdown deadline={deadline} />}
       />
     </Card>
