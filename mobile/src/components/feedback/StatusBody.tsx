@@ -5,17 +5,19 @@ import { spacing } from '../../constants/theme';
 import { ScrollBody } from '../layout/ScrollBody';
 import { Column } from '../primitives/Flex';
 import { Text } from '../primitives/Text';
+import { useIsShortWindow } from '../primitives/useIsShortWindow';
 import { useAnnouncement } from './useAnnouncement';
 
 type StatusBodyProps = { illustration: ReactNode; title: string; message: string; children?: ReactNode };
 
 export function StatusBody({ illustration, title, message, children }: StatusBodyProps) {
+  const isShortWindow = useIsShortWindow();
   useAnnouncement(title);
   return (
     <ScrollBody>
       <Column gap="md" justify="center" style={styles.content}>
         <Column align="center" gap="lg" style={styles.hero}>
-          {illustration}
+          <Column style={isShortWindow && styles.reducedIllustration}>{illustration}</Column>
           <Column gap="xs">
             <Text role="heading" variant="title" align="center">
               {title}
@@ -33,5 +35,7 @@ export function StatusBody({ illustration, title, message, children }: StatusBod
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
+  // A transform does not affect layout, so the margin releases the height.
+  reducedIllustration: { marginVertical: -spacing.xxl, transform: [{ scale: 0.6 }] },
   hero: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

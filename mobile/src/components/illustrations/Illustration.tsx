@@ -8,6 +8,8 @@ import * as statusScenes from './statusScenes';
 
 const VIEW_BOX = { width: 220, height: 150 };
 
+export const ILLUSTRATION_ASPECT_RATIO = VIEW_BOX.width / VIEW_BOX.height;
+
 const SCENES = {
   booked: orderScenes.BookedScene,
   pickup: orderScenes.PickupScene,
@@ -31,11 +33,18 @@ const SCENES = {
   permission: statusScenes.PermissionScene,
   waiting: statusScenes.WaitingScene,
   suspended: statusScenes.SuspendedScene,
+  mail: statusScenes.MailScene,
+  password: statusScenes.PasswordScene,
 };
 
 export type IllustrationName = keyof typeof SCENES;
 
-type IllustrationProps = { name: IllustrationName; width?: number; hasBackdrop?: boolean };
+type IllustrationProps = {
+  name: IllustrationName;
+  /** `'100%'` fits the illustration inside its parent, which must have a size of its own. */
+  width?: number | '100%';
+  hasBackdrop?: boolean;
+};
 
 export function Illustration({ name, width = VIEW_BOX.width, hasBackdrop = true }: IllustrationProps) {
   const { colors, isDark } = useTheme();
@@ -43,7 +52,7 @@ export function Illustration({ name, width = VIEW_BOX.width, hasBackdrop = true 
   return (
     <Canvas
       width={width}
-      height={(width * VIEW_BOX.height) / VIEW_BOX.width}
+      height={width === '100%' ? width : width / ILLUSTRATION_ASPECT_RATIO}
       viewBox={`0 0 ${VIEW_BOX.width} ${VIEW_BOX.height}`}
     >
       {hasBackdrop && (

@@ -87,3 +87,39 @@ export function SuspendedScene() {
     </>
   );
 }
+
+export function MailScene() {
+  return (
+    <>
+      <Path d="M56 74l54-40 54 40v50H56z" fill={palette.amberDark} />
+      <Rect x="70" y="26" width="80" height="84" rx="9" fill={palette.white} stroke={palette.sky} strokeWidth="2" />
+      <Path d="M84 43h30" stroke={palette.sky} strokeWidth="5" />
+      <Path d="M85 63v.1M95 63v.1M105 63v.1M115 63v.1M125 63v.1M135 63v.1" stroke={palette.slate} strokeWidth="7" />
+      <Path d="M56 74l54 32 54-32v51q0 10-10 10H66q-10 0-10-10z" fill={palette.amber} />
+      <Path d="M66 127l27-21M154 127l-27-21" stroke={palette.amberDark} strokeWidth="2.5" />
+      <Sparkle x={172} y={40} />
+      <Bubble x={46} y={52} radius={6} />
+      <Bubble x={182} y={84} radius={4} />
+    </>
+  );
+}
+
+export function PasswordScene() {
+  return (
+    <>
+      <Path d="M90 58V42a20 20 0 0 1 40 0v16" stroke={palette.slateLight} strokeWidth="10" />
+      <Rect x="74" y="54" width="72" height="62" rx="13" fill={palette.amber} />
+      <Circle cx="110" cy="75" r="7" fill={palette.slateDark} />
+      <Path d="M110 78v11" stroke={palette.slateDark} strokeWidth="6" />
+      <Rect x="54" y="104" width="112" height="31" rx="15.5" fill={palette.slateMedium} />
+      <Path
+        d="M76 119.5v.1M93 119.5v.1M110 119.5v.1M127 119.5v.1M144 119.5v.1"
+        stroke={palette.white}
+        strokeWidth="9"
+      />
+      <Sparkle x={164} y={44} />
+      <Bubble x={54} y={60} radius={6} />
+      <Bubble x={170} y={80} radius={4} />
+    </>
+  );
+}
