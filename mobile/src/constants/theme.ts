@@ -15,6 +15,8 @@ const lightColors = {
   onAccent: '#3D2A00',
   accentTint: '#FFF3DC',
   background: '#FBF8F3',
+  /** Behind fields that are not in a card. The dark `surface` is too close to `header` for this. */
+  formBackground: '#FFFFFF',
   surface: '#FFFFFF',
   surfaceMuted: '#F4EFE7',
   text: '#1F2E36',
@@ -44,6 +46,7 @@ const darkColors: Record<ColorName, string> = {
   accentStrong: '#FFBD4A',
   accentTint: '#3A3018',
   background: '#101B21',
+  formBackground: '#101B21',
   surface: '#192831',
   surfaceMuted: '#21323B',
   text: '#EEF3F5',

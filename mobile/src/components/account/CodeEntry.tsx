@@ -49,7 +49,7 @@ export function CodeEntry<Values extends FieldValues>({ control, name, sentCode,
   return (
     <Column gap="lg">
       <FormIntroduction
-        icon="mail-unread"
+        illustration="mail"
         title={t('auth.code.heading')}
         message={t(isEmail(identifier) ? 'auth.code.sentToEmail' : 'auth.code.sentForPhone', { identifier })}
       />

@@ -1,17 +1,21 @@
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { IconCircle } from '../display/IconCircle';
+import { Illustration, type IllustrationName } from '../illustrations/Illustration';
 import { Column } from '../primitives/Flex';
-import type { IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
+import { useIsShortWindow } from '../primitives/useIsShortWindow';
 
-type FormIntroductionProps = { icon: IconName; title: string; message: string };
+const ILLUSTRATION_WIDTH = 150;
 
-export function FormIntroduction({ icon, title, message }: FormIntroductionProps) {
+type FormIntroductionProps = { illustration: IllustrationName; title: string; message: string };
+
+export function FormIntroduction({ illustration, title, message }: FormIntroductionProps) {
+  // In a short window the keyboard leaves no height for the illustration.
+  const isShortWindow = useIsShortWindow();
   return (
     <Column gap="sm" align="center" style={styles.container}>
-      <IconCircle name={icon} tone="warning" size={64} />
+      {!isShortWindow && <Illustration name={illustration} width={ILLUSTRATION_WIDTH} />}
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>

@@ -19,7 +19,7 @@ type FormScreenProps = {
 
 export function FormScreen({ title, submitLabel, onSubmit, scrollRef, children, ...buttonProps }: FormScreenProps) {
   return (
-    <Screen background="surface" header={<StackHeader title={title} />}>
+    <Screen background="formBackground" header={<StackHeader title={title} />}>
       <ScrollBody ref={scrollRef}>
         <Column gap="lg">{children}</Column>
       </ScrollBody>

@@ -63,7 +63,7 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: radii.full,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.buttonBorder,
     backgroundColor: colors.surface,
   },
   captioned: { minWidth: 76, borderRadius: radii.field },

@@ -29,7 +29,7 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>) {
       isPending={sendCode.isPending}
     >
       <FormIntroduction
-        icon="mail"
+        illustration="mail"
         title={t('account.security.emailHeading')}
         message={t('account.security.emailMessage')}
       />

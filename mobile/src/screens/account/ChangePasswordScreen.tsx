@@ -33,7 +33,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
       isPending={changePassword.isPending}
     >
       <FormIntroduction
-        icon="lock-closed"
+        illustration="password"
         title={t('account.security.passwordHeading')}
         message={t('account.security.passwordMessage')}
       />

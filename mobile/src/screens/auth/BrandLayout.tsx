@@ -19,7 +19,7 @@ export function BrandLayout({ hero, children }: BrandLayoutProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Screen background="surface">
+    <Screen background="formBackground">
       <View style={[styles.statusBar, { height: insets.top }]} />
       <OfflineBanner message={t('auth.offline')} />
       <KeyboardAwareScrollView
@@ -60,6 +60,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     boxShadow: `0 -1px 0 ${colors.border}`,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.formBackground,
   },
 }));

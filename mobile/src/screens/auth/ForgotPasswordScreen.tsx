@@ -26,7 +26,7 @@ export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotP
       isPending={sendCode.isPending}
     >
       <FormIntroduction
-        icon="key"
+        illustration="password"
         title={t('auth.forgotPassword.heading')}
         message={t('auth.forgotPassword.message')}
       />
