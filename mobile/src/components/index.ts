@@ -3,6 +3,8 @@ export { ButtonRow } from './buttons/ButtonRow';
 export { IconButton } from './buttons/IconButton';
 export { OnlineButtonRow } from './buttons/OnlineButtonRow';
 export {
+  BadgeSkeleton,
+  ButtonsSkeleton,
   ChipRowSkeleton,
   ChipsSkeleton,
   FieldSkeleton,
@@ -15,13 +17,7 @@ export {
 } from './data/controlSkeletons';
 export { PagedList } from './data/PagedList';
 export { QueryView } from './data/QueryView';
-export {
-  ActionCardsSkeleton,
-  ChartSkeleton,
-  DetailSkeleton,
-  FormSkeleton,
-  SummarySkeleton,
-} from './data/screenSkeletons';
+export { ChartSkeleton, GroupedRowsSkeleton, StatusSkeleton } from './data/screenSkeletons';
 export { CircleSkeleton, Skeleton, SkeletonCard, SkeletonGroup, SkeletonList, SkeletonRow } from './data/Skeleton';
 export { AnimatedAmount } from './display/AnimatedAmount';
 export { Avatar } from './display/Avatar';
@@ -58,7 +54,7 @@ export { MoneyField } from './inputs/MoneyField';
 export { RadioRow } from './inputs/RadioRow';
 export { SearchField } from './inputs/SearchField';
 export { Stepper } from './inputs/Stepper';
-export { HeaderSwitchSkeleton, SwitchRow } from './inputs/Switch';
+export { HeaderSwitchSkeleton, SwitchRow, SwitchSkeleton } from './inputs/Switch';
 export { TextField } from './inputs/TextField';
 export { Footer } from './layout/Footer';
 export { Screen } from './layout/Screen';

@@ -1,32 +1,24 @@
-import { radii } from '../../constants/theme';
+import type { ReactNode } from 'react';
+
+import { radii, spacing } from '../../constants/theme';
 import { Card } from '../display/Card';
 import { Column, Row } from '../primitives/Flex';
-import { FieldSkeleton } from './controlSkeletons';
-import { Skeleton, SkeletonCard, SkeletonList } from './Skeleton';
+import { IconRowsSkeleton, SectionLabelSkeleton, TextSkeleton } from './controlSkeletons';
+import { Skeleton } from './Skeleton';
 
 const BAR_HEIGHTS = [48, 64, 40, 76, 104, 88, 56];
 
-/** A list of cards that each end with their buttons. */
-export function ActionCardsSkeleton() {
-  return [0, 1, 2].map((index) => <SkeletonCard key={index} hasButton />);
-}
-
-/** A summary card above a card of rows and a card of figures. */
-export function DetailSkeleton() {
+/** The first group of a list of icon rows that is grouped by day. */
+export function GroupedRowsSkeleton() {
   return (
     <>
-      <SkeletonCard />
-      <SkeletonList variant="rows" count={2} />
-      <SkeletonCard lineCount={4} />
+      <SectionLabelSkeleton width="20%" />
+      <IconRowsSkeleton count={6} />
     </>
   );
 }
 
-export function FormSkeleton() {
-  return [0, 1, 2].map((index) => <FieldSkeleton key={index} />);
-}
-
-export function ChartSkeleton() {
+export function ChartSkeleton({ children }: { children?: ReactNode }) {
   return (
     <Card>
       <Skeleton width="50%" height={14} />
@@ -39,22 +31,21 @@ export function ChartSkeleton() {
         ))}
       </Row>
       <Skeleton height={12} />
+      {children}
     </Card>
   );
 }
 
-/** A centered amount or status above its details. */
-export function SummarySkeleton() {
+/** An illustration above a centered title and message. */
+export function StatusSkeleton({ illustrationSize }: { illustrationSize: number }) {
   return (
-    <>
-      <Card padding="xl">
-        <Column align="center" gap="md">
-          <Skeleton width="25%" height={14} />
-          <Skeleton width="55%" height={32} />
-          <Skeleton width="35%" height={20} radius={radii.full} />
-        </Column>
-      </Card>
-      <SkeletonCard lineCount={4} />
-    </>
+    <Column align="center" gap="lg" style={{ paddingVertical: spacing.sm }}>
+      <Skeleton width={illustrationSize} height={illustrationSize} radius={radii.full} />
+      <Column align="center" style={{ alignSelf: 'stretch' }}>
+        <TextSkeleton variant="title" width="55%" />
+        <TextSkeleton width="80%" />
+        <TextSkeleton width="40%" />
+      </Column>
+    </Column>
   );
 }

@@ -1,7 +1,10 @@
-import { fonts } from '../../constants/theme';
+import { fonts, typography } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { parseRupiah } from '../../utils/parseRupiah';
 import { TextField, type TextFieldProps } from './TextField';
+
+/** For the amount that is a form's main input. */
+export const PROMINENT_AMOUNT_STYLE = { fontFamily: fonts.extraBold, fontSize: typography.title.fontSize };
 
 /** Groups digits on blur only: regrouping on each keystroke would turn a typed `50.000,00` into 5,000,000. */
 export function MoneyField({ value = '', onChangeText, onBlur, style, ...fieldProps }: TextFieldProps) {

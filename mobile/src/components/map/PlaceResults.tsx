@@ -5,7 +5,7 @@ import { usePlaceSearch } from '../../queries/places';
 import type { PlaceKind, PlaceResponse } from '../../services/api/generated';
 import type { Point } from '../../utils/point';
 import { QueryView } from '../data/QueryView';
-import { SkeletonList } from '../data/Skeleton';
+import { GroupedRowsSkeleton } from '../data/screenSkeletons';
 import { Card } from '../display/Card';
 import { ListRow } from '../display/ListRow';
 import { SectionLabel } from '../display/Section';
@@ -47,7 +47,7 @@ export function PlaceResults({ query, near, onSelect }: PlaceResultsProps) {
   const search = usePlaceSearch(query, near);
 
   return (
-    <QueryView query={search} skeleton={<SkeletonList variant="rows" />} isInline>
+    <QueryView query={search} skeleton={<GroupedRowsSkeleton />} isInline>
       {({ items, suggestions }) => {
         const hasMatches = items.length > 0;
         return (

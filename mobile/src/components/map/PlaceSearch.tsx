@@ -1,13 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, View } from 'react-native';
 
 import limits from '../../constants/limits.generated.json';
-import { spacing } from '../../constants/theme';
+import { radii, spacing } from '../../constants/theme';
 import { useCurrentLocation } from '../../hooks/useCurrentLocation';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useTheme } from '../../hooks/useTheme';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { createStyles, useTheme } from '../../hooks/useTheme';
 import { describePoint } from '../../queries/places';
 import type { Point, SelectedPlace } from '../../utils/point';
 import { Card } from '../display/Card';
@@ -24,9 +25,12 @@ type PlaceSearchProps = {
   near?: Point;
 };
 
-/** Typed search and "Use my location". It fills its parent and scrolls its own results. */
+/** Typed search and "Use my location". Its field continues the screen's header, above the scrolling results. */
 export function PlaceSearch({ onSelect, near }: PlaceSearchProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
+  // The offline banner separates the field from the header's bottom padding.
+  const paddingTop = useIsOnline() ? 0 : spacing.md;
   const [text, setText] = useState('');
   const [selectionCount, setSelectionCount] = useState(0);
   const query = useDebouncedValue(text.trim());
@@ -39,7 +43,7 @@ export function PlaceSearch({ onSelect, near }: PlaceSearchProps) {
 
   return (
     <>
-      <View style={styles.field}>
+      <View style={[styles.field, { paddingTop }]}>
         <SearchField
           label={t('address.search.field')}
           value={text}
@@ -47,6 +51,7 @@ export function PlaceSearch({ onSelect, near }: PlaceSearchProps) {
           maxLength={limits.maxPlaceQueryLength}
           autoComplete="street-address"
           autoFocus
+          isOnHeader
         />
       </View>
       <ScrollBody>
@@ -92,6 +97,12 @@ function CurrentLocationCard({ onSelect }: Pick<PlaceSearchProps, 'onSelect'>) {
   );
 }
 
-const styles = StyleSheet.create({
-  field: { paddingTop: spacing.lg, paddingHorizontal: spacing.gutter },
-});
+const useStyles = createStyles(({ colors }) => ({
+  field: {
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.lg,
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+    backgroundColor: colors.header,
+  },
+}));

@@ -1,4 +1,5 @@
-import { Skeleton } from '../data/Skeleton';
+import { TextSkeleton } from '../data/controlSkeletons';
+import { CircleSkeleton, Skeleton, SkeletonRow } from '../data/Skeleton';
 import { Card } from '../display/Card';
 import { Column, Row } from '../primitives/Flex';
 
@@ -6,13 +7,9 @@ export function ReviewRowsSkeleton() {
   return (
     <Card isDivided>
       {[0, 1, 2, 3, 4].map((index) => (
-        <Column key={index} gap="md">
-          <Row justify="space-between">
-            <Skeleton width="25%" height={16} />
-            <Skeleton width={70} height={14} />
-          </Row>
-          <Skeleton width="20%" height={12} />
-          <Skeleton width="75%" height={14} />
+        <Column key={index} gap="xs">
+          <SkeletonRow leading={<CircleSkeleton />} />
+          <TextSkeleton width="75%" />
         </Column>
       ))}
     </Card>

@@ -183,6 +183,7 @@ export const orders = {
     title: 'Cancel this order?',
     message: 'Cancelling is free. We will let {{shop}} know.',
     reasonLabel: 'Reason (optional)',
+    reasonPlaceholder: 'e.g. plans changed',
     confirm: 'Yes, cancel it',
     keep: 'Keep my order',
   },

@@ -19,10 +19,10 @@ export const wallet = {
     filter: 'Filter transactions',
     filters: { all: 'All', topups: 'Top-ups', payments: 'Payments', refunds: 'Refunds', withdrawals: 'Withdrawals' },
     emptyTitle: 'No transactions yet',
-    emptyMessage: 'Top up now and pay in one tap when the courier is at your door.',
+    emptyMessage: 'Keep a balance and pay in one tap when the courier is at your door.',
     noMatchTitle: 'Nothing here yet',
     noMatchMessage: 'You have no transactions of this kind.',
-    firstTopup: 'Make your first top-up',
+    firstTopup: 'Top up now',
     showAll: 'Show all',
   },
   transaction: {
@@ -82,7 +82,10 @@ export const wallet = {
   withdrawal: {
     all: 'Withdraw all',
     sendTo: 'Send to',
+    amountRequired: 'Enter how much to withdraw.',
     bankRequired: 'Choose your bank.',
+    numberRequired: 'Enter your account number.',
+    holderRequired: 'Enter the name on the account.',
     holderHint: 'As the bank spells it',
     footnote: 'No fee. The amount is on hold until we have made the transfer.',
     noBalance: 'You have no balance to withdraw',

@@ -90,7 +90,10 @@ export const wallet: typeof english = {
   withdrawal: {
     all: 'Tarik semua',
     sendTo: 'Kirim ke',
+    amountRequired: 'Masukkan jumlah yang mau ditarik.',
     bankRequired: 'Pilih bankmu.',
+    numberRequired: 'Masukkan nomor rekeningmu.',
+    holderRequired: 'Masukkan nama pemilik rekening.',
     holderHint: 'Sesuai nama di buku tabungan',
     footnote: 'Tanpa biaya. Saldonya ditahan sampai kami selesai mentransfer.',
     noBalance: 'Belum ada saldo untuk ditarik',

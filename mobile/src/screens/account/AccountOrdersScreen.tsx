@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, PagedList, Screen, StackHeader } from '../../components';
 import { OrderCard } from '../../components/orders/OrderCard';
+import { OrderCardsSkeleton } from '../../components/orders/OrderCardsSkeleton';
 import type { ScreenProps } from '../../navigation/types';
 import { useOrders } from '../../queries/orders';
 import { useCurrentUser } from '../../queries/session';
@@ -21,6 +22,7 @@ export function AccountOrdersScreen({ navigation }: ScreenProps<'AccountOrders'>
             onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
           />
         )}
+        skeleton={<OrderCardsSkeleton />}
         empty={
           <EmptyState
             illustration="orders"

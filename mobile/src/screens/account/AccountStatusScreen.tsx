@@ -1,6 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, QueryView, Row, Screen, SummarySkeleton, TabHeader } from '../../components';
+import {
+  IconButton,
+  IconRowsSkeleton,
+  QueryView,
+  Row,
+  Screen,
+  SectionLabelSkeleton,
+  StatusSkeleton,
+  TabHeader,
+} from '../../components';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import type { ScreenProps } from '../../navigation/types';
 import { useApplication } from '../../queries/account';
@@ -8,9 +17,19 @@ import { useCurrentUser } from '../../queries/session';
 import { ApplicationView } from './ApplicationView';
 import { SuspensionView } from './SuspensionView';
 
+function ApplicationSkeleton() {
+  return (
+    <>
+      <StatusSkeleton illustrationSize={112} />
+      <SectionLabelSkeleton />
+      <IconRowsSkeleton count={3} />
+    </>
+  );
+}
+
 function PendingView() {
   return (
-    <QueryView query={useApplication()} skeleton={<SummarySkeleton />}>
+    <QueryView query={useApplication()} skeleton={<ApplicationSkeleton />}>
       {(application) => <ApplicationView application={application} />}
     </QueryView>
   );

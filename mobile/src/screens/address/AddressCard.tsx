@@ -1,6 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, ButtonRow, Card, RadioRow, Text } from '../../components';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  ChipRowSkeleton,
+  CircleSkeleton,
+  RadioRow,
+  SkeletonRow,
+  Text,
+} from '../../components';
 import type { AddressResponse } from '../../services/api/generated';
 import { findLabelPreset, LABEL_ICONS } from './labelPresets';
 
@@ -11,6 +20,15 @@ type AddressCardProps = {
   onEdit: () => void;
   onDelete: () => void;
 };
+
+export function AddressCardsSkeleton() {
+  return [0, 1].map((index) => (
+    <Card key={index}>
+      <SkeletonRow leading={<CircleSkeleton />} trailing={null} />
+      <ChipRowSkeleton count={2} />
+    </Card>
+  ));
+}
 
 export function AddressCard({
   address: { label, text, note },

@@ -14,7 +14,7 @@ import {
 import { useActiveAddress } from '../../hooks/useActiveAddress';
 import type { ScreenProps } from '../../navigation/types';
 import type { AddressResponse } from '../../services/api/generated';
-import { AddressCard } from './AddressCard';
+import { AddressCard, AddressCardsSkeleton } from './AddressCard';
 import { DeleteAddressSheet } from './DeleteAddressSheet';
 
 export function AddressesScreen({ navigation, route }: ScreenProps<'Addresses'>) {
@@ -31,7 +31,7 @@ export function AddressesScreen({ navigation, route }: ScreenProps<'Addresses'>)
 
   return (
     <Screen header={<StackHeader title={t(isPicker ? 'address.list.pickerTitle' : 'address.list.title')} />}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<AddressCardsSkeleton />}>
         {(addresses) => (
           <ScrollBody onRefresh={query.refetch}>
             {addresses.length === 0 && (

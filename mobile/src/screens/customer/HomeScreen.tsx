@@ -6,7 +6,7 @@ import { useActiveAddress } from '../../hooks/useActiveAddress';
 import { useNearbyPartners } from '../../queries/partners';
 import { invalidateTags } from '../../queries/queryClient';
 import type { AddressResponse } from '../../services/api/generated';
-import { BalanceCard } from './home/BalanceCard';
+import { BalanceCard, BalanceCardSkeleton } from './home/BalanceCard';
 import { HomeHeader } from './home/HomeHeader';
 import { HomeSkeleton } from './home/HomeSkeleton';
 import { ServiceGrid } from './home/ServiceGrid';
@@ -65,7 +65,7 @@ export function HomeScreen() {
       ) : (
         <ScrollBody onRefresh={refreshHome}>
           {/* A loaded address replaces this scroll view, which would cancel a press on the card. */}
-          {!query.isLoading && <BalanceCard />}
+          {query.isLoading ? <BalanceCardSkeleton /> : <BalanceCard />}
           <HomeOrders />
           <QueryView isInline query={query} skeleton={<HomeSkeleton />}>
             {() => <NoAddressState />}

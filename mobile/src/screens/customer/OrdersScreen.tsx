@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, PagedList, Screen, TabHeader } from '../../components';
+import { ChipRowSkeleton, EmptyState, PagedList, Screen, TabHeader } from '../../components';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { OrderCardsSkeleton } from '../../components/orders/OrderCardsSkeleton';
 import { StatusFilter } from '../../components/orders/StatusFilter';
 import { STATUSES_BY_GROUP, type StatusGroup, useOrders } from '../../queries/orders';
 import { CustomerOrderCard } from './orders/CustomerOrderCard';
@@ -19,6 +20,11 @@ export function OrdersScreen() {
       <PagedList
         query={query}
         header={<StatusFilter value={filter} onChange={setFilter} />}
+        skeleton={
+          <OrderCardsSkeleton>
+            <ChipRowSkeleton count={1} />
+          </OrderCardsSkeleton>
+        }
         empty={
           <EmptyState
             illustration="orders"

@@ -7,6 +7,7 @@ import {
   Column,
   EmptyState,
   Footer,
+  FooterSkeleton,
   KeyValueRow,
   Logo,
   QueryView,
@@ -15,7 +16,6 @@ import {
   ScrollBody,
   showErrorToast,
   StackHeader,
-  SummarySkeleton,
   Text,
 } from '../../components';
 import { PaymentBadge } from '../../components/orders/PaymentBadge';
@@ -23,6 +23,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { useOrder, type Order } from '../../queries/orders';
 import { useAdapters } from '../../services/adapters/AdaptersContext';
 import { joinDetails } from '../../utils/joinDetails';
+import { ReceiptSkeleton } from './receipt/ReceiptSkeleton';
 import { renderReceiptHtml } from './receipt/renderReceiptHtml';
 import { useReceipt } from './receipt/useReceipt';
 
@@ -82,17 +83,19 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
   const query = useOrder(route.params.orderId);
   return (
     <Screen header={<StackHeader title={t('wallet.receipt.title')} />}>
-      <QueryView query={query} skeleton={<SummarySkeleton />}>
+      <QueryView query={query} skeleton={<ReceiptSkeleton />} footerSkeleton={<FooterSkeleton />}>
         {(order) =>
           order.payment.paidAt ? (
             <Receipt order={order} />
           ) : (
-            <EmptyState
-              illustration="orders"
-              title={t('wallet.receipt.unpaidTitle')}
-              message={t('wallet.receipt.unpaidMessage')}
-              action={{ label: t('common.goBack'), onPress: navigation.goBack }}
-            />
+            <ScrollBody>
+              <EmptyState
+                illustration="orders"
+                title={t('wallet.receipt.unpaidTitle')}
+                message={t('wallet.receipt.unpaidMessage')}
+                action={{ label: t('common.goBack'), onPress: navigation.goBack }}
+              />
+            </ScrollBody>
           )
         }
       </QueryView>

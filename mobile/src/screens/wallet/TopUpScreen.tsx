@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, FormSkeleton, QueryView, Screen, StackHeader } from '../../components';
+import { EmptyState, FooterSkeleton, QueryView, Screen, ScrollBody, StackHeader } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import type { ScreenProps } from '../../navigation/types';
 import { useConfig } from '../../queries/config';
@@ -8,6 +8,7 @@ import { useWallet, useWalletConfig } from '../../queries/wallet';
 import type { TransactionResponse } from '../../services/api/generated';
 import { useOpenCheckout } from './shared/useOpenCheckout';
 import { TopupForm } from './topup/TopupForm';
+import { TopupSkeleton } from './topup/TopupSkeleton';
 
 export function TopUpScreen({ navigation, route }: ScreenProps<'TopUp'>) {
   const { t } = useTranslation();
@@ -30,7 +31,11 @@ export function TopUpScreen({ navigation, route }: ScreenProps<'TopUp'>) {
         />
       }
     >
-      <QueryView query={useWalletConfig()} skeleton={<FormSkeleton />}>
+      <QueryView
+        query={useWalletConfig()}
+        skeleton={<TopupSkeleton hasGateway={hasGateway} />}
+        footerSkeleton={<FooterSkeleton hasTotal />}
+      >
         {(config) =>
           hasGateway || config.topupBanks.length > 0 ? (
             <TopupForm
@@ -41,11 +46,13 @@ export function TopUpScreen({ navigation, route }: ScreenProps<'TopUp'>) {
               onCreated={showTopup}
             />
           ) : (
-            <EmptyState
-              illustration="wallet"
-              title={t('wallet.topup.unavailableTitle')}
-              message={t('wallet.topup.unavailableMessage')}
-            />
+            <ScrollBody>
+              <EmptyState
+                illustration="wallet"
+                title={t('wallet.topup.unavailableTitle')}
+                message={t('wallet.topup.unavailableMessage')}
+              />
+            </ScrollBody>
           )
         }
       </QueryView>

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, Screen, StackHeader, SummarySkeleton } from '../../components';
+import { QueryView, Screen, StackHeader } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { useTransaction } from '../../queries/wallet';
 import type { TransactionResponse } from '../../services/api/generated';
+import { TransactionSkeleton } from './history/TransactionSkeleton';
 import { TransactionSummary } from './history/TransactionSummary';
 import { PendingCheckout } from './shared/PendingCheckout';
 import { CancelTopupButton } from './topup/CancelTopupButton';
@@ -24,7 +25,7 @@ export function TransactionDetailScreen({ route }: ScreenProps<'TransactionDetai
     <Screen
       header={<StackHeader title={t(query.data?.type === 'topup' ? 'wallet.topUp' : 'wallet.transaction.title')} />}
     >
-      <QueryView query={query} skeleton={<SummarySkeleton />}>
+      <QueryView query={query} skeleton={<TransactionSkeleton />}>
         {renderTransaction}
       </QueryView>
     </Screen>

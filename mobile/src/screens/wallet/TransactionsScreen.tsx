@@ -1,16 +1,25 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryView, Screen, SkeletonList, StackHeader } from '../../components';
+import { EmptyState, QueryView, Screen, SkeletonCard, StackHeader } from '../../components';
 import { useWallet } from '../../queries/wallet';
-import { TransactionList } from './history/TransactionList';
+import { TransactionGroupsSkeleton, TransactionList } from './history/TransactionList';
 import { AvailableBalanceCard } from './shared/AvailableBalanceCard';
+
+function TransactionsSkeleton() {
+  return (
+    <>
+      <SkeletonCard lineCount={0} />
+      <TransactionGroupsSkeleton />
+    </>
+  );
+}
 
 /** The wallet outside the tabs, which a suspended user does not have. */
 export function TransactionsScreen() {
   const { t } = useTranslation();
   return (
     <Screen header={<StackHeader title={t('wallet.title')} />}>
-      <QueryView query={useWallet()} skeleton={<SkeletonList variant="rows" />}>
+      <QueryView query={useWallet()} skeleton={<TransactionsSkeleton />}>
         {() => (
           <TransactionList
             header={<AvailableBalanceCard />}

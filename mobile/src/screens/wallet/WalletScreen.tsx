@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, ChipGroup, EmptyState, ListRow, Screen } from '../../components';
+import { Card, ChipGroup, EmptyState, IconRowsSkeleton, ListRow, Screen } from '../../components';
 import { getPageItems } from '../../queries/cursorQuery';
 import { useTransactions, useWallet } from '../../queries/wallet';
 import type { TransactionType } from '../../services/api/generated';
@@ -25,12 +25,14 @@ export function WalletScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [filter, setFilter] = useState<Filter>('all');
-  const wallet = useWallet().data;
+  const { data: wallet, isLoading: isWalletLoading } = useWallet();
+  const hasNoTransactions = useTransactions({}).data?.pages[0]?.items.length === 0;
   const [pendingTopup] = getPageItems(useTransactions({ type: ['topup'], state: 'pending', limit: 1 }).data);
 
   const listHeader = (
     <>
       {pendingTopup && <PendingTopupCard topup={pendingTopup} />}
+      {isWalletLoading && <IconRowsSkeleton count={1} />}
       {wallet && wallet.balance > 0 && (
         <Card>
           <ListRow
@@ -41,12 +43,14 @@ export function WalletScreen() {
           />
         </Card>
       )}
-      <ChipGroup
-        label={t('wallet.history.filter')}
-        options={FILTERS.map((value) => ({ value, label: t(`wallet.history.filters.${value}`) }))}
-        value={filter}
-        onChange={setFilter}
-      />
+      {!hasNoTransactions && (
+        <ChipGroup
+          label={t('wallet.history.filter')}
+          options={FILTERS.map((value) => ({ value, label: t(`wallet.history.filters.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      )}
     </>
   );
   const emptyState =

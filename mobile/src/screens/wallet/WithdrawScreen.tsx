@@ -1,22 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormSkeleton, QueryView, Screen, StackHeader } from '../../components';
+import { FooterSkeleton, QueryView, Screen, StackHeader } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { getPageItems } from '../../queries/cursorQuery';
 import { useTransactions, useWallet, useWalletConfig } from '../../queries/wallet';
 import { WithdrawalForm } from './withdrawal/WithdrawalForm';
+import { WithdrawalSkeleton } from './withdrawal/WithdrawalSkeleton';
 
 export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>) {
   const { t } = useTranslation();
   const walletQuery = useWallet();
   const configQuery = useWalletConfig();
   const previousWithdrawals = getPageItems(useTransactions({ type: ['withdrawal'] }).data);
+  const skeletonProps = { skeleton: <WithdrawalSkeleton />, footerSkeleton: <FooterSkeleton /> };
 
   return (
     <Screen header={<StackHeader title={t('wallet.withdraw')} />}>
-      <QueryView query={walletQuery} skeleton={<FormSkeleton />}>
+      <QueryView query={walletQuery} {...skeletonProps}>
         {(wallet) => (
-          <QueryView query={configQuery} skeleton={<FormSkeleton />}>
+          <QueryView query={configQuery} {...skeletonProps}>
             {(config) => (
               <WithdrawalForm
                 balance={wallet.balance}

@@ -8,14 +8,17 @@ import {
   Card,
   Countdown,
   Footer,
+  IconRowsSkeleton,
   KeyValueRow,
+  KeyValueRowsSkeleton,
   ListRow,
   QueryView,
   Screen,
   SectionLabel,
+  SectionLabelSkeleton,
   StackHeader,
+  StatusSkeleton,
   SuccessIllustration,
-  SummarySkeleton,
 } from '../../../components';
 import { StatusBody } from '../../../components/feedback/StatusBody';
 import { useOrderText } from '../../../components/orders/useOrderText';
@@ -26,6 +29,21 @@ import { useOrder } from '../../../queries/orders';
 import type { OrderSummary } from '../../../services/api/generated';
 import { joinDetails } from '../../../utils/joinDetails';
 
+const ILLUSTRATION_SIZE = 132;
+
+function ConfirmationSkeleton() {
+  return (
+    <>
+      <StatusSkeleton illustrationSize={ILLUSTRATION_SIZE} />
+      <Card>
+        <KeyValueRowsSkeleton count={3} />
+      </Card>
+      <SectionLabelSkeleton />
+      <IconRowsSkeleton count={3} />
+    </>
+  );
+}
+
 function Confirmation({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();
   const { formatRupiah, formatSlot } = useFormat();
@@ -33,7 +51,7 @@ function Confirmation({ order }: { order: OrderSummary }) {
   const { formatTurnaround } = useServiceText();
   return (
     <StatusBody
-      illustration={<SuccessIllustration width={132} />}
+      illustration={<SuccessIllustration width={ILLUSTRATION_SIZE} />}
       title={t('booking.confirmation.title')}
       message={t('booking.confirmation.message', { name: order.partner.name })}
     >
@@ -82,7 +100,7 @@ export function OrderConfirmationScreen({ navigation, route }: ScreenProps<'Orde
 
   return (
     <Screen header={<StackHeader title={t('booking.confirmation.header')} subtitle={query.data?.code} />}>
-      <QueryView query={query} skeleton={<SummarySkeleton />}>
+      <QueryView query={query} skeleton={<ConfirmationSkeleton />}>
         {(order) => <Confirmation order={order} />}
       </QueryView>
       <Footer>

@@ -2,9 +2,9 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FieldError, Notice, QueryView, SectionLabel, Skeleton } from '../../../components';
-import { radii, sizes } from '../../../constants/theme';
+import { FieldError, Notice, QueryView, SectionLabel } from '../../../components';
 import type { PartnerResponse, SlotResponse } from '../../../services/api/generated';
+import { SlotsSkeleton } from './OrderFormSkeleton';
 import { SlotPicker } from './SlotPicker';
 import type { OrderDraft } from './useOrderDraft';
 
@@ -35,16 +35,10 @@ export function SlotField({ draft, partner }: { draft: OrderDraft; partner: Part
     );
   }
 
-  const skeleton = (
-    <>
-      <Skeleton height={sizes.field} radius={radii.field} />
-      <Skeleton height={sizes.touchTarget} radius={radii.full} />
-    </>
-  );
   return (
     <>
       <SectionLabel title={t('booking.slots.title')} />
-      <QueryView isInline query={draft.slotsQuery} skeleton={skeleton}>
+      <QueryView isInline query={draft.slotsQuery} skeleton={<SlotsSkeleton />}>
         {renderSlots}
       </QueryView>
     </>

@@ -16,7 +16,7 @@ export function ComparePartnersScreen({ route }: ScreenProps<'ComparePartners'>)
   const addressButton = <IconButton {...useAddressAction()} variant="header" icon="location-outline" />;
   return (
     <Screen header={<StackHeader title={t('booking.compare.title')} subtitle={subtitle} trailing={addressButton} />}>
-      <SourceOrderView orderId={sourceOrderId}>
+      <SourceOrderView orderId={sourceOrderId} skeleton={<CompareSkeleton />}>
         {(sourceOrder) => (
           <ActiveAddressView skeleton={<CompareSkeleton />}>
             {(address) => (

@@ -1,17 +1,5 @@
-import { Card, Column, Row, Skeleton, SkeletonCard, SkeletonRow } from '../../../components';
-import { radii, sizes } from '../../../constants/theme';
-
-function ChipsSkeleton() {
-  return (
-    <Row>
-      {[0, 1, 2].map((index) => (
-        <Column key={index} flex={1}>
-          <Skeleton height={sizes.touchTarget} radius={radii.full} />
-        </Column>
-      ))}
-    </Row>
-  );
-}
+import { ChipRowSkeleton, SectionLabelSkeleton, SkeletonCard } from '../../../components';
+import { LoadSkeleton } from '../booking/OrderFormSkeleton';
 
 export function OffersSkeleton() {
   return [0, 1, 2].map((index) => <SkeletonCard key={index} lineCount={3} />);
@@ -21,12 +9,10 @@ export function OffersSkeleton() {
 export function CompareSkeleton() {
   return (
     <>
-      <ChipsSkeleton />
-      <Card>
-        <SkeletonRow />
-      </Card>
-      <Skeleton width="20%" height={16} />
-      <ChipsSkeleton />
+      <ChipRowSkeleton />
+      <LoadSkeleton />
+      <SectionLabelSkeleton width="20%" />
+      <ChipRowSkeleton />
       <OffersSkeleton />
     </>
   );

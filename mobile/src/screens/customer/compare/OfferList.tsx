@@ -26,8 +26,10 @@ export function OfferList({ origin: { lat, lng }, initialKind, sourceOrder }: Of
   const [load, setLoad] = useState(getInitialLoad(sourceOrder));
   const [sort, setSort] = useState<OfferSort>('price');
   const query = useOffers({ lat, lng, kind, sort, ...load }, sourceOrder?.partnerId);
+  const offers = getPageItems(query.data);
+  const hasNoOffers = query.isSuccess && offers.length === 0;
   // Shops may price one kind by different units, and each unit needs its own quantity.
-  const units = new Set([DEFAULT_UNIT_BY_KIND[kind], ...getPageItems(query.data).map(({ unit }) => unit)]);
+  const units = new Set([DEFAULT_UNIT_BY_KIND[kind], ...offers.map(({ unit }) => unit)]);
 
   function openOrderForm({ partnerId, id: serviceId }: OfferResponse): void {
     navigation.navigate('NewOrder', { partnerId, serviceId, sourceOrderId: sourceOrder?.id, ...load });
@@ -47,13 +49,17 @@ export function OfferList({ origin: { lat, lng }, initialKind, sourceOrder }: Of
           <LoadStepper key={unit} kind={kind} unit={unit} load={load} onChange={setLoad} />
         ))}
       </Card>
-      <SectionLabel title={t('booking.compare.sortBy')} />
-      <ChipGroup
-        label={t('booking.compare.sortBy')}
-        options={SORT_ORDERS.map((value) => ({ value, label: t(`booking.compare.sorts.${value}`) }))}
-        value={sort}
-        onChange={setSort}
-      />
+      {!hasNoOffers && (
+        <>
+          <SectionLabel title={t('booking.compare.sortBy')} />
+          <ChipGroup
+            label={t('booking.compare.sortBy')}
+            options={SORT_ORDERS.map((value) => ({ value, label: t(`booking.compare.sorts.${value}`) }))}
+            value={sort}
+            onChange={setSort}
+          />
+        </>
+      )}
     </>
   );
   return (

@@ -1,50 +1,82 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AnimatedAmount, Button, Card, Column, IconCircle, Row, Text } from '../../../components';
+import {
+  AnimatedAmount,
+  Button,
+  Card,
+  CircleSkeleton,
+  Column,
+  IconCircle,
+  Row,
+  Skeleton,
+  SkeletonRow,
+  Text,
+} from '../../../components';
 import { useIsNarrowWindow } from '../../../components/primitives/useIsNarrowWindow';
-import { radii, spacing } from '../../../constants/theme';
+import { radii, sizes, spacing } from '../../../constants/theme';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { createStyles } from '../../../hooks/useTheme';
 import { useWallet } from '../../../queries/wallet';
 
 /** The first child of Home's scroll view. It draws the header's rounded edge behind itself, so that both scroll away. */
-export function BalanceCard() {
-  const { t } = useTranslation();
+function HeaderCard({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  const navigation = useNavigation();
-  const { data: wallet } = useWallet();
-  const hasIcons = !useIsNarrowWindow();
   // The offline banner separates the card from the header.
   const isBelowHeader = useIsOnline();
   return (
     <View style={isBelowHeader && styles.attached}>
       {isBelowHeader && <View style={styles.headerEdge} />}
       <Card variant="elevated" padding="md">
-        <Row gap="md" isWrapping>
-          {hasIcons && <IconCircle name="wallet" />}
-          <Column accessible style={styles.balance}>
-            <Text variant="caption" color="textMuted">
-              {t('booking.home.balance')}
-            </Text>
-            {wallet ? (
-              <AnimatedAmount amount={wallet.balance} variant="heading" />
-            ) : (
-              <Text variant="heading" color="textMuted">
-                –
-              </Text>
-            )}
-          </Column>
-          <Button
-            size="small"
-            icon={hasIcons ? 'add' : undefined}
-            label={t('booking.home.topUp')}
-            onPress={() => navigation.navigate('TopUp')}
-          />
-        </Row>
+        {children}
       </Card>
     </View>
+  );
+}
+
+export function BalanceCardSkeleton() {
+  return (
+    <HeaderCard>
+      <SkeletonRow
+        leading={<CircleSkeleton />}
+        trailing={<Skeleton width={100} height={sizes.touchTarget} radius={radii.full} />}
+      />
+    </HeaderCard>
+  );
+}
+
+export function BalanceCard() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { data: wallet } = useWallet();
+  const hasIcons = !useIsNarrowWindow();
+  return (
+    <HeaderCard>
+      <Row gap="md" isWrapping>
+        {hasIcons && <IconCircle name="wallet" />}
+        <Column accessible style={styles.balance}>
+          <Text variant="caption" color="textMuted">
+            {t('booking.home.balance')}
+          </Text>
+          {wallet ? (
+            <AnimatedAmount amount={wallet.balance} variant="heading" />
+          ) : (
+            <Text variant="heading" color="textMuted">
+              –
+            </Text>
+          )}
+        </Column>
+        <Button
+          size="small"
+          icon={hasIcons ? 'add' : undefined}
+          label={t('booking.home.topUp')}
+          onPress={() => navigation.navigate('TopUp')}
+        />
+      </Row>
+    </HeaderCard>
   );
 }
 

@@ -1,4 +1,4 @@
-import { Column, Row, Skeleton, SkeletonCard } from '../../../components';
+import { Column, Row, Skeleton } from '../../../components';
 import { radii } from '../../../constants/theme';
 import { PartnerCardSkeleton } from '../partners/PartnerCard';
 
@@ -19,7 +19,6 @@ function TileRowSkeleton() {
 export function HomeSkeleton() {
   return (
     <>
-      <SkeletonCard lineCount={0} />
       <Skeleton width="55%" height={24} />
       <Column gap="sm">
         <TileRowSkeleton />

@@ -42,6 +42,7 @@ export function CancelOrderSheet({ order, isVisible, onClose }: CancelOrderSheet
     >
       <TextField
         label={t('orders.cancel.reasonLabel')}
+        placeholder={t('orders.cancel.reasonPlaceholder')}
         value={reason}
         onChangeText={setReason}
         maxLength={limits.maxMediumTextLength}

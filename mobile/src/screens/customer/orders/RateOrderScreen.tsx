@@ -5,6 +5,7 @@ import {
   Column,
   EmptyState,
   Footer,
+  FooterSkeleton,
   QueryView,
   Screen,
   ScrollBody,
@@ -65,7 +66,7 @@ export function RateOrderScreen({ navigation, route }: ScreenProps<'RateOrder'>)
   const query = useOrder(route.params.orderId);
   return (
     <Screen header={<StackHeader title={t('orders.rate.title')} subtitle={query.data?.code} />}>
-      <QueryView query={query} skeleton={<RatingSkeleton />}>
+      <QueryView query={query} skeleton={<RatingSkeleton />} footerSkeleton={<FooterSkeleton />}>
         {(order) => <RatingContent order={order} onClose={navigation.goBack} />}
       </QueryView>
     </Screen>

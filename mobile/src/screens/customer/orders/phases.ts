@@ -35,6 +35,9 @@ export const PHASES = {
 
 export type OrderPhase = keyof typeof PHASES;
 
+/** The phases in which the courier waits for the customer to act in the app. */
+export const ACTION_PHASES: OrderPhase[] = ['approval_pending', 'payment_due', 'payment_pending'];
+
 export function getOrderPhase(order: OrderSummary, currentTime: number): OrderPhase {
   const status = getDisplayStatus(order);
   switch (status) {

@@ -32,14 +32,18 @@ export function NoPartnersState() {
   );
 }
 
-type ActiveAddressViewProps = { skeleton: ReactNode; children: (address: AddressResponse) => ReactNode };
+type ActiveAddressViewProps = {
+  skeleton: ReactNode;
+  footerSkeleton?: ReactNode;
+  children: (address: AddressResponse) => ReactNode;
+};
 
 /** Renders `children` with the active address, or prompts for one. */
-export function ActiveAddressView({ skeleton, children }: ActiveAddressViewProps) {
+export function ActiveAddressView({ children, ...skeletonProps }: ActiveAddressViewProps) {
   const { address, query } = useActiveAddress();
   if (address) return children(address);
   return (
-    <QueryView query={query} skeleton={skeleton}>
+    <QueryView query={query} {...skeletonProps}>
       {() => (
         <ScrollBody>
           <NoAddressState />

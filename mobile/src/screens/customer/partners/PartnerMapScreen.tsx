@@ -6,6 +6,7 @@ import {
   Button,
   Card,
   Column,
+  IconRowsSkeleton,
   ListRow,
   QueryView,
   Screen,
@@ -16,26 +17,35 @@ import {
 } from '../../../components';
 import { MapView } from '../../../components/map/MapView';
 import type { MapMarker } from '../../../components/map/messages';
-import { FontScaleLimit } from '../../../components/primitives/FontScaleLimit';
-import { radii, spacing } from '../../../constants/theme';
+import { ShortWindowFontScaleLimit } from '../../../components/primitives/FontScaleLimit';
+import { spacing } from '../../../constants/theme';
 import { useActiveAddress } from '../../../hooks/useActiveAddress';
 import { getPageItems } from '../../../queries/cursorQuery';
 import { useNearbyPartners } from '../../../queries/partners';
 import type { AddressResponse } from '../../../services/api/generated';
 import { ActiveAddressView, NoPartnersState } from './AddressStates';
-import { PartnerCard, PartnerCardSkeleton } from './PartnerCard';
+import { PartnerCard } from './PartnerCard';
 
-const SKELETON_HEIGHT_RATIO = 0.6;
-
+/** Extends over the padding of its `ScrollBody`, because the map reaches the screen's edges. */
 function MapSkeleton() {
   const { height } = useWindowDimensions();
   return (
-    <>
-      <Skeleton height={height * SKELETON_HEIGHT_RATIO} radius={radii.card} />
-      <PartnerCardSkeleton />
-    </>
+    <Column style={styles.skeleton}>
+      <Skeleton height={height} radius={0} />
+    </Column>
   );
 }
+
+function OverlaySkeleton() {
+  const bottomInset = useBottomInset();
+  return (
+    <Column style={[styles.overlay, { paddingBottom: bottomInset + spacing.lg }]}>
+      <IconRowsSkeleton count={1} />
+    </Column>
+  );
+}
+
+const SKELETON_PROPS = { skeleton: <MapSkeleton />, footerSkeleton: <OverlaySkeleton /> };
 
 function PartnerMap({ address }: { address: AddressResponse }) {
   const { t } = useTranslation();
@@ -48,11 +58,13 @@ function PartnerMap({ address }: { address: AddressResponse }) {
 
   if (partners.length === 0) {
     return (
-      <ScrollBody>
-        <QueryView isInline query={query} skeleton={<MapSkeleton />}>
-          {() => <NoPartnersState />}
-        </QueryView>
-      </ScrollBody>
+      <QueryView query={query} {...SKELETON_PROPS}>
+        {() => (
+          <ScrollBody>
+            <NoPartnersState />
+          </ScrollBody>
+        )}
+      </QueryView>
     );
   }
 
@@ -88,7 +100,7 @@ function PartnerMap({ address }: { address: AddressResponse }) {
             style={styles.nextPageButton}
           />
         )}
-        <FontScaleLimit>
+        <ShortWindowFontScaleLimit>
           {selectedPartner ? (
             <PartnerCard variant="elevated" partner={selectedPartner} />
           ) : (
@@ -96,7 +108,7 @@ function PartnerMap({ address }: { address: AddressResponse }) {
               <ListRow icon="storefront" title={t('booking.map.hintTitle')} subtitle={t('booking.map.hintMessage')} />
             </Card>
           )}
-        </FontScaleLimit>
+        </ShortWindowFontScaleLimit>
       </Column>
     </Column>
   );
@@ -107,12 +119,13 @@ export function PartnerMapScreen() {
   const subtitle = useActiveAddress().address?.text;
   return (
     <Screen header={<StackHeader title={t('booking.home.nearby')} subtitle={subtitle} />}>
-      <ActiveAddressView skeleton={<MapSkeleton />}>{(address) => <PartnerMap address={address} />}</ActiveAddressView>
+      <ActiveAddressView {...SKELETON_PROPS}>{(address) => <PartnerMap address={address} />}</ActiveAddressView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  skeleton: { marginTop: -spacing.lg, marginHorizontal: -spacing.gutter },
   overlay: {
     position: 'absolute',
     left: 0,

@@ -1,28 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Card,
-  Column,
-  Footer,
-  QueryView,
-  Row,
-  Screen,
-  SectionLabel,
-  Skeleton,
-  SkeletonList,
-  StackHeader,
-  Text,
-} from '../../../components';
+import { Button, Card, Column, Footer, Row, SectionLabel, Text } from '../../../components';
+import { ErrorScreen } from '../../../components/data/ErrorScreen';
+import { useIsSkeletonVisible } from '../../../components/data/QueryFallback';
 import { WeeklyHoursList } from '../../../components/partners/WeeklyHoursList';
-import { radii } from '../../../constants/theme';
 import { useActiveAddress } from '../../../hooks/useActiveAddress';
 import type { ScreenProps } from '../../../navigation/types';
 import { usePartner } from '../../../queries/partners';
 import type { PartnerResponse } from '../../../services/api/generated';
-import { CoverLayout } from './CoverLayout';
 import { OpeningBadge } from './OpeningBadge';
+import { PartnerLayout } from './PartnerLayout';
+import { PartnerProfileSkeleton } from './PartnerProfileSkeleton';
 import { PartnerStatistics } from './PartnerStatistics';
 import { PriceList } from './PriceList';
 import { RecentReviews } from './RecentReviews';
@@ -54,7 +43,7 @@ function PartnerProfile({ partner, hasAddress }: { partner: PartnerResponse; has
     </Footer>
   );
   return (
-    <CoverLayout partner={partner} footer={footer}>
+    <PartnerLayout partner={partner} footer={footer}>
       <Column gap="xs">
         <Row gap="xs" justify="space-between" isWrapping>
           <Text role="heading" variant="title">
@@ -73,7 +62,7 @@ function PartnerProfile({ partner, hasAddress }: { partner: PartnerResponse; has
       <Card>
         <WeeklyHoursList hours={partner.hours} />
       </Card>
-    </CoverLayout>
+    </PartnerLayout>
   );
 }
 
@@ -81,20 +70,8 @@ export function PartnerProfileScreen({ route }: ScreenProps<'PartnerProfile'>) {
   const { t } = useTranslation();
   const { address } = useActiveAddress();
   const query = usePartner(route.params.partnerId, address);
+  const isSkeletonVisible = useIsSkeletonVisible(query);
   if (query.data) return <PartnerProfile partner={query.data} hasAddress={address !== undefined} />;
-
-  const skeleton = (
-    <>
-      <Skeleton height={140} radius={radii.card} />
-      <Skeleton height={24} width="55%" />
-      <SkeletonList variant="rows" />
-    </>
-  );
-  return (
-    <Screen header={<StackHeader title={t('booking.partner.title')} />}>
-      <QueryView query={query} skeleton={skeleton}>
-        {() => null}
-      </QueryView>
-    </Screen>
-  );
+  if (isSkeletonVisible) return <PartnerProfileSkeleton />;
+  return <ErrorScreen title={t('booking.partner.title')} query={query} />;
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../../components';
+import { EmptyState, ScrollBody } from '../../../components';
 import { useConfig } from '../../../queries/config';
 import type { Order } from '../../../queries/orders';
 import { usePayOrder } from '../../../queries/payments';
@@ -44,12 +44,14 @@ export function PaymentFlow({ order, balance }: { order: Order; balance: number 
   if (state === 'pending') return <PendingPayment order={order} />;
   if (!order.allowedActions.includes('pay')) {
     return (
-      <EmptyState
-        illustration="weighing"
-        title={t('wallet.payment.notDueTitle')}
-        message={t('wallet.payment.notDueMessage')}
-        action={{ label: t('common.goBack'), onPress: navigation.goBack }}
-      />
+      <ScrollBody>
+        <EmptyState
+          illustration="weighing"
+          title={t('wallet.payment.notDueTitle')}
+          message={t('wallet.payment.notDueMessage')}
+          action={{ label: t('common.goBack'), onPress: navigation.goBack }}
+        />
+      </ScrollBody>
     );
   }
   if (state === 'failed' && externalRef !== dismissedReference) {

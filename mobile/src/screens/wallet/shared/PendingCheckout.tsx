@@ -28,7 +28,11 @@ export function PendingCheckout({ amount, heldAmount, checkoutUrl, expiresAt, ca
         message={t(`wallet.checkout.${stage}Message`)}
       >
         <Card>
-          <KeyValueRow isTotal label={t('wallet.payment.leftToPay')} value={formatRupiah(amount)} />
+          <KeyValueRow
+            isTotal
+            label={t(heldAmount ? 'wallet.payment.leftToPay' : 'common.total')}
+            value={formatRupiah(amount)}
+          />
           {heldAmount ? (
             <KeyValueRow label={t('wallet.payment.heldFromBalance')} value={formatRupiah(heldAmount)} />
           ) : null}

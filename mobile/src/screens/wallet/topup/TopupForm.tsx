@@ -12,6 +12,7 @@ import {
   ScrollBody,
   SectionLabel,
 } from '../../../components';
+import { PROMINENT_AMOUNT_STYLE } from '../../../components/inputs/MoneyField';
 import { useFormat } from '../../../hooks/useFormat';
 import { useCreateTopup } from '../../../queries/wallet';
 import { showFormErrors } from '../../../services/api/errors';
@@ -55,6 +56,7 @@ export function TopupForm({ config, hasGateway, suggestedAmount, suggestedMethod
             control={form.control}
             name="amount"
             label={t('wallet.amount')}
+            style={PROMINENT_AMOUNT_STYLE}
             rules={{ required: t('wallet.topup.amountRequired') }}
             hint={t('wallet.topup.limits', {
               minimum: formatRupiah(config.minTopupAmount),
@@ -89,7 +91,6 @@ export function TopupForm({ config, hasGateway, suggestedAmount, suggestedMethod
                   key={bank.code}
                   icon="business-outline"
                   title={bank.name}
-
                   isSelected={bank.code === bankCode}
                   onPress={() => setChosenBankCode(bank.code)}
                 />

@@ -13,7 +13,6 @@ export function BankAccountFields({ form, banks, onSubmit }: BankAccountFieldsPr
   const { t } = useTranslation();
   const { control } = form;
   const bank = useController({ control, name: 'bankCode', rules: { required: t('wallet.withdrawal.bankRequired') } });
-  const rules = { required: t('common.field.required') };
   return (
     <Card>
       <ChipGroup
@@ -27,7 +26,7 @@ export function BankAccountFields({ form, banks, onSubmit }: BankAccountFieldsPr
       <FormTextField
         control={control}
         name="accountNumber"
-        rules={rules}
+        rules={{ required: t('wallet.withdrawal.numberRequired') }}
         label={t('wallet.transfer.accountNumber')}
         inputMode="numeric"
         autoComplete="off"
@@ -37,7 +36,7 @@ export function BankAccountFields({ form, banks, onSubmit }: BankAccountFieldsPr
       <FormTextField
         control={control}
         name="accountHolder"
-        rules={rules}
+        rules={{ required: t('wallet.withdrawal.holderRequired') }}
         label={t('wallet.transfer.accountHolder')}
         hint={t('wallet.withdrawal.holderHint')}
         autoCapitalize="words"

@@ -15,6 +15,7 @@ import {
   triggerHaptic,
 } from '../../../components';
 import { DiscardSheet } from '../../../components/forms/DiscardSheet';
+import { PROMINENT_AMOUNT_STYLE } from '../../../components/inputs/MoneyField';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormat } from '../../../hooks/useFormat';
 import { useCurrentUser } from '../../../queries/session';
@@ -74,7 +75,8 @@ export function WithdrawalForm({ balance, banks, lastWithdrawal, onCreated }: Wi
           <FormMoneyField
             control={form.control}
             name="amount"
-            rules={{ required: t('common.field.required') }}
+            rules={{ required: t('wallet.withdrawal.amountRequired') }}
+            style={PROMINENT_AMOUNT_STYLE}
             label={t('wallet.amount')}
             hint={t('wallet.available', { amount: formatRupiah(balance) })}
             labelAction={{

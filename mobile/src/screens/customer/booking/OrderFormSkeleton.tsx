@@ -1,0 +1,47 @@
+import {
+  Card,
+  ChipRowSkeleton,
+  Column,
+  Row,
+  SectionLabelSkeleton,
+  Skeleton,
+  SkeletonList,
+  SkeletonRow,
+} from '../../../components';
+import { radii, sizes } from '../../../constants/theme';
+
+export function SlotsSkeleton() {
+  return (
+    <>
+      <Row>
+        {[0, 1, 2, 3].map((index) => (
+          <Column key={index} flex={1}>
+            <Skeleton height={sizes.field} radius={radii.field} />
+          </Column>
+        ))}
+      </Row>
+      <ChipRowSkeleton />
+    </>
+  );
+}
+
+export function LoadSkeleton() {
+  return (
+    <Card>
+      <SkeletonRow leading={null} trailing={<Skeleton width={144} height={sizes.touchTarget} radius={radii.full} />} />
+    </Card>
+  );
+}
+
+export function OrderFormSkeleton() {
+  return (
+    <>
+      <SkeletonList variant="rows" count={2} />
+      <SectionLabelSkeleton width="25%" />
+      <SlotsSkeleton />
+      <SectionLabelSkeleton />
+      <LoadSkeleton />
+      <SkeletonList variant="rows" count={2} />
+    </>
+  );
+}

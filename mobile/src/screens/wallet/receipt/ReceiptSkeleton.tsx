@@ -1,0 +1,17 @@
+import { Card, Column, KeyValueRowsSkeleton, Skeleton, TextSkeleton } from '../../../components';
+import { radii } from '../../../constants/theme';
+
+export function ReceiptSkeleton() {
+  return (
+    <Card isDivided gap="lg" padding="lg">
+      <Column align="center" gap="sm">
+        <Skeleton width={48} height={48} radius={radii.field} />
+        <TextSkeleton variant="display" width="50%" />
+        <Skeleton width={64} height={24} radius={radii.full} />
+      </Column>
+      <KeyValueRowsSkeleton count={5} />
+      <KeyValueRowsSkeleton count={4} />
+      <KeyValueRowsSkeleton count={2} />
+    </Card>
+  );
+}
