@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import type { ComponentType } from 'react';
+import type { FunctionComponent } from 'react';
 
 import { ActiveJobsScreen } from '../../src/screens/courier/ActiveJobsScreen';
 import { OrdersScreen } from '../../src/screens/customer/OrdersScreen';
@@ -13,7 +13,7 @@ import { buildMessage } from '../factories/chat';
 import { buildOrderInStatus } from '../factories/orders';
 
 // nativeMocks.ts measures a FlashList as 844 points high, and each row as 60.
-const ORDER_LISTS: { name: string; role: Role; Screen: ComponentType; rowCount: number }[] = [
+const ORDER_LISTS: { name: string; role: Role; Screen: FunctionComponent<never>; rowCount: number }[] = [
   { name: 'Orders', role: 'customer', Screen: OrdersScreen, rowCount: 15 },
   { name: 'History', role: 'partner', Screen: OrderHistoryScreen, rowCount: 15 },
   { name: 'Board', role: 'partner', Screen: BoardScreen, rowCount: 10 },

@@ -102,6 +102,13 @@ test('a start without a cache requests the configuration and the user together',
   expect(firstRound).toEqual(['getConfig', 'getMe']);
 });
 
+test("the cache holds the open jobs of the courier's latest position only", async () => {
+  const storage = await startApp('courier');
+
+  expect(fakeApi.getRequests('listOpenJobs')).toHaveLength(2);
+  expect(storage.values.get('lipat.queries')?.match(/"listOpenJobs"/g)).toHaveLength(1);
+});
+
 describe.each<{ role: Role; tabName: RegExp; rowText: RegExp; detailText: RegExp; requestNames: OperationName[] }>([
   {
     role: 'customer',
