@@ -1,5 +1,6 @@
 from typing import Any
 
+from pydantic_core import from_json
 from sqlalchemy import event
 from sqlalchemy.engine import AdaptedConnection, Dialect, ExceptionContext
 from sqlalchemy.engine.interfaces import DBAPIConnection
@@ -28,6 +29,7 @@ def create_engine(database_url: str, pool_size: int = 1) -> AsyncEngine:
         poolclass=FifoPool,
         pool_size=pool_size,
         max_overflow=0,
+        json_deserializer=from_json,
         # Statement parameters hold personal data.
         hide_parameters=True,
     )

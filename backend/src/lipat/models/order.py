@@ -20,7 +20,7 @@ from lipat.domain.pricing import Price, PriceTerms, get_billable_quantity
 from lipat.domain.users import Role, UserStatus
 from lipat.models.address import Address
 from lipat.models.base import Entity, Rupiah
-from lipat.models.partner import Partner
+from lipat.models.partner import Partner, Review
 from lipat.models.payment import Payment
 from lipat.models.user import User
 
@@ -115,6 +115,7 @@ class Order(Entity):
     courier: Mapped[User | None] = relationship(foreign_keys=[courier_id], lazy="raise", viewonly=True)
     partner: Mapped[Partner] = relationship(lazy="raise", viewonly=True, innerjoin=True)
     payment: Mapped[Payment] = relationship(lazy="raise", viewonly=True, innerjoin=True)
+    review: Mapped[Review | None] = relationship(lazy="raise", viewonly=True)
 
     @property
     def party_ids(self) -> set[UUID]:
@@ -202,3 +203,5 @@ class OrderEvent(Entity):
     garment_count: Mapped[int | None]
     photo_url: Mapped[str | None]
     recipient_name: Mapped[str | None]
+
+    courier: Mapped[User | None] = relationship(foreign_keys=[courier_id], lazy="raise", viewonly=True)

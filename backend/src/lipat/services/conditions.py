@@ -3,7 +3,7 @@
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import BindParameter, ColumnElement, SQLColumnExpression, bindparam, func, literal
+from sqlalchemy import BindParameter, ColumnElement, SelectBase, SQLColumnExpression, any_, bindparam, func, literal
 
 
 def bind_literal(name: str) -> BindParameter[Any]:
@@ -22,3 +22,8 @@ def inline_value(member: StrEnum) -> BindParameter[str]:
 def match_substring(column: SQLColumnExpression[str | None], parameter_name: str) -> ColumnElement[bool]:
     """Match without regard to case. Unlike ILIKE, this gives `%` and `_` in the parameter no special meaning."""
     return func.strpos(func.lower(column), func.lower(bindparam(parameter_name))) > 0
+
+
+def match_any(column: SQLColumnExpression[Any], query: SelectBase) -> ColumnElement[bool]:
+    """Like `IN`, but `query` always runs first. PostgreSQL plans `IN` as a join, which may scan the outer table."""
+    return column == any_(func.array(query.scalar_subquery()))

@@ -13,9 +13,13 @@ from lipat.schemas.events import Resource
 from lipat.schemas.notifications import NotificationResponse
 from lipat.schemas.pagination import PageRequest
 from lipat.services.events import publish_change, publish_event
-from lipat.services.pagination import fetch_page
+from lipat.services.pagination import ListQuery
+from lipat.services.projections import select_projection
 from lipat.services.unit_of_work import UnitOfWork
 
+NOTIFICATION_LIST = ListQuery(
+    select_projection(Notification).where(Notification.user_id == bindparam("user_id")), Notification.created_at
+)
 INSERT_NOTIFICATIONS = (
     insert(Notification)
     .values(
@@ -79,9 +83,9 @@ async def notify_operators(uow: UnitOfWork, kind: str, parameters: dict[str, str
 async def list_notifications(
     uow: UnitOfWork, user: User, page: PageRequest, language: Language
 ) -> Page[NotificationResponse]:
-    query = select(Notification).where(Notification.user_id == user.id)
-    notifications, next_cursor = await fetch_page(uow, query, Notification.created_at, page)
-    return Page(items=[serialize_notification(item, language) for item in notifications], next_cursor=next_cursor)
+    notifications, next_cursor = await NOTIFICATION_LIST.fetch_page(uow, page, user_id=user.id)
+    items = [serialize_notification(notification, language) for notification in notifications]
+    return Page[NotificationResponse](items=items, next_cursor=next_cursor)
 
 
 async def count_unread_notifications(uow: UnitOfWork, user: User) -> int:

@@ -5,7 +5,7 @@ from collections.abc import Mapping, Sequence
 from dataclasses import KW_ONLY, dataclass, field
 from datetime import datetime
 from functools import cache
-from typing import Generic, TypeVar
+from typing import Generic
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -15,9 +15,9 @@ from sqlalchemy.orm import InstrumentedAttribute
 from lipat.errors import InvalidInputError
 from lipat.schemas.fields import Timestamp
 from lipat.schemas.pagination import PageRequest
+from lipat.services.conditions import match_any
 from lipat.services.unit_of_work import EntityT, UnitOfWork
 
-RowT = TypeVar("RowT")
 TimeColumn = InstrumentedAttribute[datetime] | InstrumentedAttribute[datetime | None]
 
 CURSOR_ADAPTER = TypeAdapter(tuple[Timestamp, UUID])
@@ -55,26 +55,6 @@ class ListQuery(Generic[EntityT]):
         return rows[: page.limit], encode_cursor(getattr(last_row, self.time_column.key), last_row.id)
 
 
-async def fetch_page(
-    uow: UnitOfWork, query: Select[EntityT], time_column: TimeColumn, page: PageRequest, *, ascending: bool = False
-) -> tuple[list[EntityT], str | None]:
-    """Return one page of `query`, ordered by `time_column` and id, and the cursor of the next page."""
-    entities = list(await uow.session.scalars(limit_to_page(query, time_column, page, ascending=ascending)))
-    if len(entities) <= page.limit:
-        return entities, None
-    last_entity = entities[page.limit - 1]
-    return entities[: page.limit], encode_cursor(getattr(last_entity, time_column.key), last_entity.id)
-
-
-def limit_to_page(query: Select[RowT], time_column: TimeColumn, page: PageRequest, *, ascending: bool) -> Select[RowT]:
-    """Limit `query` to the rows of `page` and one more, which shows that a next page exists."""
-    columns = (time_column, time_column.parent.entity.id)
-    if page.cursor is not None:
-        position = _decode_cursor(page.cursor)
-        query = query.where(tuple_(*columns) > position if ascending else tuple_(*columns) < position)
-    return query.order_by(*(column if ascending else column.desc() for column in columns)).limit(page.limit + 1)
-
-
 def encode_cursor(time: datetime, entity_id: UUID) -> str:
     return urlsafe_b64encode(CURSOR_ADAPTER.dump_json((time, entity_id))).decode()
 
@@ -97,9 +77,10 @@ def _build_statement(source: ListQuery[EntityT], filter_names: tuple[str, ...], 
         cursor = tuple_(bindparam("cursor_time", type_=time_column.type), bindparam("cursor_id", type_=id_column.type))
         conditions.append(key > cursor if source.ascending else key < cursor)
     ordering = [column.asc() if source.ascending else column.desc() for column in (time_column, id_column)]
-    # PostgreSQL reuses a plan only when the limit is in the SQL text. Planning joins takes longer than running them.
+    # With the limit as a parameter, PostgreSQL plans each request anew, which takes longer than running the joins.
     row_limit = bindparam("row_limit", type_=Integer, literal_execute=source.reuses_plan)
     if source.alternatives:
-        candidates = select(id_column).where(*conditions).order_by(*ordering).limit(row_limit)
-        conditions = [id_column.in_(union_all(*(candidates.where(condition) for condition in source.alternatives)))]
+        page_ids = select(id_column).where(*conditions).order_by(*ordering).limit(row_limit)
+        candidate_ids = union_all(*(page_ids.where(alternative) for alternative in source.alternatives))
+        conditions = [match_any(id_column, candidate_ids)]
     return source.query.where(*conditions).order_by(*ordering).limit(row_limit)

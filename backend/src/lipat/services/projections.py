@@ -34,7 +34,9 @@ class ProjectionBundle(Bundle[Any]):
     def __init__(self, model: type[Entity], members: dict[str, QueryableAttribute[Any] | Bundle[Any]]) -> None:
         super().__init__(model.__name__, *members.values())
         properties = {name: value for name, value in vars(model).items() if isinstance(value, property)}
-        self._projection_class = type(model.__name__, (namedtuple(model.__name__, members),), properties)
+        # Without slots, an assignment to a column that was not selected would succeed and never be stored.
+        namespace = {**properties, "__slots__": ()}
+        self._projection_class = type(model.__name__, (namedtuple(model.__name__, members),), namespace)
 
     def create_row_processor(self, query: object, procs: Sequence[RowProcessor], labels: object) -> RowProcessor:
         get_id, projection_class = procs[0], self._projection_class

@@ -21,6 +21,11 @@ async def test_search_finds_a_partner_by_the_name_of_their_shop(operator, partne
     assert await list_names(operator, query="dago ber") == ["Partner"]
 
 
+async def test_search_by_digits_also_matches_the_name_of_a_shop(operator, partner, factory):
+    await factory.update_entity(partner.shop, name="Laundry 24 Jam")
+    assert await list_names(operator, query="24") == ["Partner"]
+
+
 @pytest.mark.parametrize("query", ["%", "_", "x & !y:*", "'", "\\", "🧺"])
 async def test_search_treats_query_syntax_as_text(operator, partner, query):
     assert await list_names(operator, query=query) == []

@@ -74,3 +74,8 @@ async def test_couriers_filter_by_name_plate_and_presence(factory, operator, par
     await factory.create_courier(name="Asep", vehicle_plate="D 2290 ZCA")
     await factory.create_courier(name="Budi", is_online=False)
     assert [courier["name"] for courier in await operator.list_items("/operator/couriers", **parameters)] == ["Asep"]
+
+
+async def test_offline_couriers_can_be_listed_alone(factory, operator, courier):
+    await factory.create_courier(name="Budi", is_online=False)
+    assert [item["name"] for item in await operator.list_items("/operator/couriers", isOnline=False)] == ["Budi"]

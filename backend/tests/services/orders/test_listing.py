@@ -20,6 +20,19 @@ async def test_a_couriers_pages_list_current_and_finished_legs_once_each(orders,
     assert [order["code"] for order in first_page["items"] + last_page["items"]] == codes[::-1]
 
 
+async def test_pages_list_every_order_once_oldest_first(orders, customer):
+    codes = [(await orders.create_order())["code"] for _ in range(3)]
+    first_page = await customer.get_json("/orders", sort="oldest", limit=2)
+    last_page = await customer.get_json("/orders", sort="oldest", limit=2, cursor=first_page["nextCursor"])
+    assert [order["code"] for order in first_page["items"] + last_page["items"]] == codes
+
+
+@pytest.mark.parametrize(("status", "expected_count"), [("active", 1), ("suspended", 0)])
+async def test_only_an_active_operator_lists_orders(orders, factory, status, expected_count):
+    await orders.create_order()
+    assert len(await list_codes(await factory.create_operator(status=status))) == expected_count
+
+
 async def test_orders_are_filtered_by_several_statuses(orders, customer):
     codes = [(await orders.create_order(stage))["code"] for stage in ("requested", "accepted", "picked_up")]
     assert await list_codes(customer, status=["requested", "picked_up"], sort="oldest") == [codes[0], codes[2]]

@@ -6,6 +6,8 @@ from lipat.domain.orders.deadlines import CUSTOMER_RESPONSE_TIMEOUT, RETURN_UNPA
 from lipat.domain.orders.states import OrderState, OrderStatus, PriceApproval
 from lipat.domain.payments import PaymentState
 
+UNPAID_STATES = (PaymentState.UNPAID, PaymentState.FAILED)
+
 
 def check_accepted(state: OrderState, now: datetime) -> str | None:
     return None if state.accepted_at else "order_not_accepted"
@@ -20,7 +22,7 @@ def check_approval(state: OrderState, now: datetime) -> str | None:
 
 
 def check_unpaid(state: OrderState, now: datetime) -> str | None:
-    if state.payment_state in (PaymentState.UNPAID, PaymentState.FAILED):
+    if state.payment_state in UNPAID_STATES:
         return None
     return "payment_in_progress" if state.payment_state is PaymentState.PENDING else "order_already_paid"
 
@@ -45,12 +47,12 @@ def check_review(state: OrderState, now: datetime) -> str | None:
 
 def get_courier_wait_end(state: OrderState) -> datetime | None:
     """Return when a courier who waits at the door may give up, or None when they are not waiting for the customer."""
-    match state:
-        case OrderState(OrderStatus.COURIER_ASSIGNED, price_approval=PriceApproval.NOT_REQUIRED) if state.arrived_at:
+    match state.status:
+        case OrderStatus.COURIER_ASSIGNED if state.price_approval is PriceApproval.NOT_REQUIRED and state.arrived_at:
             return state.arrived_at + CUSTOMER_RESPONSE_TIMEOUT
-        case OrderState(OrderStatus.COURIER_ASSIGNED, price_approval=PriceApproval.PENDING) if state.weighed_at:
+        case OrderStatus.COURIER_ASSIGNED if state.price_approval is PriceApproval.PENDING and state.weighed_at:
             return state.weighed_at + CUSTOMER_RESPONSE_TIMEOUT
-        case OrderState(OrderStatus.PICKED_UP, PaymentState.UNPAID | PaymentState.FAILED) if state.picked_up_at:
+        case OrderStatus.PICKED_UP if state.payment_state in UNPAID_STATES and state.picked_up_at:
             return state.picked_up_at + RETURN_UNPAID_TIMEOUT
         case _:
             return None

@@ -4,7 +4,7 @@ import re
 from dataclasses import replace
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, func, select
+from sqlalchemy import bindparam, func, select, true
 
 from lipat.domain.orders.states import ACTIVE_STATUSES
 from lipat.domain.users import UserStatus
@@ -12,16 +12,15 @@ from lipat.errors import NotFoundError
 from lipat.models.order import Order
 from lipat.models.partner import Partner
 from lipat.models.user import User
+from lipat.models.wallet import Wallet
 from lipat.schemas.base import Page
 from lipat.schemas.people import PeopleRequest, PersonResponse, PersonShop
 from lipat.schemas.users import UserResponse
 from lipat.services.accounts.applications import get_application
 from lipat.services.accounts.moderation import list_person_actions
-from lipat.services.accounts.users import match_own_orders
-from lipat.services.conditions import bind_literal, match_substring
-from lipat.services.money.ledger import get_balance
+from lipat.services.conditions import bind_literal, match_any, match_substring
+from lipat.services.orders.access import PARTY_COLUMNS
 from lipat.services.pagination import ListQuery
-from lipat.services.partners.shop import OWN_SHOP_QUERY
 from lipat.services.projections import select_projection
 from lipat.services.unit_of_work import UnitOfWork
 
@@ -33,18 +32,36 @@ PEOPLE_LIST = ListQuery(
     User.created_at,
     filters={"role": User.role == bind_literal("role"), "status": User.status == bind_literal("status")},
 )
-SHOP_OWNER_QUERY = select(Partner.owner_user_id).where(match_substring(Partner.name, "text"))
-WORD_MATCH_QUERY = select(User.id).where(
-    User.search_vector.bool_op("@@")(func.to_tsquery("simple", bindparam("words")))
+OWNER_ID_QUERY = select(Partner.owner_user_id)
+HAS_WORDS = User.search_vector.bool_op("@@")(func.to_tsquery("simple", bindparam("words")))
+WORD_SEARCH_LIST = replace(
+    PEOPLE_LIST,
+    alternatives=[
+        match_any(User.id, select(User.id).where(HAS_WORDS).correlate(None)),
+        match_any(User.id, OWNER_ID_QUERY.where(match_substring(Partner.name, "text"))),
+    ],
 )
-# PostgreSQL overestimates the matches of both queries, and without the arrays it scans all users in page order.
-MATCHES_SHOP = User.id == any_(func.array(SHOP_OWNER_QUERY.scalar_subquery()))
-MATCHES_WORDS = User.id == any_(func.array(WORD_MATCH_QUERY.correlate(None).scalar_subquery()))
-MATCHES_PHONE = User.phone.between(bindparam("min_phone"), bindparam("max_phone"))
-WORD_SEARCH_LIST = replace(PEOPLE_LIST, alternatives=[MATCHES_WORDS, MATCHES_SHOP])
-PHONE_SEARCH_LIST = replace(PEOPLE_LIST, alternatives=[MATCHES_PHONE, MATCHES_SHOP], reuses_plan=False)
-
-ORDER_COUNT_QUERY = select(func.count(), func.count().filter(Order.status.in_(ACTIVE_STATUSES)))
+PHONE_SEARCH_LIST = replace(
+    PEOPLE_LIST,
+    alternatives=[
+        User.phone.between(bindparam("min_phone"), bindparam("max_phone")),
+        # Digits have no case, and converting every name takes most of the time of `match_substring`.
+        match_any(User.id, OWNER_ID_QUERY.where(func.strpos(Partner.name, bindparam("text")) > 0)),
+    ],
+    reuses_plan=False,
+)
+ORDER_COUNTS = (
+    select(func.count().label("total"), func.count().filter(Order.status.in_(ACTIVE_STATUSES)).label("active"))
+    .where(User.id.in_(PARTY_COLUMNS))
+    .lateral()
+)
+PERSON_QUERY = (
+    select(User, Partner, func.coalesce(Wallet.balance, 0), ORDER_COUNTS.c.total, ORDER_COUNTS.c.active)
+    .outerjoin_from(User, Partner)
+    .outerjoin_from(User, Wallet)
+    .join_from(User, ORDER_COUNTS, true())
+    .where(User.id == bindparam("user_id"))
+)
 
 
 async def list_people(uow: UnitOfWork, request: PeopleRequest) -> Page[UserResponse]:
@@ -53,18 +70,17 @@ async def list_people(uow: UnitOfWork, request: PeopleRequest) -> Page[UserRespo
 
 
 async def get_person(uow: UnitOfWork, operator: User, user_id: UUID) -> PersonResponse:
-    user = await uow.session.get(User, user_id)
-    if user is None:
+    row = (await uow.session.execute(PERSON_QUERY, {"user_id": user_id})).first()
+    if row is None:
         raise NotFoundError("not_found")
+    user, shop, balance, order_count, active_order_count = row
     if user.deleted_at is not None:
         raise NotFoundError("account_deleted")
-    shop = await uow.session.scalar(OWN_SHOP_QUERY, {"owner_id": user.id})
-    order_count, active_order_count = (await uow.session.execute(ORDER_COUNT_QUERY.where(match_own_orders(user)))).one()
     return PersonResponse(
-        user=UserResponse.model_validate(user),
+        user=UserResponse.from_attributes(user),
         application=await get_application(uow, user) if user.status is UserStatus.PENDING else None,
-        shop=PersonShop.model_validate(shop) if shop else None,
-        balance=await get_balance(uow, user.id),
+        shop=PersonShop.from_attributes(shop) if shop else None,
+        balance=balance,
         order_count=order_count,
         active_order_count=active_order_count,
         allowed_actions=list_person_actions(operator, user),

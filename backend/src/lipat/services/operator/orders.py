@@ -30,6 +30,7 @@ ORDER_DETAILS_QUERY = select_projection(
     Order.total,
     Join(Order.payment, Payment.paid_at, Payment.refunded_amount),
     Join(Order.partner, Partner.id, Join(Partner.owner, User.phone)),
+    Join(Order.review),
 ).where(Order.id == bindparam("order_id"))
 REVIEW_QUERY = select(Review).where(Review.order_id == bindparam("order_id"))
 ORDER_COMPLAINT_QUERY = (
@@ -41,12 +42,11 @@ ORDER_COMPLAINT_QUERY = (
 
 async def get_order_details(uow: UnitOfWork, operator: User, order_id: UUID) -> OperatorOrderDetails:
     order = await get_order(uow, operator, order_id, ORDER_DETAILS_QUERY)
-    review = await uow.session.scalar(REVIEW_QUERY, {"order_id": order.id})
     complaints = await uow.session.scalars(ORDER_COMPLAINT_QUERY, {"order_id": order.id})
     return OperatorOrderDetails(
         remaining_refund=get_remaining_refund(order),
         partner_phone=order.partner.owner.phone,
-        review=OrderReview.model_validate(review) if review else None,
+        review=OrderReview.from_attributes(order.review) if order.review else None,
         cases=[serialize_complaint(complaint) for complaint in complaints],
     )
 

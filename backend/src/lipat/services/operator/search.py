@@ -15,7 +15,7 @@ from lipat.schemas.operator_orders import OrderSearchRequest, TransferSearchRequ
 from lipat.schemas.order_requests import OrderSort
 from lipat.schemas.orders import OrderSummary
 from lipat.schemas.wallet import TransactionResponse
-from lipat.services.conditions import inline_value
+from lipat.services.conditions import inline_value, match_any
 from lipat.services.money.history import TRANSACTION_QUERY, serialize_transaction
 from lipat.services.orders.listing import STATUS_FILTER, get_order_list, summarize_page
 from lipat.services.orders.serialization import ORDER_SUMMARY_QUERY
@@ -37,7 +37,7 @@ CODE_OR_REFERENCE_LIST = ListQuery(
     alternatives=[
         # A range, because LIKE uses the unique index only under the C collation.
         Order.code.between(bindparam("min_code"), bindparam("max_code")),
-        Order.id.in_(ORDER_ID_BY_REFERENCE_QUERY),
+        match_any(Order.id, ORDER_ID_BY_REFERENCE_QUERY),
     ],
     reuses_plan=False,
 )

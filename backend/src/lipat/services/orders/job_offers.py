@@ -1,5 +1,6 @@
 """The open jobs near a courier."""
 
+from datetime import datetime
 from math import cos, radians
 
 from sqlalchemy import bindparam, func
@@ -59,11 +60,12 @@ async def list_open_jobs(uow: UnitOfWork, courier: User, request: JobListRequest
     )
     origins = stack_points([Point(job.origin_lat, job.origin_lng) for job in jobs])
     distances_meters = measure_great_circles(stack_points([position]), origins).tolist()
-    items = [_serialize_job(uow, job, meters) for job, meters in zip(jobs, distances_meters, strict=True)]
+    local_now = uow.local_now
+    items = [_serialize_job(job, meters, local_now) for job, meters in zip(jobs, distances_meters, strict=True)]
     return Page[JobResponse](items=items, next_cursor=next_cursor)
 
 
-def _serialize_job(uow: UnitOfWork, job: CourierJob, distance_meters: float) -> JobResponse:
+def _serialize_job(job: CourierJob, distance_meters: float, local_now: datetime) -> JobResponse:
     order = job.order
     is_per_kg = order.unit is ServiceUnit.KG
     return JobResponse(
@@ -74,7 +76,7 @@ def _serialize_job(uow: UnitOfWork, job: CourierJob, distance_meters: float) -> 
         district=order.district,
         partner_name=order.partner.name,
         partner_address_text=order.partner_address_text,
-        partner_opening=OpeningStatusResponse.model_validate(get_opening_status(order.partner.hours, uow.local_now)),
+        partner_opening=OpeningStatusResponse.from_attributes(get_opening_status(order.partner.hours, local_now)),
         distance_km=order.distance_tenths / 10,
         distance_from_courier_km=round_distance(round(distance_meters)) / 10,
         slot_start=order.slot_start,

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, select
+from sqlalchemy import bindparam
 
 from lipat.domain.catalog import ServiceKind, ServiceUnit
 from lipat.domain.opening_hours import SLOT_DURATION
@@ -45,10 +45,7 @@ ORDER_SUMMARY_QUERY = select_projection(
 """Orders with what `summarize_order` reads."""
 SUMMARY_BY_ID_QUERY = ORDER_SUMMARY_QUERY.where(Order.id == bindparam("order_id"))
 EVENT_QUERY = (
-    select(OrderEvent.id, OrderEvent.created_at, OrderEvent.kind, OrderEvent.status, OrderEvent.actor_role)
-    .add_columns(OrderEvent.reason, OrderEvent.weight_tenths, OrderEvent.item_count, OrderEvent.garment_count)
-    .add_columns(OrderEvent.photo_url, OrderEvent.recipient_name, User.name.label("courier_name"))
-    .outerjoin(User, User.id == OrderEvent.courier_id)
+    select_projection(OrderEvent, Join(OrderEvent.courier, User.name))
     .where(OrderEvent.order_id == bindparam("order_id"))
     .order_by(OrderEvent.created_at, OrderEvent.id)
 )
@@ -59,9 +56,10 @@ async def read_order(uow: UnitOfWork, reader: User, order_id: UUID) -> OrderResp
 
 
 async def serialize_order(uow: UnitOfWork, order: Order, reader: User) -> OrderResponse:
-    rows = await uow.session.execute(EVENT_QUERY, {"order_id": order.id})
     party = get_party(order, reader)
-    events = [_serialize_event(row, party) for row in rows]
+    events = [
+        _serialize_event(event, party) for event in await uow.session.scalars(EVENT_QUERY, {"order_id": order.id})
+    ]
     return OrderResponse(**vars(summarize_order(uow, order, reader)), events=events)
 
 
@@ -186,14 +184,15 @@ def _serialize_payment(order: Order, party: Party) -> PaymentResponse:
     return PaymentResponse.from_attributes(order.payment)
 
 
-def _serialize_event(event: Row[*tuple[Any, ...]], party: Party) -> OrderEventResponse:
+def _serialize_event(event: OrderEvent, party: Party) -> OrderEventResponse:
     is_evidence_hidden = event.kind is OrderEventKind.DELIVERED and party not in PRIVATE_READERS
+    courier = None if party in (Party.COURIER, Party.FORMER_COURIER) else event.courier
     return OrderEventResponse(
         id=event.id,
         kind=event.kind,
         status=event.status,
         actor_role=event.actor_role,
-        courier_name=None if party in (Party.COURIER, Party.FORMER_COURIER) else event.courier_name,
+        courier_name=courier.name if courier else None,
         reason=event.reason,
         weight_kg=event.weight_tenths / 10 if event.weight_tenths else None,
         item_count=event.item_count,
