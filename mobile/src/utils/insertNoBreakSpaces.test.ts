@@ -18,3 +18,7 @@ test('joins a house number to its prefix only', () => {
 test.each(['Rp20,000 available', 'by 13:35 at the shop'])('leaves %s unchanged', (text) => {
   expect(insertNoBreakSpaces(text)).toBe(text);
 });
+
+test('joins the parts of a vehicle plate', () => {
+  expect(insertNoBreakSpaces('Courier D 4821 ABK')).toBe('Courier D\u00A04821\u00A0ABK');
+});

@@ -21,13 +21,17 @@ export function TextSkeleton({ variant = 'body', width, color }: TextSkeletonPro
   );
 }
 
+export function BadgeSkeleton() {
+  return <Skeleton width={80} height={25} radius={radii.full} />;
+}
+
 /** A title beside its badge, above a line of `subtitleVariant` text. */
 export function TitleSkeleton({ subtitleVariant }: { subtitleVariant: TextVariant }) {
   return (
     <Column gap="xs">
       <Row justify="space-between">
         <TextSkeleton variant="title" width="55%" />
-        <Skeleton width={80} height={24} radius={radii.full} />
+        <BadgeSkeleton />
       </Row>
       <TextSkeleton variant={subtitleVariant} width="65%" />
     </Column>
@@ -62,17 +66,22 @@ export function ChipsSkeleton({ widths }: { widths: number[] }) {
   );
 }
 
-/** Chips of equal width that fill one row. */
-export function ChipRowSkeleton({ count = 3 }: { count?: number }) {
+/** Buttons of equal width that fill one row. */
+export function ButtonsSkeleton({ count = 1, height = sizes.button }: { count?: number; height?: number }) {
   return (
     <Row>
       {Array.from({ length: count }, (_, index) => (
         <Column key={index} flex={1}>
-          <Skeleton height={sizes.touchTarget} radius={radii.full} />
+          <Skeleton height={height} radius={radii.full} />
         </Column>
       ))}
     </Row>
   );
+}
+
+/** Chips of equal width that fill one row. */
+export function ChipRowSkeleton({ count = 3 }: { count?: number }) {
+  return <ButtonsSkeleton count={count} height={sizes.touchTarget} />;
 }
 
 export function KeyValueRowsSkeleton({ count }: { count: number }) {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing, type ColorName, type TextVariant, type Tone } from '../../constants/theme';
 import { Row } from '../primitives/Flex';
-import { useFontScale } from '../primitives/FontScaleLimit';
+import { useFontScale, useIsLargeText } from '../primitives/FontScaleLimit';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
@@ -55,9 +55,11 @@ export function ListRow({
   accessibilityLabel,
 }: ListRowProps) {
   const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
+  const leadingContent = icon ? <IconCircle name={icon} tone={tone} /> : leading;
   const content = (
     <Row gap="md" style={styles.row}>
-      {icon ? <IconCircle name={icon} tone={tone} /> : leading}
+      {leadingContent ? <View style={isLargeText && styles.topAligned}>{leadingContent}</View> : null}
       <View style={styles.body}>
         <View style={[styles.titles, { flexBasis: minTitleWidth * fontScale }]}>
           <Text variant={titleVariant} color={titleColor} numberOfLines={titleLines}>
@@ -92,6 +94,7 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget },
+  topAligned: { alignSelf: 'flex-start' },
   body: {
     flex: 1,
     flexDirection: 'row',

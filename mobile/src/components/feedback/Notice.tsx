@@ -18,7 +18,13 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
   danger: 'alert-circle',
 };
 
-type NoticeProps = { message: string; title?: string; tone?: Tone; icon?: IconName; action?: ButtonAction };
+type NoticeProps = {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: ButtonAction & { requiresConnection?: boolean };
+};
 
 export function Notice({ message, title, tone = 'neutral', icon = DEFAULT_ICONS[tone], action }: NoticeProps) {
   const { colors } = useTheme();

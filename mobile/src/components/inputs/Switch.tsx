@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { durations, opacities, radii, sizes, spacing } from '../../constants/theme';
 import { createStyles, useTheme } from '../../hooks/useTheme';
+import { Skeleton } from '../data/Skeleton';
 import { ListRow, type ListRowContent } from '../display/ListRow';
 import { triggerHaptic } from '../feedback/haptics';
 import { Touchable } from '../primitives/Touchable';
@@ -11,6 +12,7 @@ import { Touchable } from '../primitives/Touchable';
 const THUMB_SIZE = 24;
 const THUMB_TRANSLATION = 20;
 const TRACK_PADDING = 3;
+const TRACK_WIDTH = THUMB_SIZE + THUMB_TRANSLATION + 2 * TRACK_PADDING;
 const HEADER_PANEL_PADDING = 10;
 const TRACK_COLORS = { on: 'switchTrack', off: 'borderStrong' } as const;
 const HEADER_TRACK_COLORS = { on: 'accent', off: 'header' } as const;
@@ -24,7 +26,7 @@ type SwitchControlProps = SwitchState & {
 };
 type SwitchRowProps = SwitchState & ListRowContent & { isOnHeader?: boolean };
 
-function SwitchTrack({ value, isOnHeader = false }: { value: boolean; isOnHeader?: boolean }) {
+function SwitchTrack({ value, isOnHeader, isDisabled }: Pick<SwitchRowProps, 'value' | 'isOnHeader' | 'isDisabled'>) {
   const { colors } = useTheme();
   const styles = useStyles();
   const trackColors = isOnHeader ? HEADER_TRACK_COLORS : TRACK_COLORS;
@@ -32,7 +34,13 @@ function SwitchTrack({ value, isOnHeader = false }: { value: boolean; isOnHeader
     transform: [{ translateX: withTiming(value ? THUMB_TRANSLATION : 0, { duration: durations.fast }) }],
   }));
   return (
-    <View style={[styles.track, { backgroundColor: colors[value ? trackColors.on : trackColors.off] }]}>
+    <View
+      style={[
+        styles.track,
+        isDisabled && styles.disabled,
+        { backgroundColor: colors[value ? trackColors.on : trackColors.off] },
+      ]}
+    >
       <Animated.View style={[styles.thumb, thumbStyle]} />
     </View>
   );
@@ -51,13 +59,14 @@ function SwitchControl({ label, hint, value, onValueChange, isDisabled, style, c
         triggerHaptic('selection');
         onValueChange(!value);
       }}
-      style={[styles.control, isDisabled && styles.disabled, style]}
+      style={[styles.control, style]}
     >
       {children}
     </Touchable>
   );
 }
 
+/** `isDisabled` dims only the track, so that a `subtitle` that gives the reason stays legible. */
 export function SwitchRow({ value, onValueChange, isDisabled, isOnHeader = false, ...content }: SwitchRowProps) {
   const styles = useStyles();
   return (
@@ -72,10 +81,14 @@ export function SwitchRow({ value, onValueChange, isDisabled, isOnHeader = false
       <ListRow
         {...content}
         {...(isOnHeader && { titleColor: 'onPrimary', subtitleColor: 'onPrimaryMuted' })}
-        trailing={<SwitchTrack value={value} isOnHeader={isOnHeader} />}
+        trailing={<SwitchTrack value={value} isOnHeader={isOnHeader} isDisabled={isDisabled} />}
       />
     </SwitchControl>
   );
+}
+
+export function SwitchSkeleton() {
+  return <Skeleton width={TRACK_WIDTH} height={THUMB_SIZE + 2 * TRACK_PADDING} radius={radii.full} />;
 }
 
 /** Reserves the space of a `SwitchRow` with `isOnHeader` while its value is loading. */
@@ -88,7 +101,7 @@ const useStyles = createStyles(({ colors }) => ({
   control: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   disabled: { opacity: opacities.disabled },
   track: {
-    width: THUMB_SIZE + THUMB_TRANSLATION + 2 * TRACK_PADDING,
+    width: TRACK_WIDTH,
     padding: TRACK_PADDING,
     borderRadius: radii.full,
   },

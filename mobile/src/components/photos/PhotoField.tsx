@@ -3,13 +3,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { radii } from '../../constants/theme';
 import { usePhotoUpload, type PhotoUpload } from '../../hooks/usePhotoUpload';
 import { Button } from '../buttons/Button';
+import { Skeleton, SkeletonRow } from '../data/Skeleton';
+import { ListRow } from '../display/ListRow';
 import { FieldError } from '../inputs/FieldError';
 import { Column, Row } from '../primitives/Flex';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { useIsNarrowWindow } from '../primitives/useIsNarrowWindow';
 import { EmptyPhotoSlot } from './EmptyPhotoSlot';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
 import { PhotoThumbnail } from './PhotoThumbnail';
@@ -44,6 +48,7 @@ function UploadStatus({ upload }: { upload: PhotoUpload | undefined }) {
 
 export function PhotoField({ label, value, onChange, onPendingChange, hint, error, facing }: PhotoFieldProps) {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { uploads, startUpload, retryUpload, removeUpload } = usePhotoUpload(onChange, onPendingChange);
   const [upload] = uploads;
@@ -62,27 +67,26 @@ export function PhotoField({ label, value, onChange, onPendingChange, hint, erro
   return (
     <Column gap="sm">
       {upload || value ? (
-        <Row gap="md">
-          {upload && <UploadPreview upload={upload} {...PREVIEW_SIZE} />}
-          {!upload && value ? <PhotoThumbnail url={value} {...PREVIEW_SIZE} /> : null}
-          <Column flex={1}>
-            <Text variant="bodyStrong">{label}</Text>
-            <UploadStatus upload={upload} />
-          </Column>
-          <Button variant="link" label={t('photos.retake')} onPress={openSheet} />
-        </Row>
+        <ListRow
+          leading={
+            upload ? (
+              <UploadPreview upload={upload} {...PREVIEW_SIZE} />
+            ) : (
+              value && <PhotoThumbnail url={value} {...PREVIEW_SIZE} />
+            )
+          }
+          title={label}
+          subtitle={<UploadStatus upload={upload} />}
+          trailing={<Button variant="link" label={t('photos.retake')} onPress={openSheet} />}
+        />
       ) : (
         <Touchable aria-label={t('photos.addNamed', { label })} onPress={openSheet}>
-          <Row gap="md">
-            <EmptyPhotoSlot hasError={Boolean(error)} {...PREVIEW_SIZE} />
-            <Column flex={1}>
-              <Text variant="bodyStrong">{label}</Text>
-              <Text variant="caption" color="textMuted">
-                {hint ?? t('photos.add')}
-              </Text>
-            </Column>
-            <Icon name="add-circle" size={28} color="link" />
-          </Row>
+          <ListRow
+            leading={<EmptyPhotoSlot hasError={Boolean(error)} {...PREVIEW_SIZE} />}
+            title={label}
+            subtitle={hint ?? t('photos.add')}
+            trailing={!isNarrowWindow && <Icon name="add-circle" size={28} color="link" />}
+          />
         </Touchable>
       )}
       {errorMessage ? <FieldError message={errorMessage} /> : null}
@@ -104,4 +108,8 @@ export function PhotoField({ label, value, onChange, onPendingChange, hint, erro
       />
     </Column>
   );
+}
+
+export function PhotoFieldSkeleton() {
+  return <SkeletonRow leading={<Skeleton {...PREVIEW_SIZE} radius={radii.field} />} trailing={null} />;
 }

@@ -10,6 +10,7 @@ export const photos = {
   counter: '{{current}} of {{max}}',
   uploading: 'Uploading {{percent}}%',
   uploaded: 'Uploaded',
+  uploadPending: 'Available once the photo is uploaded',
   unreadable: 'We could not open that photo. Please try another one.',
   capture: 'Take photo',
   captureFailed: 'The camera could not take the photo. Try again or choose one from your gallery.',

@@ -12,6 +12,7 @@ export const photos: typeof english = {
   counter: '{{current}} dari {{max}}',
   uploading: 'Mengunggah {{percent}}%',
   uploaded: 'Terunggah',
+  uploadPending: 'Tersedia setelah foto terunggah',
   unreadable: 'Foto itu tidak bisa dibuka. Coba foto lain, ya.',
   capture: 'Ambil foto',
   captureFailed: 'Kamera gagal mengambil foto. Coba lagi atau pilih dari galeri.',
