@@ -3,10 +3,10 @@ import type { courier as english } from '../en/courier';
 export const courier: typeof english = {
   legs: { pickup: 'Jemput', return: 'Antar' },
   readyNow: 'Siap diambil',
+  bagCollected: 'Sudah diambil',
   byRoad: 'Jarak tempuh {{distance}}',
   findJobs: 'Cari tugas',
   photoRequired: 'Tambahkan foto untuk melanjutkan.',
-  photoPending: 'Tersedia setelah foto terunggah',
   availability: {
     online: 'Kamu sedang online',
     onDuty: 'Kamu sedang bertugas',
@@ -58,6 +58,7 @@ export const courier: typeof english = {
   },
   job: {
     title: 'Tugas',
+    distance: 'Jarak tempuh',
     pay: 'Pendapatanmu',
     landmark: 'Patokan: {{landmark}}',
     notes: 'Catatan dari {{customer}}',
@@ -75,17 +76,17 @@ export const courier: typeof english = {
     deliver: 'Serahkan',
   },
   measuring: {
-    kg: { verb: 'Timbang', action: 'Timbang & jemput', skip: 'Langsung timbang', repeat: 'Timbang ulang' },
-    item: { verb: 'Hitung', action: 'Hitung & jemput', skip: 'Langsung hitung', repeat: 'Hitung ulang' },
+    kg: { verb: 'Timbang', action: 'Timbang dan ambil', skip: 'Langsung timbang', repeat: 'Timbang ulang' },
+    item: { verb: 'Hitung', action: 'Hitung dan ambil', skip: 'Langsung hitung', repeat: 'Hitung ulang' },
   },
   phases: {
     to_pickup: { title: 'Menuju {{customer}}', message: 'Jemput {{slot}}' },
-    at_pickup: { title: '{{measureVerb}} cuciannya', message: '{{customer}} sudah tahu kamu tiba.' },
+    at_pickup: { title: '{{measureVerb}} cucian', message: '{{customer}} sudah tahu kamu tiba.' },
     approval_pending: { title: 'Tunggu persetujuan', message: '{{customer}} perlu menyetujui {{total}} di aplikasi.' },
     reweigh_requested: { title: 'Cek sekali lagi', message: '{{customer}} minta dicek ulang.' },
     payment_due: {
       title: 'Tunggu sampai lunas',
-      message: '{{customer}} membayar {{total}} di aplikasi. Jangan terima tunai.',
+      message: '{{customer}} perlu membayar {{total}} lewat aplikasi. Jangan terima tunai.',
     },
     payment_pending: { title: '{{customer}} sedang membayar', message: 'Tunggu sampai pesanan berstatus lunas.' },
     payment_failed: {
@@ -110,10 +111,11 @@ export const courier: typeof english = {
     deliver: 'Serahkan ke pelanggan',
     deliverNow: 'Langsung serahkan',
   },
+  late: { title: 'Jadwal jemput sudah lewat', message: 'Kabari {{customer}} kapan kamu tiba.' },
   wait: {
     title: 'Waktu tunggu',
-    beforeCancel: 'Jika tetap tidak ada jawaban, kamu boleh membatalkan.',
-    beforeReturn: 'Jika tetap belum dibayar, cucian boleh dikembalikan.',
+    beforeCancel: 'Tetap tak dijawab? Boleh dibatalkan.',
+    beforeReturn: 'Tetap belum lunas? Kembalikan cucian.',
     endedTitle: 'Waktu tunggu sudah habis',
     endedMessage: 'Coba telepon sekali lagi sebelum pergi.',
   },
@@ -147,7 +149,7 @@ export const courier: typeof english = {
   cancel: {
     message: 'Pesanan akan dibatalkan. Pelanggan tidak dikenai biaya.',
     confirm: 'Batalkan penjemputan',
-    reasons: { absent: 'Tidak ada yang membukakan pintu', unanswered: 'Harga baru tidak dijawab' },
+    reasons: { absent: 'Tidak ada yang membukakan pintu', unanswered: 'Harga baru tidak ditanggapi' },
   },
   returnUnpaid: {
     message: 'Kembalikan dulu cuciannya ke {{customer}}. Pesanan ditutup dan tidak bisa dibuka lagi.',
@@ -203,15 +205,14 @@ export const courier: typeof english = {
     pieces: 'Jumlah potong',
     piecesHint: 'Opsional, hitung bersama',
     preview: 'Tunjukkan ke pelanggan',
-    previewEmpty: 'Harga muncul di sini setelah berat diisi.',
-    needsApproval:
-      'Selisihnya jauh dari perkiraan {{estimate}}, jadi {{customer}} harus menyetujuinya sebelum kamu pergi.',
+    previewEmpty: 'Isi beratnya untuk melihat harga.',
+    needsApproval: 'Perkiraannya {{estimate}}, jadi {{customer}} harus menyetujui harga ini.',
     confirmWeight: 'Konfirmasi berat',
     confirmCount: 'Konfirmasi jumlah',
   },
   deliver: {
     method: 'Bukti pengantaran',
-    code: 'Kode pengantaran',
+    code: 'Pakai kode',
     photoAndName: 'Foto dan nama',
     codeField: 'Kode empat angka',
     codeTitle: 'Minta kodenya ke {{customer}}',

@@ -27,7 +27,7 @@ test('removes a job when the customer cancels', async () => {
   fakeApi.state.orders = [buildOrderInStatus('cancelled')];
   await fakeSocket.emitFromServer('order:status', { orderId: 'order-1', status: 'cancelled' });
 
-  expect(await screen.findByText('No job in progress')).toBeOnTheScreen();
+  expect(await screen.findByText('No jobs in progress')).toBeOnTheScreen();
 });
 
 test('lists only ended jobs under Finished', async () => {
@@ -38,4 +38,10 @@ test('lists only ended jobs under Finished', async () => {
 
   expect(await screen.findByRole('button', { name: /LP-2H8C/ })).toHaveTextContent(/Dropped off/);
   expect(screen.queryByText(/LP-4K7Q/)).toBeNull();
+});
+
+test.each(['picked_up', 'out_for_delivery'] as const)('a job in %s shows no collection time', async (status) => {
+  fakeApi.state.orders = [buildOrderInStatus(status)];
+  await renderActiveJobs();
+  expect(await screen.findByText('Bag collected')).toBeOnTheScreen();
 });

@@ -3,11 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  ActionCardsSkeleton,
   ChipGroup,
+  Divider,
   EmptyState,
   PagedList,
   Screen,
+  SectionLabelSkeleton,
+  SkeletonList,
+  SkeletonRow,
   type ButtonAction,
   type ChipOption,
 } from '../../components';
@@ -16,6 +19,7 @@ import { useActiveJobs, useFinishedJobs } from '../../queries/jobs';
 import { ActiveJobCard } from './active/ActiveJobCard';
 import { FinishedJobRow } from './active/FinishedJobRow';
 import { CourierHeader } from './CourierHeader';
+import { JobCardsSkeleton } from './shared/JobCardsSkeleton';
 
 type JobFilter = 'active' | 'finished';
 type JobListProps = { header: ReactNode; emptyAction: ButtonAction };
@@ -25,7 +29,16 @@ function ActiveJobList({ header, emptyAction }: JobListProps) {
   return (
     <PagedList
       query={useActiveJobs()}
-      skeleton={<ActionCardsSkeleton />}
+      skeleton={
+        <JobCardsSkeleton
+          footer={
+            <>
+              <Divider />
+              <SkeletonRow trailing={null} />
+            </>
+          }
+        />
+      }
       header={header}
       empty={
         <EmptyState
@@ -47,6 +60,12 @@ function FinishedJobList({ header, emptyAction }: JobListProps) {
     <PagedList
       query={useFinishedJobs()}
       variant="rows"
+      skeleton={
+        <>
+          <SectionLabelSkeleton />
+          <SkeletonList variant="rows" count={6} />
+        </>
+      }
       header={header}
       empty={
         <EmptyState

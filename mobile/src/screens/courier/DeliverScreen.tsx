@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipGroup, Notice, type ChipOption } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { CodeProofForm } from './deliver/CodeProofForm';
+import { DeliverySkeleton } from './deliver/DeliverySkeleton';
 import { PhotoProofForm } from './deliver/PhotoProofForm';
 import { CustomerSummary } from './shared/CustomerSummary';
 import { JobFormScreen, type JobFormProps } from './shared/JobFormScreen';
@@ -26,7 +27,13 @@ function DeliveryForm({ order, onSuccess }: JobFormProps) {
       {isCodeLocked ? (
         <Notice tone="warning" message={t('courier.deliver.codeLocked')} />
       ) : (
-        <ChipGroup label={t('courier.deliver.method')} options={options} value={method} onChange={setMethod} />
+        <ChipGroup
+          label={t('courier.deliver.method')}
+          options={options}
+          value={method}
+          onChange={setMethod}
+          isWrapping
+        />
       )}
     </ProofForm>
   );
@@ -38,7 +45,8 @@ export function DeliverScreen({ route }: ScreenProps<'Deliver'>) {
     <JobFormScreen
       orderId={route.params.orderId}
       action="deliver_to_customer"
-      title={t('courier.actions.deliver')}
+      title={t('courier.deliver.method')}
+      skeleton={<DeliverySkeleton />}
       Form={DeliveryForm}
     />
   );

@@ -140,3 +140,20 @@ test('reports a reassigned return to the courier who also made the pickup', asyn
 
   expect(await screen.findByText('This job is no longer yours')).toBeOnTheScreen();
 });
+
+test('offers a call but no directions while the customer pays', async () => {
+  await renderJob(buildOrderInStatus('picked_up', { payment: { state: 'unpaid' } }));
+
+  expect(await screen.findByRole('button', { name: 'Call Rina Wulandari' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Navigate/ })).toBeNull();
+});
+
+test.each([
+  { slotEnd: '2025-01-06T04:00:00Z', expectedCount: 1 },
+  { slotEnd: '2099-01-06T04:00:00Z', expectedCount: 0 },
+])('a slot that ends at $slotEnd shows $expectedCount lateness warnings', async ({ slotEnd, expectedCount }) => {
+  await renderJob(buildOrderInStatus('courier_assigned', { slotEnd }));
+
+  await screen.findByText('Head to Rina');
+  expect(screen.queryAllByText('The pickup time has passed')).toHaveLength(expectedCount);
+});

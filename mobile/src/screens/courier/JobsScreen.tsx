@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { ActionCardsSkeleton, EmptyState, QueryView, Screen, ScrollBody, SwitchRow } from '../../components';
+import { EmptyState, QueryView, Screen, ScrollBody, SwitchRow } from '../../components';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUpdateMe } from '../../queries/account';
 import { configQueryOptions } from '../../queries/config';
@@ -10,6 +10,7 @@ import { useCurrentUser } from '../../queries/session';
 import { useJobAreaStore } from '../../store/jobArea';
 import { CourierHeader } from './CourierHeader';
 import { OfferList } from './offers/OfferList';
+import { JobCardsSkeleton } from './shared/JobCardsSkeleton';
 
 export function JobsScreen() {
   const { t } = useTranslation();
@@ -43,7 +44,7 @@ export function JobsScreen() {
   return (
     <Screen header={header}>
       {courier.isOnline ? (
-        <QueryView query={configQuery} skeleton={<ActionCardsSkeleton />}>
+        <QueryView query={configQuery} skeleton={<JobCardsSkeleton />}>
           {/* The key discards the scroll position and any location failure when the area changes. */}
           {({ region }) => <OfferList key={areaName} region={region} />}
         </QueryView>

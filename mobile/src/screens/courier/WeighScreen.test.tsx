@@ -65,7 +65,7 @@ test('warns before a weight that needs approval is confirmed', async () => {
   fakeApi.setHandler('previewPrice', () => ({ ...buildPrice({ total: 299_000 }), requiresApproval: true }));
   await renderWeighing();
   await fillField('Weight in kg', '42');
-  expect(await screen.findByText(/far from the estimate of 4 kg, so Rina has to approve/)).toBeOnTheScreen();
+  expect(await screen.findByText(/The estimate was 4 kg, so Rina has to approve/)).toBeOnTheScreen();
 });
 
 test('repeats the total beside the approval warning', async () => {

@@ -11,6 +11,7 @@ import { ApprovalWarning } from './weigh/ApprovalWarning';
 import { PerItemFields, PerKgFields } from './weigh/MeasurementFields';
 import { PricePreviewCard } from './weigh/PricePreviewCard';
 import { useWeighingForm } from './weigh/useWeighingForm';
+import { WeighingSkeleton } from './weigh/WeighingSkeleton';
 
 function WeighingForm({ order, onSuccess }: JobFormProps) {
   const { t } = useTranslation();
@@ -40,7 +41,7 @@ function WeighingForm({ order, onSuccess }: JobFormProps) {
           label={t(isPerKg ? 'courier.weigh.confirmWeight' : 'courier.weigh.confirmCount')}
           onPress={submitForm}
           isPending={isPending}
-          disabledReason={isUploading ? t('courier.photoPending') : null}
+          disabledReason={isUploading ? t('photos.uploadPending') : null}
           requiresConnection
         />
       </Footer>
@@ -56,6 +57,7 @@ export function WeighScreen({ route }: ScreenProps<'Weigh'>) {
       orderId={route.params.orderId}
       action="weigh"
       title={t(`courier.measuring.${unit}.action`)}
+      skeleton={<WeighingSkeleton />}
       Form={WeighingForm}
     />
   );

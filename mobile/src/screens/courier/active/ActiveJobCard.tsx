@@ -13,6 +13,7 @@ export function ActiveJobCard({ order, leg }: { order: OrderSummary; leg: Leg })
   const navigation = useNavigation();
   const { formatOrderQuantity } = useOrderText();
   const { title } = usePhaseText(order);
+  const hasBag = order.status === 'picked_up' || order.status === 'out_for_delivery';
   const [origin, destination] = sortStops(
     leg,
     { name: order.customer.name, details: joinDetails(order.address.text, order.address.district) },
@@ -21,7 +22,7 @@ export function ActiveJobCard({ order, leg }: { order: OrderSummary; leg: Leg })
 
   return (
     <Card variant="elevated" onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}>
-      <JobHeadline leg={leg} slotStart={order.slotStart} pay={order.legPay} />
+      <JobHeadline leg={leg} slotStart={order.slotStart} pay={order.legPay} hasBag={hasBag} />
       <RouteStops origin={origin} destination={destination} />
       <Divider />
       <ListRow

@@ -60,7 +60,7 @@ export function PhotoProofForm({ order, onSuccess, children }: PropsWithChildren
           label={t('courier.deliver.confirm')}
           onPress={submitForm}
           isPending={isPending}
-          disabledReason={isUploading ? t('courier.photoPending') : null}
+          disabledReason={isUploading ? t('photos.uploadPending') : null}
           requiresConnection
         />
       </Footer>

@@ -14,6 +14,7 @@ import { HandoverSheet } from './HandoverSheet';
 import { JobDetails } from './JobDetails';
 import { JobFooter } from './JobFooter';
 import { JobProgress } from './JobProgress';
+import { LatePickupNotice } from './LatePickupNotice';
 import { ProblemMenuSheet } from './ProblemMenuSheet';
 import { CancelPickupSheet, FailedDeliverySheet, ReleaseSheet, ReturnUnpaidSheet } from './ProblemSheets';
 import type { JobSheetName, JobSheetProps } from './sheetProps';
@@ -54,6 +55,7 @@ export function ActiveJob({ order, leg, homePoint, query }: ActiveJobProps) {
       >
         <JobProgress leg={leg} phase={phase} unit={order.unit} />
         <RefreshFailureNotice query={query} />
+        {phase === 'to_pickup' && <LatePickupNotice order={order} />}
         {leg === 'pickup' && <WeighingCard order={order} />}
         <WaitCard order={order} onExpire={query.refetch} onOpenSheet={openSheet} />
         <StopCards order={order} phase={phase} />

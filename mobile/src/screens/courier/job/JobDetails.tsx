@@ -15,10 +15,7 @@ export function JobDetails({ order }: { order: OrderSummary }) {
       <SectionLabel title={t('courier.job.details')} />
       <Card gap="sm">
         <KeyValueRow label={formatService(order)} value={formatLoad(order)} />
-        <KeyValueRow
-          label={`${order.address.district} – ${order.partner.name}`}
-          value={formatDistance(order.distanceKm)}
-        />
+        <KeyValueRow label={t('courier.job.distance')} value={formatDistance(order.distanceKm)} />
         {order.leg && <KeyValueRow label={t('courier.job.pay')} value={formatRupiah(order.legPay)} />}
       </Card>
     </>

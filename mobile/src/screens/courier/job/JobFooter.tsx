@@ -24,7 +24,7 @@ export function JobFooter({ order, onOpenSheet }: { order: OrderSummary; onOpenS
         ) : (
           <Button label={waitLabel} icon="hourglass-outline" onPress={() => {}} isDisabled />
         )}
-        <Row justify="space-around" isWrapping>
+        <Row justify="space-around" isWrapping style={{ rowGap: 0 }}>
           {secondary && <Button variant="link" {...secondary} />}
           <Button variant="link" label={t('courier.problems.title')} onPress={() => onOpenSheet('problems')} />
         </Row>

@@ -86,6 +86,21 @@ function CurrentStopCard({ stop }: { stop: Stop }) {
   );
 }
 
+function CompactStopCard({ stop }: { stop: Stop }) {
+  return (
+    <Card>
+      <ListRow
+        leading={<Avatar name={stop.name} photoUrl={stop.photoUrl} />}
+        title={stop.name}
+        titleLines={2}
+        subtitle={stop.addressText}
+        subtitleLines={3}
+        trailing={<ContactButtons stop={stop} />}
+      />
+    </Card>
+  );
+}
+
 export function StopCards({ order, phase }: { order: OrderSummary; phase: JobPhase }) {
   const { t } = useTranslation();
   const isShopCurrent = phase === 'to_drop_off' || phase === 'to_collection';
@@ -93,22 +108,19 @@ export function StopCards({ order, phase }: { order: OrderSummary; phase: JobPha
   const shop = getShopStop(order);
   const otherStop = isShopCurrent ? customer : shop;
   const isOtherStopAhead = order.leg === 'pickup' ? !isShopCurrent : isShopCurrent;
+  // A courier who has weighed the bag is at the customer's door, and needs no directions to it.
+  const isWithCustomer = order.leg === 'pickup' && order.weighedAt !== null && !isShopCurrent;
 
   return (
     <>
-      <CurrentStopCard stop={isShopCurrent ? shop : customer} />
+      {isWithCustomer ? (
+        <CompactStopCard stop={customer} />
+      ) : (
+        <CurrentStopCard stop={isShopCurrent ? shop : customer} />
+      )}
       <OrderNotes order={order} />
       <SectionLabel title={t(isOtherStopAhead ? 'courier.job.nextStop' : 'courier.job.previousStop')} />
-      <Card>
-        <ListRow
-          leading={<Avatar name={otherStop.name} photoUrl={otherStop.photoUrl} />}
-          title={otherStop.name}
-          titleLines={2}
-          subtitle={otherStop.addressText}
-          subtitleLines={3}
-          trailing={<ContactButtons stop={otherStop} />}
-        />
-      </Card>
+      <CompactStopCard stop={otherStop} />
     </>
   );
 }

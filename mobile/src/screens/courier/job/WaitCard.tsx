@@ -22,7 +22,11 @@ export function WaitCard({ order, onExpire, onOpenSheet }: WaitCardProps) {
         icon="timer"
         title={t('courier.wait.endedTitle')}
         message={t('courier.wait.endedMessage')}
-        action={{ label: t(`courier.problems.${action}.title`), onPress: () => onOpenSheet(action) }}
+        action={{
+          label: t(`courier.problems.${action}.title`),
+          onPress: () => onOpenSheet(action),
+          requiresConnection: true,
+        }}
       />
     );
   }

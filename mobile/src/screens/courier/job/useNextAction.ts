@@ -44,7 +44,7 @@ export function useNextAction(order: OrderSummary, openHandoverSheet: () => void
     return { primary: { label: t('courier.actions.dropOff'), icon: 'storefront', onPress: openHandoverSheet } };
   }
   if (!isAllowed('weigh')) return {};
-  const icon = order.unit === 'kg' ? 'speedometer' : 'shirt';
+  const icon = order.unit === 'kg' ? 'scale-outline' : 'shirt';
   if (!order.weighedAt) {
     return { primary: { label: t(`courier.measuring.${order.unit}.action`), icon, onPress: openWeighing } };
   }

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ActionCardsSkeleton, EmptyState, PagedList, triggerHaptic } from '../../../components';
+import { EmptyState, PagedList, triggerHaptic } from '../../../components';
 import { useAcceptJob, useOpenJobs } from '../../../queries/jobs';
 import type { OrderSummary } from '../../../services/api/generated';
+import { JobCardsSkeleton } from '../shared/JobCardsSkeleton';
 import { OfferCard } from './OfferCard';
 import { SearchOriginBar } from './SearchOriginBar';
 import { useSearchOrigin, type Region } from './useSearchOrigin';
@@ -31,7 +32,7 @@ export function OfferList({ region }: { region: Region }) {
       query={query}
       onRefresh={refreshOffers}
       header={<SearchOriginBar origin={origin} city={region.name} />}
-      skeleton={<ActionCardsSkeleton />}
+      skeleton={<JobCardsSkeleton />}
       empty={
         <EmptyState
           illustration="jobs"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow, Card, Column, Icon, IconButton, ListRow, Row, Text } from '../../../components';
 import { LocationFailureNotice } from '../../../components/map/LocationFailureNotice';
+import { useIsLargeText } from '../../../components/primitives/FontScaleLimit';
 import { spacing } from '../../../constants/theme';
 import type { SearchOrigin } from './useSearchOrigin';
 
@@ -35,9 +36,10 @@ function LocationPrompt({ origin, city }: SearchOriginBarProps) {
 function OriginRow({ origin: { areaName, isLocating, followDevice } }: { origin: SearchOrigin }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const originName = areaName ? t('courier.area.place', { place: areaName }) : t('courier.area.device');
   return (
-    <Row style={{ marginVertical: -spacing.sm }}>
+    <Row style={!isLargeText && { marginVertical: -spacing.sm }}>
       <Icon name={areaName ? 'map-outline' : 'locate'} size={18} color="textMuted" />
       <Column flex={1}>
         <Text color="textMuted" numberOfLines={2}>

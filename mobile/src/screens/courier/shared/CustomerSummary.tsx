@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, IconButton, ListRow, Row } from '../../../components';
+import { Card, CircleSkeleton, IconButton, ListRow, Row, SkeletonRow } from '../../../components';
 import { CallButton } from '../../../components/chat/CallButton';
 import { getAddressPoint } from '../../../components/orders/getAddressPoint';
 import type { OrderSummary } from '../../../services/api/generated';
@@ -29,6 +29,22 @@ export function CustomerSummary({ order: { customer, address } }: { order: Order
               />
             )}
             {customer.phone ? <CallButton name={customer.name} phone={customer.phone} /> : null}
+          </Row>
+        }
+      />
+    </Card>
+  );
+}
+
+export function CustomerSummarySkeleton() {
+  return (
+    <Card>
+      <SkeletonRow
+        leading={null}
+        trailing={
+          <Row>
+            <CircleSkeleton />
+            <CircleSkeleton />
           </Row>
         }
       />

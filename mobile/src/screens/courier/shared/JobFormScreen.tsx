@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, type ComponentType } from 'react';
+import { useCallback, useEffect, type ComponentType, type ReactNode } from 'react';
 
-import { FormSkeleton, QueryView, Screen, StackHeader, triggerHaptic } from '../../../components';
+import { FooterSkeleton, QueryView, Screen, StackHeader, triggerHaptic } from '../../../components';
 import { ChatButton } from '../../../components/chat/ChatButton';
 import { useOrderText } from '../../../components/orders/useOrderText';
 import type { ScreenProps } from '../../../navigation/types';
@@ -12,10 +12,16 @@ import { useJob } from './useJob';
 
 export type JobFormProps = { order: OrderSummary; onSuccess: () => void };
 
-type JobFormScreenProps = { orderId: string; action: OrderAction; title: string; Form: ComponentType<JobFormProps> };
+type JobFormScreenProps = {
+  orderId: string;
+  action: OrderAction;
+  title: string;
+  skeleton: ReactNode;
+  Form: ComponentType<JobFormProps>;
+};
 
 /** Shows `Form` until it succeeds or `action` is no longer allowed, then returns to the job screen, which says why. */
-export function JobFormScreen({ orderId, action, title, Form }: JobFormScreenProps) {
+export function JobFormScreen({ orderId, action, title, skeleton, Form }: JobFormScreenProps) {
   const navigation = useNavigation<ScreenProps<'Weigh' | 'Deliver'>['navigation']>();
   const isFocused = useIsFocused();
   const { formatService } = useOrderText();
@@ -56,7 +62,7 @@ export function JobFormScreen({ orderId, action, title, Form }: JobFormScreenPro
 
   return (
     <Screen header={header}>
-      <QueryView query={query} skeleton={<FormSkeleton />}>
+      <QueryView query={query} skeleton={skeleton} footerSkeleton={<FooterSkeleton />}>
         {(loadedOrder) => <Form key={orderId} order={loadedOrder} onSuccess={handleSuccess} />}
       </QueryView>
     </Screen>

@@ -8,13 +8,16 @@ import type { Leg } from '../../../services/api/generated';
 /** In a narrower window, at a font scale of 1, the time moves below the badge and the pay. */
 const MIN_SINGLE_LINE_WIDTHS: Record<Leg, number> = { pickup: 380, return: 300 };
 
-export function JobHeadline({ leg, slotStart, pay }: { leg: Leg; slotStart: string; pay: number }) {
+type JobHeadlineProps = { leg: Leg; slotStart: string; pay: number; hasBag?: boolean };
+
+export function JobHeadline({ leg, slotStart, pay, hasBag = false }: JobHeadlineProps) {
   const { t } = useTranslation();
   const { formatRupiah, formatSlot } = useFormat();
   const { width, fontScale } = useWindowDimensions();
   const isSingleLine = width >= MIN_SINGLE_LINE_WIDTHS[leg] * fontScale;
   const isPickup = leg === 'pickup';
-  const time = <Text variant="bodyStrong">{isPickup ? formatSlot(slotStart) : t('courier.readyNow')}</Text>;
+  const collectionTime = isPickup ? formatSlot(slotStart) : t('courier.readyNow');
+  const time = <Text variant="bodyStrong">{hasBag ? t('courier.bagCollected') : collectionTime}</Text>;
 
   return (
     <Column gap="xs">

@@ -63,7 +63,7 @@ export function GarmentCountField({ control }: { control: Control<WeighingValues
           aria-label={label}
           value={value}
           onChangeText={(text) => onChange(text.replace(/\D/g, ''))}
-          placeholder="–"
+          placeholder="0"
           placeholderTextColor={colors.textMuted}
           inputMode="numeric"
           returnKeyType="done"

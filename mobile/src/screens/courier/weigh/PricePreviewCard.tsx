@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Footnote, Notice, SkeletonCard, SkeletonGroup } from '../../../components';
+import { Card, Footnote, KeyValueRowsSkeleton, Notice, SkeletonGroup } from '../../../components';
 import { PriceBreakdown } from '../../../components/orders/PriceBreakdown';
 import { opacities } from '../../../constants/theme';
 import { getErrorMessage } from '../../../services/api/errors';
@@ -29,7 +29,10 @@ export function PricePreviewCard({ preview }: { preview: PricePreview }) {
   if (!query.data) {
     return (
       <SkeletonGroup>
-        <SkeletonCard lineCount={2} />
+        <Card isDivided>
+          <KeyValueRowsSkeleton count={4} />
+          <KeyValueRowsSkeleton count={1} />
+        </Card>
       </SkeletonGroup>
     );
   }

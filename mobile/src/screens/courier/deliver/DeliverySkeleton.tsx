@@ -1,0 +1,29 @@
+import { Card, ChipsSkeleton, Column, Row, Skeleton, TextSkeleton } from '../../../components';
+import limits from '../../../constants/limits.generated.json';
+import { radii } from '../../../constants/theme';
+import { CustomerSummarySkeleton } from '../shared/CustomerSummary';
+
+const DIGIT_BOX_HEIGHT = 58;
+
+export function DeliverySkeleton() {
+  return (
+    <>
+      <CustomerSummarySkeleton />
+      <ChipsSkeleton widths={[124, 140]} />
+      <Card gap="lg" padding="lg">
+        <Column gap="xs">
+          <TextSkeleton variant="heading" width="60%" />
+          <TextSkeleton width="80%" />
+        </Column>
+        <Row>
+          {Array.from({ length: limits.deliveryCodeLength }, (_, index) => (
+            <Column key={index} flex={1}>
+              <Skeleton height={DIGIT_BOX_HEIGHT} radius={radii.field} />
+            </Column>
+          ))}
+        </Row>
+        <TextSkeleton variant="caption" width="25%" />
+      </Card>
+    </>
+  );
+}
