@@ -1,8 +1,18 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '../../queries/session';
-import type { OrderSummary } from '../../services/api/generated';
+import type { CloseReason, OrderSummary, Role } from '../../services/api/generated';
 import { Notice } from '../feedback/Notice';
+
+function formatCloseReason(t: TFunction, closeReason: CloseReason, role: Role): string {
+  if (role === 'customer' && closeReason === 'customer_cancelled') return t('orders.cancelledByYou');
+  const isPartnerReason =
+    closeReason === 'partner_declined' || closeReason === 'partner_timeout' || closeReason === 'partner_cancelled';
+  return role === 'partner' && isPartnerReason
+    ? t(`partner.order.closeReasons.${closeReason}`)
+    : t(`orders.closeReasons.${closeReason}`);
+}
 
 /** Explains why `order` ended without a delivery. Renders nothing for any other order. */
 export function CloseNotice({ order }: { order: OrderSummary }) {
@@ -12,7 +22,7 @@ export function CloseNotice({ order }: { order: OrderSummary }) {
   if (!closeReason) return null;
 
   const isOwnCancellation = closeReason === 'customer_cancelled' && role === 'customer';
-  const summary = isOwnCancellation ? t('orders.cancelledByYou') : t(`orders.closeReasons.${closeReason}`);
+  const summary = formatCloseReason(t, closeReason, role);
   const tone = isOwnCancellation ? 'neutral' : 'warning';
   if (!closeNote) return <Notice tone={tone} message={summary} />;
   return <Notice tone={tone} title={summary} message={t('orders.reason', { reason: closeNote })} />;

@@ -102,6 +102,7 @@ export const wallet = {
     summary_other: '{{range}} · {{count}} orders',
     chart: 'Earnings chart',
     available: 'Available',
+    withdrawalOffline: 'Reconnect to withdraw.',
     emptyTitle: 'No earnings yet',
     emptyMessage: {
       partner: 'You earn the laundry price of each order once it is delivered.',

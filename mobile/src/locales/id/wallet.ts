@@ -110,6 +110,7 @@ export const wallet: typeof english = {
     summary_other: '{{range}} · {{count}} pesanan',
     chart: 'Grafik pendapatan',
     available: 'Bisa ditarik',
+    withdrawalOffline: 'Perlu koneksi untuk menarik saldo.',
     emptyTitle: 'Belum ada pendapatan',
     emptyMessage: {
       partner: 'Biaya cuci tiap pesanan jadi milikmu setelah pesanannya diantar.',

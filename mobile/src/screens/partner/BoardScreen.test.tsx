@@ -3,6 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildUser, fakeApi, renderScreen, setOnline } from '../../../test';
+import { buildThread } from '../../../test/factories/chat';
 import { buildOrderInStatus } from '../../../test/factories/orders';
 import { BoardScreen } from './BoardScreen';
 
@@ -84,6 +85,7 @@ test('a card cannot be moved while offline', async () => {
   await setOnline(false);
 
   expect(screen.getByRole('button', { name: 'Start washing LP-4K7Q' })).toBeDisabled();
+  expect(screen.getByText(/Reconnect to move orders/)).toBeOnTheScreen();
 });
 
 test('links to the orders on their way in', async () => {
@@ -93,4 +95,11 @@ test('links to the orders on their way in', async () => {
   await userEvent.press(await screen.findByRole('button', { name: /2 orders on the way in/ }));
 
   expect(getCurrentRoute().name).toBe('InboundOrders');
+});
+
+test('a card counts the unread messages of its order', async () => {
+  fakeApi.state.threads = [buildThread({ unreadCount: 2 })];
+  await renderScreen(BoardScreen, { user });
+
+  expect(await screen.findByText('2 new messages')).toBeOnTheScreen();
 });

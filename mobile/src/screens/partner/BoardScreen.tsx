@@ -58,7 +58,7 @@ export function BoardScreen() {
     >
       <FontScaleLimit>
         <Column gap="md" style={styles.controls}>
-          {counts && counts.inbound > 0 && <InboundLink count={counts.inbound} />}
+          <InboundLink count={counts?.inbound} />
           <ChipGroup
             label={t('partner.board.columnsLabel')}
             options={columnOptions}

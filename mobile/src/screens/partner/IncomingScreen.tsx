@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionCardsSkeleton, HeaderSwitchSkeleton, PagedList, Screen } from '../../components';
+import { HeaderSwitchSkeleton, PagedList, Screen } from '../../components';
 import { useShop } from '../../queries/shop';
 import { useIncomingOrders } from '../../queries/shopOrders';
 import type { OrderSummary } from '../../services/api/generated';
 import { OpenSwitch } from './OpenSwitch';
 import { IncomingCard } from './orders/IncomingCard';
 import { IncomingEmptyState } from './orders/IncomingEmptyState';
+import { IncomingCardsSkeleton } from './orders/orderSkeletons';
 import { RefusalSheet } from './orders/RefusalSheet';
 import { PartnerHeader } from './PartnerHeader';
 
@@ -27,7 +28,7 @@ export function IncomingScreen() {
     >
       <PagedList
         query={useIncomingOrders()}
-        skeleton={<ActionCardsSkeleton />}
+        skeleton={<IncomingCardsSkeleton />}
         empty={<IncomingEmptyState shop={shop} />}
         // The key keeps a recycled row from inheriting another order's pending request.
         renderItem={(order) => <IncomingCard key={order.id} order={order} onDecline={() => setOrderToDecline(order)} />}

@@ -17,7 +17,9 @@ export function OpenSwitch({ shop }: { shop: ShopResponse }) {
     if (!isOnline) return t('partner.openSwitch.offline');
     if (!isOpen) return t('partner.openSwitch.paused');
     if (!today?.hours) return t('partner.openSwitch.closedToday');
-    return isAllDay(today.hours) ? today.hoursText : t('partner.openSwitch.today', { hours: today.hoursText });
+    return isAllDay(today.hours)
+      ? t('partner.openSwitch.allDay')
+      : t('partner.openSwitch.today', { hours: today.hoursText });
   }
 
   return (

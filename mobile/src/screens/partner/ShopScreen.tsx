@@ -8,7 +8,7 @@ import { SetupChecklist } from './shop/SetupChecklist';
 import { ShopCover } from './shop/ShopCover';
 import { ShopLinks } from './shop/ShopLinks';
 import { ShopSections } from './shop/ShopSections';
-import { ShopSkeleton } from './shop/ShopSkeleton';
+import { ShopSkeleton } from './shop/shopSkeletons';
 
 export function ShopScreen() {
   const { t } = useTranslation();

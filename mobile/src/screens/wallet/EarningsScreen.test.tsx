@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildUser, fakeApi, FakeApiError, renderScreen } from '../../../test';
+import { buildUser, fakeApi, FakeApiError, renderScreen, setOnline } from '../../../test';
 import { buildEarnings, buildOrderTransaction } from '../../../test/factories/wallet';
 import { EarningsScreen } from './EarningsScreen';
 
@@ -56,4 +56,14 @@ test('leads to a withdrawal', async () => {
   const { getCurrentRoute } = await renderEarnings();
   await userEvent.press(await screen.findByRole('button', { name: 'Withdraw' }));
   expect(getCurrentRoute().name).toBe('Withdraw');
+});
+
+test('disables the withdrawal while offline, with the reason', async () => {
+  await renderEarnings();
+  await screen.findByRole('button', { name: 'Withdraw' });
+
+  await setOnline(false);
+
+  expect(screen.getByRole('button', { name: 'Withdraw' })).toBeDisabled();
+  expect(screen.getByText('Reconnect to withdraw.')).toBeOnTheScreen();
 });

@@ -1,38 +1,29 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChartSkeleton, ChipGroup, EmptyState, QueryView, Screen, TabHeader } from '../../components';
-import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { ChartSkeleton, ChipGroup, EmptyState, QueryView, Screen } from '../../components';
 import { useCurrentUser } from '../../queries/session';
-import { useShop } from '../../queries/shop';
 import { useEarnings, useTransactions } from '../../queries/wallet';
 import type { EarningsPeriod } from '../../services/api/generated';
+import { CourierHeader } from '../courier/CourierHeader';
+import { PartnerHeader } from '../partner/PartnerHeader';
 import { EarningsCard } from './EarningsCard';
 import { TransactionList } from './history/TransactionList';
-import { AvailableBalanceCard } from './shared/AvailableBalanceCard';
+import { AvailableBalanceCard, AvailableBalanceSkeleton } from './shared/AvailableBalanceCard';
 
 const PERIODS: EarningsPeriod[] = ['week', 'month', 'year'];
 
-function EarningsHeader({ name }: { name: string | undefined }) {
-  const { t } = useTranslation();
-  return <TabHeader eyebrow={name} title={t('wallet.earnings.title')} trailing={<NotificationBell />} />;
-}
-
-function ShopEarningsHeader() {
-  return <EarningsHeader name={useShop().data?.name} />;
-}
-
 export function EarningsScreen() {
   const { t } = useTranslation();
-  const user = useCurrentUser();
-  const isPartner = user.role === 'partner';
+  const isPartner = useCurrentUser().role === 'partner';
+  const Header = isPartner ? PartnerHeader : CourierHeader;
   const [period, setPeriod] = useState<EarningsPeriod>('week');
   const earningsQuery = useEarnings(period);
   // When neither query has data, the list's error state stands for both.
   const hasSummary = Boolean(useTransactions().data ?? earningsQuery.data) || earningsQuery.isFetching;
 
   return (
-    <Screen header={isPartner ? <ShopEarningsHeader /> : <EarningsHeader name={user.name} />}>
+    <Screen header={<Header title={t('wallet.earnings.title')} />}>
       <TransactionList
         header={
           <>
@@ -43,7 +34,16 @@ export function EarningsScreen() {
               onChange={setPeriod}
             />
             {hasSummary && (
-              <QueryView query={earningsQuery} skeleton={<ChartSkeleton />} isInline>
+              <QueryView
+                query={earningsQuery}
+                skeleton={
+                  <>
+                    <ChartSkeleton />
+                    <AvailableBalanceSkeleton />
+                  </>
+                }
+                isInline
+              >
                 {(earnings) => (
                   <>
                     <EarningsCard earnings={earnings} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, Column, Icon, ListRow, Row, ServiceTile } from '../../../components';
+import { UnreadMessagesBadge } from '../../../components/chat/UnreadMessagesBadge';
 import { useOrderText } from '../../../components/orders/useOrderText';
 import type { OrderSummary } from '../../../services/api/generated';
 import { getFirstName } from '../../../utils/getFirstName';
@@ -34,6 +35,7 @@ export function BoardCard({ order, hasHandle, children }: BoardCardProps) {
         {hasHandle && <Icon name="reorder-three-outline" size={24} color="textMuted" />}
       </Row>
       {order.notes && <CustomerNote text={order.notes} numberOfLines={2} />}
+      <UnreadMessagesBadge orderId={order.id} />
       <Row isWrapping>
         <Row style={styles.status}>
           {order.status === 'ready' ? (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
-import { EmptyState, SkeletonList, useBottomInset, type IllustrationName } from '../../../components';
+import { EmptyState, useBottomInset, type IllustrationName } from '../../../components';
 import { QueryFallback } from '../../../components/data/QueryFallback';
 import { useRefreshControl } from '../../../components/layout/useRefreshControl';
 import { durations, radii, spacing } from '../../../constants/theme';
@@ -10,6 +10,7 @@ import { createStyles } from '../../../hooks/useTheme';
 import { getPageItems } from '../../../queries/cursorQuery';
 import { useOrders } from '../../../queries/orders';
 import { invalidateTags } from '../../../queries/queryClient';
+import { BoardCardsSkeleton } from './BoardCardsSkeleton';
 import { COLUMN_PADDING, useColumnWidth, type BoardStatus } from './columns';
 import { DraggableCard } from './DraggableCard';
 import type { BoardDrag } from './useBoardDrag';
@@ -39,7 +40,7 @@ export function BoardColumn({ status, drag }: { status: BoardStatus; drag: Board
       />
     </View>
   ) : (
-    <QueryFallback query={query} skeleton={<SkeletonList />} isCompact />
+    <QueryFallback query={query} skeleton={<BoardCardsSkeleton />} isCompact />
   );
 
   function loadNextPage(): void {
@@ -68,13 +69,14 @@ export function BoardColumn({ status, drag }: { status: BoardStatus; drag: Board
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isDark }) => ({
   column: {
     overflow: 'hidden',
     borderRadius: radii.sheet,
     borderWidth: BORDER_WIDTH,
     borderColor: colors.surfaceMuted,
-    backgroundColor: colors.surfaceMuted,
+    // A column is darker than its cards in both themes.
+    backgroundColor: isDark ? colors.background : colors.surfaceMuted,
   },
   dropTarget: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   emptyState: { flexGrow: 1, paddingHorizontal: spacing.lg },

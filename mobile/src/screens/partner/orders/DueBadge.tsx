@@ -7,7 +7,13 @@ import { getServerTime } from '../../../services/serverClock';
 
 const TICK_INTERVAL_MS = 30_000;
 
-export function DueBadge({ readyBy }: { readyBy: string }) {
+type DueBadgeProps = {
+  readyBy: string;
+  /** Renders nothing before `readyBy`, for a card that already displays that time. */
+  isHiddenUntilLate?: boolean;
+};
+
+export function DueBadge({ readyBy, isHiddenUntilLate = false }: DueBadgeProps) {
   const { t } = useTranslation();
   const { formatDate, formatDayTime, formatDurationFromNow, formatTime } = useFormat();
   const [currentTime, setCurrentTime] = useState(getServerTime);
@@ -20,6 +26,7 @@ export function DueBadge({ readyBy }: { readyBy: string }) {
   if (Date.parse(readyBy) < currentTime) {
     return <Badge tone="danger" label={t('partner.board.late', { duration: formatDurationFromNow(readyBy) })} />;
   }
+  if (isHiddenUntilLate) return null;
   const isDueToday = formatDate(readyBy) === formatDate(currentTime);
   const time = isDueToday ? formatTime(readyBy) : formatDayTime(readyBy, { isMidSentence: true, template: 'D MMM' });
   return <Badge tone={isDueToday ? 'warning' : 'neutral'} label={t('partner.board.due', { time })} />;

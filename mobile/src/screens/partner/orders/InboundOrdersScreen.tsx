@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, KeyValueRow, PagedList, Screen, StackHeader } from '../../../components';
+import { EmptyState, KeyValueRow, KeyValueRowsSkeleton, PagedList, Screen, StackHeader } from '../../../components';
 import { OrderCard } from '../../../components/orders/OrderCard';
+import { OrderCardsSkeleton } from '../../../components/orders/OrderCardsSkeleton';
 import { useFormat } from '../../../hooks/useFormat';
 import type { ScreenProps } from '../../../navigation/types';
 import { useOrders } from '../../../queries/orders';
@@ -15,11 +16,20 @@ export function InboundOrdersScreen({ navigation }: ScreenProps<'InboundOrders'>
     <Screen header={<StackHeader title={t('partner.inbound.title')} />}>
       <PagedList
         query={useOrders({ status: ['accepted', 'courier_assigned', 'picked_up'], sort: 'oldest' })}
+        skeleton={
+          <OrderCardsSkeleton>
+            <KeyValueRowsSkeleton count={2} />
+          </OrderCardsSkeleton>
+        }
         empty={
           <EmptyState
             illustration="pickup"
             title={t('partner.inbound.emptyTitle')}
             message={t('partner.inbound.emptyMessage')}
+            action={{
+              label: t('partner.incoming.view'),
+              onPress: () => navigation.popTo('Tabs', { screen: 'Incoming' }),
+            }}
           />
         }
         renderItem={(order) => (

@@ -27,3 +27,13 @@ test('searches for the trimmed text within the chosen statuses', async () => {
     query: '9zzz',
   });
 });
+
+test('an empty result offers to clear the filter', async () => {
+  fakeApi.state.orders = [buildOrderInStatus('completed')];
+  await renderScreen(OrderHistoryScreen, { user });
+  await userEvent.press(await screen.findByRole('radio', { name: 'Cancelled' }));
+
+  await userEvent.press(await screen.findByRole('button', { name: 'See all' }));
+
+  expect(await screen.findByText('Rina Wulandari')).toBeOnTheScreen();
+});

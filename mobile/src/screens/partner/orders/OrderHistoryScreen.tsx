@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, PagedList, Screen, SearchField, StackHeader } from '../../../components';
 import { OrderCard } from '../../../components/orders/OrderCard';
+import { OrderCardsSkeleton } from '../../../components/orders/OrderCardsSkeleton';
 import { StatusFilter } from '../../../components/orders/StatusFilter';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import type { ScreenProps } from '../../../navigation/types';
@@ -14,6 +15,16 @@ export function OrderHistoryScreen({ navigation }: ScreenProps<'OrderHistory'>) 
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim()) || undefined;
   const emptyKind = query ? 'noMatch' : 'empty';
+  const resetAction = { label: t('common.seeAll'), onPress: clearFilters };
+  const incomingAction = {
+    label: t('partner.incoming.view'),
+    onPress: () => navigation.popTo('Tabs', { screen: 'Incoming' }),
+  };
+
+  function clearFilters(): void {
+    setSearchText('');
+    setFilter('all');
+  }
 
   return (
     <Screen
@@ -26,11 +37,13 @@ export function OrderHistoryScreen({ navigation }: ScreenProps<'OrderHistory'>) 
       <PagedList
         query={useOrders({ status: STATUSES_BY_GROUP[filter], query })}
         header={<StatusFilter value={filter} onChange={setFilter} />}
+        skeleton={<OrderCardsSkeleton />}
         empty={
           <EmptyState
             illustration={query ? 'search' : 'orders'}
             title={t(`partner.history.${emptyKind}Title`)}
             message={t(`partner.history.${emptyKind}Message`)}
+            action={query || filter !== 'all' ? resetAction : incomingAction}
           />
         }
         renderItem={(order) => (

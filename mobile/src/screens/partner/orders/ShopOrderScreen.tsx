@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  DetailSkeleton,
   Footer,
+  FooterSkeleton,
   QueryView,
   Screen,
   ScrollBody,
@@ -21,6 +21,7 @@ import { useOrder, type Order } from '../../../queries/orders';
 import { AnswerButtons } from './AnswerButtons';
 import { GarmentCountCard } from './GarmentCountCard';
 import { OrderContacts } from './OrderContacts';
+import { ShopOrderSkeleton } from './orderSkeletons';
 import { RefusalSheet, type RefusalAction } from './RefusalSheet';
 import { useNextStep } from './useNextStep';
 import { WorkSummaryCard } from './WorkSummaryCard';
@@ -90,7 +91,7 @@ export function ShopOrderScreen({ route }: ScreenProps<'OrderDetail'>) {
         />
       }
     >
-      <QueryView query={query} skeleton={<DetailSkeleton />}>
+      <QueryView query={query} skeleton={<ShopOrderSkeleton />} footerSkeleton={<FooterSkeleton />}>
         {/* A notification can change `orderId` on the mounted route; the key discards the previous order's sheet state. */}
         {(order) => <OrderContent key={order.id} order={order} onRefresh={query.refetch} />}
       </QueryView>

@@ -10,7 +10,8 @@ import { DueBadge } from './DueBadge';
 
 function Deadline({ order: { status, acceptBy, readyBy } }: { order: OrderSummary }) {
   if (acceptBy) return <Countdown deadline={acceptBy} />;
-  if (readyBy && (status === 'at_partner' || status === 'washing')) return <DueBadge readyBy={readyBy} />;
+  if (readyBy && (status === 'at_partner' || status === 'washing'))
+    return <DueBadge readyBy={readyBy} isHiddenUntilLate />;
   return null;
 }
 

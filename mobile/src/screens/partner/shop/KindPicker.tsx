@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Row, ServiceIllustration, Text, Touchable } from '../../../components';
+import { useIsLargeText } from '../../../components/primitives/FontScaleLimit';
 import { SERVICE_KINDS } from '../../../constants/serviceKinds';
 import { radii, spacing } from '../../../constants/theme';
 import { createStyles } from '../../../hooks/useTheme';
@@ -9,6 +10,7 @@ import type { ServiceKind } from '../../../services/api/generated';
 export function KindPicker({ value, onChange }: { value: ServiceKind; onChange: (kind: ServiceKind) => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Row role="radiogroup" aria-label={t('partner.services.kind')} align="stretch" isWrapping>
       {SERVICE_KINDS.map((kind) => (
@@ -17,7 +19,7 @@ export function KindPicker({ value, onChange }: { value: ServiceKind; onChange: 
           role="radio"
           aria-checked={kind === value}
           onPress={() => onChange(kind)}
-          style={[styles.tile, kind === value && styles.selected]}
+          style={[styles.tile, isLargeText && styles.wideTile, kind === value && styles.selected]}
         >
           <ServiceIllustration kind={kind} size={44} />
           <Text variant="captionStrong" align="center">
@@ -41,5 +43,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  wideTile: { flexBasis: '45%' },
   selected: { borderColor: colors.link, backgroundColor: colors.primaryTint },
 }));

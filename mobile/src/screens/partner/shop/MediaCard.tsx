@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '../../../components';
 import { spacing } from '../../../constants/theme';
+import { createStyles } from '../../../hooks/useTheme';
 
-/** A card whose `media`, a photo or a map, runs edge to edge above its content. */
-export function MediaCard({ media, children }: { media: ReactNode; children: ReactNode }) {
+/** A card whose `media`, a photo or a map, runs edge to edge above its content. A skeleton omits `media`. */
+export function MediaCard({ media, children }: { media?: ReactNode; children: ReactNode }) {
+  const styles = useStyles();
   return (
     <Card padding="none" gap="none" style={styles.card}>
       <View style={styles.media}>{media}</View>
@@ -14,8 +16,8 @@ export function MediaCard({ media, children }: { media: ReactNode; children: Rea
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   card: { overflow: 'hidden' },
-  media: { aspectRatio: 2 },
+  media: { aspectRatio: 2, backgroundColor: colors.skeleton },
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-});
+}));

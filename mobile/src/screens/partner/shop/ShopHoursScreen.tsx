@@ -5,6 +5,7 @@ import {
   Button,
   ErrorNotice,
   Footer,
+  FooterSkeleton,
   Footnote,
   QueryView,
   Screen,
@@ -17,7 +18,7 @@ import { useWeeklyHours } from '../../../components/partners/useWeeklyHours';
 import { useShop, useUpdateShop } from '../../../queries/shop';
 import type { DailyHours } from '../../../services/api/generated';
 import { DayHoursCard, type TimeRange } from './DayHoursCard';
-import { HoursSkeleton } from './HoursSkeleton';
+import { HoursFormSkeleton } from './editorSkeletons';
 import { useEditorExit } from './useEditorExit';
 
 function HoursForm({ savedHours }: { savedHours: DailyHours[] }) {
@@ -67,7 +68,7 @@ export function ShopHoursScreen() {
   const { t } = useTranslation();
   return (
     <Screen header={<StackHeader title={t('partner.hours.title')} />}>
-      <QueryView query={useShop()} skeleton={<HoursSkeleton />}>
+      <QueryView query={useShop()} skeleton={<HoursFormSkeleton />} footerSkeleton={<FooterSkeleton />}>
         {(shop) => <HoursForm savedHours={shop.hours} />}
       </QueryView>
     </Screen>

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   ButtonRow,
+  Card,
   Footer,
-  FormSkeleton,
+  FooterSkeleton,
   FormTextField,
   QueryView,
   Screen,
@@ -21,6 +22,7 @@ import { showFormErrors } from '../../../services/api/errors';
 import type { ShopResponse } from '../../../services/api/generated';
 import type { SelectedPlace } from '../../../utils/point';
 import { PinStep } from '../../address/PinStep';
+import { LocationFormSkeleton } from './editorSkeletons';
 import { MediaCard } from './MediaCard';
 import { useEditorExit } from './useEditorExit';
 
@@ -86,17 +88,19 @@ function LocationSteps({ shop }: { shop: ShopResponse }) {
                 />
               </ButtonRow>
             </MediaCard>
-            <FormTextField
-              control={form.control}
-              name="addressText"
-              rules={{ required: t('common.field.required') }}
-              label={t('partner.location.address')}
-              hint={t('partner.location.addressHint')}
-              autoComplete="street-address"
-              autoCapitalize="words"
-              returnKeyType="done"
-              onSubmitEditing={submitForm}
-            />
+            <Card>
+              <FormTextField
+                control={form.control}
+                name="addressText"
+                rules={{ required: t('common.field.required') }}
+                label={t('partner.location.address')}
+                hint={t('partner.location.addressHint')}
+                autoComplete="street-address"
+                autoCapitalize="words"
+                returnKeyType="done"
+                onSubmitEditing={submitForm}
+              />
+            </Card>
           </ScrollBody>
           <Footer>
             <Button
@@ -117,7 +121,7 @@ export function ShopLocationScreen() {
   const { t } = useTranslation();
   return (
     <Screen header={<StackHeader title={t('partner.location.editorTitle')} />}>
-      <QueryView query={useShop()} skeleton={<FormSkeleton />}>
+      <QueryView query={useShop()} skeleton={<LocationFormSkeleton />} footerSkeleton={<FooterSkeleton />}>
         {(shop) => <LocationSteps shop={shop} />}
       </QueryView>
     </Screen>

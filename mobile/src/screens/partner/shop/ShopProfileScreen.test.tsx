@@ -15,3 +15,15 @@ test('saves the name with the uploaded photo', async () => {
   await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
   expect(fakeApi.getRequests('updateShop')[0]?.body).toEqual({ name: 'Dago Wangi', photoUrl: '/uploads/photo-1' });
 });
+
+test('a failed upload disables saving, with the reason', async () => {
+  fakeApi.failOnce('uploadPhoto', 'timeout');
+  await renderScreen(ShopProfileScreen, { user: buildUser({ role: 'partner' }) });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Add photo: Shop photo' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Take photo' }));
+
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(screen.getByRole('button', { name: 'Save', busy: false })).toBeDisabled();
+  expect(screen.getByText('Available once the photo is uploaded')).toBeOnTheScreen();
+});

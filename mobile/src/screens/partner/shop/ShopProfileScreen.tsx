@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  Card,
   Footer,
-  FormSkeleton,
+  FooterSkeleton,
   FormTextField,
   QueryView,
   Screen,
@@ -18,6 +19,7 @@ import { PhotoField } from '../../../components/photos/PhotoField';
 import { useShop, useUpdateShop } from '../../../queries/shop';
 import { showFormErrors } from '../../../services/api/errors';
 import type { ShopResponse } from '../../../services/api/generated';
+import { ProfileFormSkeleton } from './editorSkeletons';
 import { MediaCard } from './MediaCard';
 import { useEditorExit } from './useEditorExit';
 
@@ -35,15 +37,17 @@ function ProfileForm({ shop }: { shop: ShopResponse }) {
   return (
     <>
       <ScrollBody>
-        <FormTextField
-          control={form.control}
-          name="name"
-          rules={{ required: t('common.field.required') }}
-          label={t('partner.profile.name')}
-          icon="storefront-outline"
-          autoCapitalize="words"
-          returnKeyType="done"
-        />
+        <Card>
+          <FormTextField
+            control={form.control}
+            name="name"
+            rules={{ required: t('common.field.required') }}
+            label={t('partner.profile.name')}
+            icon="storefront-outline"
+            autoCapitalize="words"
+            returnKeyType="done"
+          />
+        </Card>
         <MediaCard media={<CoverImage photoUrl={photo.field.value} />}>
           <PhotoField
             label={t('partner.profile.photo')}
@@ -59,7 +63,8 @@ function ProfileForm({ shop }: { shop: ShopResponse }) {
         <Button
           label={t('common.save')}
           onPress={submitForm}
-          isPending={update.isPending || isUploading}
+          isPending={update.isPending}
+          disabledReason={isUploading ? t('photos.uploadPending') : null}
           requiresConnection
         />
       </Footer>
@@ -72,7 +77,7 @@ export function ShopProfileScreen() {
   const { t } = useTranslation();
   return (
     <Screen header={<StackHeader title={t('partner.profile.title')} />}>
-      <QueryView query={useShop()} skeleton={<FormSkeleton />}>
+      <QueryView query={useShop()} skeleton={<ProfileFormSkeleton />} footerSkeleton={<FooterSkeleton />}>
         {(shop) => <ProfileForm shop={shop} />}
       </QueryView>
     </Screen>

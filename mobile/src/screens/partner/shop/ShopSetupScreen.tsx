@@ -6,7 +6,7 @@ import { useShop } from '../../../queries/shop';
 import { SetupChecklist } from './SetupChecklist';
 import { ShopCover } from './ShopCover';
 import { ShopSections } from './ShopSections';
-import { ShopSkeleton } from './ShopSkeleton';
+import { ShopSetupSkeleton } from './shopSkeletons';
 
 /** The shop editor of a pending partner, who has no tabs yet. */
 export function ShopSetupScreen({ navigation }: ScreenProps<'ShopSetup'>) {
@@ -14,7 +14,7 @@ export function ShopSetupScreen({ navigation }: ScreenProps<'ShopSetup'>) {
   const query = useShop();
   return (
     <Screen header={<StackHeader title={t('partner.shop.title')} />}>
-      <QueryView query={query} skeleton={<ShopSkeleton />}>
+      <QueryView query={query} skeleton={<ShopSetupSkeleton />}>
         {(shop) => (
           <>
             <ScrollBody onRefresh={query.refetch}>

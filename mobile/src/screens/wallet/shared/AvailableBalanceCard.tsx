@@ -1,15 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { AnimatedAmount, Button, Card, Column, QueryView, Row, SkeletonCard, Text } from '../../../components';
+import {
+  AnimatedAmount,
+  Button,
+  Card,
+  Column,
+  Footnote,
+  QueryView,
+  Row,
+  Skeleton,
+  SkeletonRow,
+  Text,
+} from '../../../components';
+import { radii, sizes } from '../../../constants/theme';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useWallet } from '../../../queries/wallet';
 import { HeldAmount } from './HeldAmount';
+
+export function AvailableBalanceSkeleton() {
+  return (
+    <Card>
+      <SkeletonRow leading={null} trailing={<Skeleton width={100} height={sizes.touchTarget} radius={radii.full} />} />
+    </Card>
+  );
+}
 
 export function AvailableBalanceCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   return (
-    <QueryView query={useWallet()} skeleton={<SkeletonCard lineCount={0} />} isInline>
+    <QueryView query={useWallet()} skeleton={<AvailableBalanceSkeleton />} isInline>
       {({ balance, heldAmount }) => (
         <Card>
           <Row justify="space-between" isWrapping>
@@ -21,9 +43,17 @@ export function AvailableBalanceCard() {
               <HeldAmount amount={heldAmount} color="textMuted" />
             </Column>
             {balance > 0 && (
-              <Button size="small" label={t('wallet.withdraw')} onPress={() => navigation.navigate('Withdraw')} />
+              <Button
+                size="small"
+                label={t('wallet.withdraw')}
+                onPress={() => navigation.navigate('Withdraw')}
+                isDisabled={!isOnline}
+              />
             )}
           </Row>
+          {balance > 0 && !isOnline && (
+            <Footnote icon="cloud-offline-outline" message={t('wallet.earnings.withdrawalOffline')} />
+          )}
         </Card>
       )}
     </QueryView>
