@@ -3,6 +3,7 @@ export const people = {
   search: 'Name, contact or shop',
   roleFilter: 'Role',
   allRoles: 'Everyone',
+  roles: { customer: 'Customers', partner: 'Laundries', courier: 'Couriers', operator: 'Support' },
   statusFilter: 'Status',
   allStatuses: 'Any status',
   statuses: { active: 'Active', pending: 'Applying', suspended: 'Suspended' },
@@ -56,7 +57,7 @@ export const people = {
   resetCode: {
     action: 'Issue a reset code',
     title: 'Issue a reset code?',
-    message: 'Whoever has the code can take over this account. Give it only in a call that you make to {{phone}}.',
+    message: 'Whoever has the code can take over this account. Call {{phone}} yourself before you read it out.',
     confirm: 'Issue code',
     issuedTitle: 'Read this code to {{name}}',
     issuedMessage:

@@ -54,7 +54,7 @@ export const reports = {
       withdrawal_rejected: 'Withdrawal rejected',
       application_approved: 'Application approved',
       application_rejected: 'Application rejected',
-      case_opened: 'Case opened',
+      case_opened: 'Case review started',
       case_approved: 'Case resolved',
       case_rejected: 'Case rejected',
       chat_read: 'Chats read',

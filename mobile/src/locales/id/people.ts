@@ -2,13 +2,14 @@ import type { people as english } from '../en/people';
 
 export const people: typeof english = {
   title: 'Pengguna',
-  search: 'Nama, nomor HP, email, toko',
+  search: 'Nama, kontak, atau toko',
   roleFilter: 'Peran',
-  allRoles: 'Semua',
+  allRoles: 'Semua peran',
+  roles: { customer: 'Pelanggan', partner: 'Mitra laundry', courier: 'Kurir', operator: 'Tim bantuan' },
   statusFilter: 'Status',
   allStatuses: 'Semua status',
   statuses: { active: 'Aktif', pending: 'Mendaftar', suspended: 'Ditangguhkan' },
-  emptyTitle: 'Tidak ditemukan',
+  emptyTitle: 'Pengguna tidak ditemukan',
   emptyMessage: 'Periksa ejaannya, atau ketik nomor HP dari angka pertama.',
   clearFilters: 'Tampilkan semua',
   detailTitle: 'Akun',

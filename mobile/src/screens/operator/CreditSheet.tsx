@@ -51,6 +51,7 @@ function CreditForm({ recipientName, amountLabel, maxAmount, onConfirm, error, .
       )}
       <TextField
         label={t('operator.credit.note', { name: recipientName })}
+        placeholder={t('operator.credit.notePlaceholder')}
         value={note}
         onChangeText={setNote}
         error={submittedValues?.note === note ? fieldErrors.note : undefined}

@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 
-import { Column, ListRow, Text } from '../../components';
+import { Card, Column, ListRow, Text } from '../../components';
 
 type LogRowProps = Pick<ComponentProps<typeof ListRow>, 'icon' | 'tone' | 'title' | 'onPress'> & {
   subject: string;
@@ -16,8 +16,16 @@ export function LogRow({ subject, byline, note, ...rowProps }: LogRowProps) {
       <Text variant="caption" color="textMuted">
         {byline}
       </Text>
-      {note ? <Text variant="caption" color="textMuted">{`“${note}”`}</Text> : null}
     </Column>
   );
-  return <ListRow {...rowProps} subtitle={details} />;
+  return (
+    <Column gap="sm">
+      <ListRow {...rowProps} subtitle={details} />
+      {note ? (
+        <Card variant="muted" padding="md">
+          <Text variant="caption">{`“${note}”`}</Text>
+        </Card>
+      ) : null}
+    </Column>
+  );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Column, ListRow, Row } from '../../components';
+import { Avatar, CircleSkeleton, Column, ListRow, Row, TextSkeleton } from '../../components';
 import { CallButton } from '../../components/chat/CallButton';
 import { useFormat } from '../../hooks/useFormat';
 import type { Role } from '../../services/api/generated';
@@ -27,6 +27,20 @@ export function PartyRow({ party: { id, role, name, phone, photoUrl } }: { party
         />
       </Column>
       {phone ? <CallButton name={name} phone={phone} /> : null}
+    </Row>
+  );
+}
+
+export function PartyRowSkeleton() {
+  return (
+    <Row gap="md">
+      <CircleSkeleton />
+      <Column flex={1}>
+        <TextSkeleton width="55%" />
+        <TextSkeleton variant="caption" width="30%" />
+        <TextSkeleton variant="caption" width="50%" />
+      </Column>
+      <CircleSkeleton />
     </Row>
   );
 }

@@ -18,7 +18,7 @@ test('the search text and both filters are sent together', async () => {
   await renderScreen(PeopleScreen, { user: operator });
   await screen.findByText('Budi Santoso');
 
-  await selectRadio('Courier');
+  await selectRadio('Couriers');
   await selectRadio('Suspended');
   await fillField('Name, contact or shop', ' budi ');
 

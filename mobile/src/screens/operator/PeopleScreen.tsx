@@ -2,7 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, EmptyState, ListRow, PagedList, Row, Screen, SearchField, Text } from '../../components';
+import {
+  Avatar,
+  EmptyState,
+  IconRowsSkeleton,
+  ListRow,
+  PagedList,
+  Row,
+  Screen,
+  SearchField,
+  Text,
+} from '../../components';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFormat } from '../../hooks/useFormat';
 import { usePeople, type PeopleFilter } from '../../queries/people';
@@ -19,9 +29,9 @@ function PersonRow({ user }: { user: UserResponse }) {
   const contact = user.phone ? formatPhone(user.phone) : user.email;
   // Separate texts let `contact` wrap as a whole instead of at a hyphen.
   const details = (
-    <Row gap="none" isWrapping>
-      <Text variant="caption" color="textMuted">
-        {contact ? `${role} · ` : role}
+    <Row isWrapping style={{ rowGap: 0 }}>
+      <Text variant="captionStrong" color="link">
+        {role}
       </Text>
       <Text variant="caption" color="textMuted">
         {contact}
@@ -60,6 +70,7 @@ export function PeopleScreen() {
     <Screen header={header}>
       <PagedList
         variant="rows"
+        skeleton={<IconRowsSkeleton count={6} />}
         query={usePeople({ ...filter, query })}
         header={<PeopleFilters filter={filter} onChange={setFilter} />}
         renderItem={(user) => <PersonRow user={user} />}

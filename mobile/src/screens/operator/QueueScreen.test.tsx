@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
-import { fakeApi, FakeApiError, fakeDevice, fakeSocket, renderScreen } from '../../../test';
+import { fakeApi, FakeApiError, fakeDevice, fakeSocket, renderScreen, setOnline } from '../../../test';
 import { buildCase, buildQueueItem, buildQueueUser, OPERATOR } from '../../../test/factories/operator';
 import { buildOrder } from '../../../test/factories/orders';
 import { fillField, pressButton, selectRadio } from '../../../test/forms';
@@ -119,4 +119,15 @@ test('the search field finds an order', async () => {
   await renderQueue();
   await fillField('Code, phone or reference', '4k7q');
   expect(await screen.findByText('Rina Wulandari')).toBeOnTheScreen();
+});
+
+test('a decision is disabled while offline, with one reason for both buttons', async () => {
+  await renderQueue(TOPUP);
+  await screen.findByText('Bank top-up');
+
+  await setOnline(false);
+
+  expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Reject' })).toBeDisabled();
+  expect(screen.getByText('Available when you are back online')).toBeOnTheScreen();
 });

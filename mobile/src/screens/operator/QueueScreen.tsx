@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionCardsSkeleton, EmptyState, IconButton, PagedList, Screen, SearchField } from '../../components';
+import { EmptyState, IconButton, PagedList, Screen, SearchField } from '../../components';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { invalidateTags } from '../../queries/queryClient';
 import { useQueue, useQueueCounts } from '../../queries/queue';
@@ -11,6 +11,7 @@ import { OperatorHeader } from './OperatorHeader';
 import { DecisionSheet, type PendingDecision } from './queue/DecisionSheet';
 import { KindFilter } from './queue/KindFilter';
 import { QueueCard } from './queue/QueueCard';
+import { QueueCardsSkeleton } from './queue/queueSkeletons';
 import { SearchResults } from './search/SearchResults';
 
 export function QueueScreen() {
@@ -39,7 +40,7 @@ export function QueueScreen() {
       ) : (
         <PagedList
           query={queueQuery}
-          skeleton={<ActionCardsSkeleton />}
+          skeleton={<QueueCardsSkeleton />}
           onRefresh={() => invalidateTags('queue')}
           header={<KindFilter value={kind} onChange={setKind} counts={counts} />}
           renderItem={(item) => (
@@ -54,8 +55,8 @@ export function QueueScreen() {
             <EmptyState
               illustration="queueClear"
               title={t('operator.queue.emptyTitle')}
-              message={t('operator.queue.emptyMessage')}
-              action={historyAction}
+              message={t(kind ? 'operator.queue.emptyKindMessage' : 'operator.queue.emptyMessage')}
+              action={kind ? { label: t('common.seeAll'), onPress: () => setKind(undefined) } : historyAction}
             />
           }
         />

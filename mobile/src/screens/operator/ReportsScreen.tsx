@@ -2,18 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Card,
-  ChartSkeleton,
-  ChipGroup,
-  ListRow,
-  QueryView,
-  Row,
-  Screen,
-  ScrollBody,
-  SectionLabel,
-  SkeletonCard,
-} from '../../components';
+import { Card, ChipGroup, ListRow, QueryView, Row, Screen, ScrollBody, SectionLabel } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { invalidateTags } from '../../queries/queryClient';
 import { useReconciliation, useReportSummary } from '../../queries/reports';
@@ -23,6 +12,7 @@ import { DailyChartCard } from './reports/DailyChartCard';
 import { ExportCard } from './reports/ExportCard';
 import { RateCard } from './reports/RateCard';
 import { ReconciliationCard } from './reports/ReconciliationCard';
+import { PeriodReportSkeleton, ReconciliationSkeleton } from './reports/reportSkeletons';
 
 const PERIOD_DAY_COUNTS = [7, 30, 90] as const;
 
@@ -71,13 +61,13 @@ export function ReportsScreen() {
     <Screen header={<OperatorHeader title={t('app.tabs.Reports')} />}>
       <ScrollBody onRefresh={refetchReports}>
         <ChipGroup label={t('operator.reports.period')} options={options} value={dayCount} onChange={setDayCount} />
-        <QueryView query={{ ...summaryQuery, refetch: refetchReports }} skeleton={<ChartSkeleton />} isInline>
+        <QueryView query={{ ...summaryQuery, refetch: refetchReports }} skeleton={<PeriodReportSkeleton />} isInline>
           {(summary) => <PeriodReport key={dayCount} summary={summary} />}
         </QueryView>
         {hasReport && (
           <>
             <SectionLabel title={t('operator.reports.reconciliation.title')} />
-            <QueryView query={reconciliationQuery} skeleton={<SkeletonCard />} isInline>
+            <QueryView query={reconciliationQuery} skeleton={<ReconciliationSkeleton />} isInline>
               {(report) => <ReconciliationCard report={report} checkedAt={reconciliationQuery.dataUpdatedAt} />}
             </QueryView>
           </>

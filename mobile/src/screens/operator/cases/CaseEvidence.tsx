@@ -10,6 +10,7 @@ import { useOrder } from '../../../queries/orders';
 import { joinDetails } from '../../../utils/joinDetails';
 import { OrderEvidence } from '../orders/OrderEvidence';
 import { OrderParties } from '../orders/OrderParties';
+import { CaseEvidenceSkeleton } from './caseSkeletons';
 import { Transcript } from './Transcript';
 
 export function CaseEvidence({ caseId, orderId }: { caseId: string; orderId: string }) {
@@ -18,7 +19,7 @@ export function CaseEvidence({ caseId, orderId }: { caseId: string; orderId: str
   const { formatService, formatStatus } = useOrderText();
   const details = useOperatorOrderDetails(orderId).data;
   return (
-    <QueryView query={useOrder(orderId)} isInline>
+    <QueryView query={useOrder(orderId)} skeleton={<CaseEvidenceSkeleton />} isInline>
       {(order) => (
         <>
           <Card>

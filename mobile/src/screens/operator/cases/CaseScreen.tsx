@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, DetailSkeleton, KeyValueRow, QueryView, Screen, ScrollBody, StackHeader } from '../../../components';
+import { Card, FooterSkeleton, KeyValueRow, QueryView, Screen, ScrollBody, StackHeader } from '../../../components';
 import { ComplaintContent } from '../../../components/complaints/ComplaintContent';
 import { ComplaintStatusBadge } from '../../../components/complaints/ComplaintStatusBadge';
 import { useFormat } from '../../../hooks/useFormat';
@@ -11,6 +11,7 @@ import type { CaseResponse } from '../../../services/api/generated';
 import { PartyRow } from '../PartyRow';
 import { CaseActions } from './CaseActions';
 import { CaseEvidence } from './CaseEvidence';
+import { CaseSkeleton } from './caseSkeletons';
 import { CaseStatusNotice } from './CaseStatusNotice';
 
 function SubmissionCard({ complaint }: { complaint: CaseResponse }) {
@@ -48,7 +49,7 @@ export function CaseScreen({ route }: ScreenProps<'Case'>) {
   );
   return (
     <Screen header={header}>
-      <QueryView query={query} skeleton={<DetailSkeleton />}>
+      <QueryView query={query} skeleton={<CaseSkeleton />} footerSkeleton={<FooterSkeleton buttonCount={2} />}>
         {(complaint) => (
           <>
             <ScrollBody onRefresh={() => invalidateTags('queue', 'orders', 'chat')}>

@@ -5,15 +5,17 @@ import {
   Avatar,
   Badge,
   ChipGroup,
+  ChipsSkeleton,
   EmptyState,
+  IconRowsSkeleton,
   ListRow,
   PagedList,
   QueryView,
   Screen,
   SearchField,
-  SkeletonList,
   StackHeader,
 } from '../../../components';
+import { useIsNarrowWindow } from '../../../components/primitives/useIsNarrowWindow';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAssignableCouriers } from '../../../queries/operatorOrders';
@@ -28,16 +30,20 @@ type CourierRowProps = { courier: AssignableCourier; isCurrent: boolean; onSelec
 
 function CourierRow({ courier, isCurrent, onSelect }: CourierRowProps) {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const presence = courier.isOnline ? 'online' : 'offline';
   const state = isCurrent ? 'current' : presence;
+  const count = courier.activeJobCount;
+  const workload = count === 0 ? t('operator.couriers.idle') : t('operator.couriers.jobCount', { count });
   return (
     <ListRow
       leading={<Avatar name={courier.name} photoUrl={courier.photoUrl} />}
       title={courier.name}
       titleLines={2}
-      subtitle={joinDetails(courier.vehiclePlate, t('operator.couriers.jobCount', { count: courier.activeJobCount }))}
+      subtitle={joinDetails(courier.vehiclePlate, workload)}
       trailing={<Badge tone={TONE_BY_STATE[state]} label={t(`operator.couriers.${state}`)} />}
       onPress={isCurrent ? undefined : onSelect}
+      hasChevron={!isCurrent && !isNarrowWindow}
     />
   );
 }
@@ -53,6 +59,12 @@ export function AssignCourierScreen({ route }: ScreenProps<'AssignCourier'>) {
     { value: true, label: t('operator.couriers.online') },
     { value: undefined, label: t('common.all') },
   ] as const;
+  const rowsSkeleton = <IconRowsSkeleton count={4} />;
+
+  function clearFilters(): void {
+    setSearchText('');
+    setIsOnline(undefined);
+  }
 
   const header = (
     <StackHeader title={t('operator.couriers.title')} subtitle={orderQuery.data?.code}>
@@ -61,11 +73,20 @@ export function AssignCourierScreen({ route }: ScreenProps<'AssignCourier'>) {
   );
   return (
     <Screen header={header}>
-      <QueryView query={orderQuery} skeleton={<SkeletonList variant="rows" />}>
+      <QueryView
+        query={orderQuery}
+        skeleton={
+          <>
+            <ChipsSkeleton widths={[76, 48]} />
+            {rowsSkeleton}
+          </>
+        }
+      >
         {(order) => (
           <>
             <PagedList
               variant="rows"
+              skeleton={rowsSkeleton}
               query={couriersQuery}
               header={
                 <ChipGroup
@@ -87,6 +108,7 @@ export function AssignCourierScreen({ route }: ScreenProps<'AssignCourier'>) {
                   illustration="search"
                   title={t('operator.couriers.emptyTitle')}
                   message={t('operator.couriers.emptyMessage')}
+                  action={{ label: t('common.seeAll'), onPress: clearFilters }}
                 />
               }
             />

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fakeApi, fakeDevice, renderScreen } from '../../../../test';
+import { fakeApi, fakeDevice, renderScreen, setOnline } from '../../../../test';
 import { OPERATOR } from '../../../../test/factories/operator';
 import { buildOrderInStatus } from '../../../../test/factories/orders';
 import { fillField, pressButton, selectRadio } from '../../../../test/forms';
@@ -73,4 +73,14 @@ test('an order without a courier leads to the courier list', async () => {
   const { getCurrentRoute } = await renderOrder('accepted');
   await pressButton('Assign a courier');
   expect(getCurrentRoute()).toMatchObject({ name: 'AssignCourier', params: { orderId: 'order-1' } });
+});
+
+test('an action row shows a reason instead of opening its sheet while offline', async () => {
+  await renderOrder('delivered', { remainingRefund: 24_400 });
+  await screen.findByRole('button', { name: /Refund customer/ });
+
+  await setOnline(false);
+
+  expect(screen.queryByRole('button', { name: /Refund customer/ })).toBeNull();
+  expect(screen.getByText('Available when you are back online')).toBeOnTheScreen();
 });

@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  DetailSkeleton,
   Footer,
+  FooterSkeleton,
   Notice,
   QueryView,
   Screen,
   ScrollBody,
-  SkeletonCard,
   StackHeader,
 } from '../../../components';
 import { ComplaintLinks } from '../../../components/complaints/ComplaintLinks';
@@ -18,6 +17,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { useOperatorOrderDetails } from '../../../queries/operatorOrders';
 import { useOrder } from '../../../queries/orders';
 import { invalidateTags } from '../../../queries/queryClient';
+import { OperatorOrderSkeleton, OrderActionsSkeleton } from './OperatorOrderSkeleton';
 import { OrderActions } from './OrderActions';
 import { OrderEvidence } from './OrderEvidence';
 import { OrderOverview } from './OrderOverview';
@@ -37,7 +37,7 @@ export function OperatorOrderScreen({ navigation, route }: ScreenProps<'OrderDet
   );
   return (
     <Screen header={header}>
-      <QueryView query={orderQuery} skeleton={<DetailSkeleton />}>
+      <QueryView query={orderQuery} skeleton={<OperatorOrderSkeleton />} footerSkeleton={<FooterSkeleton />}>
         {(order) => (
           <>
             <ScrollBody onRefresh={() => invalidateTags('orders')}>
@@ -51,7 +51,7 @@ export function OperatorOrderScreen({ navigation, route }: ScreenProps<'OrderDet
               <CloseNotice order={order} />
               <OrderOverview order={order} />
               <OrderParties order={order} partnerPhone={detailsQuery.data?.partnerPhone} />
-              <QueryView query={detailsQuery} skeleton={<SkeletonCard />} isInline>
+              <QueryView query={detailsQuery} skeleton={<OrderActionsSkeleton />} isInline>
                 {({ remainingRefund, cases, review }) => (
                   <>
                     <OrderActions order={order} remainingRefund={remainingRefund} />

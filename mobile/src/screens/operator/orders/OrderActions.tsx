@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Column, RadioRow, ReasonSheet, SectionLabel } from '../../../components';
 import { ActionRow } from '../../../components/display/ActionRow';
+import { useIsLargeText } from '../../../components/primitives/FontScaleLimit';
 import { useFormat } from '../../../hooks/useFormat';
 import { useCloseOrder, useRefundOrder } from '../../../queries/operatorOrders';
 import { useCancelOrder } from '../../../queries/orderActions';
@@ -16,6 +17,7 @@ const CLOSE_REASONS = ['returned_unwashed', 'returned_unpaid', 'lost'] as const;
 export function OrderActions({ order, remainingRefund }: { order: OrderSummary; remainingRefund: number }) {
   const { t } = useTranslation();
   const { formatRupiah } = useFormat();
+  const isLargeText = useIsLargeText();
   const [closeReason, setCloseReason] = useState<CloseRequest['closeReason']>(CLOSE_REASONS[0]);
   const refund = useActionSheet(useRefundOrder(order.id), t('operator.order.refund.done'));
   const cancellation = useActionSheet(useCancelOrder(order.id), t('operator.order.cancel.done'));
@@ -84,7 +86,7 @@ export function OrderActions({ order, remainingRefund }: { order: OrderSummary; 
         onConfirm={(note) => closing.submitAction({ closeReason, note })}
         isDestructive
       >
-        <Column role="radiogroup">
+        <Column role="radiogroup" gap={isLargeText ? 'lg' : 'none'}>
           {CLOSE_REASONS.map((reason) => (
             <RadioRow
               key={reason}

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Column, Footnote, KeyValueRow, ListRow, ServiceTile } from '../../../components';
 import { useOrderText } from '../../../components/orders/useOrderText';
-import { sizes } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OrderSummary } from '../../../services/api/generated';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -10,13 +9,15 @@ import { joinDetails } from '../../../utils/joinDetails';
 export function OrderOverview({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();
   const { formatSlot, formatDayTime } = useFormat();
-  const { formatService, formatOrderQuantity } = useOrderText();
+  const { formatService, formatLoad } = useOrderText();
   const { address, readyBy, deliveredAt } = order;
   return (
     <Card isDivided>
       <ListRow
-        leading={<ServiceTile kind={order.serviceKind} size={sizes.touchTarget} />}
-        title={joinDetails(formatService(order), formatOrderQuantity(order))}
+        leading={<ServiceTile kind={order.serviceKind} />}
+        title={formatService(order)}
+        titleVariant="heading"
+        subtitle={joinDetails(formatLoad(order), order.insured && t('partner.order.insured'))}
       />
       <Column gap="sm">
         <KeyValueRow label={t('operator.order.pickup')} value={formatSlot(order.slotStart)} />

@@ -16,7 +16,7 @@ export function PeopleFilters({ filter, onChange }: PeopleFiltersProps) {
         label={t('account.people.roleFilter')}
         options={ROLES.map((value) => ({
           value,
-          label: t(value ? `common.roles.${value}` : 'account.people.allRoles'),
+          label: t(value ? `account.people.roles.${value}` : 'account.people.allRoles'),
         }))}
         value={filter.role}
         onChange={(role) => onChange({ ...filter, role })}

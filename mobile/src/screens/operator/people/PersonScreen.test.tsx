@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildUser, fakeApi, FakeApiError, fakeDevice, renderScreen } from '../../../../test';
+import { buildUser, fakeApi, FakeApiError, fakeDevice, renderScreen, setOnline } from '../../../../test';
 import { buildPerson } from '../../../../test/factories/account';
 import { fillField, pressButton, selectRadio } from '../../../../test/forms';
 import type { PersonAction } from '../../../services/api/generated';
@@ -72,4 +72,28 @@ test('shows an issued reset code', async () => {
   await pressButton('Issue code');
 
   expect(await screen.findByText('0 0 4 2 1 7')).toBeOnTheScreen();
+});
+
+test.each([
+  ['suspend', 'Suspend account'],
+  ['reinstate', 'Reinstate account'],
+  ['issue_reset_code', 'Issue a reset code'],
+] as const)('%s is disabled while offline', async (action, name) => {
+  await renderPerson(action);
+  await screen.findByRole('button', { name });
+
+  await setOnline(false);
+
+  expect(screen.getByRole('button', { name })).toBeDisabled();
+});
+
+test('an issued reset code can be dismissed while offline', async () => {
+  await renderPerson('issue_reset_code');
+  await pressButton('Issue a reset code');
+  await pressButton('Issue code');
+  await screen.findByText('0 0 4 2 1 7');
+
+  await setOnline(false);
+
+  expect(screen.getByRole('button', { name: 'Done' })).toBeEnabled();
 });

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { DetailSkeleton, QueryView, Screen, ScrollBody, StackHeader } from '../../../components';
+import { QueryView, Screen, ScrollBody, StackHeader } from '../../../components';
 import { UserSummary, UserSummarySkeleton } from '../../../components/account/UserSummary';
 import type { ScreenProps } from '../../../navigation/types';
 import { usePerson } from '../../../queries/people';
 import { ApplicationActions } from './ApplicationActions';
 import { PersonDetails } from './PersonDetails';
+import { PersonSkeleton } from './PersonSkeleton';
 import { ResetCodeAction } from './ResetCodeAction';
 import { StatusBadge } from './StatusBadge';
 import { SuspensionActions } from './SuspensionActions';
@@ -21,7 +22,7 @@ export function PersonScreen({ route }: ScreenProps<'Person'>) {
   );
   return (
     <Screen header={header}>
-      <QueryView query={personQuery} skeleton={<DetailSkeleton />}>
+      <QueryView query={personQuery} skeleton={<PersonSkeleton />}>
         {(person) => (
           <>
             <ScrollBody onRefresh={personQuery.refetch}>

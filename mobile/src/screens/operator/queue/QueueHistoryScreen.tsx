@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, PagedList, Screen, StackHeader } from '../../../components';
+import { EmptyState, GroupedRowsSkeleton, PagedList, Screen, StackHeader } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { useQueueHistory } from '../../../queries/queue';
 import type { QueueDecision, QueueItemResponse, QueueKind } from '../../../services/api/generated';
 import { joinDetails } from '../../../utils/joinDetails';
 import { LogRow } from '../LogRow';
+import { useEmptyLogAction } from '../useEmptyLogAction';
 import { KindFilter } from './KindFilter';
 import { useOutcome } from './useOutcome';
 import { useQueueItem } from './useQueueItem';
@@ -33,10 +34,12 @@ export function QueueHistoryScreen() {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
   const [kind, setKind] = useState<QueueKind>();
+  const emptyAction = useEmptyLogAction(kind !== undefined, () => setKind(undefined));
   return (
     <Screen header={<StackHeader title={t('operator.history.title')} />}>
       <PagedList
         variant="rows"
+        skeleton={<GroupedRowsSkeleton />}
         query={useQueueHistory(kind)}
         header={<KindFilter value={kind} onChange={setKind} />}
         getItemKey={(item) => item.entryId}
@@ -47,6 +50,7 @@ export function QueueHistoryScreen() {
             illustration="queueClear"
             title={t('operator.history.emptyTitle')}
             message={t('operator.history.emptyMessage')}
+            action={emptyAction}
           />
         }
       />

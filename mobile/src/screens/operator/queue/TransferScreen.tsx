@@ -6,8 +6,8 @@ import {
   Button,
   Card,
   Column,
-  DetailSkeleton,
   Footer,
+  FooterSkeleton,
   QueryView,
   Row,
   Screen,
@@ -27,6 +27,7 @@ import { PartyRow } from '../PartyRow';
 import { DecisionButtons } from './DecisionButtons';
 import { DecisionNotice } from './DecisionNotice';
 import { DecisionSheet } from './DecisionSheet';
+import { TransferSkeleton } from './queueSkeletons';
 import { TransferDetails } from './TransferDetails';
 
 type TransferProps = { transfer: OperatorTransactionResponse };
@@ -82,7 +83,11 @@ export function TransferScreen({ route }: ScreenProps<'Transfer'>) {
   const decision = useLatestDecision(route.params.transferId);
   return (
     <Screen header={<StackHeader title={t('wallet.transaction.title')} />}>
-      <QueryView query={useTransfer(route.params.transferId)} skeleton={<DetailSkeleton />}>
+      <QueryView
+        query={useTransfer(route.params.transferId)}
+        skeleton={<TransferSkeleton />}
+        footerSkeleton={<FooterSkeleton buttonCount={2} />}
+      >
         {(transfer) => (
           <>
             <ScrollBody onRefresh={() => invalidateTags('queue')}>

@@ -21,17 +21,16 @@ export function ExportCard({ defaultRange }: { defaultRange: DateRange }) {
   const range = { startDate: defaultRange.startDate, endDate: defaultRange.endDate, ...pickedDates };
 
   return (
-    <Card gap="sm">
+    <Card>
       <Text color="textMuted">{t('operator.reports.export.message')}</Text>
-      <Column>
+      <Column gap="sm">
         {BOUNDS.map((bound) => (
           <ListRow
             key={bound}
+            icon="calendar-outline"
             title={t(`operator.reports.export.${bound}`)}
-            value={formatCalendarDate(range[bound])}
-            valueColor="link"
+            subtitle={<Text color="link">{formatCalendarDate(range[bound])}</Text>}
             onPress={() => setEditedBound(bound)}
-            hasChevron
           />
         ))}
       </Column>

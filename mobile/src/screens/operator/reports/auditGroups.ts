@@ -1,4 +1,5 @@
 import type { IconName } from '../../../components';
+import type { Tone } from '../../../constants/theme';
 import type { AuditAction } from '../../../services/api/generated';
 
 export const AUDIT_GROUPS = ['money', 'cases', 'orders', 'people'] as const;
@@ -33,6 +34,21 @@ const GROUP_BY_ACTION: Record<AuditAction, AuditGroup> = {
   user_suspended: 'people',
   user_reinstated: 'people',
   reset_code_issued: 'people',
+};
+
+/** Has only the actions that decide for or against someone. */
+export const TONE_BY_ACTION: Partial<Record<AuditAction, Tone>> = {
+  topup_approved: 'success',
+  late_topup_credited: 'success',
+  withdrawal_approved: 'success',
+  case_approved: 'success',
+  application_approved: 'success',
+  user_reinstated: 'success',
+  topup_rejected: 'danger',
+  withdrawal_rejected: 'danger',
+  case_rejected: 'danger',
+  application_rejected: 'danger',
+  user_suspended: 'danger',
 };
 
 export function getActionIcon(action: AuditAction): IconName {

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, EmptyState, Footnote, PagedList, Row } from '../../../components';
+import { Badge, EmptyState, Footnote, PagedList, Row, TextSkeleton } from '../../../components';
 import { OrderCard } from '../../../components/orders/OrderCard';
+import { OrderCardsSkeleton } from '../../../components/orders/OrderCardsSkeleton';
 import { StatusFilter } from '../../../components/orders/StatusFilter';
 import { getPageItems } from '../../../queries/cursorQuery';
 import { useOrderSearch, useTransferSearch } from '../../../queries/operatorOrders';
@@ -62,6 +63,11 @@ export function SearchResults({ query, onClear }: { query: string; onClear: () =
         </>
       }
       renderItem={(order) => <OrderResult order={order} />}
+      skeleton={
+        <OrderCardsSkeleton>
+          <TextSkeleton variant="caption" width="30%" />
+        </OrderCardsSkeleton>
+      }
       empty={emptyState}
     />
   );
