@@ -34,7 +34,7 @@ export const complaints: typeof english = {
     emptyTitle: 'Belum ada laporan',
     emptyMessage: 'Kalau ada yang tidak beres, buka pesanannya dan laporkan dari sana.',
     viewOrders: 'Lihat pesanan saya',
-    noMatchTitle: 'Tidak ada dengan status ini',
+    noMatchTitle: 'Tidak ada laporan berstatus ini',
     noMatchMessage: 'Pilih status lain untuk melihat sisanya.',
   },
   detail: {

@@ -8,7 +8,7 @@ export const notifications: typeof english = {
   empty: {
     title: 'Belum ada notifikasi',
     customer: 'Kabar tentang pesanan dan saldomu akan muncul di sini.',
-    partner: 'Pesanan baru, pesan, dan pendapatan akan muncul di sini.',
+    partner: 'Pesanan baru, chat, dan pendapatan akan muncul di sini.',
     courier: 'Kabar tentang tugas dan pendapatanmu akan muncul di sini.',
     operator: 'Kabar tentang akunmu akan muncul di sini. Kasus baru masuk ke antrean.',
     book: 'Pesan penjemputan',

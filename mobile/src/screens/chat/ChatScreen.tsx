@@ -2,17 +2,37 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { Notice, QueryView, Screen, ScrollBody, useBottomInset } from '../../components';
+import { Notice, Screen, ScrollBody, useBottomInset } from '../../components';
+import { useIsSkeletonVisible, type QueryState } from '../../components/data/QueryFallback';
+import { ErrorState } from '../../components/feedback/ErrorState';
 import type { ScreenProps } from '../../navigation/types';
 import { useChatThreads } from '../../queries/chat';
+import type { ChatThreadResponse } from '../../services/api/generated';
 import { ChatFooter } from './ChatFooter';
 import { ChatHeader } from './ChatHeader';
+import { ComposerSkeleton, MessagesSkeleton } from './chatSkeletons';
 import { Composer } from './Composer';
 import { EmptyThread } from './EmptyThread';
 import { MessageList } from './MessageList';
-import { MessageSkeleton } from './MessageSkeleton';
 import { useMessageRows } from './useMessageRows';
 import { useReadReceipt } from './useReadReceipt';
+
+type ThreadFallbackProps = { thread: ChatThreadResponse | undefined; query: QueryState & { data: unknown } };
+
+/** The loading, error or empty state of a thread without rows. */
+function ThreadFallback({ thread, query }: ThreadFallbackProps) {
+  const isSkeletonVisible = useIsSkeletonVisible(query);
+  if (!query.data && isSkeletonVisible) return <MessagesSkeleton />;
+  return (
+    <ScrollBody>
+      {query.data ? (
+        <EmptyThread thread={thread} />
+      ) : (
+        <ErrorState error={query.error} onRetry={() => query.refetch()} />
+      )}
+    </ScrollBody>
+  );
+}
 
 export function ChatScreen({ route }: ScreenProps<'Chat'>) {
   const { orderId, recipientId } = route.params;
@@ -38,13 +58,12 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>) {
         {hasRows ? (
           <MessageList rows={rows} peerName={thread?.peer.name ?? t('chat.title')} query={messagesQuery} />
         ) : (
-          <QueryView<unknown> query={threadsQuery.data ? messagesQuery : threadsQuery} skeleton={<MessageSkeleton />}>
-            {() => (
-              <ScrollBody>
-                <EmptyThread thread={thread} />
-              </ScrollBody>
-            )}
-          </QueryView>
+          <ThreadFallback thread={thread} query={threadsQuery.data ? messagesQuery : threadsQuery} />
+        )}
+        {threadsQuery.isLoading && (
+          <ChatFooter>
+            <ComposerSkeleton />
+          </ChatFooter>
         )}
         {canCompose && (
           <ChatFooter>

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Footnote, QueryView, Screen, ScrollBody, SkeletonList, StackHeader } from '../../components';
+import { Footnote, QueryView, Screen, ScrollBody, StackHeader } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { useChatThreads } from '../../queries/chat';
+import { ThreadsSkeleton } from './chatSkeletons';
 import { ThreadRow } from './ThreadRow';
 
 export function ChatThreadsScreen({ navigation, route }: ScreenProps<'ChatThreads'>) {
@@ -12,7 +13,7 @@ export function ChatThreadsScreen({ navigation, route }: ScreenProps<'ChatThread
 
   return (
     <Screen header={<StackHeader title={t('chat.title')} subtitle={threadsQuery.data?.items[0]?.orderCode} />}>
-      <QueryView query={threadsQuery} skeleton={<SkeletonList count={2} variant="rows" />}>
+      <QueryView query={threadsQuery} skeleton={<ThreadsSkeleton />}>
         {({ items: threads }) => (
           <ScrollBody onRefresh={threadsQuery.refetch}>
             {threads.map((thread) => (

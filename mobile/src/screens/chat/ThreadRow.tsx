@@ -31,7 +31,7 @@ export function ThreadRow({ thread, onPress }: { thread: ChatThreadResponse; onP
           <Text variant="strong" numberOfLines={1}>
             {peer.name}
           </Text>
-          <Text variant={hasUnread ? 'bodyStrong' : 'body'} color={hasUnread ? 'text' : 'textMuted'} numberOfLines={1}>
+          <Text variant={hasUnread ? 'bodyStrong' : 'body'} color={hasUnread ? 'text' : 'textMuted'} numberOfLines={2}>
             {preview}
           </Text>
           <Text variant="caption" color="textMuted">

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, FieldError, Footnote, KeyValueRow, QueryView, SkeletonCard, SwitchRow } from '../../components';
+import { Card, Column, FieldError, Footnote, KeyValueRow, QueryView, SwitchRow } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { useClaimEligibility } from '../../queries/complaints';
 import type { ClaimEligibilityResponse, ComplaintCategory } from '../../services/api/generated';
+import { ClaimCardSkeleton } from './ComplaintFormSkeleton';
 
 /** Claimable whenever any category is, so its refusal applies to the order as a whole. */
 const BROADEST_CATEGORY = 'loss';
@@ -43,7 +44,7 @@ function ClaimTerms({ eligibility: { remainingPayout, deadline } }: { eligibilit
 export function ClaimCard({ orderId, category, value, onChange, error }: ClaimCardProps) {
   const { t } = useTranslation();
   return (
-    <QueryView query={useClaimEligibility(orderId)} skeleton={<SkeletonCard />} isInline>
+    <QueryView query={useClaimEligibility(orderId)} skeleton={<ClaimCardSkeleton />} isInline>
       {(eligibility) => {
         const refusal = findRefusal(eligibility, category ?? BROADEST_CATEGORY);
         const disabledReason = value ? undefined : refusal;

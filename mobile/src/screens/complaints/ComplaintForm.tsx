@@ -68,15 +68,15 @@ export function ComplaintForm({ order }: { order: OrderSummary }) {
             error={isClaim.fieldState.error?.message}
           />
         )}
-        <FormTextField
-          control={form.control}
-          name="description"
-          label={t('complaints.form.description')}
-          placeholder={t('complaints.form.descriptionPlaceholder')}
-          rules={{ required: t('complaints.form.descriptionRequired') }}
-          multiline
-        />
-        <Card>
+        <Card gap="lg">
+          <FormTextField
+            control={form.control}
+            name="description"
+            label={t('complaints.form.description')}
+            placeholder={t('complaints.form.descriptionPlaceholder')}
+            rules={{ required: t('complaints.form.descriptionRequired') }}
+            multiline
+          />
           <PhotoListField
             label={t('complaints.form.photos')}
             value={photoUrls.field.value}

@@ -17,6 +17,7 @@ export function ComplaintOutcome({ complaint: { payout, isClaim, resolutionNote 
           <ListRow
             icon={isClaim ? 'shield-checkmark' : 'wallet'}
             tone="success"
+            minTitleWidth={120}
             title={t(isClaim ? 'complaints.payout' : 'complaints.refund')}
             subtitle={t('complaints.detail.addedToBalance')}
             trailing={

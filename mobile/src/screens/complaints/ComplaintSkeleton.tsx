@@ -1,4 +1,13 @@
-import { Card, Column, Row, Skeleton, SkeletonList } from '../../components';
+import {
+  Card,
+  Column,
+  IconRowsSkeleton,
+  KeyValueRowsSkeleton,
+  Row,
+  SectionLabelSkeleton,
+  Skeleton,
+  TextSkeleton,
+} from '../../components';
 
 /** Reserves the height of `ComplaintProgress` in the header while the complaint loads. */
 export function ComplaintProgressSkeleton() {
@@ -24,22 +33,19 @@ export function ComplaintProgressSkeleton() {
 export function ComplaintSkeleton() {
   return (
     <>
-      <Skeleton width="35%" height={14} />
+      <SectionLabelSkeleton />
+      <Card gap="sm">
+        <TextSkeleton variant="strong" width="30%" />
+        <Column>
+          <TextSkeleton width="100%" />
+          <TextSkeleton width="70%" />
+        </Column>
+      </Card>
+      <SectionLabelSkeleton width="25%" />
       <Card>
-        <Skeleton width="30%" height={16} />
-        <Skeleton height={12} />
-        <Skeleton width="70%" height={12} />
+        <KeyValueRowsSkeleton count={2} />
       </Card>
-      <Skeleton width="25%" height={14} />
-      <Card gap="lg">
-        {[0, 1].map((index) => (
-          <Row key={index} justify="space-between">
-            <Skeleton width="30%" height={12} />
-            <Skeleton width="35%" height={12} />
-          </Row>
-        ))}
-      </Card>
-      <SkeletonList variant="rows" count={2} />
+      <IconRowsSkeleton count={2} />
     </>
   );
 }

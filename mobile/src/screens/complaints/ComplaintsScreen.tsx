@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipGroup, EmptyState, PagedList, Screen, StackHeader } from '../../components';
+import { OrderCardsSkeleton } from '../../components/orders/OrderCardsSkeleton';
 import type { ScreenProps } from '../../navigation/types';
 import { useComplaints } from '../../queries/complaints';
 import { useCurrentUser } from '../../queries/session';
@@ -45,6 +46,7 @@ export function ComplaintsScreen({ navigation }: ScreenProps<'Complaints'>) {
         query={useComplaints({ status })}
         header={<ChipGroup label={t('complaints.list.filter')} options={options} value={status} onChange={setStatus} />}
         renderItem={(complaint) => <ComplaintCard complaint={complaint} />}
+        skeleton={<OrderCardsSkeleton />}
         empty={emptyState}
       />
     </Screen>

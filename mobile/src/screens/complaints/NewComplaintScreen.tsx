@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormSkeleton, QueryView, Screen, StackHeader } from '../../components';
+import { FooterSkeleton, QueryView, Screen, StackHeader } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { useOrder } from '../../queries/orders';
 import { joinDetails } from '../../utils/joinDetails';
 import { ComplaintForm } from './ComplaintForm';
+import { ComplaintFormSkeleton } from './ComplaintFormSkeleton';
 
 /** Files a customer's complaint or claim, or a partner's or courier's problem report. */
 export function NewComplaintScreen({ route }: ScreenProps<'NewComplaint'> | ScreenProps<'ReportProblem'>) {
@@ -13,7 +14,7 @@ export function NewComplaintScreen({ route }: ScreenProps<'NewComplaint'> | Scre
   const subtitle = orderQuery.data && joinDetails(orderQuery.data.code, orderQuery.data.partner.name);
   return (
     <Screen header={<StackHeader title={t('complaints.form.title')} subtitle={subtitle} />}>
-      <QueryView query={orderQuery} skeleton={<FormSkeleton />}>
+      <QueryView query={orderQuery} skeleton={<ComplaintFormSkeleton />} footerSkeleton={<FooterSkeleton />}>
         {(order) => <ComplaintForm order={order} />}
       </QueryView>
     </Screen>

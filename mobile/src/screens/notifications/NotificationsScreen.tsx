@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, IconButton, PagedList, Screen, StackHeader } from '../../components';
+import { EmptyState, GroupedRowsSkeleton, IconButton, PagedList, Screen, StackHeader } from '../../components';
 import { useOpenNotification } from '../../components/notifications/useOpenNotification';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -45,6 +45,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
       <PagedList
         query={notificationsQuery}
         variant="rows"
+        skeleton={<GroupedRowsSkeleton />}
         getGroupLabel={(notification) => formatDay(notification.createdAt)}
         renderItem={(notification) => (
           <NotificationRow notification={notification} onPress={() => openNotification(notification)} />
