@@ -13,6 +13,7 @@ function getPadding(insets: MapInsets, hasLabels: boolean): FitBoundsOptions {
 export function createFittedViewport(map: LeafletMap): (scene: MapScene) => void {
   let bounds = map.getBounds();
   let padding: FitBoundsOptions = {};
+  let topInset = 0;
   let selectedId: string | undefined;
 
   const fitContent = () => map.fitBounds(bounds, { ...padding, maxZoom: MAX_FIT_ZOOM, animate: false });
@@ -26,8 +27,9 @@ export function createFittedViewport(map: LeafletMap): (scene: MapScene) => void
     // Half zoom levels spread the shops further apart in a small window, at the cost of smaller street names.
     map.options.zoomSnap = hasLabels ? 0.5 : 1;
     // A change that moves nothing, such as a selection, must not undo the user's own zoom.
-    if (!sceneBounds.equals(bounds)) {
+    if (!sceneBounds.equals(bounds) || insets.top !== topInset) {
       bounds = sceneBounds;
+      topInset = insets.top;
       fitContent();
     }
     const selectedMarker = markers.find((marker) => marker.isSelected);
