@@ -6,15 +6,16 @@ import {
   Card,
   ConfirmSheet,
   Footer,
+  FooterSkeleton,
+  IconRowsSkeleton,
   ListRow,
   Notice,
   QueryView,
   Screen,
   ScrollBody,
   SectionLabel,
+  SectionLabelSkeleton,
   showSuccessToast,
-  Skeleton,
-  SkeletonList,
   StackHeader,
 } from '../../components';
 import { useDeleteMe, useDeletionBlockers } from '../../queries/account';
@@ -51,8 +52,8 @@ function DeleteButton({ isBlocked }: { isBlocked: boolean }) {
 function DeletionSkeleton() {
   return (
     <>
-      <Skeleton width="35%" height={14} />
-      <SkeletonList variant="rows" count={2} />
+      <SectionLabelSkeleton />
+      <IconRowsSkeleton count={2} />
     </>
   );
 }
@@ -62,7 +63,7 @@ export function DeleteAccountScreen() {
   const blockersQuery = useDeletionBlockers();
   return (
     <Screen header={<StackHeader title={t('account.deletion.title')} />}>
-      <QueryView query={blockersQuery} skeleton={<DeletionSkeleton />}>
+      <QueryView query={blockersQuery} skeleton={<DeletionSkeleton />} footerSkeleton={<FooterSkeleton />}>
         {(blockers) => (
           <>
             <ScrollBody onRefresh={blockersQuery.refetch}>
