@@ -48,7 +48,7 @@ export const auth = {
   code: {
     label: 'Six-digit code',
     heading: 'Check your e-mail',
-    sentToEmail: 'We sent a six-digit code to\n{{identifier}}\nIt works for 10 minutes.',
+    sentToEmail: 'We sent a code to\n{{identifier}}\nIt works for 10 minutes.',
     sentForPhone:
       'Codes come by e-mail, not SMS. If {{identifier}} has an account with an e-mail address, we sent the code there.',
     incomplete: 'Enter all six digits.',
