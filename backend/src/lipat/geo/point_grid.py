@@ -27,8 +27,9 @@ class PointGrid:
         while True:
             candidates = self._list_candidates(point, radius)
             distances = np.hypot(*(self._points.take(candidates, axis=0) - point).T)
-            if np.count_nonzero(distances <= radius) >= count:
-                nearest: IndexArray = candidates[distances.argsort()[:count]]
+            is_near = distances <= radius
+            if np.count_nonzero(is_near) >= count:
+                nearest: IndexArray = candidates[is_near][distances[is_near].argsort()[:count]]
                 return nearest
             radius *= 2
 

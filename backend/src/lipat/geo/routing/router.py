@@ -29,7 +29,7 @@ class Router:
         self._snapper = EdgeSnapper(network)
         self._graph = ContractedGraph(hierarchy, network.count_nodes())
         self._tracer = PathTracer(network)
-        # When one of many destinations changes, the others are not snapped again.
+        # Destinations recur: as a courier approaches one, and in each new version of a list of shops.
         self._snap_destination = lru_cache(CACHED_DESTINATION_COUNT)(self._snapper.snap_point)
 
     def measure_distance(self, origin: Point, destination: Point) -> int | None:
@@ -41,7 +41,7 @@ class Router:
     def find_route(self, origin: Point, destination: Point) -> Route | None:
         if not self._bounds.contains_point(origin) or not self._bounds.contains_point(destination):
             return None
-        source, target = self._snapper.snap_point(origin), self._snapper.snap_point(destination)
+        source, target = self._snapper.snap_point(origin), self._snap_destination(destination)
         search = self._search_path(source, target)
         is_off_road = _is_off_road_trip(source, target)
         polyline = [origin, destination] if is_off_road else self._tracer.trace_path(source, target, search)

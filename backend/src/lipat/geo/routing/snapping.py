@@ -50,6 +50,7 @@ class EdgeSnapper:
 
     def _list_nearby_segments(self, position: FloatArray) -> IndexArray:
         vertices = self._vertex_grid.find_nearest(position, CANDIDATE_VERTEX_COUNT)
+        # A vertex starts one segment and ends another, except at the ends of its edge.
         starts = np.concatenate([vertices, vertices - 1])
         segments: IndexArray = starts[~self._is_last_vertex[starts]]
         return segments

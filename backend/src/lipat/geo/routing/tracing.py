@@ -1,13 +1,12 @@
 """The geometry of a shortest path."""
 
-from collections.abc import Iterator
 from itertools import groupby
 from math import inf
-from typing import NamedTuple
 
 import numpy as np
 
 from lipat.domain.point import Point
+from lipat.geo.errors import RegionError
 from lipat.geo.groups import Groups
 from lipat.geo.routing.edges import measure_within_edge
 from lipat.geo.routing.path_search import PathSearch
@@ -15,14 +14,8 @@ from lipat.geo.routing.snapping import Snap
 from lipat.geo.storage import RoadNetwork
 
 POLYLINE_DECIMALS = 6
-
-
-class Arrival(NamedTuple):
-    """An edge that leads to a node from the node `tail`, with its vertices in the order of travel."""
-
-    tail: int
-    length: float
-    vertices: range
+# A shortcut sums the lengths of its edges in another order than a walk does.
+ROUNDING_TOLERANCE_METERS = 1e-6
 
 
 class PathTracer:
@@ -47,29 +40,34 @@ class PathTracer:
             return self._slice_edge(source.edge, source.offset, target.offset)
         node = min(search.entries, key=lambda entry: search.measure_node(entry) + search.entries[entry])
         reversed_vertices = self._slice_to_node(target, node)
+        # The walk ends at a node whose shortest path is along the source's edge.
         while search.measure_node(node) < search.exits.get(node, inf):
-            node, _, vertices = min(
-                self._iterate_arrivals(node), key=lambda arrival: search.measure_node(arrival.tail) + arrival.length
-            )
-            reversed_vertices += reversed(vertices)
+            node, vertices = self._trace_last_edge(node, search)
+            reversed_vertices += vertices
         return self._slice_to_node(source, node) + reversed_vertices[::-1]
 
-    def _iterate_arrivals(self, node: int) -> Iterator[Arrival]:
+    def _trace_last_edge(self, node: int, search: PathSearch) -> tuple[int, range]:
+        """Return the node before `node` on its shortest path, and the vertices from `node` back to that one."""
         network = self._network
+        max_meters = search.measure_node(node) + ROUNDING_TOLERANCE_METERS
         for end in self._ends_by_node.get_indices(node, node).tolist():
-            edge, is_end_node = divmod(end, 2)
-            vertices = range(network.first_vertices.item(edge), network.first_vertices.item(edge + 1))
-            if is_end_node:
-                yield Arrival(network.start_nodes.item(edge), network.lengths.item(edge), vertices)
-            elif network.is_two_way[edge]:
-                yield Arrival(network.end_nodes.item(edge), network.lengths.item(edge), vertices[::-1])
+            edge, is_forward = divmod(end, 2)
+            if not is_forward and not network.is_two_way[edge]:
+                continue
+            neighbor = (network.start_nodes if is_forward else network.end_nodes).item(edge)
+            if search.measure_node(neighbor) + network.lengths.item(edge) <= max_meters:
+                vertices = self._get_vertices(edge)
+                return neighbor, vertices[::-1] if is_forward else vertices
+        raise RegionError(f"The road network and its hierarchy disagree at node {node}. Build the region again.")
 
     def _slice_to_node(self, snap: Snap, node: int) -> list[int]:
         return self._slice_edge(snap.edge, snap.offset, 0 if self._network.start_nodes[snap.edge] == node else inf)
 
     def _slice_edge(self, edge: int, from_offset: float, to_offset: float) -> list[int]:
-        start, stop = self._network.first_vertices[edge : edge + 2].tolist()
+        offsets = self._network.vertex_offsets
         min_offset, max_offset = sorted([from_offset, to_offset])
-        offsets = self._network.vertex_offsets[start:stop].tolist()
-        vertices = [vertex for vertex, offset in enumerate(offsets, start) if min_offset <= offset <= max_offset]
+        vertices = [vertex for vertex in self._get_vertices(edge) if min_offset <= offsets.item(vertex) <= max_offset]
         return vertices if from_offset <= to_offset else vertices[::-1]
+
+    def _get_vertices(self, edge: int) -> range:
+        return range(self._network.first_vertices.item(edge), self._network.first_vertices.item(edge + 1))
