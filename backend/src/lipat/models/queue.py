@@ -6,10 +6,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from lipat.domain.queue import QueueKind, QueueOutcome
 from lipat.models.base import Entity
-from lipat.models.complaint import Complaint
 from lipat.models.order import Order
 from lipat.models.user import User
-from lipat.models.wallet import WalletTxn
 
 
 class QueueItem(Entity):
@@ -38,9 +36,3 @@ class QueueItem(Entity):
     user: Mapped[User] = relationship(foreign_keys=[user_id], lazy="raise", innerjoin=True)
     operator: Mapped[User | None] = relationship(foreign_keys=[operator_id], lazy="raise")
     order: Mapped[Order | None] = relationship(lazy="raise")
-    complaint: Mapped[Complaint | None] = relationship(
-        primaryjoin="foreign(QueueItem.subject_id) == Complaint.id", lazy="raise", viewonly=True
-    )
-    transfer: Mapped[WalletTxn | None] = relationship(
-        primaryjoin="foreign(QueueItem.subject_id) == WalletTxn.id", lazy="raise", viewonly=True
-    )

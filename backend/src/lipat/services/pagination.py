@@ -80,6 +80,8 @@ def _build_statement(source: ListQuery[EntityT], filter_names: tuple[str, ...], 
     # With the limit as a parameter, PostgreSQL plans each request anew, which takes longer than running the joins.
     row_limit = bindparam("row_limit", type_=Integer, literal_execute=source.reuses_plan)
     if source.alternatives:
+        if source.query.whereclause is not None:
+            conditions.append(source.query.whereclause)
         page_ids = select(id_column).where(*conditions).order_by(*ordering).limit(row_limit)
         candidate_ids = union_all(*(page_ids.where(alternative) for alternative in source.alternatives))
         conditions = [match_any(id_column, candidate_ids)]

@@ -26,6 +26,13 @@ async def test_search_by_digits_also_matches_the_name_of_a_shop(operator, partne
     assert await list_names(operator, query="24") == ["Partner"]
 
 
+async def test_deleted_accounts_do_not_displace_matches_from_a_page(operator, factory, clock):
+    await factory.create_courier(name="Rina Kartika")
+    for _ in range(2):
+        await factory.create_courier(name="Rina Deleted", deleted_at=clock.get_time())
+    assert await list_names(operator, query="rina", limit=1) == ["Rina Kartika"]
+
+
 @pytest.mark.parametrize("query", ["%", "_", "x & !y:*", "'", "\\", "🧺"])
 async def test_search_treats_query_syntax_as_text(operator, partner, query):
     assert await list_names(operator, query=query) == []

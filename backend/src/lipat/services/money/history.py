@@ -22,12 +22,12 @@ from lipat.services.pagination import ListQuery
 from lipat.services.projections import Join, select_projection
 from lipat.services.unit_of_work import UnitOfWork
 
-TRANSACTION_JOINS = (
+TRANSACTION_QUERY = select_projection(
+    WalletTxn,
     Join(WalletTxn.charge, Charge.state, Charge.checkout_url),
     Join(WalletTxn.order, Order.code, Order.service_kind, *QUANTITY_COLUMNS, Join(Order.partner, Partner.name)),
 )
-"""What `serialize_transaction` reads."""
-TRANSACTION_QUERY = select_projection(WalletTxn, *TRANSACTION_JOINS)
+"""Transactions with what `serialize_transaction` reads."""
 TRANSACTION_BY_ID_QUERY = TRANSACTION_QUERY.where(WalletTxn.id == bindparam("id"))
 TRANSACTION_LIST = ListQuery(
     TRANSACTION_QUERY.where(WalletTxn.user_id == bindparam("user_id")),

@@ -17,7 +17,8 @@ from lipat.services.projections import Join, select_projection
 from lipat.services.unit_of_work import UnitOfWork
 
 QUEUE_USER_COLUMNS = (User.role, User.name, User.phone, User.vehicle_plate)
-CASE_JOINS = (
+CASE_DETAILS_QUERY = select_projection(
+    Complaint,
     Join(Complaint.author, *QUEUE_USER_COLUMNS),
     Join(Complaint.operator, User.name),
     Join(
@@ -29,8 +30,8 @@ CASE_JOINS = (
         Join(Order.payment, Payment.paid_at, Payment.refunded_amount, Payment.claim_payout_amount),
     ),
 )
-"""What `serialize_case` reads."""
-CASE_BY_ID_QUERY = select_projection(Complaint, *CASE_JOINS).where(Complaint.id == bindparam("case_id"))
+"""Complaints with what `serialize_case` reads."""
+CASE_BY_ID_QUERY = CASE_DETAILS_QUERY.where(Complaint.id == bindparam("case_id"))
 
 
 async def read_case(uow: UnitOfWork, case_id: UUID) -> CaseResponse:
