@@ -20,6 +20,8 @@ DEFAULTS = {
     ),
     "SUPPORT_EMAIL": "halo@lipat.example",
     "SUPPORT_PHONE": "+62225550100",
+    "PRIVACY_POLICY_URL": "https://lipat.example/privacy",
+    "TERMS_URL": "https://lipat.example/terms",
 }
 
 

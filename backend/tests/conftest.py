@@ -47,6 +47,8 @@ async def settings(tmp_path_factory):
             bank_account_numbers={"014": "0001112233", "008": "1300011122334"},
             support_email="support@lipat.example",
             support_phone=None,
+            privacy_policy_url="https://lipat.example/privacy",
+            terms_url=None,
         )
     finally:
         await drop_database(database_url)

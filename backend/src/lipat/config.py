@@ -2,7 +2,7 @@ from collections.abc import Callable
 from pathlib import Path
 from typing import Annotated, Any, Literal
 
-from pydantic import AfterValidator, BeforeValidator, Field, ImportString, SecretStr
+from pydantic import AfterValidator, BeforeValidator, Field, HttpUrl, ImportString, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_TOKEN_SECRET_LENGTH = 32
@@ -62,3 +62,5 @@ class Settings(DatabaseSettings, RegionSettings):
 
     support_email: str | None = None
     support_phone: str | None = None
+    privacy_policy_url: HttpUrl | None = None
+    terms_url: HttpUrl | None = None

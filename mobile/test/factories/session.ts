@@ -43,6 +43,8 @@ export function buildConfig(overrides: Partial<ConfigResponse> = {}): ConfigResp
     },
     hasPaymentGateway: true,
     maxJobsPerHour: 3,
+    privacyPolicyUrl: 'https://example.com/privacy',
+    termsUrl: null,
     supportEmail: 'support@example.com',
     supportPhone: '+62225550100',
     ...overrides,

@@ -1,5 +1,7 @@
 from typing import Literal
 
+from pydantic import HttpUrl
+
 from lipat.schemas.base import Schema
 
 
@@ -49,3 +51,5 @@ class ConfigResponse(Schema):
     max_jobs_per_hour: int
     support_email: str | None
     support_phone: str | None
+    privacy_policy_url: HttpUrl | None
+    terms_url: HttpUrl | None

@@ -34,4 +34,6 @@ def get_config(uow: UnitOfWork) -> ConfigResponse:
         max_jobs_per_hour=MAX_JOBS_PER_HOUR,
         support_email=uow.settings.support_email,
         support_phone=uow.settings.support_phone,
+        privacy_policy_url=uow.settings.privacy_policy_url,
+        terms_url=uow.settings.terms_url,
     )

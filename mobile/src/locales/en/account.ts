@@ -51,6 +51,8 @@ export const account = {
     passwordSaved: 'Password saved',
     forgotPassword: 'Forgot your current password? Sign out and choose “Forgot password?”.',
   },
+  privacyPolicy: 'Privacy policy',
+  terms: 'Terms of service',
   settings: {
     title: 'Settings',
     sound: 'Notification sound',

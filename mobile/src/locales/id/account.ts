@@ -53,6 +53,8 @@ export const account: typeof english = {
     passwordSaved: 'Kata sandi disimpan',
     forgotPassword: 'Lupa kata sandi saat ini? Keluar, lalu pilih “Lupa kata sandi?”.',
   },
+  privacyPolicy: 'Kebijakan privasi',
+  terms: 'Syarat layanan',
   settings: {
     title: 'Pengaturan',
     sound: 'Suara notifikasi',

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { fakeApi, fakeDevice, renderScreen, setOnline } from '../../../test';
 import { pressButton, selectRadio } from '../../../test/forms';
@@ -62,4 +63,21 @@ test('the sound cannot be changed offline', async () => {
 
   expect(screen.getByRole('radio', { name: /Chime/ })).toBeDisabled();
   expect(screen.getByText('Available when you are back online')).toBeOnTheScreen();
+});
+
+test('opens the privacy policy that the server names', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderScreen(SettingsScreen);
+
+  await pressButton('Privacy policy');
+
+  expect(openUrl).toHaveBeenCalledWith('https://example.com/privacy');
+});
+
+test('omits the terms when the server has no URL for them', async () => {
+  await renderScreen(SettingsScreen);
+
+  await screen.findByRole('button', { name: 'Privacy policy' });
+
+  expect(screen.queryByRole('button', { name: 'Terms of service' })).toBeNull();
 });

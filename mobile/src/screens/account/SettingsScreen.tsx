@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ChipGroup, ListRow, Screen, ScrollBody, SectionLabel, StackHeader, Text } from '../../components';
+import { LegalLinks } from '../../components/account/LegalLinks';
 import type { ScreenProps } from '../../navigation/types';
 import { usePreferencesStore } from '../../store/preferences';
 import { SignOutButton } from './SignOutButton';
@@ -54,6 +55,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           />
         </Card>
         <SignOutButton />
+        <LegalLinks />
         <Text variant="caption" color="textMuted" align="center">
           {t('account.settings.version', { version: Constants.expoConfig?.version })}
         </Text>

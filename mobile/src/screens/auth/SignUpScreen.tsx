@@ -6,6 +6,7 @@ import { Notice } from '../../components';
 import { CodeEntry } from '../../components/account/CodeEntry';
 import { IdentifierField, NameField, NewPasswordField } from '../../components/account/AccountFields';
 import { FormScreen } from '../../components/account/FormScreen';
+import { LegalLinks } from '../../components/account/LegalLinks';
 import { isEmail } from '../../utils/isEmail';
 import { RoleField } from './RoleField';
 import { useSignUpForm } from './useSignUpForm';
@@ -46,6 +47,7 @@ export function SignUpScreen() {
             />
           </View>
           {role !== 'customer' && <Notice message={t('auth.signUp.reviewNotice')} />}
+          <LegalLinks />
         </>
       )}
     </FormScreen>
