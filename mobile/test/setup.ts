@@ -1,6 +1,7 @@
 import { focusManager, notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, cleanupAsync, configure } from '@testing-library/react-native';
 import { format } from 'node:util';
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { queryClient } from '../src/queries/queryClient';
@@ -16,6 +17,8 @@ declare const IS_REACT_ACT_ENVIRONMENT: boolean;
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 client.setConfig(fakeApi.clientConfig);
+// The preset's default font scale is 2.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 // During waitFor and userEvent the flag is false, and act() renders a query result together with its effects.
 // Otherwise an async act() scope is open, and a second scope could discard its queue before it ends.

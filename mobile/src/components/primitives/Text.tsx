@@ -7,6 +7,7 @@ import { insertEmailBreaks } from '../../utils/insertEmailBreaks';
 import { insertNoBreakSpaces } from '../../utils/insertNoBreakSpaces';
 import { insertWordJoiners } from '../../utils/insertWordJoiners';
 import { useMaxFontScale } from './FontScaleLimit';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -14,16 +15,21 @@ type TextProps = NativeTextProps & {
   align?: TextStyle['textAlign'];
 };
 
-function formatChildren(children: ReactNode): ReactNode {
-  if (typeof children === 'string') return insertEmailBreaks(insertWordJoiners(insertNoBreakSpaces(children)));
-  return Array.isArray(children) ? Children.map(children, formatChildren) : children;
+function formatForShortLines(text: string): string {
+  return insertEmailBreaks(insertWordJoiners(insertNoBreakSpaces(text)));
+}
+
+function formatChildren(children: ReactNode, formatText: (text: string) => string): ReactNode {
+  if (typeof children === 'string') return formatText(children);
+  return Array.isArray(children) ? Children.map(children, (child) => formatChildren(child, formatText)) : children;
 }
 
 export function Text({ variant = 'body', color = 'text', align, style, children, ...textProps }: TextProps) {
   const { colors } = useTheme();
   const maxFontScale = useMaxFontScale(variant);
+  const formatText = useIsNarrowWindow() ? formatForShortLines : insertNoBreakSpaces;
   // Selectable text is left unchanged, because it can be copied.
-  const content = textProps.selectable ? children : formatChildren(children);
+  const content = textProps.selectable ? children : formatChildren(children, formatText);
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScale}

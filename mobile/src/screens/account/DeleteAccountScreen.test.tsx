@@ -11,12 +11,12 @@ const BALANCE_BLOCKER: DeletionBlocker = { kind: 'balance', id: 'user-1', amount
 test.each<[DeletionBlocker, RegExp, object]>([
   [
     { kind: 'active_order', id: 'order-1', orderCode: 'LP-4K7Q' },
-    /Order LP-\u20604K7Q is active/,
+    /Order LP-4K7Q is active/,
     { name: 'OrderDetail', params: { orderId: 'order-1' } },
   ],
   [
     { kind: 'open_complaint', id: 'complaint-1', orderCode: 'LP-4K7Q' },
-    /Complaint on LP-\u20604K7Q is open/,
+    /Complaint on LP-4K7Q is open/,
     { name: 'ComplaintDetail', params: { complaintId: 'complaint-1' } },
   ],
   [

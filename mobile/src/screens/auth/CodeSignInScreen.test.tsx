@@ -66,5 +66,5 @@ test('the help sheet has the support contacts', async () => {
 
   await pressButton('No code?');
 
-  expect(await screen.findByText('support\u200B@example.com')).toBeOnTheScreen();
+  expect(await screen.findByText('support@example.com')).toBeOnTheScreen();
 });

@@ -60,7 +60,7 @@ test('a mistyped address can be corrected after going back from the code step', 
   await fillField('Phone number or e-mail', 'budi@example.com');
   await pressButton('Continue');
 
-  expect(await screen.findByText(/code to budi\u200B@example.com/)).toBeOnTheScreen();
+  expect(await screen.findByText(/code to budi@example.com/)).toBeOnTheScreen();
 });
 
 test('a taken address returns to the details with the message', async () => {

@@ -64,6 +64,6 @@ test("a rejected transfer shows the operator's note and offers another top-up", 
 
 test('a payment links to its order', async () => {
   const { getCurrentRoute } = await renderTransaction(buildOrderTransaction());
-  await pressButton(/View order LP-\u20604K7Q/);
+  await pressButton(/View order LP-4K7Q/);
   expect(getCurrentRoute()).toEqual({ name: 'OrderDetail', params: { orderId: 'order-1' } });
 });

@@ -35,10 +35,10 @@ test('groups transactions by their date in the region', async () => {
 test('the refunds filter includes claim payouts and hides payments', async () => {
   fakeApi.state.transactions = [payment, buildOrderTransaction({ type: 'claim_payout', signedAmount: 20_000 })];
   await renderScreen(WalletScreen);
-  await screen.findByText('Order LP-\u20604K7Q');
+  await screen.findByText('Order LP-4K7Q');
   await userEvent.press(screen.getByRole('radio', { name: 'Refunds' }));
-  expect(await screen.findByText('Insurance for LP-\u20604K7Q')).toBeOnTheScreen();
-  expect(screen.queryByText('Order LP-\u20604K7Q')).toBeNull();
+  expect(await screen.findByText('Insurance for LP-4K7Q')).toBeOnTheScreen();
+  expect(screen.queryByText('Order LP-4K7Q')).toBeNull();
 });
 
 test('shows where to send a pending transfer', async () => {
@@ -51,6 +51,6 @@ test('shows where to send a pending transfer', async () => {
 test('a row opens its transaction', async () => {
   fakeApi.state.transactions = [payment];
   const { getCurrentRoute } = await renderScreen(WalletScreen);
-  await userEvent.press(await screen.findByRole('button', { name: /Order LP-\u20604K7Q/ }));
+  await userEvent.press(await screen.findByRole('button', { name: /Order LP-4K7Q/ }));
   expect(getCurrentRoute()).toEqual({ name: 'TransactionDetail', params: { transactionId: 'transaction-2' } });
 });

@@ -29,7 +29,7 @@ function renderAuditLog() {
 
 test('an entry names its subject and its operator', async () => {
   await renderAuditLog();
-  expect(await screen.findByText('Rina · LP-\u20604K7Q · Rp12,000')).toBeOnTheScreen();
+  expect(await screen.findByText('Rina · LP-4K7Q · Rp12,000')).toBeOnTheScreen();
   expect(screen.getByText('By Fajar at 11:00')).toBeOnTheScreen();
 });
 

@@ -92,7 +92,7 @@ test('an open cancellation sheet does not carry over to another order', async ()
   await userEvent.press(screen.getByRole('button', { name: 'Open link' }));
 
   expect(await screen.findByRole('heading', { name: 'LP-9X2M' })).toBeOnTheScreen();
-  expect(screen.queryByText('Cancel LP-\u20609X2M?')).toBeNull();
+  expect(screen.queryByText('Cancel LP-9X2M?')).toBeNull();
 });
 
 test('an expired request addresses the partner in the second person', async () => {
