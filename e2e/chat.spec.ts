@@ -67,7 +67,7 @@ test('a customer and a partner exchange a photo and a reply live', async ({ orde
   await expect(customerPage.getByRole('img', { name: 'Read' })).toBeVisible();
   await expect(partnerPage.getByRole('button', { name: 'View photo' }).locator('img')).toHaveJSProperty(
     'naturalWidth',
-    1024,
+    640,
   );
 });
 

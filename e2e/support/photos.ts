@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 
 import type { Account } from './accounts';
 
-const SAMPLE_PHOTO_PATH = path.resolve(__dirname, '../../mobile/assets/icon.png');
+const SAMPLE_PHOTO_PATH = path.resolve(__dirname, 'scale.jpg');
 
 /** Presses the shutter of the open camera sheet. */
 export async function takePhoto(page: Page): Promise<void> {
@@ -23,6 +23,6 @@ export async function chooseGalleryPhoto(page: Page): Promise<void> {
 
 /** Uploads the sample photo as `account` and returns its path on the API. */
 export async function uploadSamplePhoto(account: Account): Promise<string> {
-  const file = new File([readFileSync(SAMPLE_PHOTO_PATH)], 'photo.png', { type: 'image/png' });
+  const file = new File([readFileSync(SAMPLE_PHOTO_PATH)], 'photo.jpg', { type: 'image/jpeg' });
   return (await account.api.uploadPhoto({ body: { file } })).url;
 }
