@@ -9,9 +9,11 @@ export {
   ChipsSkeleton,
   FieldSkeleton,
   FooterSkeleton,
+  IconRowSkeleton,
   IconRowsSkeleton,
   KeyValueRowsSkeleton,
   SectionLabelSkeleton,
+  StepProgressSkeleton,
   TextSkeleton,
   TitleSkeleton,
 } from './data/controlSkeletons';

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { radii } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import type { UserResponse } from '../../services/api/generated';
-import { Skeleton } from '../data/Skeleton';
+import { CircleSkeleton, Skeleton } from '../data/Skeleton';
 import { Avatar } from '../display/Avatar';
 import { ListRow } from '../display/ListRow';
 import { Column, Row } from '../primitives/Flex';
@@ -14,7 +13,7 @@ const AVATAR_SIZE = 60;
 export function UserSummarySkeleton() {
   return (
     <Row gap="md">
-      <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} radius={radii.full} color="onPrimaryFill" />
+      <CircleSkeleton size={AVATAR_SIZE} color="onPrimaryFill" />
       <Column flex={1} gap="sm">
         <Skeleton width="45%" height={18} color="onPrimaryFill" />
         <Skeleton width="65%" height={12} color="onPrimaryFill" />

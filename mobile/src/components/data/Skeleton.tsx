@@ -42,8 +42,8 @@ export function Skeleton({ height, width = '100%', radius = radii.small, color =
 }
 
 /** An avatar, an icon circle or an icon button. */
-export function CircleSkeleton() {
-  return <Skeleton width={sizes.touchTarget} height={sizes.touchTarget} radius={radii.full} />;
+export function CircleSkeleton({ size = sizes.touchTarget, color }: { size?: number; color?: ColorName }) {
+  return <Skeleton width={size} height={size} radius={radii.full} color={color} />;
 }
 
 /** `leading` defaults to a service tile and `trailing` to a badge; `null` omits them. */
@@ -63,7 +63,7 @@ export function SkeletonRow({
   );
 }
 
-export function SkeletonCard({ lineCount = 2, hasButton = false }: { lineCount?: number; hasButton?: boolean }) {
+export function SkeletonCard({ lineCount = 2 }: { lineCount?: number }) {
   return (
     <Card gap="lg">
       <SkeletonRow />
@@ -73,7 +73,6 @@ export function SkeletonCard({ lineCount = 2, hasButton = false }: { lineCount?:
           <Skeleton width="22%" height={12} />
         </Row>
       ))}
-      {hasButton && <Skeleton height={sizes.touchTarget} radius={radii.full} />}
     </Card>
   );
 }

@@ -9,6 +9,7 @@ import { useFontScale } from '../primitives/FontScaleLimit';
 import { CircleSkeleton, Skeleton, SkeletonRow } from './Skeleton';
 
 type TextSkeletonProps = { variant?: TextVariant; width: DimensionValue; color?: ColorName };
+type ButtonsSkeletonProps = { count?: number; height?: number; radius?: number };
 
 /** Occupies the height of one line of `variant` text. */
 export function TextSkeleton({ variant = 'body', width, color }: TextSkeletonProps) {
@@ -66,22 +67,34 @@ export function ChipsSkeleton({ widths }: { widths: number[] }) {
   );
 }
 
-/** Buttons of equal width that fill one row. */
-export function ButtonsSkeleton({ count = 1, height = sizes.button }: { count?: number; height?: number }) {
+/** Buttons, chips or tiles of equal width that fill one row. */
+export function ButtonsSkeleton({ count = 1, height = sizes.button, radius = radii.full }: ButtonsSkeletonProps) {
   return (
     <Row>
       {Array.from({ length: count }, (_, index) => (
         <Column key={index} flex={1}>
-          <Skeleton height={height} radius={radii.full} />
+          <Skeleton height={height} radius={radius} />
         </Column>
       ))}
     </Row>
   );
 }
 
-/** Chips of equal width that fill one row. */
-export function ChipRowSkeleton({ count = 3 }: { count?: number }) {
-  return <ButtonsSkeleton count={count} height={sizes.touchTarget} />;
+export function ChipRowSkeleton() {
+  return <ButtonsSkeleton count={3} height={sizes.touchTarget} />;
+}
+
+export function StepProgressSkeleton({ stepCount, color }: { stepCount: number; color?: ColorName }) {
+  return (
+    <Row gap="xs">
+      {Array.from({ length: stepCount }, (_, index) => (
+        <Column key={index} flex={1} gap="sm" align="center">
+          <Skeleton height={5} color={color} />
+          <TextSkeleton variant="caption" width="50%" color={color} />
+        </Column>
+      ))}
+    </Row>
+  );
 }
 
 export function KeyValueRowsSkeleton({ count }: { count: number }) {
@@ -97,12 +110,16 @@ export function KeyValueRowsSkeleton({ count }: { count: number }) {
   );
 }
 
-/** A card of list rows that each start with an avatar or an icon circle. */
+/** A list row that starts with an avatar or an icon circle. */
+export function IconRowSkeleton() {
+  return <SkeletonRow leading={<CircleSkeleton />} trailing={null} />;
+}
+
 export function IconRowsSkeleton({ count }: { count: number }) {
   return (
     <Card isDivided>
       {Array.from({ length: count }, (_, index) => (
-        <SkeletonRow key={index} leading={<CircleSkeleton />} trailing={null} />
+        <IconRowSkeleton key={index} />
       ))}
     </Card>
   );

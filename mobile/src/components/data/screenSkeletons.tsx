@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { radii, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { Card } from '../display/Card';
 import { Column, Row } from '../primitives/Flex';
 import { IconRowsSkeleton, SectionLabelSkeleton, TextSkeleton } from './controlSkeletons';
-import { Skeleton } from './Skeleton';
+import { CircleSkeleton, Skeleton } from './Skeleton';
 
 const BAR_HEIGHTS = [48, 64, 40, 76, 104, 88, 56];
 
@@ -40,7 +40,7 @@ export function ChartSkeleton({ children }: { children?: ReactNode }) {
 export function StatusSkeleton({ illustrationSize }: { illustrationSize: number }) {
   return (
     <Column align="center" gap="lg" style={{ paddingVertical: spacing.sm }}>
-      <Skeleton width={illustrationSize} height={illustrationSize} radius={radii.full} />
+      <CircleSkeleton size={illustrationSize} />
       <Column align="center" style={{ alignSelf: 'stretch' }}>
         <TextSkeleton variant="title" width="55%" />
         <TextSkeleton width="80%" />

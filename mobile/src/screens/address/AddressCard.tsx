@@ -1,15 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  ButtonRow,
-  Card,
-  ChipRowSkeleton,
-  CircleSkeleton,
-  RadioRow,
-  SkeletonRow,
-  Text,
-} from '../../components';
+import { Button, ButtonRow, ButtonsSkeleton, Card, IconRowSkeleton, RadioRow, Text } from '../../components';
+import { sizes } from '../../constants/theme';
 import type { AddressResponse } from '../../services/api/generated';
 import { findLabelPreset, LABEL_ICONS } from './labelPresets';
 
@@ -24,8 +16,8 @@ type AddressCardProps = {
 export function AddressCardsSkeleton() {
   return [0, 1].map((index) => (
     <Card key={index}>
-      <SkeletonRow leading={<CircleSkeleton />} trailing={null} />
-      <ChipRowSkeleton count={2} />
+      <IconRowSkeleton />
+      <ButtonsSkeleton count={2} height={sizes.touchTarget} />
     </Card>
   ));
 }

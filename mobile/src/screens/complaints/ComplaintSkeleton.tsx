@@ -3,9 +3,9 @@ import {
   Column,
   IconRowsSkeleton,
   KeyValueRowsSkeleton,
-  Row,
   SectionLabelSkeleton,
   Skeleton,
+  StepProgressSkeleton,
   TextSkeleton,
 } from '../../components';
 
@@ -17,14 +17,7 @@ export function ComplaintProgressSkeleton() {
         <Skeleton width="40%" height={30} color="onPrimaryFill" />
         <Skeleton width="60%" height={16} color="onPrimaryFill" />
       </Column>
-      <Row gap="xs">
-        {[0, 1, 2].map((index) => (
-          <Column key={index} flex={1} gap="md" align="center">
-            <Skeleton height={5} color="onPrimaryFill" />
-            <Skeleton width="40%" height={13} color="onPrimaryFill" />
-          </Column>
-        ))}
-      </Row>
+      <StepProgressSkeleton stepCount={3} color="onPrimaryFill" />
     </Column>
   );
 }

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipRowSkeleton, EmptyState, PagedList, Screen, TabHeader } from '../../components';
+import { ButtonsSkeleton, EmptyState, PagedList, Screen, TabHeader } from '../../components';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { OrderCardsSkeleton } from '../../components/orders/OrderCardsSkeleton';
 import { StatusFilter } from '../../components/orders/StatusFilter';
+import { sizes } from '../../constants/theme';
 import { STATUSES_BY_GROUP, type StatusGroup, useOrders } from '../../queries/orders';
 import { CustomerOrderCard } from './orders/CustomerOrderCard';
 
@@ -22,7 +23,7 @@ export function OrdersScreen() {
         header={<StatusFilter value={filter} onChange={setFilter} />}
         skeleton={
           <OrderCardsSkeleton>
-            <ChipRowSkeleton count={1} />
+            <ButtonsSkeleton height={sizes.touchTarget} />
           </OrderCardsSkeleton>
         }
         empty={

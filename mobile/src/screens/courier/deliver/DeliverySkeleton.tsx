@@ -1,4 +1,4 @@
-import { Card, ChipsSkeleton, Column, Row, Skeleton, TextSkeleton } from '../../../components';
+import { ButtonsSkeleton, Card, ChipsSkeleton, Column, TextSkeleton } from '../../../components';
 import limits from '../../../constants/limits.generated.json';
 import { radii } from '../../../constants/theme';
 import { CustomerSummarySkeleton } from '../shared/CustomerSummary';
@@ -15,13 +15,7 @@ export function DeliverySkeleton() {
           <TextSkeleton variant="heading" width="60%" />
           <TextSkeleton width="80%" />
         </Column>
-        <Row>
-          {Array.from({ length: limits.deliveryCodeLength }, (_, index) => (
-            <Column key={index} flex={1}>
-              <Skeleton height={DIGIT_BOX_HEIGHT} radius={radii.field} />
-            </Column>
-          ))}
-        </Row>
+        <ButtonsSkeleton count={limits.deliveryCodeLength} height={DIGIT_BOX_HEIGHT} radius={radii.field} />
         <TextSkeleton variant="caption" width="25%" />
       </Card>
     </>

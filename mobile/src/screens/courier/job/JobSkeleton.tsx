@@ -4,11 +4,11 @@ import {
   CircleSkeleton,
   Column,
   Footer,
+  IconRowSkeleton,
   IconRowsSkeleton,
   Row,
   SectionLabelSkeleton,
-  Skeleton,
-  SkeletonRow,
+  StepProgressSkeleton,
   TextSkeleton,
 } from '../../../components';
 import { RouteLayoutSkeleton } from '../../../components/orders/RouteLayout';
@@ -27,16 +27,9 @@ export function JobSkeleton() {
   );
   return (
     <RouteLayoutSkeleton footer={footer}>
-      <Row gap="xs">
-        {[0, 1, 2, 3].map((index) => (
-          <Column key={index} flex={1} gap="sm" align="center">
-            <Skeleton height={5} />
-            <TextSkeleton variant="caption" width="50%" />
-          </Column>
-        ))}
-      </Row>
+      <StepProgressSkeleton stepCount={4} />
       <Card>
-        <SkeletonRow leading={<CircleSkeleton />} trailing={null} />
+        <IconRowSkeleton />
         <TextSkeleton width="80%" />
         <Row>
           <Column flex={1}>

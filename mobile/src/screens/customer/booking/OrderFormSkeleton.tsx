@@ -1,8 +1,7 @@
 import {
+  ButtonsSkeleton,
   Card,
   ChipRowSkeleton,
-  Column,
-  Row,
   SectionLabelSkeleton,
   Skeleton,
   SkeletonList,
@@ -13,13 +12,7 @@ import { radii, sizes } from '../../../constants/theme';
 export function SlotsSkeleton() {
   return (
     <>
-      <Row>
-        {[0, 1, 2, 3].map((index) => (
-          <Column key={index} flex={1}>
-            <Skeleton height={sizes.field} radius={radii.field} />
-          </Column>
-        ))}
-      </Row>
+      <ButtonsSkeleton count={4} height={sizes.field} radius={radii.field} />
       <ChipRowSkeleton />
     </>
   );

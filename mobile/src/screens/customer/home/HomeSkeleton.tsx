@@ -1,28 +1,16 @@
-import { Column, Row, Skeleton } from '../../../components';
+import { ButtonsSkeleton, Column, Skeleton } from '../../../components';
 import { radii } from '../../../constants/theme';
 import { PartnerCardSkeleton } from '../partners/PartnerCard';
 
-const TILE_COLUMN_COUNT = 3;
-
-function TileRowSkeleton() {
-  return (
-    <Row>
-      {Array.from({ length: TILE_COLUMN_COUNT }, (_, index) => (
-        <Column key={index} flex={1}>
-          <Skeleton height={90} radius={radii.card} />
-        </Column>
-      ))}
-    </Row>
-  );
-}
+const TILE_HEIGHT = 90;
 
 export function HomeSkeleton() {
   return (
     <>
       <Skeleton width="55%" height={24} />
       <Column gap="sm">
-        <TileRowSkeleton />
-        <TileRowSkeleton />
+        <ButtonsSkeleton count={3} height={TILE_HEIGHT} radius={radii.card} />
+        <ButtonsSkeleton count={3} height={TILE_HEIGHT} radius={radii.card} />
       </Column>
       <Skeleton width="45%" height={24} />
       <PartnerCardSkeleton />

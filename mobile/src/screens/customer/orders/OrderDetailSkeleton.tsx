@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import {
+  CircleSkeleton,
   Column,
   FooterSkeleton,
   IconRowsSkeleton,
   Row,
   Screen,
-  Skeleton,
   SkeletonCard,
   SkeletonGroup,
   StackHeader,
+  StepProgressSkeleton,
   TextSkeleton,
 } from '../../../components';
 import { ILLUSTRATION_ASPECT_RATIO } from '../../../components/illustrations/Illustration';
-import { radii } from '../../../constants/theme';
 import { HeroBody, useHeroIllustrationWidth } from './HeroBody';
 import { STEPS } from './phases';
 
@@ -28,17 +28,10 @@ function HeroSkeleton() {
           <TextSkeleton width="65%" color="onPrimaryFill" />
         </Column>
         <Column align="center" style={{ width: illustrationWidth }}>
-          <Skeleton width={illustrationHeight} height={illustrationHeight} radius={radii.full} color="onPrimaryFill" />
+          <CircleSkeleton size={illustrationHeight} color="onPrimaryFill" />
         </Column>
       </Row>
-      <Row gap="xs">
-        {STEPS.map((step) => (
-          <Column key={step} flex={1} gap="sm" align="center">
-            <Skeleton height={5} color="onPrimaryFill" />
-            <TextSkeleton variant="caption" width="60%" color="onPrimaryFill" />
-          </Column>
-        ))}
-      </Row>
+      <StepProgressSkeleton stepCount={STEPS.length} color="onPrimaryFill" />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { Card, Column, Skeleton } from '../../../components';
+import { Card, CircleSkeleton, Column, Skeleton } from '../../../components';
 import { radii } from '../../../constants/theme';
 
 /** The laundry and the stars above the comment field. */
@@ -7,7 +7,7 @@ export function RatingSkeleton() {
     <>
       <Card>
         <Column align="center" gap="md">
-          <Skeleton width={72} height={72} radius={radii.full} />
+          <CircleSkeleton size={72} />
           <Skeleton width="65%" height={22} />
           <Skeleton width="40%" height={14} />
           <Skeleton width="75%" height={44} radius={radii.full} />

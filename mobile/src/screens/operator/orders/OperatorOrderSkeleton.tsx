@@ -1,6 +1,6 @@
 import {
   Card,
-  CircleSkeleton,
+  IconRowSkeleton,
   IconRowsSkeleton,
   KeyValueRowsSkeleton,
   SectionLabelSkeleton,
@@ -23,7 +23,7 @@ export function OperatorOrderSkeleton() {
       <Card isDivided padding="lg">
         <SkeletonRow trailing={null} />
         <KeyValueRowsSkeleton count={2} />
-        <SkeletonRow leading={<CircleSkeleton />} trailing={null} />
+        <IconRowSkeleton />
       </Card>
       <SectionLabelSkeleton width="20%" />
       <Card isDivided>

@@ -1,11 +1,10 @@
 import {
   Card,
   ChartSkeleton,
-  CircleSkeleton,
   Column,
+  IconRowSkeleton,
   KeyValueRowsSkeleton,
   Row,
-  SkeletonRow,
   TextSkeleton,
 } from '../../../components';
 
@@ -36,7 +35,7 @@ export function PeriodReportSkeleton() {
 export function ReconciliationSkeleton() {
   return (
     <Card isDivided>
-      <SkeletonRow leading={<CircleSkeleton />} trailing={null} />
+      <IconRowSkeleton />
       <KeyValueRowsSkeleton count={1} />
       <KeyValueRowsSkeleton count={5} />
       <KeyValueRowsSkeleton count={1} />

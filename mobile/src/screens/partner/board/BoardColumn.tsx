@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
-import { EmptyState, useBottomInset, type IllustrationName } from '../../../components';
+import { EmptyState, useBottomInset, useRefreshControl, type IllustrationName } from '../../../components';
 import { QueryFallback } from '../../../components/data/QueryFallback';
-import { useRefreshControl } from '../../../components/layout/useRefreshControl';
 import { durations, radii, spacing } from '../../../constants/theme';
 import { createStyles } from '../../../hooks/useTheme';
 import { getPageItems } from '../../../queries/cursorQuery';

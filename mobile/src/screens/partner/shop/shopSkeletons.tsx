@@ -3,6 +3,7 @@ import {
   Card,
   CircleSkeleton,
   Column,
+  IconRowSkeleton,
   IconRowsSkeleton,
   Row,
   SectionLabelSkeleton,
@@ -44,7 +45,7 @@ export function ShopSetupSkeleton() {
           <TextSkeleton width="60%" />
         </Column>
         {[0, 1, 2, 3].map((index) => (
-          <SkeletonRow key={index} leading={<CircleSkeleton />} trailing={null} />
+          <IconRowSkeleton key={index} />
         ))}
       </Card>
       <CoverSkeleton />

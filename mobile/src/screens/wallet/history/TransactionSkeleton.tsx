@@ -1,15 +1,23 @@
-import { Card, Column, Divider, KeyValueRowsSkeleton, Skeleton, SkeletonRow, TextSkeleton } from '../../../components';
-import { radii } from '../../../constants/theme';
+import {
+  BadgeSkeleton,
+  Card,
+  CircleSkeleton,
+  Column,
+  Divider,
+  KeyValueRowsSkeleton,
+  SkeletonRow,
+  TextSkeleton,
+} from '../../../components';
 
 export function TransactionSkeleton() {
   return (
     <>
       <Card padding="xl">
         <Column align="center" gap="sm">
-          <Skeleton width={56} height={56} radius={radii.full} />
+          <CircleSkeleton size={56} />
           <TextSkeleton variant="strong" width="35%" />
           <TextSkeleton variant="display" width="60%" />
-          <Skeleton width={88} height={24} radius={radii.full} />
+          <BadgeSkeleton />
         </Column>
       </Card>
       <Card>

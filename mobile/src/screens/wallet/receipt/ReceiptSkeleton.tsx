@@ -1,4 +1,4 @@
-import { Card, Column, KeyValueRowsSkeleton, Skeleton, TextSkeleton } from '../../../components';
+import { BadgeSkeleton, Card, Column, KeyValueRowsSkeleton, Skeleton, TextSkeleton } from '../../../components';
 import { radii } from '../../../constants/theme';
 
 export function ReceiptSkeleton() {
@@ -7,7 +7,7 @@ export function ReceiptSkeleton() {
       <Column align="center" gap="sm">
         <Skeleton width={48} height={48} radius={radii.field} />
         <TextSkeleton variant="display" width="50%" />
-        <Skeleton width={64} height={24} radius={radii.full} />
+        <BadgeSkeleton />
       </Column>
       <KeyValueRowsSkeleton count={5} />
       <KeyValueRowsSkeleton count={4} />
