@@ -1,12 +1,11 @@
 import { useContext, useEffect, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { spacing } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
 import { AnimatedAmount } from '../display/AnimatedAmount';
 import { Column, Row } from '../primitives/Flex';
-import { ShortWindowFontScaleLimit } from '../primitives/FontScaleLimit';
+import { ShortWindowFontScaleLimit, useFontScale } from '../primitives/FontScaleLimit';
 import { Text } from '../primitives/Text';
 import { FooterHeightContext } from './FooterHeightContext';
 import { useBottomInset } from './useBottomInset';
@@ -22,7 +21,7 @@ type FooterProps = {
 export function Footer({ total, children }: FooterProps) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { setFooterHeight } = useContext(FooterHeightContext);
   const columnStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_COLUMN_WIDTH * fontScale };
 

@@ -13,6 +13,7 @@ import { CoverLayout } from '../layout/CoverLayout';
 import { RouteMap } from '../map/RouteMap';
 import { StatusBarScrim } from '../map/StatusBarScrim';
 import { Column, Row } from '../primitives/Flex';
+import { useFontScale } from '../primitives/FontScaleLimit';
 import { Text } from '../primitives/Text';
 
 const MAP_HEIGHT_RATIO = 0.27;
@@ -49,7 +50,7 @@ export function RouteLayoutSkeleton({ footer, children }: { footer: ReactNode; c
 /** The detail layout during a courier leg: the route between the customer and the shop, above a sheet. */
 export function RouteLayout({ order, homePoint, title, message, onRefresh, footer, children }: RouteLayoutProps) {
   const { top: topInset } = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const coverProps = useMapCoverProps();
   const home = { kind: 'home', ...homePoint } as const;
   const shop = { kind: 'shop', lat: order.partner.lat, lng: order.partner.lng } as const;

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Text } from '../../components';
 import { inputStyle } from '../../components/inputs/inputStyle';
+import { MAX_FONT_SCALE } from '../../components/primitives/FontScaleLimit';
 import { radii, spacing } from '../../constants/theme';
 import { createStyles, useTheme } from '../../hooks/useTheme';
 
@@ -25,7 +26,7 @@ export function MessageInput({ value, onChangeText }: MessageInputProps) {
         aria-label={t('chat.composer.placeholder')}
         placeholder={t('chat.composer.placeholder')}
         placeholderTextColor={colors.textMuted}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[inputStyle, styles.text, StyleSheet.absoluteFill]}
       />
     </View>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { Badge, Column, Row, Text } from '../../../components';
+import { useFontScale } from '../../../components/primitives/FontScaleLimit';
 import { useFormat } from '../../../hooks/useFormat';
 import type { Leg } from '../../../services/api/generated';
 
@@ -13,7 +14,8 @@ type JobHeadlineProps = { leg: Leg; slotStart: string; pay: number; hasBag?: boo
 export function JobHeadline({ leg, slotStart, pay, hasBag = false }: JobHeadlineProps) {
   const { t } = useTranslation();
   const { formatRupiah, formatSlot } = useFormat();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isSingleLine = width >= MIN_SINGLE_LINE_WIDTHS[leg] * fontScale;
   const isPickup = leg === 'pickup';
   const collectionTime = isPickup ? formatSlot(slotStart) : t('courier.readyNow');

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Badge, Card, Column, Divider, Row, Text } from '../../../components';
 import { useServiceText } from '../../../components/partners/useServiceText';
+import { useFontScale } from '../../../components/primitives/FontScaleLimit';
 import { opacities } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OfferResponse } from '../../../services/api/generated';
@@ -35,7 +36,7 @@ export function OfferCard({ offer, isStale, onPress }: OfferCardProps) {
   const { t } = useTranslation();
   const { formatDistance, formatRupiah } = useFormat();
   const { formatUnitPrice } = useServiceText();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { partner } = offer;
   return (
     <Card padding="md" gap="sm" onPress={onPress} style={isStale && styles.stale}>

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card, Row, SectionHeading, ServiceIllustration, Text } from '../../../components';
+import { useFontScale } from '../../../components/primitives/FontScaleLimit';
 import { SERVICE_KINDS } from '../../../constants/serviceKinds';
 
 /** At a font scale of 1. Larger text reduces the number of columns. */
@@ -11,7 +12,7 @@ const MIN_TILE_WIDTH = 80;
 export function ServiceGrid() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <>
       <SectionHeading title={t('booking.home.services')} />

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card, Text } from '../../../components';
+import { useFontScale } from '../../../components/primitives/FontScaleLimit';
 import { radii, spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { createStyles } from '../../../hooks/useTheme';
@@ -13,7 +14,7 @@ export function RateCard({ title, rate: { percent, successCount, totalCount } }:
   const { t } = useTranslation();
   const { formatInteger } = useFormat();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const counts = {
     count: totalCount,
     successCount: formatInteger(successCount),
