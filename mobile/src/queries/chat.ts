@@ -27,13 +27,12 @@ export function useChatThreads(orderId: string) {
   return useQuery(listChatThreadsOptions({ path: { id: orderId } }));
 }
 
-/** Returns a function that counts the unread messages of a thread, an order or the account. All callers share one query. */
-export function useUnreadMessageCounter(): (orderId?: string, peerId?: string) => number {
+/** Returns a function that counts the unread messages of an order, or of one thread. All callers share one query. */
+export function useUnreadMessageCounter(): (orderId: string, peerId?: string) => number {
   // Socket events invalidate this query, so a list row that mounts does not need to refetch it.
   const { data } = useQuery({ ...countUnreadMessagesOptions(), staleTime: UNREAD_STALE_TIME_MS });
   return (orderId, peerId) => {
     if (!data) return 0;
-    if (orderId === undefined) return data.unreadCount;
     return data.threads
       .filter((thread) => thread.orderId === orderId && (peerId === undefined || thread.peerId === peerId))
       .reduce((total, thread) => total + thread.unreadCount, 0);

@@ -5,8 +5,6 @@ import limits from '../../constants/limits.generated.json';
 import { FormTextField } from '../inputs/FormFields';
 import type { TextFieldProps } from '../inputs/TextField';
 
-// Checked here too, so that a short password is refused before a code is mailed.
-
 type AccountFieldProps<Values extends FieldValues> = Partial<
   Pick<TextFieldProps, 'label' | 'labelAction' | 'hint' | 'autoFocus' | 'returnKeyType' | 'onSubmitEditing'>
 > & { control: Control<Values>; name: FieldPath<Values> };
@@ -67,6 +65,7 @@ export function NewPasswordField<Values extends FieldValues>({
 }: AccountFieldProps<Values> & { isOptional?: boolean }) {
   const { t } = useTranslation();
   const lengthRule = t('auth.passwordRule', { length: limits.minPasswordLength });
+  // Repeats the server's rule, so that a short password is refused before a code is mailed.
   const validateLength = (password: string) =>
     password.length >= limits.minPasswordLength || (isOptional && password === '') || lengthRule;
   return (

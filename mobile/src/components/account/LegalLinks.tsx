@@ -12,14 +12,9 @@ export function LegalLinks() {
   return (
     <ButtonRow>
       {privacyPolicyUrl && (
-        <Button
-          variant="link"
-          size="small"
-          label={t('account.privacyPolicy')}
-          onPress={() => openLink(privacyPolicyUrl)}
-        />
+        <Button variant="link" label={t('account.privacyPolicy')} onPress={() => openLink(privacyPolicyUrl)} />
       )}
-      {termsUrl && <Button variant="link" size="small" label={t('account.terms')} onPress={() => openLink(termsUrl)} />}
+      {termsUrl && <Button variant="link" label={t('account.terms')} onPress={() => openLink(termsUrl)} />}
     </ButtonRow>
   );
 }

@@ -16,34 +16,33 @@ type SearchFieldProps = Omit<TextInputProps, 'style'> & {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
-  isOnHeader?: boolean;
 };
 
-export function SearchField({ label, isOnHeader = false, ...inputProps }: SearchFieldProps) {
+/** Has the colors of a control on the header. */
+export function SearchField({ label, ...inputProps }: SearchFieldProps) {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const styles = useStyles();
-  const mutedColor = isOnHeader ? 'onPrimaryMuted' : 'textMuted';
 
   return (
-    <Row gap="md" style={[styles.field, isOnHeader ? styles.onHeader : styles.onSurface]}>
-      <Icon name="search-outline" color={mutedColor} />
+    <Row gap="md" style={styles.field}>
+      <Icon name="search-outline" color="onPrimaryMuted" />
       <TextInput
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors[mutedColor]}
+        placeholderTextColor={colors.onPrimaryMuted}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}
         maxFontSizeMultiplier={inputProps.value === '' ? MAX_PLACEHOLDER_FONT_SCALE : MAX_FONT_SCALE}
         {...inputProps}
-        style={[inputStyle, { color: isOnHeader ? colors.onPrimary : colors.text }]}
+        style={[inputStyle, { color: colors.onPrimary }]}
       />
       {inputProps.value !== '' && (
         <IconButton
-          variant={isOnHeader ? 'header' : 'plain'}
+          variant="header"
           icon="close-circle"
           label={t('common.field.clearSearch')}
           onPress={() => inputProps.onChangeText('')}
@@ -55,8 +54,12 @@ export function SearchField({ label, isOnHeader = false, ...inputProps }: Search
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  field: { minHeight: 48, paddingLeft: spacing.lg, paddingRight: spacing.xs, borderRadius: radii.field },
-  onHeader: { backgroundColor: colors.onPrimaryFill },
-  onSurface: { borderWidth: 1, borderColor: colors.borderStrong, backgroundColor: colors.surface },
+  field: {
+    minHeight: 48,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    borderRadius: radii.field,
+    backgroundColor: colors.onPrimaryFill,
+  },
   clearButton: { backgroundColor: 'transparent' },
 }));

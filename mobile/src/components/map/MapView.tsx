@@ -56,7 +56,7 @@ export function MapView({
           <Text color="textMuted" align="center">
             {t('address.map.unavailable')}
           </Text>
-          <Button variant="link" size="small" label={t('address.map.reload')} onPress={reloadPage} />
+          <Button variant="link" label={t('address.map.reload')} onPress={reloadPage} />
         </View>
       </View>
     );

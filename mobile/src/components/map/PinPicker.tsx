@@ -10,11 +10,10 @@ import { IconButton } from '../buttons/IconButton';
 import { Text } from '../primitives/Text';
 import { LocationFailureNotice } from './LocationFailureNotice';
 import { MapView } from './MapView';
-import type { MapInsets } from './messages';
 
-type PinPickerProps = { point: Point; onChange: (point: Point) => void; insets?: MapInsets };
+type PinPickerProps = { point: Point; onChange: (point: Point) => void };
 
-export function PinPicker({ point, onChange, insets }: PinPickerProps) {
+export function PinPicker({ point, onChange }: PinPickerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { requestLocation, isLocating, failure } = useCurrentLocation();
@@ -32,7 +31,7 @@ export function PinPicker({ point, onChange, insets }: PinPickerProps) {
   }
 
   return (
-    <MapView accessibilityLabel={t('address.map.pinPicker')} pin={point} onPinMove={onChange} insets={insets}>
+    <MapView accessibilityLabel={t('address.map.pinPicker')} pin={point} onPinMove={onChange}>
       {failure ? (
         <LocationFailureNotice failure={failure} />
       ) : (

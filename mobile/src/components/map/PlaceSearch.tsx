@@ -51,7 +51,6 @@ export function PlaceSearch({ onSelect, near }: PlaceSearchProps) {
           maxLength={limits.maxPlaceQueryLength}
           autoComplete="street-address"
           autoFocus
-          isOnHeader
         />
       </View>
       <ScrollBody>

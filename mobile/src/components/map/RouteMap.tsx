@@ -6,10 +6,10 @@ import type { MapInsets, MapMarker } from './messages';
 
 type RouteEndpoint = Omit<MapMarker, 'id'>;
 
-type RouteMapProps = { origin: RouteEndpoint; destination: RouteEndpoint; insets?: MapInsets; isInteractive?: boolean };
+type RouteMapProps = { origin: RouteEndpoint; destination: RouteEndpoint; insets: MapInsets };
 
 /** Shows both endpoints at once, and the road route between them when the server returns it. */
-export function RouteMap({ origin, destination, insets, isInteractive = false }: RouteMapProps) {
+export function RouteMap({ origin, destination, insets }: RouteMapProps) {
   const { t } = useTranslation();
   const { data: route } = useRoadRoute(origin, destination);
   return (
@@ -21,7 +21,7 @@ export function RouteMap({ origin, destination, insets, isInteractive = false }:
       ]}
       route={route?.polyline}
       insets={insets}
-      isInteractive={isInteractive}
+      isInteractive={false}
     />
   );
 }

@@ -30,7 +30,7 @@ export function DetailsStep({ form, place, isSaving, onMovePin, onSubmit }: Deta
             <ListRow
               title={place.name || t('address.pin.unnamed')}
               subtitle={place.district || undefined}
-              trailing={<Button variant="link" size="small" label={t('address.form.movePin')} onPress={onMovePin} />}
+              trailing={<Button variant="link" label={t('address.form.movePin')} onPress={onMovePin} />}
             />
           </View>
         </Card>

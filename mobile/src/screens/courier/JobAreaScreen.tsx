@@ -21,7 +21,7 @@ export function JobAreaScreen({ navigation }: ScreenProps<'JobArea'>) {
 
   const header = (
     <StackHeader title={t('courier.area.title')}>
-      <SearchField label={t('address.search.field')} value={text} onChangeText={setText} isOnHeader autoFocus />
+      <SearchField label={t('address.search.field')} value={text} onChangeText={setText} autoFocus />
     </StackHeader>
   );
 

@@ -6,7 +6,6 @@ export function NextPageButton({ label, query }: { label: string; query: UseInfi
   return (
     <Button
       variant="link"
-      size="small"
       label={label}
       onPress={query.fetchNextPage}
       isPending={query.isFetchingNextPage}

@@ -12,7 +12,7 @@ export function OrderSearchScreen() {
   const query = useDebouncedValue(searchText.trim());
   const header = (
     <OperatorHeader title={t('app.tabs.OrderSearch')}>
-      <SearchField label={t('operator.search.label')} value={searchText} onChangeText={setSearchText} isOnHeader />
+      <SearchField label={t('operator.search.label')} value={searchText} onChangeText={setSearchText} />
     </OperatorHeader>
   );
   return (

@@ -63,7 +63,7 @@ export function PeopleScreen() {
 
   const header = (
     <OperatorHeader title={t('account.people.title')}>
-      <SearchField label={t('account.people.search')} value={searchText} onChangeText={setSearchText} isOnHeader />
+      <SearchField label={t('account.people.search')} value={searchText} onChangeText={setSearchText} />
     </OperatorHeader>
   );
   return (

@@ -30,7 +30,7 @@ export function QueueScreen() {
       title={t('app.tabs.Queue')}
       action={<IconButton variant="header" icon="time-outline" {...historyAction} />}
     >
-      <SearchField label={t('operator.search.label')} value={searchText} onChangeText={setSearchText} isOnHeader />
+      <SearchField label={t('operator.search.label')} value={searchText} onChangeText={setSearchText} />
     </OperatorHeader>
   );
   return (

@@ -68,7 +68,7 @@ export function AssignCourierScreen({ route }: ScreenProps<'AssignCourier'>) {
 
   const header = (
     <StackHeader title={t('operator.couriers.title')} subtitle={orderQuery.data?.code}>
-      <SearchField label={t('operator.couriers.search')} value={searchText} onChangeText={setSearchText} isOnHeader />
+      <SearchField label={t('operator.couriers.search')} value={searchText} onChangeText={setSearchText} />
     </StackHeader>
   );
   return (

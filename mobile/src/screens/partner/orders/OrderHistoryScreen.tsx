@@ -30,7 +30,7 @@ export function OrderHistoryScreen({ navigation }: ScreenProps<'OrderHistory'>) 
     <Screen
       header={
         <StackHeader title={t('partner.history.title')}>
-          <SearchField isOnHeader label={t('partner.history.search')} value={searchText} onChangeText={setSearchText} />
+          <SearchField label={t('partner.history.search')} value={searchText} onChangeText={setSearchText} />
         </StackHeader>
       }
     >

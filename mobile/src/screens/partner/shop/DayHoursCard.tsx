@@ -52,7 +52,6 @@ export function DayHoursCard({ day: { name, hours, hoursText }, onChange, onCopy
           {onCopy && (
             <Button
               variant="link"
-              size="small"
               label={t('partner.hours.copy')}
               accessibilityLabel={t('partner.hours.copyFrom', { day: name })}
               onPress={() => onCopy(hours)}
