@@ -1,3 +1,5 @@
+import { hashKey } from '@tanstack/react-query';
+
 import { createMemoryStorage } from '../../test/fakeAdapters';
 import { createCursorQueryOptions } from './cursorQuery';
 import { persistQueryCache } from './persistence';
@@ -19,6 +21,23 @@ async function saveAndRestoreCache(fillCache: () => unknown) {
   (await persistQueryCache(storage))();
   return storage.values.get('lipat.queries');
 }
+
+test('restores a cache that release 1.0.0 stored', async () => {
+  const storage = createMemoryStorage();
+  const queryKey = createKey('orders');
+  const query = {
+    queryKey,
+    queryHash: hashKey(queryKey),
+    state: { status: 'success', data: 'cached', dataUpdatedAt: 1 },
+  };
+  const cache = { buster: '1.0.0', timestamp: Date.now(), clientState: { mutations: [], queries: [query] } };
+  await storage.setItem('lipat.queries', JSON.stringify(cache));
+
+  const stopCacheWrites = await persistQueryCache(storage);
+  stopCacheWrites();
+
+  expect(queryClient.getQueryData(queryKey)).toBe('cached');
+});
 
 test('stores the data of a failed refetch without its error', async () => {
   const queryKey = createKey('orders');

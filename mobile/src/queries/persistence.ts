@@ -5,7 +5,6 @@ import {
   persistQueryClientSubscribe,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 
 import type { KeyValueStorage } from '../services/adapters/types';
 import type { Resource } from '../services/api/generated';
@@ -14,6 +13,8 @@ import { CACHE_MAX_AGE_MS, hasAnyTag, queryClient } from './queryClient';
 
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
 
+/** A cache stored with another value is discarded. Change it only when the app cannot read earlier responses. */
+const CACHE_FORMAT_VERSION = '1.0.0';
 // AsyncStorage on Android cannot read a value above 2 MB.
 const MAX_CACHE_LENGTH = 600_000;
 const PRIORITY_TAGS: Resource[] = ['account', 'system', 'wallet'];
@@ -54,8 +55,7 @@ export async function persistQueryCache(storage: KeyValueStorage): Promise<() =>
   const options = {
     queryClient,
     persister: createAsyncStoragePersister({ storage, key: 'lipat.queries', serialize: serializeCache }),
-    // Response shapes may differ between app versions.
-    buster: Constants.expoConfig?.version,
+    buster: CACHE_FORMAT_VERSION,
   };
   // On unreadable data the restore deletes the stored cache and rejects; the app then starts with an empty cache.
   await persistQueryClientRestore({ ...options, maxAge: CACHE_MAX_AGE_MS }).catch(() => {});
