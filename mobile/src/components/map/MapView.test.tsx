@@ -13,7 +13,7 @@ const home = { lat: -6.8915, lng: 107.617 };
 const shop = { lat: -6.899, lng: 107.627 };
 const EmptyMap = () => <MapView accessibilityLabel="Map" />;
 const DeliveryMap = () => (
-  <RouteMap origin={{ kind: 'home', ...home }} destination={{ kind: 'shop', ...shop }} isInteractive />
+  <RouteMap origin={{ kind: 'home', ...home }} destination={{ kind: 'shop', ...shop }} insets={{ top: 0, bottom: 0 }} />
 );
 
 /** Renders `Subject` and returns the list that collects the messages sent to its page. */
