@@ -1,6 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 
-import { synchronizeServerClock } from '../../services/serverClock';
+import * as serverClock from '../../services/serverClock';
 import { Countdown } from './Countdown';
 
 const DEADLINE = '2027-01-11T03:15:00Z';
@@ -9,10 +9,7 @@ function advanceSeconds(seconds: number) {
   act(() => jest.advanceTimersByTime(seconds * 1000));
 }
 
-beforeEach(() => {
-  jest.useFakeTimers({ now: Date.parse('2027-01-11T03:00:00Z') });
-  synchronizeServerClock('Mon, 11 Jan 2027 03:00:00 GMT');
-});
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-11T03:00:00Z') }));
 
 afterEach(() => jest.useRealTimers());
 
@@ -41,7 +38,7 @@ test('renders once per tick', () => {
 });
 
 test('uses the server time when the device clock is 5 minutes slow', () => {
-  synchronizeServerClock('Mon, 11 Jan 2027 03:05:00 GMT');
+  jest.spyOn(serverClock, 'getServerTime').mockReturnValueOnce(Date.parse('2027-01-11T03:05:00Z'));
 
   render(<Countdown deadline={DEADLINE} />);
 

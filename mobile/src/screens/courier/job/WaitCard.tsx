@@ -5,7 +5,7 @@ import type { OrderSummary } from '../../../services/api/generated';
 import type { JobSheetName } from './sheetProps';
 
 /** Exceeds the error of `getServerTime`, so that the refetch reaches the server after its own deadline. */
-const REFETCH_MARGIN_MS = 3_000;
+const REFETCH_MARGIN_MS = 5_000;
 
 type WaitCardProps = { order: OrderSummary; onExpire: () => void; onOpenSheet: (name: JobSheetName) => void };
 
