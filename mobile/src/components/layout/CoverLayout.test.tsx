@@ -17,7 +17,7 @@ function scrollContent(offset: number): void {
   fireEvent.scroll(screen.getByText('Services'), { nativeEvent: { contentOffset: { y: offset } } });
 }
 
-test('shows the header only while the content hides the cover', async () => {
+test('shows the header only while the cover is scrolled away', async () => {
   await renderScreen(CoverScreen);
 
   scrollContent(150);

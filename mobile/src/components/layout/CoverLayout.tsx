@@ -43,13 +43,13 @@ function ContentSheet({ children }: { children: ReactNode }) {
   );
 }
 
-/** Scrolls `children` over `cover`, and shows a header with `title` once they hide it. */
+/** Scrolls `cover` and `children`, and shows a header with `title` once `cover` has scrolled away. */
 export function CoverLayout({ title, cover, coverHeight, isCoverDark, onRefresh, footer, children }: CoverLayoutProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { top: topInset } = useSafeAreaInsets();
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh, topInset);
   const [isCollapsed, setIsCollapsed] = useState(false);
 
   return (
@@ -63,15 +63,15 @@ export function CoverLayout({ title, cover, coverHeight, isCoverDark, onRefresh,
           <IconButton variant="floating" icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />
         </View>
       )}
-      <View style={[styles.cover, { height: topInset + coverHeight }]}>{cover}</View>
       <ScrollView
         tabIndex={0}
         scrollEnabled={title !== undefined}
         refreshControl={refreshControl}
         scrollEventThrottle={16}
         onScroll={(event) => setIsCollapsed(coverHeight - event.nativeEvent.contentOffset.y < MIN_VISIBLE_COVER_HEIGHT)}
-        contentContainerStyle={{ flexGrow: 1, paddingTop: topInset + coverHeight - radii.sheet }}
+        contentContainerStyle={styles.content}
       >
+        <View style={[styles.cover, { height: topInset + coverHeight }]}>{cover}</View>
         <ContentSheet>{children}</ContentSheet>
       </ScrollView>
       {footer}
@@ -82,9 +82,11 @@ export function CoverLayout({ title, cover, coverHeight, isCoverDark, onRefresh,
 const useStyles = createStyles(({ colors }) => ({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   backButton: { position: 'absolute', left: spacing.gutter, zIndex: 1 },
-  cover: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.primaryTint },
+  content: { flexGrow: 1 },
+  cover: { backgroundColor: colors.primaryTint },
   sheet: {
     flexGrow: 1,
+    marginTop: -radii.sheet,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     overflow: 'hidden',

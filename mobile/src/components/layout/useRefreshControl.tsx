@@ -5,7 +5,10 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTheme } from '../../hooks/useTheme';
 
 /** Tracks its own state, so that the indicator appears for a pull gesture and not for a background refetch. */
-export function useRefreshControl(onRefresh?: () => unknown): ReactElement<RefreshControlProps> | undefined {
+export function useRefreshControl(
+  onRefresh?: () => unknown,
+  topOffset = 0,
+): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -27,6 +30,9 @@ export function useRefreshControl(onRefresh?: () => unknown): ReactElement<Refre
       tintColor={colors.link}
       colors={[colors.link]}
       progressBackgroundColor={colors.surface}
+      progressViewOffset={topOffset}
+      // iOS draws the indicator behind the content, which hides it at a `topOffset` above 0.
+      style={topOffset > 0 && { zIndex: 1 }}
     />
   );
 }
