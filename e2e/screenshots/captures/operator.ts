@@ -28,7 +28,12 @@ export const operatorCaptures: Captures = {
   'top-up-reject': { route: 'Transfer', arrange: arrangeTopupItem, steps: [pressButton(reject)] },
   withdrawal: { route: 'Transfer', arrange: arrangeQueueItem('withdrawal', 'transferId') },
   claim: { route: 'Case', arrange: arrangeClaimItem, hasDataStates: true },
-  'claim-transcript': { route: 'Case', arrange: arrangeClaimItem, steps: [pressButton(en.operator.transcript.read)] },
+  'claim-transcript': {
+    route: 'Transcript',
+    initialRoute: 'Case',
+    arrange: arrangeClaimItem,
+    steps: [pressButton(en.operator.transcript.read)],
+  },
   'claim-approve': { route: 'Case', arrange: arrangeClaimItem, steps: [pressButton(en.operator.cases.approve.claim)] },
   complaint: { route: 'Case', arrange: arrangeQueueItem('complaint', 'caseId') },
   orders: { route: 'OrderSearch', hasDataStates: true },

@@ -3,6 +3,7 @@ import type { FunctionComponent } from 'react';
 
 import { ActiveJobsScreen } from '../../src/screens/courier/ActiveJobsScreen';
 import { OrdersScreen } from '../../src/screens/customer/OrdersScreen';
+import { TranscriptScreen } from '../../src/screens/operator/cases/TranscriptScreen';
 import { OrderSearchScreen } from '../../src/screens/operator/OrderSearchScreen';
 import { BoardScreen } from '../../src/screens/partner/BoardScreen';
 import { OrderHistoryScreen } from '../../src/screens/partner/orders/OrderHistoryScreen';
@@ -43,5 +44,20 @@ describe.each([50, 5_000])('with %i items', (length) => {
     await screen.findByText('Text 0');
 
     expect(getMessageLabels()).toHaveLength(23);
+  });
+
+  test("the operator's transcript mounts 15 rows", async () => {
+    const items = Array.from({ length }, (_, index) => ({
+      ...buildMessage({ id: `message-${index}` }),
+      senderName: 'Rina',
+      senderRole: 'customer' as const,
+      recipientName: 'Budi',
+    }));
+    fakeApi.setHandler('readTranscript', () => ({ items, nextCursor: null }));
+
+    const params = { orderId: 'order-1', orderCode: 'LP-4K7Q' };
+    await renderScreen(TranscriptScreen, { user: buildUser({ role: 'operator' }), params });
+
+    expect((await screen.findAllByText('Rina (Customer) to Budi')).length).toBe(15);
   });
 });

@@ -133,7 +133,6 @@ export const operator = {
     read: 'Read chats',
     direction: '{{sender}} ({{role}}) to {{recipient}}',
     empty: 'Nobody wrote a message on this order.',
-    more: 'Show later messages',
   },
   search: {
     label: 'Code, phone or reference',

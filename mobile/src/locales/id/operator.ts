@@ -134,7 +134,6 @@ export const operator: typeof english = {
     read: 'Baca chat',
     direction: '{{sender}} ({{role}}) kepada {{recipient}}',
     empty: 'Tidak ada percakapan di pesanan ini.',
-    more: 'Tampilkan pesan berikutnya',
   },
   search: {
     label: 'Kode, no. HP, referensi',

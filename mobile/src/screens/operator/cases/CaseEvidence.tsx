@@ -11,7 +11,7 @@ import { joinDetails } from '../../../utils/joinDetails';
 import { OrderEvidence } from '../orders/OrderEvidence';
 import { OrderParties } from '../orders/OrderParties';
 import { CaseEvidenceSkeleton } from './caseSkeletons';
-import { Transcript } from './Transcript';
+import { TranscriptLink } from './TranscriptLink';
 
 export function CaseEvidence({ caseId, orderId }: { caseId: string; orderId: string }) {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ export function CaseEvidence({ caseId, orderId }: { caseId: string; orderId: str
             complaints={details?.cases.filter(({ id }) => id !== caseId) ?? []}
             onOpen={(id) => navigation.dispatch(StackActions.push('Case', { caseId: id }))}
           />
-          <Transcript orderId={orderId} />
+          <TranscriptLink order={order} />
           <OrderEvidence order={order} />
           <OrderParties order={order} partnerPhone={details?.partnerPhone} />
         </>

@@ -1,26 +1,24 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
   Avatar,
-  Button,
   Card,
   Column,
-  Footnote,
+  EmptyState,
   IconRowsSkeleton,
-  QueryView,
+  PagedList,
   Row,
-  SectionLabel,
+  Screen,
+  StackHeader,
   Text,
 } from '../../../components';
 import { PhotoThumbnail } from '../../../components/photos/PhotoThumbnail';
 import { spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
-import { getPageItems } from '../../../queries/cursorQuery';
+import type { ScreenProps } from '../../../navigation/types';
 import { useTranscript } from '../../../queries/operatorOrders';
 import type { TranscriptMessage } from '../../../services/api/generated';
-import { NextPageButton } from '../NextPageButton';
 
 const AVATAR_SIZE = 32;
 
@@ -50,48 +48,21 @@ function MessageRow({ message }: { message: TranscriptMessage }) {
   );
 }
 
-function Messages({ orderId }: { orderId: string }) {
+export function TranscriptScreen({ route }: ScreenProps<'Transcript'>) {
   const { t } = useTranslation();
-  const query = useTranscript(orderId);
-  const messages = getPageItems(query.data);
+  const { orderId, orderCode } = route.params;
   return (
-    <QueryView query={query} skeleton={<IconRowsSkeleton count={2} />} isInline>
-      {() => (
-        <Card isDivided>
-          {messages.length === 0 && <Text color="textMuted">{t('operator.transcript.empty')}</Text>}
-          {messages.map((message) => (
-            <MessageRow key={message.id} message={message} />
-          ))}
-          {query.hasNextPage && <NextPageButton label={t('operator.transcript.more')} query={query} />}
-        </Card>
-      )}
-    </QueryView>
-  );
-}
-
-/** Requests the chats only after a press, because each reading is audited. */
-export function Transcript({ orderId }: { orderId: string }) {
-  const { t } = useTranslation();
-  const [isRequested, setIsRequested] = useState(false);
-  return (
-    <>
-      <SectionLabel title={t('operator.transcript.title')} />
-      {isRequested ? (
-        <Messages orderId={orderId} />
-      ) : (
-        <Card>
-          <Footnote icon="lock-closed-outline" message={t('operator.transcript.notice')} />
-          <Button
-            variant="outline"
-            size="small"
-            icon="chatbubbles-outline"
-            label={t('operator.transcript.read')}
-            onPress={() => setIsRequested(true)}
-            requiresConnection
-          />
-        </Card>
-      )}
-    </>
+    <Screen header={<StackHeader title={t('operator.transcript.title')} subtitle={orderCode} />}>
+      <PagedList
+        query={useTranscript(orderId)}
+        variant="rows"
+        skeleton={<IconRowsSkeleton count={4} />}
+        empty={
+          <EmptyState illustration="chat" title={t('chat.empty.title')} message={t('operator.transcript.empty')} />
+        }
+        renderItem={(message) => <MessageRow message={message} />}
+      />
+    </Screen>
   );
 }
 
