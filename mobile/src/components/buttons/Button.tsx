@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { sizes, spacing, type ColorName } from '../../constants/theme';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTheme } from '../../hooks/useTheme';
 import { useIsLargeText } from '../primitives/FontScaleLimit';
 import { Icon, type IconName } from '../primitives/Icon';
@@ -58,14 +57,13 @@ export function Button({
   accessibilityLabel = label,
   style,
 }: ButtonProps) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const isNarrowWindow = useIsNarrowWindow();
   // A large label needs the width of the icons to stay on one line.
   const hasIcons = !useIsLargeText();
 
-  const reason = requiresConnection && !isOnline ? t('common.offline.actionUnavailable') : disabledReason;
+  const reason = requiresConnection && offlineReason ? offlineReason : disabledReason;
   const isUnavailable = isDisabled || Boolean(reason);
   const isSmall = size === 'small' || variant === 'link';
   const iconSize = isSmall ? 18 : 20;

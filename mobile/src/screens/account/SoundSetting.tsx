@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, Column, Footnote, RadioRow, SectionLabel, type IconName } from '../../components';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNotificationSound } from '../../hooks/useNotificationSound';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useUpdateMe } from '../../queries/account';
 import { useCurrentUser } from '../../queries/session';
 import type { NotificationSound } from '../../services/api/generated';
@@ -17,7 +17,7 @@ const OPTIONS: { sound: NotificationSound; icon: IconName }[] = [
 export function SoundSetting() {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const updateMe = useUpdateMe();
   const playSound = useNotificationSound();
   const selectedSound = updateMe.isPending ? updateMe.variables.notifSound : user.notifSound;
@@ -39,15 +39,12 @@ export function SoundSetting() {
               tone={sound === selectedSound ? 'warning' : 'neutral'}
               title={t(`account.settings.sounds.${sound}`)}
               isSelected={sound === selectedSound}
-              isDisabled={!isOnline}
+              isDisabled={Boolean(offlineReason)}
               onPress={() => selectSound(sound)}
             />
           ))}
         </Column>
-        <Footnote
-          icon="volume-medium-outline"
-          message={t(isOnline ? 'account.settings.soundHint' : 'common.offline.actionUnavailable')}
-        />
+        <Footnote icon="volume-medium-outline" message={offlineReason ?? t('account.settings.soundHint')} />
       </Card>
     </>
   );

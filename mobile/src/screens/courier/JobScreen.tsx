@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Footer, Screen, ScrollBody, StackHeader } from '../../components';
 import { ChatButton } from '../../components/chat/ChatButton';
-import { ErrorScreen } from '../../components/data/ErrorScreen';
-import { useIsSkeletonVisible } from '../../components/data/QueryFallback';
+import { ScreenFallback } from '../../components/data/ScreenFallback';
 import { getAddressPoint } from '../../components/orders/getAddressPoint';
 import type { ScreenProps } from '../../navigation/types';
 import { useCurrentUser } from '../../queries/session';
@@ -16,7 +15,6 @@ export function JobScreen({ navigation, route }: ScreenProps<'OrderDetail'>) {
   const { t } = useTranslation();
   const { status: accountStatus } = useCurrentUser();
   const { query, isReassigned } = useJob(route.params.orderId);
-  const isSkeletonVisible = useIsSkeletonVisible(query);
   const order = isReassigned ? undefined : query.data;
   const homePoint = order && getAddressPoint(order.address);
 
@@ -25,7 +23,7 @@ export function JobScreen({ navigation, route }: ScreenProps<'OrderDetail'>) {
     return <ActiveJob key={order.id} order={order} leg={order.leg} homePoint={homePoint} query={query} />;
   }
   if (!order && !isReassigned) {
-    return isSkeletonVisible ? <JobSkeleton /> : <ErrorScreen title={t('courier.job.title')} query={query} />;
+    return <ScreenFallback title={t('courier.job.title')} query={query} skeleton={<JobSkeleton />} />;
   }
 
   const chatButton = order && <ChatButton variant="header" orderId={order.id} />;

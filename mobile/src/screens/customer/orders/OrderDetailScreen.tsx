@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '../../../components';
-import { ErrorScreen } from '../../../components/data/ErrorScreen';
-import { useIsSkeletonVisible, type QueryState } from '../../../components/data/QueryFallback';
+import { type QueryState } from '../../../components/data/QueryFallback';
+import { ScreenFallback } from '../../../components/data/ScreenFallback';
 import { getAddressPoint } from '../../../components/orders/getAddressPoint';
 import { RefreshFailureNotice } from '../../../components/orders/RefreshFailureNotice';
 import type { ScreenProps } from '../../../navigation/types';
@@ -49,8 +49,7 @@ function OrderDetail({ order, query }: { order: Order; query: QueryState }) {
 export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>) {
   const { t } = useTranslation();
   const query = useOrder(route.params.orderId);
-  const isSkeletonVisible = useIsSkeletonVisible(query);
   // A notification can change `orderId` on the mounted route; the key discards the previous order's sheet state.
   if (query.data) return <OrderDetail key={query.data.id} order={query.data} query={query} />;
-  return isSkeletonVisible ? <OrderDetailSkeleton /> : <ErrorScreen title={t('orders.detail.title')} query={query} />;
+  return <ScreenFallback title={t('orders.detail.title')} query={query} skeleton={<OrderDetailSkeleton />} />;
 }

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Column, Footer, Row, SectionLabel, Text } from '../../../components';
-import { ErrorScreen } from '../../../components/data/ErrorScreen';
-import { useIsSkeletonVisible } from '../../../components/data/QueryFallback';
+import { ScreenFallback } from '../../../components/data/ScreenFallback';
 import { WeeklyHoursList } from '../../../components/partners/WeeklyHoursList';
 import { useActiveAddress } from '../../../hooks/useActiveAddress';
 import type { ScreenProps } from '../../../navigation/types';
@@ -70,8 +69,6 @@ export function PartnerProfileScreen({ route }: ScreenProps<'PartnerProfile'>) {
   const { t } = useTranslation();
   const { address } = useActiveAddress();
   const query = usePartner(route.params.partnerId, address);
-  const isSkeletonVisible = useIsSkeletonVisible(query);
   if (query.data) return <PartnerProfile partner={query.data} hasAddress={address !== undefined} />;
-  if (isSkeletonVisible) return <PartnerProfileSkeleton />;
-  return <ErrorScreen title={t('booking.partner.title')} query={query} />;
+  return <ScreenFallback title={t('booking.partner.title')} query={query} skeleton={<PartnerProfileSkeleton />} />;
 }
