@@ -55,5 +55,10 @@ export function usePhotoUpload(onUploaded: (url: string) => void, onPendingChang
     void runUpload(upload);
   }
 
-  return { uploads, startUpload, retryUpload: runUpload, removeUpload };
+  function replaceUploads(uris: string[]): void {
+    uploads.forEach(removeUpload);
+    uris.forEach(startUpload);
+  }
+
+  return { uploads, startUpload, replaceUploads, retryUpload: runUpload, removeUpload };
 }

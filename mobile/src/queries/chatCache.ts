@@ -6,7 +6,7 @@ import {
   listChatThreadsQueryKey,
 } from '../services/api/generated/@tanstack/react-query.gen';
 import { createMessagesQueryOptions } from './chat';
-import { getPageItems } from './cursorQuery';
+import { getPageItems, mapPages } from './cursorQuery';
 import { queryClient } from './queryClient';
 
 type ThreadEvent = Pick<ChatMessageResponse, 'orderId' | 'senderId' | 'recipientId'>;
@@ -25,11 +25,7 @@ async function restartQuery(queryKey: QueryKey): Promise<void> {
 
 function updateThread(userId: string, event: ThreadEvent, updatePage: PageUpdater): void {
   const queryKey = getMessagesQueryKey(userId, event);
-  queryClient.setQueryData(
-    queryKey,
-    (data) =>
-      data && { ...data, pages: data.pages.map((page, index) => ({ ...page, items: updatePage(page.items, index) })) },
-  );
+  queryClient.setQueryData(queryKey, (data) => data && mapPages(data, updatePage));
   // A response in flight may predate `event` and would overwrite the update.
   if (queryClient.isFetching({ queryKey }) > 0) void restartQuery(queryKey);
   if (event.recipientId === userId) void restartQuery(countUnreadMessagesQueryKey());

@@ -1,6 +1,6 @@
 import { infiniteQueryOptions, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 
-type CursorPage<Item> = { items: Item[]; nextCursor: string | null };
+export type CursorPage<Item> = { items: Item[]; nextCursor: string | null };
 
 type PageRequest = { cursor: string | undefined; signal: AbortSignal };
 
@@ -13,6 +13,14 @@ export function isCursorQueryKey(queryKey: QueryKey): boolean {
 
 export function getPageItems<Item>(data: InfiniteData<{ items: Item[] }> | undefined): Item[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
+/** Returns a copy of `data` in which `mapItems` has replaced the items of each page. */
+export function mapPages<Item, PageParam>(
+  data: InfiniteData<CursorPage<Item>, PageParam>,
+  mapItems: (items: Item[], pageIndex: number) => Item[],
+): InfiniteData<CursorPage<Item>, PageParam> {
+  return { ...data, pages: data.pages.map((page, index) => ({ ...page, items: mapItems(page.items, index) })) };
 }
 
 /** Returns `useInfiniteQuery` options for an `{items, nextCursor}` endpoint. */

@@ -25,7 +25,7 @@ import {
   listOrdersQueryKey,
 } from '../services/api/generated/@tanstack/react-query.gen';
 import type { Point } from '../utils/point';
-import { createCursorQueryOptions, getPageItems } from './cursorQuery';
+import { createCursorQueryOptions, getPageItems, mapPages } from './cursorQuery';
 import { useOrderAction } from './orderActions';
 import { invalidateTags, queryClient } from './queryClient';
 
@@ -63,10 +63,7 @@ export function useFinishedJobs() {
     ...createCursorQueryOptions(listOrdersQueryKey(), ({ cursor, signal }) =>
       listOrders({ query: { cursor }, signal }),
     ),
-    select: (data) => ({
-      ...data,
-      pages: data.pages.map((page) => ({ ...page, items: page.items.filter(({ leg }) => leg === null) })),
-    }),
+    select: (data) => mapPages(data, (orders) => orders.filter(({ leg }) => leg === null)),
   });
 }
 

@@ -14,14 +14,14 @@ import {
   getOrderQueryKey,
   listOrdersQueryKey,
 } from '../services/api/generated/@tanstack/react-query.gen';
-import { createCursorQueryOptions, getPageItems, isCursorQueryKey } from './cursorQuery';
+import { createCursorQueryOptions, getPageItems, isCursorQueryKey, mapPages, type CursorPage } from './cursorQuery';
 import { hasAnyTag, queryClient } from './queryClient';
 
 /** `events` is undefined while only a list's copy of the order is available. */
 export type Order = OrderSummary & { events?: OrderEventResponse[] };
 
 type OrderFilter = Omit<NonNullable<ListOrdersData['query']>, 'cursor'>;
-type OrderPages = InfiniteData<{ items: OrderSummary[] }>;
+type OrderPages = InfiniteData<CursorPage<OrderSummary>>;
 
 export const ACTIVE_STATUSES: OrderStatus[] = [
   'requested',
@@ -90,6 +90,6 @@ export function storeOrder(order: OrderResponse): void {
   const replaceOrder = (item: OrderSummary) => (item.id === order.id ? order : item);
   queryClient.setQueriesData<OrderPages>(
     ORDER_LIST_FILTERS,
-    (data) => data && { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.map(replaceOrder) })) },
+    (data) => data && mapPages(data, (items) => items.map(replaceOrder)),
   );
 }

@@ -8,7 +8,7 @@ import {
   listPartnersQueryKey,
 } from '../services/api/generated/@tanstack/react-query.gen';
 import type { Point } from '../utils/point';
-import { createCursorQueryOptions, getPageItems } from './cursorQuery';
+import { createCursorQueryOptions, getPageItems, mapPages } from './cursorQuery';
 
 export function useNearbyPartners({ lat, lng }: Point) {
   return useInfiniteQuery(
@@ -27,13 +27,7 @@ export function useOffers(query: ListOffersData['query'], excludedPartnerId: str
     // Each load and sort order has its own key, which would displace orders from the persisted cache.
     gcTime: 0,
     placeholderData: (previousData) => (getPageItems(previousData)[0]?.kind === query.kind ? previousData : undefined),
-    select: (data) => ({
-      ...data,
-      pages: data.pages.map((page) => ({
-        ...page,
-        items: page.items.filter(({ partnerId }) => partnerId !== excludedPartnerId),
-      })),
-    }),
+    select: (data) => mapPages(data, (offers) => offers.filter(({ partnerId }) => partnerId !== excludedPartnerId)),
   });
 }
 

@@ -3,6 +3,6 @@ import { Linking } from 'react-native';
 import { i18n } from '../../locales';
 import { showErrorToast } from '../feedback/toast';
 
-export function openLink(url: string): void {
-  Linking.openURL(url).catch(() => showErrorToast(i18n.t('account.linkFailed')));
+export function openLink(url: string, failureMessage: string = i18n.t('account.linkFailed')): void {
+  Linking.openURL(url).catch(() => showErrorToast(failureMessage));
 }

@@ -20,6 +20,7 @@ async function renderList(fetchPage: jest.Mock) {
     const query = useInfiniteQuery({ ...createCursorQueryOptions<Item>(['items'], fetchPage), retry: false });
     return (
       <PagedList
+        skeleton={null}
         query={query}
         renderItem={(item) => <Text>{item.id}</Text>}
         getGroupLabel={(item) => item.day}

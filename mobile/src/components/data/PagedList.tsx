@@ -6,7 +6,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
-import { getPageItems } from '../../queries/cursorQuery';
+import { getPageItems, type CursorPage } from '../../queries/cursorQuery';
 import { Button } from '../buttons/Button';
 import { useContentBottomPadding } from '../layout/useBottomInset';
 import { useRefreshControl } from '../layout/useRefreshControl';
@@ -14,14 +14,13 @@ import { Column } from '../primitives/Flex';
 import { FlashListCell } from './FlashListCell';
 import { ListCell } from './ListCell';
 import { QueryFallback } from './QueryFallback';
-import { SkeletonList } from './Skeleton';
 
 type PagedListProps<Item> = {
-  query: UseInfiniteQueryResult<InfiniteData<{ items: Item[]; nextCursor: string | null }>, unknown>;
+  query: UseInfiniteQueryResult<InfiniteData<CursorPage<Item>>, unknown>;
   renderItem: (item: Item) => ReactNode;
   empty: ReactElement;
   header?: ReactNode;
-  skeleton?: ReactNode;
+  skeleton: ReactNode;
   variant?: 'cards' | 'rows';
   /** Consecutive items with an equal label form one group under that label. */
   getGroupLabel?: (item: Item) => string;
@@ -53,7 +52,7 @@ export function PagedList<Item extends { id: string | number }>({
   empty,
   header,
   variant = 'cards',
-  skeleton = <SkeletonList variant={variant} />,
+  skeleton,
   getGroupLabel,
   getItemKey = (item) => String(item.id),
   onRefresh = query.refetch,

@@ -50,18 +50,13 @@ export function PhotoField({ label, value, onChange, onPendingChange, hint, erro
   const { t } = useTranslation();
   const isNarrowWindow = useIsNarrowWindow();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const { uploads, startUpload, retryUpload, removeUpload } = usePhotoUpload(onChange, onPendingChange);
+  const { uploads, replaceUploads, retryUpload } = usePhotoUpload(onChange, onPendingChange);
   const [upload] = uploads;
   const errorMessage = upload ? upload.errorMessage : error;
 
   function openSheet(): void {
     Keyboard.dismiss();
     setIsSheetVisible(true);
-  }
-
-  function replacePhoto(uris: string[]): void {
-    uploads.forEach(removeUpload);
-    uris.forEach(startUpload);
   }
 
   return (
@@ -103,7 +98,7 @@ export function PhotoField({ label, value, onChange, onPendingChange, hint, erro
         isVisible={isSheetVisible}
         title={label}
         facing={facing}
-        onSelect={replacePhoto}
+        onSelect={replaceUploads}
         onClose={() => setIsSheetVisible(false)}
       />
     </Column>

@@ -20,13 +20,8 @@ type AvatarFieldProps = {
 export function AvatarField({ name, value, onChange, onPendingChange }: AvatarFieldProps) {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const { uploads, startUpload, retryUpload, removeUpload } = usePhotoUpload(onChange, onPendingChange);
+  const { uploads, replaceUploads, retryUpload, removeUpload } = usePhotoUpload(onChange, onPendingChange);
   const [upload] = uploads;
-
-  function replacePhoto(uris: string[]): void {
-    uploads.forEach(removeUpload);
-    uris.forEach(startUpload);
-  }
 
   return (
     <Column>
@@ -64,7 +59,7 @@ export function AvatarField({ name, value, onChange, onPendingChange }: AvatarFi
         isVisible={isSheetVisible}
         title={t('account.edit.photo')}
         facing="front"
-        onSelect={replacePhoto}
+        onSelect={replaceUploads}
         onClose={() => setIsSheetVisible(false)}
       />
     </Column>
