@@ -9,8 +9,13 @@ export function getDisplayStatus({ status, closeReason }: StatusFields): Display
   return status === 'completed' && closeReason ? 'closed' : status;
 }
 
-export function hasEndedUnpaid({ closeReason, payment: { state } }: OrderSummary): boolean {
-  return closeReason !== null && state !== 'paid' && state !== 'refunded';
+/** Reads `payment.state`, because the API withholds `payment.paidAt` from partners. */
+export function hasBeenPaid({ payment: { state } }: OrderSummary): boolean {
+  return state === 'paid' || state === 'refunded';
+}
+
+export function hasEndedUnpaid(order: OrderSummary): boolean {
+  return order.closeReason !== null && !hasBeenPaid(order);
 }
 
 /** The server opens chat, complaints and problem reports together, when the partner accepts. */

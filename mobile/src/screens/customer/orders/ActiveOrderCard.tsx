@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Card, Column, Row, Text } from '../../../components';
+import { PhaseIllustration } from '../../../components/orders/PhaseIllustration';
+import { PhaseProgress } from '../../../components/orders/PhaseProgress';
+import { ACTION_PHASES } from '../../../components/orders/phases';
 import type { OrderSummary } from '../../../services/api/generated';
 import { joinDetails } from '../../../utils/joinDetails';
-import { PhaseIllustration } from './PhaseIllustration';
-import { PhaseProgress } from './PhaseProgress';
-import { ACTION_PHASES } from './phases';
 import { useOrderPhase } from './useOrderPhase';
 
 export function ActiveOrderCard({ order }: { order: OrderSummary }) {

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow, Text } from '../../../components';
 import { OrderCard } from '../../../components/orders/OrderCard';
+import { PhaseProgress } from '../../../components/orders/PhaseProgress';
 import { ACTIVE_STATUSES } from '../../../queries/orders';
 import type { OrderSummary } from '../../../services/api/generated';
 import { useActionLayout } from './actionLayout';
-import { PhaseProgress } from './PhaseProgress';
 import { useNavigationActions } from './useNavigationActions';
 import { useOrderPhase } from './useOrderPhase';
 

@@ -1,19 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { Column, IconButton, Row, Screen, StackHeader, Text } from '../../../components';
-import { HeroBody, useHeroIllustrationWidth } from './HeroBody';
+import { IconButton, Screen, StackHeader } from '../../../components';
+import { HeroBody } from '../../../components/orders/HeroBody';
+import { PhaseHero } from '../../../components/orders/PhaseHero';
 import type { DetailLayoutProps } from './layoutProps';
-import { PhaseIllustration } from './PhaseIllustration';
-import { PhaseProgress } from './PhaseProgress';
 import { useNavigationActions } from './useNavigationActions';
 import { useOrderPhase } from './useOrderPhase';
 
 /** The detail layout outside a courier leg. */
 export function IllustratedLayout({ order, onRefresh, footer, children }: DetailLayoutProps) {
   const { t } = useTranslation();
-  const { phase, title, message } = useOrderPhase(order);
+  const phaseDescription = useOrderPhase(order);
   const { receipt } = useNavigationActions(order);
-  const illustrationWidth = useHeroIllustrationWidth();
   const shareButton = (
     <IconButton
       variant="header"
@@ -22,26 +20,10 @@ export function IllustratedLayout({ order, onRefresh, footer, children }: Detail
       onPress={receipt.onPress}
     />
   );
-  const hero = (
-    <>
-      <Row gap="xs">
-        <Column flex={1} gap="xs">
-          <Text role="heading" variant="title" color="onPrimary">
-            {title}
-          </Text>
-          <Text color="onPrimaryMuted" numberOfLines={4}>
-            {message}
-          </Text>
-        </Column>
-        <PhaseIllustration phase={phase} width={illustrationWidth} />
-      </Row>
-      <PhaseProgress phase={phase} hasLabels isOnHeader />
-    </>
-  );
 
   return (
     <Screen header={<StackHeader title={order.code} trailing={order.payment.paidAt ? shareButton : null} />}>
-      <HeroBody hero={hero} onRefresh={onRefresh}>
+      <HeroBody hero={<PhaseHero {...phaseDescription} />} onRefresh={onRefresh}>
         {children}
       </HeroBody>
       {footer}

@@ -1,7 +1,7 @@
+import { PhaseProgress } from '../../../components/orders/PhaseProgress';
 import { RouteLayout } from '../../../components/orders/RouteLayout';
 import type { Point } from '../../../utils/point';
 import type { DetailLayoutProps } from './layoutProps';
-import { PhaseProgress } from './PhaseProgress';
 import { useOrderPhase } from './useOrderPhase';
 
 export function MapLayout({ children, ...layoutProps }: DetailLayoutProps & { homePoint: Point }) {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { getOrderPhase, type PhaseDescription } from '../../../components/orders/phases';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OrderSummary } from '../../../services/api/generated';
 import { getServerTime } from '../../../services/serverClock';
 import { getFirstName } from '../../../utils/getFirstName';
-import { getOrderPhase, type OrderPhase } from './phases';
 
-export function useOrderPhase(order: OrderSummary): { phase: OrderPhase; title: string; message: string } {
+export function useOrderPhase(order: OrderSummary): PhaseDescription {
   const { t } = useTranslation();
   const { formatDay, formatDayTime, formatSlot, formatTime } = useFormat();
   const { courier, readyBy, deliveredAt, closedAt } = order;

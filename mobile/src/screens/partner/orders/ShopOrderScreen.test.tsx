@@ -19,6 +19,34 @@ async function submitGarmentCount(text: string): Promise<void> {
   await userEvent.press(screen.getByRole('button', { name: 'Save' }));
 }
 
+test.each([
+  ['accepted', 'Finding a courier', 'A courier will bring the bag to your shop'],
+  ['courier_assigned', 'Pickup is set', 'Budi will bring the bag to your shop'],
+  ['ready', 'Ready to go', 'We are finding a courier to collect it'],
+  ['out_for_delivery', 'On its way back', 'Budi is taking it to Rina'],
+] as const)('an order in status %s describes its next step', async (status, title, message) => {
+  await renderOrder(buildOrderInStatus(status));
+
+  expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
+  expect(screen.getByText(message)).toBeOnTheScreen();
+});
+
+test.each([
+  ['unpaid', 'Waiting for payment'],
+  ['paid', 'On the way in'],
+] as const)('a picked-up order in payment state %s has the title "%s"', async (state, title) => {
+  await renderOrder(buildOrderInStatus('picked_up', { payment: { state } }));
+
+  expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
+});
+
+test('a ready order has no deadline', async () => {
+  await renderOrder(buildOrderInStatus('ready'));
+
+  expect(await screen.findByText('You earn')).toBeOnTheScreen();
+  expect(screen.queryByText('Ready by')).toBeNull();
+});
+
 test('a garment count that differs from the pickup count is flagged', async () => {
   await renderOrder(buildOrderInStatus('at_partner'));
 

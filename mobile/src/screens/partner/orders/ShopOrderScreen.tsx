@@ -1,21 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Footer,
-  FooterSkeleton,
-  QueryView,
-  Screen,
-  ScrollBody,
-  SectionLabel,
-  StackHeader,
-} from '../../../components';
+import { Button, Footer, Screen, SectionLabel, StackHeader, useAnnouncement } from '../../../components';
 import { ReportProblemLink } from '../../../components/complaints/ReportProblemLink';
+import type { QueryState } from '../../../components/data/QueryFallback';
+import { ScreenFallback } from '../../../components/data/ScreenFallback';
 import { CloseNotice } from '../../../components/orders/CloseNotice';
+import { HeroBody } from '../../../components/orders/HeroBody';
 import { OrderPriceCard } from '../../../components/orders/OrderPriceCard';
 import { OrderTimeline } from '../../../components/orders/OrderTimeline';
-import { useOrderText } from '../../../components/orders/useOrderText';
+import { PhaseHero } from '../../../components/orders/PhaseHero';
+import { RefreshFailureNotice } from '../../../components/orders/RefreshFailureNotice';
 import type { ScreenProps } from '../../../navigation/types';
 import { useOrder, type Order } from '../../../queries/orders';
 import { AnswerButtons } from './AnswerButtons';
@@ -24,16 +19,20 @@ import { OrderContacts } from './OrderContacts';
 import { ShopOrderSkeleton } from './orderSkeletons';
 import { RefusalSheet, type RefusalAction } from './RefusalSheet';
 import { useNextStep } from './useNextStep';
+import { useShopOrderPhase } from './useShopOrderPhase';
 import { WorkSummaryCard } from './WorkSummaryCard';
 
-function OrderContent({ order, onRefresh }: { order: Order; onRefresh: () => Promise<unknown> }) {
+function ShopOrder({ order, query }: { order: Order; query: QueryState }) {
   const { t } = useTranslation();
   const nextStep = useNextStep(order);
   const [refusalAction, setRefusalAction] = useState<RefusalAction | null>(null);
+  const phaseDescription = useShopOrderPhase(order);
+  useAnnouncement(`${phaseDescription.title}. ${phaseDescription.message}`);
 
   return (
-    <>
-      <ScrollBody onRefresh={onRefresh}>
+    <Screen header={<StackHeader title={order.code} />}>
+      <HeroBody hero={<PhaseHero {...phaseDescription} />} onRefresh={query.refetch}>
+        <RefreshFailureNotice query={query} />
         <CloseNotice order={order} />
         <WorkSummaryCard order={order} />
         <GarmentCountCard order={order} />
@@ -56,7 +55,7 @@ function OrderContent({ order, onRefresh }: { order: Order; onRefresh: () => Pro
             requiresConnection
           />
         )}
-      </ScrollBody>
+      </HeroBody>
       {order.allowedActions.includes('accept') && (
         <Footer>
           <AnswerButtons order={order} onDecline={() => setRefusalAction('decline')} />
@@ -74,27 +73,14 @@ function OrderContent({ order, onRefresh }: { order: Order; onRefresh: () => Pro
         </Footer>
       )}
       {refusalAction && <RefusalSheet action={refusalAction} order={order} onClose={() => setRefusalAction(null)} />}
-    </>
+    </Screen>
   );
 }
 
 export function ShopOrderScreen({ route }: ScreenProps<'OrderDetail'>) {
   const { t } = useTranslation();
-  const { formatStatus } = useOrderText();
   const query = useOrder(route.params.orderId);
-  return (
-    <Screen
-      header={
-        <StackHeader
-          title={query.data?.code ?? t('partner.order.title')}
-          subtitle={query.data && formatStatus(query.data)}
-        />
-      }
-    >
-      <QueryView query={query} skeleton={<ShopOrderSkeleton />} footerSkeleton={<FooterSkeleton />}>
-        {/* A notification can change `orderId` on the mounted route; the key discards the previous order's sheet state. */}
-        {(order) => <OrderContent key={order.id} order={order} onRefresh={query.refetch} />}
-      </QueryView>
-    </Screen>
-  );
+  // A notification can change `orderId` on the mounted route; the key discards the previous order's sheet state.
+  if (query.data) return <ShopOrder key={query.data.id} order={query.data} query={query} />;
+  return <ScreenFallback title={t('partner.order.title')} query={query} skeleton={<ShopOrderSkeleton />} />;
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { StepProgress } from '../../../components';
+import { StepProgress } from '../display/StepProgress';
 import { PHASES, STEPS, type OrderPhase } from './phases';
 
 type PhaseProgressProps = { phase: OrderPhase; hasLabels?: boolean; isOnHeader?: boolean };

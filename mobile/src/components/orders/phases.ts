@@ -1,13 +1,13 @@
-import type { IllustrationName } from '../../../components';
-import { getDisplayStatus } from '../../../components/orders/displayStatus';
-import type { OrderSummary } from '../../../services/api/generated';
+import type { OrderSummary } from '../../services/api/generated';
+import type { IllustrationName } from '../illustrations/Illustration';
+import { getDisplayStatus, hasBeenPaid } from './displayStatus';
 
 export const STEPS = ['booked', 'pickup', 'cleaning', 'return', 'done'] as const;
 
 /** `step` is null for an order that ended without a delivery. */
 type PhaseAppearance = { step: (typeof STEPS)[number] | null; illustration: IllustrationName };
 
-/** A phase is an order status, subdivided where the customer needs a different message. */
+/** A phase is an order status, subdivided where the customer or the partner needs a different message. */
 export const PHASES = {
   requested: { step: 'booked', illustration: 'waiting' },
   accepted: { step: 'booked', illustration: 'booked' },
@@ -35,6 +35,8 @@ export const PHASES = {
 
 export type OrderPhase = keyof typeof PHASES;
 
+export type PhaseDescription = { phase: OrderPhase; title: string; message: string };
+
 /** The phases in which the courier waits for the customer to act in the app. */
 export const ACTION_PHASES: OrderPhase[] = ['approval_pending', 'payment_due', 'payment_pending'];
 
@@ -47,7 +49,7 @@ export function getOrderPhase(order: OrderSummary, currentTime: number): OrderPh
       return order.arrivedAt ? 'pickup_arrived' : status;
     case 'picked_up':
       if (order.payment.state === 'pending') return 'payment_pending';
-      return order.payment.paidAt ? status : 'payment_due';
+      return hasBeenPaid(order) ? status : 'payment_due';
     case 'at_partner':
     case 'washing':
       if (order.readyBy && Date.parse(order.readyBy) < currentTime) return 'cleaning_late';

@@ -1,5 +1,7 @@
-import { Column, Illustration, WashingMachine } from '../../../components';
-import { useIsLargeText } from '../../../components/primitives/FontScaleLimit';
+import { Illustration } from '../illustrations/Illustration';
+import { WashingMachine } from '../illustrations/WashingMachine';
+import { Column } from '../primitives/Flex';
+import { useIsLargeText } from '../primitives/FontScaleLimit';
 import { PHASES, type OrderPhase } from './phases';
 
 /** Gives the washing machine the same height as an `Illustration` of equal `width`. */

@@ -1,18 +1,11 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
-import { Column, ScrollBody } from '../../../components';
-import { radii, spacing } from '../../../constants/theme';
-import { createStyles } from '../../../hooks/useTheme';
-
-const ILLUSTRATION_WIDTH_RATIO = 0.4;
-const MAX_ILLUSTRATION_WIDTH = 180;
+import { radii, spacing } from '../../constants/theme';
+import { createStyles } from '../../hooks/useTheme';
+import { ScrollBody } from '../layout/ScrollBody';
+import { Column } from '../primitives/Flex';
 
 type HeroBodyProps = { hero: ReactNode; onRefresh?: () => unknown; children: ReactNode };
-
-export function useHeroIllustrationWidth(): number {
-  return Math.min(useWindowDimensions().width * ILLUSTRATION_WIDTH_RATIO, MAX_ILLUSTRATION_WIDTH);
-}
 
 /** Continues the header with `hero`, which scrolls, because a fixed one would fill half of a small window. */
 export function HeroBody({ hero, onRefresh, children }: HeroBodyProps) {

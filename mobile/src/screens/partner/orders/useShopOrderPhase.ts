@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { getOrderPhase, type OrderPhase, type PhaseDescription } from '../../../components/orders/phases';
+import { useFormat } from '../../../hooks/useFormat';
+import type { OrderSummary } from '../../../services/api/generated';
+import { getServerTime } from '../../../services/serverClock';
+import { getFirstName } from '../../../utils/getFirstName';
+
+/** Merges the phases that differ only for the customer. */
+function getTextKey(phase: OrderPhase) {
+  switch (phase) {
+    case 'reweigh_requested':
+      return 'pickup_arrived';
+    case 'payment_pending':
+      return 'payment_due';
+    case 'return_arrived':
+      return 'out_for_delivery';
+    default:
+      return phase;
+  }
+}
+
+export function useShopOrderPhase(order: OrderSummary): PhaseDescription {
+  const { t } = useTranslation();
+  const { formatDayTime } = useFormat();
+  const { customer, courier, closedAt } = order;
+  const phase = getOrderPhase(order, getServerTime());
+  const textKey = getTextKey(phase);
+
+  const message = t(`partner.phases.${textKey}.message`, {
+    customer: getFirstName(customer.name),
+    courier: courier ? getFirstName(courier.name) : t('common.roles.courier'),
+    closeTime: closedAt && formatDayTime(closedAt),
+  });
+  return { phase, title: t(`partner.phases.${textKey}.title`), message };
+}
