@@ -80,7 +80,7 @@ test('the delivery code completes a delivery after a wrong attempt', async ({ or
   const { order, courier } = await orders.arrangeOrder('out_for_delivery');
   const page = await openApp(courier, { path: `orders/${order.id}` });
   const codeField = page.getByRole('textbox', { name: 'Four-digit code' });
-  await pressButtons(page, 'I have arrived', 'Deliver to the customer');
+  await pressButtons(page, 'I have arrived', 'Deliver the bag');
 
   await codeField.fill(order.deliveryCode === '0000' ? '0001' : '0000');
   await pressButtons(page, 'Confirm delivery');

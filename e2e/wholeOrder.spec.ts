@@ -67,7 +67,7 @@ test('an order goes from booking to rating, live in three browsers', async ({ or
   });
 
   await test.step('the courier hands the bag to the partner', async () => {
-    await pressButtons(courierPage, 'Hand over to the laundry', 'Yes, handed over', 'Find the next job');
+    await pressButtons(courierPage, 'Drop off the bag', 'Yes, handed over', 'Find the next job');
     await expectHeading(customerPage, 'At the laundry');
   });
 
@@ -82,7 +82,7 @@ test('an order goes from booking to rating, live in three browsers', async ({ or
     await acceptOffer(courierPage, id);
     await pressButtons(courierPage, 'Collect the bag', 'Yes, I have the bag');
     await expectHeading(customerPage, 'On its way back');
-    await pressButtons(courierPage, 'I have arrived', 'Deliver to the customer');
+    await pressButtons(courierPage, 'I have arrived', 'Deliver the bag');
     const deliveryCode = await customerPage.getByRole('img', { name: /^Delivery code/ }).innerText();
     await courierPage.getByRole('textbox', { name: 'Four-digit code' }).fill(deliveryCode);
     await pressButtons(courierPage, 'Confirm delivery');

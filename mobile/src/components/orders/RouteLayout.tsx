@@ -13,10 +13,11 @@ import { CoverLayout } from '../layout/CoverLayout';
 import { RouteMap } from '../map/RouteMap';
 import { StatusBarScrim } from '../map/StatusBarScrim';
 import { Column, Row } from '../primitives/Flex';
-import { useFontScale } from '../primitives/FontScaleLimit';
+import { useFontScale, useIsLargeText } from '../primitives/FontScaleLimit';
 import { Text } from '../primitives/Text';
 
 const MAP_HEIGHT_RATIO = 0.27;
+const LARGE_TEXT_MAP_HEIGHT_RATIO = 0.18;
 /** The order code wraps below the title when that would be narrower than this at a font scale of 1. */
 const MIN_TITLE_WIDTH = 180;
 
@@ -31,7 +32,8 @@ type RouteLayoutProps = {
 };
 
 function useMapCoverProps(): { coverHeight: number; isCoverDark: boolean } {
-  return { coverHeight: useWindowDimensions().height * MAP_HEIGHT_RATIO, isCoverDark: useTheme().isDark };
+  const heightRatio = useIsLargeText() ? LARGE_TEXT_MAP_HEIGHT_RATIO : MAP_HEIGHT_RATIO;
+  return { coverHeight: useWindowDimensions().height * heightRatio, isCoverDark: useTheme().isDark };
 }
 
 /** The loading state of `RouteLayout`. `children` are the skeletons of the sections below the title. */

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { Dimensions, Linking, Platform } from 'react-native';
 
 import { fakeApi, fakeSocket, renderScreen, setOnline } from '../../../test';
 import { buildCourier } from '../../../test/factories/jobs';
@@ -31,9 +31,9 @@ test.each([
     'Weigh again',
     buildOrderInStatus('courier_assigned', { ...weighedAtDoor, priceApproval: 'reweigh_requested' }),
   ],
-  ['Take it to Dago Bersih', 'Hand over to the laundry', buildPaidOrder()],
+  ['Take it to Dago Bersih', 'Drop off the bag', buildPaidOrder()],
   ['Collect from Dago Bersih', 'Collect the bag', buildOrderInStatus('ready', { leg: 'return' })],
-  ['Hand it to Rina', 'Deliver to the customer', buildOrderInStatus('out_for_delivery', { arrivedAt })],
+  ['Hand it to Rina', 'Deliver the bag', buildOrderInStatus('out_for_delivery', { arrivedAt })],
 ])('under "%s" the next action is "%s"', async (heading, action, order) => {
   await renderJob(order);
   expect(await screen.findByRole('heading', { name: heading })).toBeOnTheScreen();
@@ -94,12 +94,12 @@ test('enables the handover when the payment arrives', async () => {
   fakeApi.state.orders = [buildPaidOrder()];
   await fakeSocket.emitFromServer('order:status', { orderId: 'order-1', status: 'picked_up' });
 
-  expect(await screen.findByRole('button', { name: 'Hand over to the laundry' })).toBeEnabled();
+  expect(await screen.findByRole('button', { name: 'Drop off the bag' })).toBeEnabled();
 });
 
 test('shows the pay after the handover to the shop', async () => {
   await renderJob({ ...buildPaidOrder(), readyBy: '2027-01-05T03:30:00Z' });
-  await pressButton('Hand over to the laundry');
+  await pressButton('Drop off the bag');
   await pressButton('Yes, handed over');
   expect(await screen.findByText('+Rp2,500')).toBeOnTheScreen();
 });
@@ -156,4 +156,17 @@ test.each([
 
   await screen.findByText('Head to Rina');
   expect(screen.queryAllByText('The pickup time has passed')).toHaveLength(expectedCount);
+});
+
+describe.each([1, 2])('at a font scale of %d', (fontScale) => {
+  const defaultWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...defaultWindow, fontScale } }));
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  test('each secondary action appears once', async () => {
+    await renderJob(buildOrderInStatus('courier_assigned', { allowedActions: ['arrive', 'weigh'] }));
+
+    expect(await screen.findByRole('button', { name: 'Skip to weighing' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Something wrong?' })).toBeOnTheScreen();
+  });
 });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Footer, ScrollBody, SectionLabel } from '../../components';
+import { useIsLargeText } from '../../components/primitives/FontScaleLimit';
 import type { ScreenProps } from '../../navigation/types';
 import { CustomerSummary } from './shared/CustomerSummary';
 import { JobFormScreen, type JobFormProps } from './shared/JobFormScreen';
@@ -17,6 +18,8 @@ function WeighingForm({ order, onSuccess }: JobFormProps) {
   const { t } = useTranslation();
   const { control, preview, submitForm, isPending } = useWeighingForm({ order, onSuccess });
   const [isUploading, setIsUploading] = useState(false);
+  // With large text, a footer that holds the warning fills the space above the keyboard.
+  const isWarningInFooter = !useIsLargeText();
   const isPerKg = order.unit === 'kg';
   const MeasurementFields = isPerKg ? PerKgFields : PerItemFields;
 
@@ -31,11 +34,12 @@ function WeighingForm({ order, onSuccess }: JobFormProps) {
           onUploadingChange={setIsUploading}
         />
         <SectionLabel title={t('courier.weigh.preview')} />
+        {!isWarningInFooter && <ApprovalWarning order={order} preview={preview} />}
         <PricePreviewCard preview={preview} />
         <OrderNotes order={order} />
       </ScrollBody>
       <Footer>
-        <ApprovalWarning order={order} preview={preview} />
+        {isWarningInFooter && <ApprovalWarning order={order} preview={preview} hasTotal />}
         <Button
           icon="checkmark-circle-outline"
           label={t(isPerKg ? 'courier.weigh.confirmWeight' : 'courier.weigh.confirmCount')}

@@ -5,6 +5,7 @@ import type { QueryState } from '../../../components/data/QueryFallback';
 import { RefreshFailureNotice } from '../../../components/orders/RefreshFailureNotice';
 import { RouteLayout } from '../../../components/orders/RouteLayout';
 import { WeighingCard } from '../../../components/orders/WeighingCard';
+import { useIsLargeText } from '../../../components/primitives/FontScaleLimit';
 import type { Order } from '../../../queries/orders';
 import type { Leg } from '../../../services/api/generated';
 import type { Point } from '../../../utils/point';
@@ -13,6 +14,7 @@ import { usePhaseText } from '../shared/usePhaseText';
 import { HandoverSheet } from './HandoverSheet';
 import { JobDetails } from './JobDetails';
 import { JobFooter } from './JobFooter';
+import { JobLinks } from './JobLinks';
 import { JobProgress } from './JobProgress';
 import { LatePickupNotice } from './LatePickupNotice';
 import { ProblemMenuSheet } from './ProblemMenuSheet';
@@ -36,6 +38,9 @@ export function ActiveJob({ order, leg, homePoint, query }: ActiveJobProps) {
   const phase = getJobPhase(order);
   const { title, message } = usePhaseText(order);
   useAnnouncement(`${title}. ${message}`);
+  const isLargeText = useIsLargeText();
+  // A suspended courier can read the job but has no actions.
+  const hasActions = order.allowedActions.length > 0;
 
   // A sheet belongs to the phase in which it was opened: a payment must close "Hand the bag back".
   const [sheet, setSheet] = useState<{ name: JobSheetName; phase: JobPhase } | null>(null);
@@ -51,15 +56,17 @@ export function ActiveJob({ order, leg, homePoint, query }: ActiveJobProps) {
         title={title}
         message={message}
         onRefresh={query.refetch}
-        footer={<JobFooter order={order} onOpenSheet={openSheet} />}
+        footer={hasActions && <JobFooter order={order} onOpenSheet={openSheet} hasLinks={!isLargeText} />}
       >
         <JobProgress leg={leg} phase={phase} unit={order.unit} />
         <RefreshFailureNotice query={query} />
         {phase === 'to_pickup' && <LatePickupNotice order={order} />}
-        {leg === 'pickup' && <WeighingCard order={order} />}
         <WaitCard order={order} onExpire={query.refetch} onOpenSheet={openSheet} />
+        {leg === 'pickup' && phase !== 'to_drop_off' && <WeighingCard order={order} />}
         <StopCards order={order} phase={phase} />
+        {phase === 'to_drop_off' && <WeighingCard order={order} />}
         <JobDetails order={order} />
+        {hasActions && isLargeText && <JobLinks order={order} onOpenSheet={openSheet} />}
       </RouteLayout>
       {OpenSheet && <OpenSheet order={order} onOpenSheet={openSheet} onClose={() => setSheet(null)} />}
     </>

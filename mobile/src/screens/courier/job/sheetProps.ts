@@ -5,3 +5,5 @@ export type ProblemAction = 'release' | 'cancel' | 'return_unpaid' | 'record_fai
 export type JobSheetName = ProblemAction | 'problems' | 'handover';
 
 export type JobSheetProps = { order: OrderSummary; onOpenSheet: (name: JobSheetName) => void; onClose: () => void };
+
+export type JobActionsProps = Omit<JobSheetProps, 'onClose'>;

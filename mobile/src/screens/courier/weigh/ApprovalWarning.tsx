@@ -8,11 +8,15 @@ import type { OrderSummary } from '../../../services/api/generated';
 import { getFirstName } from '../../../utils/getFirstName';
 import type { PricePreview } from './useWeighingForm';
 
-/**
- * Renders nothing unless `preview` has a valid price that the customer must approve.
- * Includes the total, because the taller footer covers the last row of `PricePreviewCard`.
- */
-export function ApprovalWarning({ order, preview }: { order: OrderSummary; preview: PricePreview }) {
+type ApprovalWarningProps = {
+  order: OrderSummary;
+  preview: PricePreview;
+  /** Repeats the total, for a footer that covers the last row of `PricePreviewCard`. */
+  hasTotal?: boolean;
+};
+
+/** Renders nothing unless `preview` has a valid price that the customer must approve. */
+export function ApprovalWarning({ order, preview, hasTotal = false }: ApprovalWarningProps) {
   const { t } = useTranslation();
   const { formatEstimate } = useOrderText();
   const { formatRupiah } = useFormat();
@@ -21,7 +25,7 @@ export function ApprovalWarning({ order, preview }: { order: OrderSummary; previ
 
   return (
     <Column gap="xs" style={isOutdated && { opacity: opacities.disabled }}>
-      <KeyValueRow isTotal label={t('common.total')} value={formatRupiah(query.data.total)} />
+      {hasTotal && <KeyValueRow isTotal label={t('common.total')} value={formatRupiah(query.data.total)} />}
       <Footnote
         icon="warning"
         color="warning"
