@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { fakeApi, fakeDevice, renderScreen, setOnline } from '../../../../test';
 import { OPERATOR } from '../../../../test/factories/operator';
-import { buildOrderInStatus } from '../../../../test/factories/orders';
+import { buildOrderEvent, buildOrderInStatus } from '../../../../test/factories/orders';
 import { fillField, pressButton, selectRadio } from '../../../../test/forms';
 import type { OperatorOrderDetails, OrderStatus } from '../../../services/api/generated';
 import { OperatorOrderScreen } from './OperatorOrderScreen';
@@ -42,6 +42,26 @@ test('closes a lost order with a note', async () => {
 
   await waitFor(() => expect(fakeDevice.toastMessages).toEqual(['Order closed']));
   expect(fakeApi.getRequests('closeOrder')[0]?.body).toEqual({ closeReason: 'lost', note: 'The bag is missing' });
+});
+
+test('a paid order cannot be closed as unpaid', async () => {
+  await renderOrder('washing');
+
+  await pressButton(/Close order/);
+
+  expect(await screen.findByRole('radio', { name: 'Lost' })).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'Handed back unpaid' })).toBeNull();
+});
+
+test('a failed delivery shows the reason of the last attempt', async () => {
+  const events = ['Nobody is home', 'The road is flooded'].map((reason, index) =>
+    buildOrderEvent({ id: `event-${index}`, kind: 'delivery_failed', reason }),
+  );
+  fakeApi.state.orders = [buildOrderInStatus('out_for_delivery', { overdueReason: 'delivery_failed', events })];
+
+  await renderScreen(OperatorOrderScreen, { user: OPERATOR, params: { orderId: 'order-1' } });
+
+  expect(await screen.findByText('Reason: The road is flooded')).toBeOnTheScreen();
 });
 
 test('refunds the full remaining amount with an idempotency key', async () => {

@@ -1,15 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Footer,
-  FooterSkeleton,
-  Notice,
-  QueryView,
-  Screen,
-  ScrollBody,
-  StackHeader,
-} from '../../../components';
+import { Button, Footer, FooterSkeleton, QueryView, Screen, ScrollBody, StackHeader } from '../../../components';
 import { ComplaintLinks } from '../../../components/complaints/ComplaintLinks';
 import { CloseNotice } from '../../../components/orders/CloseNotice';
 import { OrderStatusBadge } from '../../../components/orders/OrderStatusBadge';
@@ -22,6 +13,7 @@ import { OrderActions } from './OrderActions';
 import { OrderEvidence } from './OrderEvidence';
 import { OrderOverview } from './OrderOverview';
 import { OrderParties } from './OrderParties';
+import { OverdueNotice } from './OverdueNotice';
 import { ReviewSection } from './ReviewSection';
 
 export function OperatorOrderScreen({ navigation, route }: ScreenProps<'OrderDetail'>) {
@@ -41,13 +33,7 @@ export function OperatorOrderScreen({ navigation, route }: ScreenProps<'OrderDet
         {(order) => (
           <>
             <ScrollBody onRefresh={() => invalidateTags('orders')}>
-              {order.overdueReason && (
-                <Notice
-                  tone="danger"
-                  icon="alarm-outline"
-                  message={t(`operator.overdueReasons.${order.overdueReason}`)}
-                />
-              )}
+              <OverdueNotice order={order} />
               <CloseNotice order={order} />
               <OrderOverview order={order} />
               <OrderParties order={order} partnerPhone={detailsQuery.data?.partnerPhone} />
@@ -69,6 +55,7 @@ export function OperatorOrderScreen({ navigation, route }: ScreenProps<'OrderDet
             {order.allowedActions.includes('assign_courier') && (
               <Footer>
                 <Button
+                  variant={order.courier && !order.overdueReason ? 'outline' : 'accent'}
                   icon="bicycle-outline"
                   label={t(order.courier ? 'operator.order.reassign' : 'operator.order.assign')}
                   onPress={() => navigation.navigate('AssignCourier', { orderId })}

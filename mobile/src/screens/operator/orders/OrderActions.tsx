@@ -24,6 +24,10 @@ export function OrderActions({ order, remainingRefund }: { order: OrderSummary; 
   const closing = useActionSheet(useCloseOrder(order.id), t('operator.order.close.done'));
   const canCancel = order.allowedActions.includes('cancel');
   const canClose = order.allowedActions.includes('close');
+  // A selected reason stays listed if the payment arrives while the sheet is open.
+  const closeReasons = CLOSE_REASONS.filter(
+    (reason) => reason !== 'returned_unpaid' || !order.payment.paidAt || reason === closeReason,
+  );
 
   return (
     <>
@@ -87,7 +91,7 @@ export function OrderActions({ order, remainingRefund }: { order: OrderSummary; 
         isDestructive
       >
         <Column role="radiogroup" gap={isLargeText ? 'lg' : 'none'}>
-          {CLOSE_REASONS.map((reason) => (
+          {closeReasons.map((reason) => (
             <RadioRow
               key={reason}
               title={t(`operator.order.close.reasons.${reason}`)}

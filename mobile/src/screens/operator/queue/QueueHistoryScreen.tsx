@@ -15,7 +15,7 @@ import { useQueueItem } from './useQueueItem';
 function HistoryRow({ item, decision }: { item: QueueItemResponse; decision: QueueDecision }) {
   const { formatRupiah, formatTime } = useFormat();
   const { icon, label, openSubject } = useQueueItem(item);
-  const { summary, tone } = useOutcome(decision);
+  const { summary, tone } = useOutcome(decision, item.kind);
   const amount = item.transfer?.amount ?? item.complaint?.payout;
   return (
     <LogRow

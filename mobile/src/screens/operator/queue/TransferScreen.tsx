@@ -42,7 +42,9 @@ function TransferSummary({ transfer }: TransferProps) {
           <Text color="textMuted">{joinDetails(text.title, text.source)}</Text>
           <Badge tone={TONE_BY_STATE[transfer.state]} label={text.state} />
         </Row>
-        <Text variant="display">{formatRupiah(transfer.amount)}</Text>
+        <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
+          {formatRupiah(transfer.amount)}
+        </Text>
       </Column>
       <PartyRow party={transfer.user} />
     </Card>

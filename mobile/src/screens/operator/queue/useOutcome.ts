@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Tone } from '../../../constants/theme';
-import type { QueueDecision, QueueOutcome } from '../../../services/api/generated';
+import type { QueueDecision, QueueKind, QueueOutcome } from '../../../services/api/generated';
 
 const TONE_BY_OUTCOME: Record<QueueOutcome, Tone> = {
   approved: 'success',
@@ -10,9 +10,10 @@ const TONE_BY_OUTCOME: Record<QueueOutcome, Tone> = {
   expired: 'muted',
 };
 
-export function useOutcome({ outcome, operatorName }: QueueDecision) {
+export function useOutcome({ outcome, operatorName }: QueueDecision, kind?: QueueKind) {
   const { t } = useTranslation();
-  const label = t(`operator.history.outcomes.${outcome}`);
+  const isResolution = outcome === 'approved' && (kind === 'complaint' || kind === 'problem_report');
+  const label = isResolution ? t('complaints.statuses.resolved') : t(`operator.history.outcomes.${outcome}`);
   return {
     tone: TONE_BY_OUTCOME[outcome],
     summary: operatorName ? t('operator.history.outcomeBy', { outcome: label, name: operatorName }) : label,
