@@ -9,6 +9,8 @@ import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { useIsNarrowWindow } from '../primitives/useIsNarrowWindow';
 
+const BORDER_WIDTH = 1.5;
+
 type ButtonColors = { foreground: ColorName; background?: ColorName; border?: ColorName };
 
 const VARIANT_COLORS = {
@@ -83,7 +85,7 @@ export function Button({
           isSmall && isNarrowWindow && styles.narrow,
           variant === 'link' && styles.link,
           background && { backgroundColor: colors[background] },
-          border && { borderWidth: 1.5, borderColor: colors[border] },
+          border && [styles.bordered, { borderColor: colors[border] }],
         ]}
       >
         <View style={[styles.content, isPending && styles.hidden]}>
@@ -115,6 +117,8 @@ const styles = StyleSheet.create({
     borderRadius: sizes.button / 2,
     justifyContent: 'center',
   },
+  // The border replaces part of the padding, so that every variant has the same height with large text.
+  bordered: { borderWidth: BORDER_WIDTH, paddingVertical: spacing.xs - BORDER_WIDTH },
   small: { minHeight: sizes.touchTarget },
   narrow: { paddingHorizontal: spacing.md },
   link: { paddingHorizontal: 0 },

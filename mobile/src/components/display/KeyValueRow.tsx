@@ -5,7 +5,7 @@ import { spacing, type ColorName } from '../../constants/theme';
 import { useIsLargeText } from '../primitives/FontScaleLimit';
 import { Text } from '../primitives/Text';
 
-/** `value` wraps below the label when that would be narrower than this, or than its content with large text. */
+/** `value` moves below a wrapping label when that would be narrower than this. */
 const MIN_LABEL_WIDTH = 96;
 
 type KeyValueRowProps = {
@@ -19,6 +19,7 @@ type KeyValueRowProps = {
 
 export function KeyValueRow({ label, value, hint, valueColor, isTotal = false }: KeyValueRowProps) {
   const isLargeText = useIsLargeText();
+  const canWrapLabel = !isLargeText && label.includes(' ');
   const hintText = hint ? (
     <Text variant="caption" color="textMuted" style={styles.hint}>
       {hint}
@@ -26,7 +27,7 @@ export function KeyValueRow({ label, value, hint, valueColor, isTotal = false }:
   ) : null;
   return (
     <View style={styles.row}>
-      <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: isLargeText ? 'auto' : MIN_LABEL_WIDTH }}>
+      <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: canWrapLabel ? MIN_LABEL_WIDTH : 'auto' }}>
         <Text variant={isTotal ? 'strong' : 'body'} color={isTotal ? 'text' : 'textMuted'}>
           {label}
         </Text>
