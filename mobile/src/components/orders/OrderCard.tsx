@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
+import { useCurrentUser } from '../../queries/session';
 import type { OrderSummary } from '../../services/api/generated';
 import { joinDetails } from '../../utils/joinDetails';
 import { UnreadMessagesBadge } from '../chat/UnreadMessagesBadge';
@@ -31,6 +32,8 @@ function OrderTotal({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();
   const { formatRupiah } = useFormat();
   const isLargeText = useIsLargeText();
+  // A partner's other screens show its earning, which excludes the delivery and insurance fees.
+  const amount = useCurrentUser().role === 'partner' ? order.subtotal : order.total;
   if (hasEndedUnpaid(order)) {
     return (
       <Text variant="caption" color="textMuted">
@@ -40,7 +43,7 @@ function OrderTotal({ order }: { order: OrderSummary }) {
   }
   return (
     <Column align={isLargeText ? 'flex-start' : 'flex-end'}>
-      <Text variant="bodyStrong">{formatRupiah(order.total)}</Text>
+      <Text variant="bodyStrong">{formatRupiah(amount)}</Text>
       {!order.weighedAt && (
         <Text variant="caption" color="textMuted">
           {t('orders.price.estimate')}

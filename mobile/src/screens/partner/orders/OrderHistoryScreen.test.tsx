@@ -15,6 +15,14 @@ test('an order is listed by its customer and opens its detail', async () => {
   expect(getCurrentRoute()).toMatchObject({ name: 'OrderDetail', params: { orderId: 'order-1' } });
 });
 
+test('an order is listed with its earning instead of the total of the bill', async () => {
+  fakeApi.state.orders = [buildOrderInStatus('completed', { subtotal: 29_400, total: 34_400 })];
+
+  await renderScreen(OrderHistoryScreen, { user });
+
+  expect(await screen.findByText('Rp29,400')).toBeOnTheScreen();
+});
+
 test('searches for the trimmed text within the chosen statuses', async () => {
   await renderScreen(OrderHistoryScreen, { user });
 
