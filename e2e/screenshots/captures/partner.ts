@@ -1,5 +1,5 @@
 import { en } from '../../../mobile/src/locales/en';
-import { pressButton, selectOption } from '../harness/steps';
+import { pressButton, selectOption, toggleSwitch } from '../harness/steps';
 import type { Captures } from '../harness/types';
 import { arrangeAccount } from '../scenarios/accounts';
 import { arrangeMainShop, createOpenShop } from '../scenarios/marketplace';
@@ -60,6 +60,7 @@ export const partnerCaptures: Captures = {
   'shop-profile': { route: 'ShopProfile', hasDataStates: true },
   'shop-location': { route: 'ShopLocation', hasDataStates: true },
   'shop-hours': { route: 'ShopHours', hasDataStates: true },
+  'shop-hours-new': { route: 'ShopHours', arrange: arrangeNewShop, steps: [toggleSwitch(en.partner.weekdays.tuesday)] },
   'service-new': { route: 'ShopService' },
   'service-edit': { route: 'ShopService', arrange: arrangeMainShop, hasDataStates: true },
   reviews: { route: 'ShopReviews', hasDataStates: true },
