@@ -54,6 +54,5 @@ export const complaints = {
     reviewStartedAt: 'Review started',
     decidedAt: 'Decided',
     order: 'Order {{code}}',
-    contactSupport: 'Contact support',
   },
 };

@@ -56,6 +56,5 @@ export const complaints: typeof english = {
     reviewStartedAt: 'Mulai ditinjau',
     decidedAt: 'Diputuskan',
     order: 'Pesanan {{code}}',
-    contactSupport: 'Hubungi tim bantuan',
   },
 };

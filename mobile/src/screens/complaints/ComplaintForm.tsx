@@ -5,7 +5,6 @@ import {
   Button,
   Card,
   ChipGroup,
-  Column,
   FieldError,
   Footer,
   Footnote,
@@ -41,15 +40,6 @@ export function ComplaintForm({ order }: { order: OrderSummary }) {
   return (
     <>
       <ScrollBody ref={scrollRef}>
-        {earlierComplaints.length > 0 && (
-          <Column gap="md" onLayout={({ nativeEvent: { layout } }) => form.setCategoryOffset(layout.y + layout.height)}>
-            <ComplaintLinks
-              title={t('complaints.form.earlier')}
-              complaints={earlierComplaints}
-              onOpen={(complaintId) => navigation.navigate('ComplaintDetail', { complaintId })}
-            />
-          </Column>
-        )}
         <SectionLabel title={t('complaints.form.category')} />
         <ChipGroup
           label={t('complaints.form.category')}
@@ -87,6 +77,12 @@ export function ComplaintForm({ order }: { order: OrderSummary }) {
           />
         </Card>
         <Footnote icon="lock-closed-outline" message={t('complaints.form.privacy')} />
+        {/* Last, because it loads after the form and would otherwise shift the fields. */}
+        <ComplaintLinks
+          title={t('complaints.form.earlier')}
+          complaints={earlierComplaints}
+          onOpen={(complaintId) => navigation.navigate('ComplaintDetail', { complaintId })}
+        />
       </ScrollBody>
       <Footer>
         <Button

@@ -1,16 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
 import {
   Card,
   Column,
   IconRowsSkeleton,
   KeyValueRowsSkeleton,
+  Screen,
   SectionLabelSkeleton,
   Skeleton,
+  SkeletonGroup,
+  StackHeader,
   StepProgressSkeleton,
   TextSkeleton,
 } from '../../components';
+import { HeroBody } from '../../components/orders/HeroBody';
 
-/** Reserves the height of `ComplaintProgress` in the header while the complaint loads. */
-export function ComplaintProgressSkeleton() {
+function ComplaintProgressSkeleton() {
   return (
     <Column gap="lg">
       <Column gap="sm">
@@ -22,23 +27,27 @@ export function ComplaintProgressSkeleton() {
   );
 }
 
-/** The submission, the step times and the links of a complaint. */
 export function ComplaintSkeleton() {
+  const { t } = useTranslation();
   return (
-    <>
-      <SectionLabelSkeleton />
-      <Card gap="sm">
-        <TextSkeleton variant="strong" width="30%" />
-        <Column>
-          <TextSkeleton width="100%" />
-          <TextSkeleton width="70%" />
-        </Column>
-      </Card>
-      <SectionLabelSkeleton width="25%" />
-      <Card>
-        <KeyValueRowsSkeleton count={2} />
-      </Card>
-      <IconRowsSkeleton count={2} />
-    </>
+    <Screen header={<StackHeader title={t('complaints.kinds.complaint')} />}>
+      <HeroBody hero={<ComplaintProgressSkeleton />}>
+        <SkeletonGroup>
+          <SectionLabelSkeleton />
+          <Card gap="sm">
+            <TextSkeleton variant="strong" width="30%" />
+            <Column>
+              <TextSkeleton width="100%" />
+              <TextSkeleton width="70%" />
+            </Column>
+          </Card>
+          <SectionLabelSkeleton width="25%" />
+          <Card>
+            <KeyValueRowsSkeleton count={2} />
+          </Card>
+          <IconRowsSkeleton count={2} />
+        </SkeletonGroup>
+      </HeroBody>
+    </Screen>
   );
 }

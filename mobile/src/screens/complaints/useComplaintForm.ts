@@ -38,7 +38,6 @@ export function useComplaintForm(orderId: string) {
   const photoUrls = useController({ control, name: 'photoUrls' });
   const isClaim = useController({ control, name: 'isClaim' });
   const [isUploading, setIsUploading] = useState(false);
-  const [categoryOffset, setCategoryOffset] = useState(0);
   const guard = useDiscardGuard(form.formState.isDirty || isUploading);
   const kind = getKind(useCurrentUser().role, isClaim.field.value);
   const filing = useFileComplaint(kind);
@@ -50,14 +49,14 @@ export function useComplaintForm(orderId: string) {
   }
 
   function revealInvalidField(errors: FieldErrors<ComplaintValues>): void {
-    if (errors.category) scrollRef.current?.scrollTo({ y: categoryOffset });
+    if (errors.category) scrollRef.current?.scrollTo({ y: 0 });
     else form.setFocus('description');
   }
 
   function showRefusal(error: unknown): void {
     showFormErrors(error, form);
     const fieldErrors = getApiError(error)?.fields;
-    if (fieldErrors?.isClaim) scrollRef.current?.scrollTo({ y: categoryOffset });
+    if (fieldErrors?.isClaim) scrollRef.current?.scrollTo({ y: 0 });
     if (fieldErrors?.photoUrls) scrollRef.current?.scrollToEnd();
   }
 
@@ -80,7 +79,6 @@ export function useComplaintForm(orderId: string) {
     setIsUploading,
     isSending: filing.isPending,
     scrollRef,
-    setCategoryOffset,
     submitForm: () => form.handleSubmit(sendValues, revealInvalidField)(),
   };
 }
