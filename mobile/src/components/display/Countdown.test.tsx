@@ -45,14 +45,14 @@ test('uses the server time when the device clock is 5 minutes slow', () => {
   expect(screen.getByText('10:00')).toBeVisible();
 });
 
-test('stops at zero and calls onExpire once', () => {
+test('reports the expiry and calls onExpire once', () => {
   const onExpire = jest.fn();
   render(<Countdown deadline={DEADLINE} onExpire={onExpire} />);
 
   advanceSeconds(900);
   advanceSeconds(5);
 
-  expect(screen.getByText('0:00')).toBeVisible();
+  expect(screen.getByText('Time is up')).toBeVisible();
   expect(onExpire).toHaveBeenCalledTimes(1);
 });
 

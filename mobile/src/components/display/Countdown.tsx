@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { getServerTime } from '../../services/serverClock';
 import { formatCountdown } from '../../utils/formatCountdown';
@@ -20,6 +21,7 @@ function getSecondsLeft(deadline: CountdownProps['deadline']): number {
 }
 
 function CountdownTimer({ deadline, onExpire, children }: CountdownProps) {
+  const { t } = useTranslation();
   const [secondsLeft, setSecondsLeft] = useState(() => getSecondsLeft(deadline));
   const isExpired = secondsLeft === 0;
   const notifyExpiry = useEffectEvent(() => onExpire?.());
@@ -36,7 +38,7 @@ function CountdownTimer({ deadline, onExpire, children }: CountdownProps) {
   const time = formatCountdown(secondsLeft);
   if (children) return children(time, secondsLeft);
   const tone = secondsLeft < URGENT_THRESHOLD_SECONDS ? 'danger' : 'warning';
-  return <Badge icon="timer-outline" label={time} tone={tone} hasTabularDigits />;
+  return <Badge icon="timer-outline" label={isExpired ? t('common.timeIsUp') : time} tone={tone} hasTabularDigits />;
 }
 
 /** Owns its timer state, so that a tick does not re-render the parent. A new `deadline` resets that state. */
