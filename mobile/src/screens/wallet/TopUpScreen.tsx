@@ -51,6 +51,7 @@ export function TopUpScreen({ navigation, route }: ScreenProps<'TopUp'>) {
                 illustration="wallet"
                 title={t('wallet.topup.unavailableTitle')}
                 message={t('wallet.topup.unavailableMessage')}
+                action={{ label: t('common.contactSupport'), onPress: () => navigation.navigate('Help') }}
               />
             </ScrollBody>
           )

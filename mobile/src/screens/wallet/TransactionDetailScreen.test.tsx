@@ -62,6 +62,14 @@ test("a rejected transfer shows the operator's note and offers another top-up", 
   expect(getCurrentRoute()).toEqual({ name: 'TopUp', params: { amount: 50_000 } });
 });
 
+test('an expired transfer links to support', async () => {
+  const { getCurrentRoute } = await renderTransaction(
+    buildPendingTransfer({ state: 'rejected', failureReason: 'expired' }),
+  );
+  await pressButton('Contact support');
+  expect(getCurrentRoute()).toEqual({ name: 'Help' });
+});
+
 test('a payment links to its order', async () => {
   const { getCurrentRoute } = await renderTransaction(buildOrderTransaction());
   await pressButton(/View order LP-4K7Q/);

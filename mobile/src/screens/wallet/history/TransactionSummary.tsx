@@ -39,6 +39,7 @@ export function TransactionSummary({ transaction }: { transaction: TransactionRe
   const text = useTransactionText(transaction);
   const { type, state, order, note, amount } = transaction;
   const noticeKey = getNoticeKey(transaction);
+  const supportAction = { label: t('common.contactSupport'), onPress: () => navigation.navigate('Help') };
 
   return (
     <>
@@ -58,7 +59,12 @@ export function TransactionSummary({ transaction }: { transaction: TransactionRe
           </Column>
         </Card>
         {note ? <Notice icon="chatbubble-ellipses" title={t('wallet.transaction.supportNote')} message={note} /> : null}
-        {noticeKey && <Notice message={t(`wallet.transaction.${noticeKey}`)} />}
+        {noticeKey && (
+          <Notice
+            message={t(`wallet.transaction.${noticeKey}`)}
+            action={noticeKey === 'transferNotCredited' ? supportAction : undefined}
+          />
+        )}
         <Card>
           <KeyValueRow label={t('wallet.transaction.date')} value={formatDayTime(transaction.createdAt)} />
           <KeyValueRow label={t('wallet.transaction.method')} value={t(`wallet.methods.${transaction.method}`)} />

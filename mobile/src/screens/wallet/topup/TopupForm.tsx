@@ -18,6 +18,7 @@ import { useCreateTopup } from '../../../queries/wallet';
 import { showFormErrors } from '../../../services/api/errors';
 import type { TopupRequest, TransactionResponse, WalletConfigResponse } from '../../../services/api/generated';
 import { parseRupiah } from '../../../utils/parseRupiah';
+import { BankMonogram } from './BankMonogram';
 import { QuickAmounts } from './QuickAmounts';
 
 type TopupFormProps = {
@@ -89,7 +90,7 @@ export function TopupForm({ config, hasGateway, suggestedAmount, suggestedMethod
               {config.topupBanks.map((bank) => (
                 <RadioRow
                   key={bank.code}
-                  icon="business-outline"
+                  leading={<BankMonogram name={bank.name} />}
                   title={bank.name}
                   isSelected={bank.code === bankCode}
                   onPress={() => setChosenBankCode(bank.code)}
