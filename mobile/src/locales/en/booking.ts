@@ -56,7 +56,7 @@ export const booking = {
     pickup: 'Pickup from',
     ready: 'Ready by',
     detailsKept: '{{name}} could not take your order. Choose another laundry and we will fill in the same details.',
-    emptyTitle: 'No laundry for this yet',
+    emptyTitle: 'No laundry offers this yet',
     emptyMessage: 'No laundry near this address is taking orders for this service. Try another service or address.',
   },
   load: {
@@ -120,7 +120,7 @@ export const booking = {
     header: 'Your order',
     nextSteps: 'What happens next',
     answerTitle: 'The laundry accepts',
-    answerMessage: 'We notify you right away.',
+    answerMessage: 'Within 15 minutes.',
     weighMessage: 'You see the final price before you pay.',
     returnTitle: 'It comes back clean',
     returnMessage: 'Ready {{duration}} after it reaches the laundry.',

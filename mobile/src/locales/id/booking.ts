@@ -122,7 +122,7 @@ export const booking: typeof english = {
     header: 'Pesananmu',
     nextSteps: 'Selanjutnya',
     answerTitle: 'Menunggu jawaban',
-    answerMessage: 'Kamu langsung kami kabari.',
+    answerMessage: 'Paling lama 15 menit.',
     weighMessage: 'Kamu melihat harga akhir sebelum membayar.',
     returnTitle: 'Cucian kembali bersih',
     returnMessage: 'Siap {{duration}} setelah tiba di laundry.',

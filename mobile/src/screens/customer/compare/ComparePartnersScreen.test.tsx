@@ -85,7 +85,7 @@ test('suggests another service or address when there is no offer', async () => {
   fakeApi.state.offers = [];
   await renderScreen(ComparePartnersScreen);
 
-  expect(await screen.findByText('No laundry for this yet')).toBeOnTheScreen();
+  expect(await screen.findByText('No laundry offers this yet')).toBeOnTheScreen();
 });
 
 test('prompts for an address when there is none', async () => {

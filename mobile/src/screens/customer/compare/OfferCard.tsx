@@ -43,7 +43,7 @@ export function OfferCard({ offer, isStale, onPress }: OfferCardProps) {
       <Row gap="md">
         <PartnerThumbnail photoUrl={partner.photoUrl} size={52} />
         <Column flex={1}>
-          <Row gap="xs" align="flex-end" justify="space-between" isWrapping>
+          <Row gap="xs" align="flex-end" justify="flex-end" isWrapping>
             <Text variant="strong" numberOfLines={2} style={{ flexGrow: 1, flexBasis: MIN_NAME_WIDTH * fontScale }}>
               {partner.name}
             </Text>

@@ -69,15 +69,17 @@ export function RatingForm({ order }: { order: OrderSummary }) {
             )}
           </Column>
         </Card>
-        <TextField
-          label={t('orders.rate.commentLabel')}
-          placeholder={t('orders.rate.commentPlaceholder')}
-          hint={t('orders.rate.commentHint')}
-          value={comment}
-          onChangeText={setComment}
-          maxLength={limits.maxLongTextLength}
-          multiline
-        />
+        <Card>
+          <TextField
+            label={t('orders.rate.commentLabel')}
+            placeholder={t('orders.rate.commentPlaceholder')}
+            hint={t('orders.rate.commentHint')}
+            value={comment}
+            onChangeText={setComment}
+            maxLength={limits.maxLongTextLength}
+            multiline
+          />
+        </Card>
         {verdict && stars <= MAX_NEGATIVE_STARS && <Notice message={t('orders.rate.problemHint')} action={complain} />}
       </ScrollBody>
       <Footer>

@@ -1,4 +1,4 @@
-import { Card, CircleSkeleton, Column, Skeleton } from '../../../components';
+import { Card, CircleSkeleton, Column, FieldSkeleton, Skeleton } from '../../../components';
 import { radii } from '../../../constants/theme';
 
 /** The laundry and the stars above the comment field. */
@@ -14,8 +14,9 @@ export function RatingSkeleton() {
           <Skeleton width="35%" height={14} />
         </Column>
       </Card>
-      <Skeleton width="40%" height={14} />
-      <Skeleton height={104} radius={radii.field} />
+      <Card>
+        <FieldSkeleton height={106} hasHint />
+      </Card>
     </>
   );
 }
