@@ -1,6 +1,6 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { timeoutManager } from '@tanstack/react-query';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { Linking } from 'react-native';
 
@@ -8,6 +8,7 @@ import { queryClient } from './src/queries/queryClient';
 import { startSession } from './src/queries/session';
 import { buildUser, createDeferred, fakeApi, FakeApiError, fakeSocket, returnToForeground } from './test';
 import { createMemoryStorage } from './test/fakeAdapters';
+import { pressButton } from './test/forms';
 import { renderApp } from './test/renderApp';
 
 jest.mock('./src/navigation/groups/auth', () => require('./test/mocks/navigation'));
@@ -22,7 +23,6 @@ const rina = buildUser({ id: 'rina', name: 'Rina' });
 const dewi = buildUser({ id: 'dewi', name: 'Dewi', email: null });
 
 const signIn = (user: typeof rina) => act(async () => startSession({ accessToken: `token-${user.id}`, user }));
-const pressButton = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
 
 function reportReachability(isReachable: boolean) {
   jest

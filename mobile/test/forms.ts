@@ -11,6 +11,10 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
+export async function pressButtons(...names: string[]): Promise<void> {
+  for (const name of names) await pressButton(name);
+}
+
 export async function selectRadio(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('radio', { name }));
 }

@@ -1,6 +1,7 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 
 import { setOnline } from '../../../test';
+import { pressButton } from '../../../test/forms';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 
@@ -8,7 +9,7 @@ test('calls onPress without the press event', async () => {
   const onPress = jest.fn();
   render(<Button label="Pay now" onPress={onPress} />);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Pay now' }));
+  await pressButton('Pay now');
 
   expect(onPress.mock.calls).toEqual([[]]);
 });

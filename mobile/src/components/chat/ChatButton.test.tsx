@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { fakeApi, fakeSocket, renderScreen } from '../../../test';
 import { buildMessage, buildThread } from '../../../test/factories/chat';
+import { pressButton } from '../../../test/forms';
 import { useChatSync } from '../../hooks/useChatSync';
 import { ChatButton } from './ChatButton';
 
@@ -44,7 +45,7 @@ test.each([
 ])('"%s" opens %j', async (name, expectedRoute) => {
   const { getCurrentRoute } = await renderScreen(ChatButtons);
 
-  await userEvent.press(screen.getByRole('button', { name }));
+  await pressButton(name);
 
   expect(getCurrentRoute()).toEqual(expectedRoute);
 });

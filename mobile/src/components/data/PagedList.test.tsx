@@ -1,7 +1,8 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { renderScreen, setOnline } from '../../../test';
+import { pressButton } from '../../../test/forms';
 import { createCursorQueryOptions } from '../../queries/cursorQuery';
 import { queryClient } from '../../queries/queryClient';
 import { Text } from '../primitives/Text';
@@ -57,7 +58,7 @@ test('loads the items when a failed request is retried', async () => {
       .mockResolvedValue(buildResponse([FIRST_ITEM])),
   );
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByText('LP-0001')).toBeVisible();
 });

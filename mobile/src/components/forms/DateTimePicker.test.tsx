@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { renderScreen } from '../../../test';
+import { pressButton } from '../../../test/forms';
 import { NativeDateTimeInput } from '../../services/adapters/NativeDateTimeInput';
 import { DateTimePicker } from './DateTimePicker';
 
@@ -28,7 +29,7 @@ test.each([
 
   fireEvent(systemPicker, 'valueChange', {}, new Date(2027, 0, 12, 21, 5));
   // Android's dialog has its own confirmation button.
-  if (Platform.OS === 'ios') await userEvent.press(screen.getByRole('button', { name: 'Done' }));
+  if (Platform.OS === 'ios') await pressButton('Done');
 
   expect(onConfirm.mock.calls).toEqual([[expectedValue]]);
 });

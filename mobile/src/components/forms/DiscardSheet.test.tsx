@@ -1,7 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderScreen } from '../../../test';
+import { pressButton } from '../../../test/forms';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { Button } from '../buttons/Button';
 import { DiscardSheet } from './DiscardSheet';
@@ -34,7 +35,7 @@ test.each([
 ])('%s', async (_name, isDirty, buttonNames, expectedRouteName) => {
   const { getCurrentRoute } = await renderScreen(FormScreen, { params: { isDirty } });
 
-  for (const name of buttonNames) await userEvent.press(screen.getByRole('button', { name }));
+  for (const name of buttonNames) await pressButton(name);
 
   expect(getCurrentRoute().name).toBe(expectedRouteName);
 });

@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
 import { renderScreen } from '../../../test';
+import { pressButton } from '../../../test/forms';
 import { FormMoneyField, FormTextField } from './FormFields';
 
 function Form() {
@@ -35,7 +36,7 @@ test('a password is masked until "Show password" is pressed', async () => {
   await renderScreen(Form);
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Show password' }));
+  await pressButton('Show password');
 
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
 });

@@ -1,12 +1,13 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/forms';
 import { Stepper } from './Stepper';
 
 test('decrements a fractional value without a floating-point error', async () => {
   const onChange = jest.fn();
   render(<Stepper label="weight" value={4.1} min={0.5} max={50} onChange={onChange} />);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Decrease weight' }));
+  await pressButton('Decrease weight');
 
   expect(onChange).toHaveBeenCalledWith(3.1);
 });

@@ -1,8 +1,9 @@
-import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { useImperativeHandle, type ComponentType } from 'react';
 import { View } from 'react-native';
 
 import { fakeApi, renderScreen } from '../../../test';
+import { pressButton } from '../../../test/forms';
 import { sendMapMessage } from '../../../test/mapPage';
 import type { HtmlViewProps } from '../../services/adapters/types';
 import { MapView } from './MapView';
@@ -56,7 +57,7 @@ test('reports the id of a pressed marker', async () => {
 test('reloads the page on request after the WebView fails', async () => {
   await renderMap(EmptyMap);
   await fireEventAsync(screen.getByLabelText('Map'), 'error');
-  await userEvent.press(screen.getByRole('button', { name: 'Reload map' }));
+  await pressButton('Reload map');
   expect(screen.getByLabelText('Map')).toBeOnTheScreen();
 });
 

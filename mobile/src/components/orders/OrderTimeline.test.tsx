@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildUser, renderScreen } from '../../../test';
 import { buildOrderEvent, buildOrderInStatus } from '../../../test/factories/orders';
+import { pressButton } from '../../../test/forms';
 import type { OrderEventResponse, Role } from '../../services/api/generated';
 import { OrderTimeline } from './OrderTimeline';
 
@@ -42,7 +43,7 @@ test('does not infer a delivery by code for a role that cannot read the proof', 
 test("opens an event's photo in the viewer", async () => {
   const { getCurrentRoute } = await renderEvents([{ kind: 'weighed', weightKg: 4.2, photoUrl: '/uploads/scale-1' }]);
 
-  await userEvent.press(screen.getByRole('button', { name: 'View the photo taken at 09:41' }));
+  await pressButton('View the photo taken at 09:41');
 
   expect(getCurrentRoute()).toEqual({ name: 'PhotoViewer', params: { url: '/uploads/scale-1' } });
 });

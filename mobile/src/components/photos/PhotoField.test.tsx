@@ -1,18 +1,15 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
 import { fakeApi, fakeDevice, renderScreen, returnToForeground } from '../../../test';
+import { pressButtons } from '../../../test/forms';
 import { PhotoField } from './PhotoField';
 
 function ScalePhotoScreen() {
   const [url, setUrl] = useState<string | null>(null);
   return <PhotoField label="Scale" value={url} onChange={setUrl} />;
-}
-
-async function pressButtons(...names: string[]) {
-  for (const name of names) await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function killAppWhileGalleryIsOpen() {

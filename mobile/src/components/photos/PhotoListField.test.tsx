@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { fakeApi, fakeDevice, renderScreen } from '../../../test';
+import { pressButtons } from '../../../test/forms';
 import { Text } from '../primitives/Text';
 import { PhotoListField } from './PhotoListField';
 
@@ -14,10 +15,6 @@ function EvidenceScreen() {
       <Text>{isPending ? 'pending' : urls.join(' ')}</Text>
     </>
   );
-}
-
-async function pressButtons(...names: string[]) {
-  for (const name of names) await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('uploads several photos at once, up to maxCount', async () => {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { renderScreen } from '../../../test';
 import { pressAndroidBack } from '../../../test/androidBack';
+import { pressButton, selectRadio } from '../../../test/forms';
 import { Button } from '../buttons/Button';
 import { ReasonSheet } from './ReasonSheet';
 
@@ -28,15 +29,15 @@ async function renderSheet() {
 }
 
 async function typeCustomReason(text: string) {
-  await userEvent.press(screen.getByRole('radio', { name: 'Another reason' }));
+  await selectRadio('Another reason');
   await userEvent.paste(screen.getByLabelText('Reason'), text);
 }
 
 test('submits the selected preset reason', async () => {
   const { onConfirm } = await renderSheet();
 
-  await userEvent.press(screen.getByRole('radio', { name: 'We are full' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Decline' }));
+  await selectRadio('We are full');
+  await pressButton('Decline');
 
   expect(onConfirm).toHaveBeenCalledWith('We are full');
 });
@@ -45,7 +46,7 @@ test('submits a custom reason without surrounding whitespace', async () => {
   const { onConfirm } = await renderSheet();
 
   await typeCustomReason(' No water today ');
-  await userEvent.press(screen.getByRole('button', { name: 'Decline' }));
+  await pressButton('Decline');
 
   expect(onConfirm).toHaveBeenCalledWith('No water today');
 });
@@ -53,7 +54,7 @@ test('submits a custom reason without surrounding whitespace', async () => {
 test('requires a reason', async () => {
   const { onConfirm } = await renderSheet();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Decline' }));
+  await pressButton('Decline');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Choose a reason to continue.');
   expect(onConfirm).not.toHaveBeenCalled();
@@ -63,13 +64,13 @@ test('keeps the typed reason when discarding it is declined', async () => {
   const { onConfirm } = await renderSheet();
   await typeCustomReason('No water today');
   await pressAndroidBack();
-  for (const name of ['Keep editing', 'Decline']) await userEvent.press(screen.getByRole('button', { name }));
+  for (const name of ['Keep editing', 'Decline']) await pressButton(name);
   expect(onConfirm).toHaveBeenCalledWith('No water today');
 });
 
 test('has no reason selected when reopened', async () => {
   await renderSheet();
   await typeCustomReason('No water today');
-  for (const name of ['Close', 'Discard', 'Reopen']) await userEvent.press(screen.getByRole('button', { name }));
+  for (const name of ['Close', 'Discard', 'Reopen']) await pressButton(name);
   expect(screen.getAllByRole('radio', { checked: false })).toHaveLength(2);
 });

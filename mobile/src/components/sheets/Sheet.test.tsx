@@ -1,15 +1,14 @@
 import { useNavigation, type NavigationProp, type ParamListBase } from '@react-navigation/native';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Toaster } from 'sonner-native';
 
 import { renderScreen } from '../../../test';
 import { pressAndroidBack } from '../../../test/androidBack';
+import { pressButton } from '../../../test/forms';
 import { Button } from '../buttons/Button';
 import { Sheet, type SheetProps } from './Sheet';
-
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 
 function dragHeader(translationY: number) {
   return act(async () => fireGestureHandler(getByGestureTestId('sheet-drag'), [{ translationY }]));

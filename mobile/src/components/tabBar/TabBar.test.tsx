@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { renderScreen } from '../../../test';
+import { pressButton } from '../../../test/forms';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -35,7 +36,7 @@ test('selects the pressed tab', async () => {
 test('runs the center action without changing the selected tab', async () => {
   const { onPress } = await renderTabs();
 
-  await userEvent.press(screen.getByRole('button', { name: 'New order' }));
+  await pressButton('New order');
 
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Home');

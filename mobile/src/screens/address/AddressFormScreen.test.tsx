@@ -3,6 +3,7 @@ import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/rea
 import { fakeApi, FakeApiError, fakeDevice, renderScreen } from '../../../test';
 import { pressAndroidBack } from '../../../test/androidBack';
 import { buildAddress } from '../../../test/factories/address';
+import { pressButton, selectRadio } from '../../../test/forms';
 import { sendMapMessage } from '../../../test/mapPage';
 import { useActiveAddressStore } from '../../store/activeAddress';
 import { AddressFormScreen } from './AddressFormScreen';
@@ -10,7 +11,6 @@ import { AddressFormScreen } from './AddressFormScreen';
 const PIN_MAP_LABEL = 'Map with a movable pin';
 const place = { name: 'Gedung Sate', district: 'Bandung Wetan', lat: -6.9026, lng: 107.6188 };
 
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 const getTextField = () => screen.getByLabelText('Street and house number');
 
 async function renderDetails() {
@@ -33,7 +33,7 @@ async function saveAddress() {
 
 test('saves the pin, label, text and landmark', async () => {
   await renderDetails();
-  await userEvent.press(screen.getByRole('radio', { name: 'Kos' }));
+  await selectRadio('Kos');
   await userEvent.paste(getTextField(), 'Jl. Diponegoro No. 22');
   await userEvent.paste(screen.getByLabelText('Landmark (optional)'), 'Blue gate');
   await saveAddress();
@@ -91,7 +91,7 @@ test('moves the pin of a saved address without changing its other fields', async
 
 test('requires a name for the Other label', async () => {
   await renderDetails();
-  await userEvent.press(screen.getByRole('radio', { name: 'Other' }));
+  await selectRadio('Other');
   await pressButton('Save address');
   expect(await screen.findByText('Fill this in to continue.')).toBeOnTheScreen();
   expect(fakeApi.getRequests('createAddress')).toEqual([]);

@@ -1,11 +1,11 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { fakeApi, fakeDevice, renderScreen } from '../../../test';
+import { pressButton } from '../../../test/forms';
 import type { Point } from '../../utils/point';
 import { AddressSearchScreen } from './AddressSearchScreen';
 
 const typeQuery = (query: string) => userEvent.paste(screen.getByLabelText('Street, building or area'), query);
-const pressButton = async (name: string | RegExp) => userEvent.press(await screen.findByRole('button', { name }));
 
 test('opens the form with the selected result', async () => {
   const { getCurrentRoute } = await renderScreen(AddressSearchScreen);

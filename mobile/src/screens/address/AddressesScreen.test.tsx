@@ -1,15 +1,15 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { fakeApi, FakeApiError, fakeDevice, renderScreen } from '../../../test';
 import { buildAddress } from '../../../test/factories/address';
+import { pressButton, selectRadio } from '../../../test/forms';
 import { clearSession } from '../../queries/session';
 import { useActiveAddressStore } from '../../store/activeAddress';
 import { AddressesScreen } from './AddressesScreen';
 
 const office = buildAddress({ id: 'address-2', label: 'Office', text: 'Jl. Braga No. 8', note: null });
 
-const pressButton = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
-const selectOffice = async () => userEvent.press(await screen.findByRole('radio', { name: /Office/ }));
+const selectOffice = async () => selectRadio(/Office/);
 
 beforeEach(() => {
   fakeApi.state.addresses = [buildAddress(), office];

@@ -1,16 +1,17 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildUser, fakeApi, fakeSocket, setOnline } from '../../../test';
 import { getMessageLabels, renderChat, sendMessage } from '../../../test/chatScreen';
 import { acknowledgeLastMessage, getSendRequests, refuseLastMessage, storeLastMessage } from '../../../test/chatServer';
+import { pressButton } from '../../../test/forms';
 import { clearSession } from '../../queries/session';
 
 const getSentBodies = () => getSendRequests().map(({ body }) => body);
 const queryRetryButtons = () => screen.queryAllByRole('button', { name: 'failed – retry' });
 
 async function attachPhoto() {
-  await userEvent.press(await screen.findByRole('button', { name: 'Add a photo' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Take photo' }));
+  await pressButton('Add a photo');
+  await pressButton('Take photo');
   await screen.findByRole('button', { name: 'Remove the photo' });
 }
 
@@ -55,7 +56,7 @@ test('a retry after a server error repeats the client id', async () => {
   const [firstRequest] = getSendRequests();
   await refuseLastMessage('internal_error', 'Something went wrong.');
 
-  await userEvent.press(screen.getByRole('button', { name: 'failed – retry' }));
+  await pressButton('failed – retry');
 
   expect(getSendRequests()).toEqual([firstRequest, firstRequest]);
 });
@@ -96,7 +97,7 @@ test('a refused message can be deleted', async () => {
   await sendMessage('Hello');
   await refuseLastMessage('chat_expired', 'This chat is closed.');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  await pressButton('Delete');
 
   expect(getMessageLabels()).toEqual([]);
 });

@@ -1,11 +1,12 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildUser, createDeferred, fakeApi, fakeSocket, setOnline } from '../../../test';
 import { getMessageLabels, renderChat, sendMessage, typeMessage } from '../../../test/chatScreen';
 import { getSendRequests } from '../../../test/chatServer';
 import { buildMessage, buildThread } from '../../../test/factories/chat';
+import { pressButton } from '../../../test/forms';
 
 const ownMessage = buildMessage({ senderId: 'user-1', recipientId: 'courier-1', body: 'Green gate' });
 
@@ -85,7 +86,7 @@ test('earlier messages load from the next cursor', async () => {
   fakeApi.state.messages = Array.from({ length: 60 }, (_, index) => buildMessage({ id: `message-${index}` }));
   await renderChat();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Load earlier messages' }));
+  await pressButton('Load earlier messages');
 
   await waitFor(() => expect(screen.queryByText('Load earlier messages')).toBeNull());
   expect(fakeApi.getRequests('listMessages').at(-1)?.query?.cursor).toBe('50');
@@ -119,7 +120,7 @@ test('a history request that times out can be retried', async () => {
   fakeApi.failOnce('listMessages', 'timeout');
   await renderChat();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
 });
@@ -127,7 +128,7 @@ test('a history request that times out can be retried', async () => {
 test('a courier sends a quick reply with one tap', async () => {
   await renderChat({ user: buildUser({ role: 'courier' }) });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'I am at your door' }));
+  await pressButton('I am at your door');
 
   expect(getSendRequests()).toMatchObject([{ orderId: 'order-1', body: 'I am at your door' }]);
 });
@@ -155,7 +156,7 @@ test('the call button dials the peer', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
   await renderChat();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Call Budi' }));
+  await pressButton('Call Budi');
 
   expect(openUrl).toHaveBeenCalledWith('tel:+6281200000002');
 });

@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { fakeApi, renderScreen } from '../../../test';
 import { buildMessage, buildThread } from '../../../test/factories/chat';
+import { pressButton } from '../../../test/forms';
 import { ChatThreadsScreen } from './ChatThreadsScreen';
 
 const params = { orderId: 'order-1' };
@@ -21,7 +22,7 @@ test.each([
 test('a row opens its thread', async () => {
   const { getCurrentRoute } = await renderScreen(ChatThreadsScreen, { params });
 
-  await userEvent.press(await screen.findByRole('button', { name: /Budi/ }));
+  await pressButton(/Budi/);
 
   expect(getCurrentRoute()).toEqual({ name: 'Chat', params: { orderId: 'order-1', recipientId: 'courier-1' } });
 });

@@ -3,12 +3,13 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { fakeApi, renderScreen } from '../../../test';
 import { buildThread } from '../../../test/factories/chat';
 import { buildOrder, buildOrderInStatus } from '../../../test/factories/orders';
+import { pressButton, selectRadio } from '../../../test/forms';
 import { OrdersScreen } from './OrdersScreen';
 
 test('offers booking when there are no orders', async () => {
   const { getCurrentRoute } = await renderScreen(OrdersScreen);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Book a pickup' }));
+  await pressButton('Book a pickup');
 
   expect(screen.getByText('No orders yet')).toBeOnTheScreen();
   expect(getCurrentRoute().name).toBe('ComparePartners');
@@ -28,7 +29,7 @@ test('lists declined orders under the Cancelled filter', async () => {
   await renderScreen(OrdersScreen);
   await screen.findByText('Washing');
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Cancelled' }));
+  await selectRadio('Cancelled');
 
   expect(await screen.findByText('Declined')).toBeOnTheScreen();
   expect(screen.queryByText('Washing')).not.toBeOnTheScreen();
@@ -53,7 +54,7 @@ test('repeats a completed order from its card', async () => {
   fakeApi.state.orders = [buildOrderInStatus('completed')];
   const { getCurrentRoute } = await renderScreen(OrdersScreen);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Order again' }));
+  await pressButton('Order again');
 
   expect(getCurrentRoute()).toEqual({ name: 'NewOrder', params: { partnerId: 'partner-1', sourceOrderId: 'order-1' } });
 });

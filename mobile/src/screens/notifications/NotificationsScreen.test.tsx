@@ -1,13 +1,14 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildUser, fakeApi, renderScreen, setOnline } from '../../../test';
 import { buildNotification } from '../../../test/factories/notifications';
+import { pressButton } from '../../../test/forms';
 import { NotificationsScreen } from './NotificationsScreen';
 
 test('the empty state offers a customer a booking', async () => {
   const { getCurrentRoute } = await renderScreen(NotificationsScreen);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Book a pickup' }));
+  await pressButton('Book a pickup');
 
   expect(getCurrentRoute().name).toBe('ComparePartners');
 });
@@ -29,7 +30,7 @@ test.each([
   fakeApi.state.notifications = [buildNotification({ ...overrides, read: true })];
   const { getCurrentRoute } = await renderScreen(NotificationsScreen);
 
-  await userEvent.press(await screen.findByRole('button', { name: /Your laundry is ready/ }));
+  await pressButton(/Your laundry is ready/);
 
   expect(getCurrentRoute()).toEqual(expectedRoute);
 });
@@ -45,14 +46,14 @@ describe('with two unread notifications', () => {
   });
 
   test('opening one marks only that one as read', async () => {
-    await userEvent.press(screen.getByRole('button', { name: /^Unread: Top-up received/ }));
+    await pressButton(/^Unread: Top-up received/);
 
     expect(await screen.findByText('1 unread')).toBeOnTheScreen();
     expect(fakeApi.state.notifications.map(({ read }) => read)).toEqual([false, true]);
   });
 
   test('"Mark all as read" clears both', async () => {
-    await userEvent.press(await screen.findByRole('button', { name: 'Mark all as read' }));
+    await pressButton('Mark all as read');
 
     await waitFor(() => expect(screen.queryAllByLabelText(/^Unread/)).toHaveLength(0));
   });

@@ -1,10 +1,11 @@
-import { act, screen, userEvent, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildUser, fakeApi, renderScreen, setOnline } from '../../../test';
 import { buildThread } from '../../../test/factories/chat';
 import { buildOrderInStatus } from '../../../test/factories/orders';
+import { pressButton } from '../../../test/forms';
 import { BoardScreen } from './BoardScreen';
 
 const user = buildUser({ role: 'partner' });
@@ -50,9 +51,9 @@ test('a card that is due after today shows the day and the time', async () => {
 test('the button moves a card through washing to ready', async () => {
   await renderScreen(BoardScreen, { user });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Start washing LP-4K7Q' }));
+  await pressButton('Start washing LP-4K7Q');
   await findCard('Washing');
-  await userEvent.press(screen.getByRole('button', { name: 'Mark ready LP-4K7Q' }));
+  await pressButton('Mark ready LP-4K7Q');
 
   expect(await findCard('Ready')).toBeOnTheScreen();
   expect(await screen.findByRole('radio', { name: 'Ready 1' })).toBeOnTheScreen();
@@ -92,7 +93,7 @@ test('links to the orders on their way in', async () => {
   fakeApi.state.orders = [buildOrderInStatus('accepted'), buildOrderInStatus('picked_up', { id: 'order-2' })];
   const { getCurrentRoute } = await renderScreen(BoardScreen, { user });
 
-  await userEvent.press(await screen.findByRole('button', { name: /2 orders on the way in/ }));
+  await pressButton(/2 orders on the way in/);
 
   expect(getCurrentRoute().name).toBe('InboundOrders');
 });

@@ -3,6 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildUser, fakeApi, fakeDevice, fakeSocket, renderScreen } from '../../../test';
 import { buildOrder } from '../../../test/factories/orders';
 import { buildEmptyShop } from '../../../test/factories/shop';
+import { pressButton, selectRadio } from '../../../test/forms';
 import { IncomingScreen } from './IncomingScreen';
 
 const user = buildUser({ role: 'partner' });
@@ -23,7 +24,7 @@ test('accepting removes the order from the list', async () => {
   fakeApi.state.orders = [buildOrder()];
   await renderScreen(IncomingScreen, { user });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Accept LP-4K7Q' }));
+  await pressButton('Accept LP-4K7Q');
 
   expect(await screen.findByText('No new orders')).toBeOnTheScreen();
   expect(fakeApi.state.orders[0]?.status).toBe('accepted');
@@ -33,9 +34,9 @@ test('declining sends the chosen reason', async () => {
   fakeApi.state.orders = [buildOrder()];
   await renderScreen(IncomingScreen, { user });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Decline LP-4K7Q' }));
-  await userEvent.press(screen.getByRole('radio', { name: 'We are fully booked' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Decline order' }));
+  await pressButton('Decline LP-4K7Q');
+  await selectRadio('We are fully booked');
+  await pressButton('Decline order');
 
   await screen.findByText('No new orders');
   expect(fakeApi.getRequests('declineOrder')[0]?.body).toEqual({ reason: 'We are fully booked' });
@@ -64,7 +65,7 @@ test('an incomplete shop gets a checklist that opens each editor', async () => {
   fakeApi.state.shop = buildEmptyShop();
   const { getCurrentRoute } = await renderScreen(IncomingScreen, { user });
 
-  await userEvent.press(await screen.findByRole('button', { name: /Set your opening hours/ }));
+  await pressButton(/Set your opening hours/);
 
   expect(getCurrentRoute().name).toBe('ShopHours');
 });

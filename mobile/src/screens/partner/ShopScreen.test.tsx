@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildUser, fakeApi, renderScreen } from '../../../test';
 import { buildEmptyShop } from '../../../test/factories/shop';
+import { pressButton } from '../../../test/forms';
 import { ShopScreen } from './ShopScreen';
 
 const user = buildUser({ role: 'partner' });
@@ -25,7 +26,7 @@ test('a new shop shows the checklist', async () => {
 test('a service opens its editor', async () => {
   const { getCurrentRoute } = await renderScreen(ShopScreen, { user });
 
-  await userEvent.press(await screen.findByRole('button', { name: /Wash & fold/ }));
+  await pressButton(/Wash & fold/);
 
   expect(getCurrentRoute()).toMatchObject({ name: 'ShopService', params: { serviceId: 'service-1' } });
 });

@@ -1,6 +1,7 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderScreen } from '../../../test';
+import { pressButton } from '../../../test/forms';
 import { PhotoViewerScreen } from './PhotoViewerScreen';
 
 const renderViewer = () => renderScreen(PhotoViewerScreen, { params: { url: '/uploads/scale' } });
@@ -17,13 +18,13 @@ test('loads the photo again after a failure', async () => {
   fireEvent(screen.getByLabelText('Photo'), 'error', { nativeEvent: { error: 'offline' } });
   expect(screen.getByRole('alert')).toHaveTextContent('We could not load this photo.');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(screen.getByLabelText('Photo')).toBeOnTheScreen();
 });
 
 test('the close button returns to the previous screen', async () => {
   const { getCurrentRoute } = await renderViewer();
-  await userEvent.press(screen.getByRole('button', { name: 'Close photo' }));
+  await pressButton('Close photo');
   expect(getCurrentRoute().name).toBe('Previous');
 });

@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildUser, fakeApi, FakeApiError, renderScreen, setOnline } from '../../../test';
 import { buildEarnings, buildOrderTransaction } from '../../../test/factories/wallet';
+import { pressButton, selectRadio } from '../../../test/forms';
 import { EarningsScreen } from './EarningsScreen';
 
 const week = buildEarnings({ total: 5_000, orderCount: 2, buckets: [{ startDate: '2027-01-11', amount: 5_000 }] });
@@ -31,7 +32,7 @@ test('shows one error when both the chart and the list fail', async () => {
 
 test('charts a year by month', async () => {
   await renderEarnings();
-  await userEvent.press(await screen.findByRole('radio', { name: 'This year' }));
+  await selectRadio('This year');
   expect(await screen.findByLabelText('January: Rp90,000')).toBeOnTheScreen();
 });
 
@@ -54,7 +55,7 @@ test('shows the time of each earning of one order', async () => {
 
 test('leads to a withdrawal', async () => {
   const { getCurrentRoute } = await renderEarnings();
-  await userEvent.press(await screen.findByRole('button', { name: 'Withdraw' }));
+  await pressButton('Withdraw');
   expect(getCurrentRoute().name).toBe('Withdraw');
 });
 

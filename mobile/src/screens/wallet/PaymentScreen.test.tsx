@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { fakeApi, FakeApiError, fakeSocket, renderScreen, setOnline } from '../../../test';
 import { createDeferred } from '../../../test/createDeferred';
 import { buildOrderInStatus } from '../../../test/factories/orders';
+import { pressButton } from '../../../test/forms';
 import type { OrderResponse, PaymentResponse } from '../../services/api/generated';
 import { PaymentScreen } from './PaymentScreen';
 
@@ -14,7 +15,6 @@ function arrangeOrder(payment: PaymentResponse = { state: 'unpaid' }, overrides:
 }
 
 const renderPayment = () => renderScreen(PaymentScreen, { params: { orderId: 'order-1' } });
-const pressButton = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
 const enterAmount = async (text: string) => userEvent.paste(await screen.findByLabelText('Balance to use'), text);
 
 beforeEach(() => {

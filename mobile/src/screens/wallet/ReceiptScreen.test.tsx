@@ -1,7 +1,8 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { fakeApi, fakeDevice, renderScreen } from '../../../test';
 import { buildOrderInStatus } from '../../../test/factories/orders';
+import { pressButton } from '../../../test/forms';
 import type { OrderResponse } from '../../services/api/generated';
 import { ReceiptScreen } from './ReceiptScreen';
 
@@ -14,7 +15,7 @@ function renderReceipt(order: OrderResponse) {
 
 async function shareReceipt(order: OrderResponse) {
   const { adapters } = await renderReceipt(order);
-  await userEvent.press(await screen.findByRole('button', { name: 'Share receipt' }));
+  await pressButton('Share receipt');
   await waitFor(() => expect(adapters.sharePdf).toHaveBeenCalledTimes(1));
   return jest.mocked(adapters.sharePdf).mock.lastCall?.[0];
 }
@@ -41,7 +42,7 @@ test('a shop name stays text in the PDF', async () => {
 test('reports a failed share', async () => {
   const { adapters } = await renderReceipt(paidOrder);
   jest.mocked(adapters.sharePdf).mockRejectedValue(new Error('Disk full'));
-  await userEvent.press(await screen.findByRole('button', { name: 'Share receipt' }));
+  await pressButton('Share receipt');
   await waitFor(() => expect(fakeDevice.toastMessages).toEqual(['We could not share the receipt. Please try again.']));
 });
 

@@ -2,9 +2,10 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { fakeApi, FakeApiError, renderScreen } from '../../../test';
+import { pressButton, selectRadio } from '../../../test/forms';
 import { TopUpScreen } from './TopUpScreen';
 
-const submitForm = () => userEvent.press(screen.getByRole('button', { name: 'Continue' }));
+const submitForm = () => pressButton('Continue');
 
 beforeEach(() => void jest.spyOn(Linking, 'openURL').mockClear().mockResolvedValue(undefined));
 
@@ -18,8 +19,8 @@ test.each(['50.000', '50,000', 'Rp 50.000', 'Rp50.000,00'])('charges 50,000 for 
 
 test('a quick amount and a bank lead to the transfer instructions', async () => {
   const { getCurrentRoute } = await renderScreen(TopUpScreen);
-  await userEvent.press(await screen.findByRole('radio', { name: '100,000' }));
-  await userEvent.press(screen.getByRole('radio', { name: /Mandiri/ }));
+  await selectRadio('100,000');
+  await selectRadio(/Mandiri/);
   await submitForm();
   await waitFor(() =>
     expect(getCurrentRoute()).toEqual({ name: 'TransactionDetail', params: { transactionId: 'transaction-1' } }),

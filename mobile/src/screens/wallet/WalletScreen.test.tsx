@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { fakeApi, renderScreen } from '../../../test';
 import { buildOrderTransaction, buildPendingTransfer, buildTransaction } from '../../../test/factories/wallet';
+import { pressButton, selectRadio } from '../../../test/forms';
 import { WalletScreen } from './WalletScreen';
 
 const payment = buildOrderTransaction({ id: 'transaction-2', createdAt: '2025-01-06T17:00:00Z' });
@@ -15,7 +16,7 @@ test('shows the balance and the held amount', async () => {
 
 test('an empty wallet leads to the first top-up', async () => {
   const { getCurrentRoute } = await renderScreen(WalletScreen);
-  await userEvent.press(await screen.findByRole('button', { name: 'Top up now' }));
+  await pressButton('Top up now');
   expect(getCurrentRoute().name).toBe('TopUp');
 });
 
@@ -36,7 +37,7 @@ test('the refunds filter includes claim payouts and hides payments', async () =>
   fakeApi.state.transactions = [payment, buildOrderTransaction({ type: 'claim_payout', signedAmount: 20_000 })];
   await renderScreen(WalletScreen);
   await screen.findByText('Order LP-4K7Q');
-  await userEvent.press(screen.getByRole('radio', { name: 'Refunds' }));
+  await selectRadio('Refunds');
   expect(await screen.findByText('Insurance for LP-4K7Q')).toBeOnTheScreen();
   expect(screen.queryByText('Order LP-4K7Q')).toBeNull();
 });
@@ -51,6 +52,6 @@ test('shows where to send a pending transfer', async () => {
 test('a row opens its transaction', async () => {
   fakeApi.state.transactions = [payment];
   const { getCurrentRoute } = await renderScreen(WalletScreen);
-  await userEvent.press(await screen.findByRole('button', { name: /Order LP-4K7Q/ }));
+  await pressButton(/Order LP-4K7Q/);
   expect(getCurrentRoute()).toEqual({ name: 'TransactionDetail', params: { transactionId: 'transaction-2' } });
 });

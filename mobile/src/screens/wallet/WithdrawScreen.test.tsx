@@ -2,13 +2,12 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildUser, fakeApi, FakeApiError, renderScreen } from '../../../test';
 import { buildPendingTransfer } from '../../../test/factories/wallet';
+import { pressButton, selectRadio } from '../../../test/forms';
 import { WithdrawScreen } from './WithdrawScreen';
-
-const pressButton = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function withdrawBalance(): Promise<void> {
   await pressButton('Withdraw all');
-  await userEvent.press(screen.getByRole('radio', { name: 'Mandiri' }));
+  await selectRadio('Mandiri');
   await userEvent.paste(screen.getByLabelText('Account number'), '0012345678');
   await pressButton('Continue');
   await pressButton('Yes, withdraw');

@@ -1,8 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
 import { fakeApi, FakeApiError, fakeDevice, renderScreen, setOnline } from '../../../test';
+import { pressButton } from '../../../test/forms';
 import { Button, FormTextField, QueryView, Text } from '../../components';
 import { showFormErrors } from './errors';
 import { getHealth } from './generated';
@@ -28,7 +29,7 @@ function FormScreen() {
   );
 }
 
-const pressSave = () => userEvent.press(screen.getByRole('button', { name: 'Save' }));
+const pressSave = () => pressButton('Save');
 
 beforeEach(() => fakeApi.setHandler('getHealth', () => ({ status: 'ok' as const })));
 
@@ -46,7 +47,7 @@ test.each([
   await renderScreen(QueryScreen);
   await screen.findByText(message);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByText('ok')).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { fakeApi, renderScreen } from '../../../../test';
 import { buildOrder, buildOrderInStatus } from '../../../../test/factories/orders';
+import { pressButton } from '../../../../test/forms';
 import { HomeOrders } from './HomeOrders';
 
 test('shows the order with a waiting courier before newer orders', async () => {
@@ -24,7 +25,7 @@ test('repeats the last order that was delivered', async () => {
   ];
   const { getCurrentRoute } = await renderScreen(HomeOrders);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Order again' }));
+  await pressButton('Order again');
 
   expect(getCurrentRoute()).toEqual({ name: 'NewOrder', params: { partnerId: 'partner-1', sourceOrderId: 'order-1' } });
 });

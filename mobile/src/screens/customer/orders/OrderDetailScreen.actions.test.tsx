@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildUser, fakeApi, FakeApiError, fakeDevice, renderScreen, setOnline } from '../../../../test';
 import { buildOrder, buildOrderInStatus } from '../../../../test/factories/orders';
+import { pressButton } from '../../../../test/forms';
 import type { OrderResponse } from '../../../services/api/generated';
 import { OrderDetailScreen } from './OrderDetailScreen';
 
@@ -10,10 +11,6 @@ const orderId = 'order-1';
 function renderOrder(order: OrderResponse) {
   fakeApi.state.orders = [order];
   return renderScreen(OrderDetailScreen, { params: { orderId } });
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 function buildOrderAwaitingApproval(total = 40_000) {

@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { fakeApi, FakeApiError, renderScreen } from '../../../../test';
 import { buildOrderInStatus } from '../../../../test/factories/orders';
+import { pressButton, selectRadio } from '../../../../test/forms';
 import { RateOrderScreen } from './RateOrderScreen';
 
 function renderRating(order = buildOrderInStatus('delivered', { allowedActions: ['review'] })) {
@@ -10,9 +11,9 @@ function renderRating(order = buildOrderInStatus('delivered', { allowedActions: 
 }
 
 async function submitRating(starsLabel: string, comment: string) {
-  await userEvent.press(await screen.findByRole('radio', { name: starsLabel }));
+  await selectRadio(starsLabel);
   await userEvent.paste(screen.getByLabelText('Comment (optional)'), comment);
-  await userEvent.press(screen.getByRole('button', { name: 'Send rating' }));
+  await pressButton('Send rating');
 }
 
 test('sends the stars and the trimmed comment', async () => {
@@ -28,7 +29,7 @@ test('leaves without a discard prompt after the comment is sent', async () => {
   const { getCurrentRoute } = await renderRating();
   await submitRating('5 stars', 'Fast');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Done' }));
+  await pressButton('Done');
 
   expect(getCurrentRoute().name).toBe('Previous');
 });
@@ -36,7 +37,7 @@ test('leaves without a discard prompt after the comment is sent', async () => {
 test('requires a star count', async () => {
   await renderRating();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Send rating' }));
+  await pressButton('Send rating');
 
   expect(screen.getByText('Choose 1 to 5 stars first.')).toBeOnTheScreen();
   expect(fakeApi.getRequests('reviewOrder')).toEqual([]);
@@ -54,9 +55,9 @@ test('keeps the comment when the request fails', async () => {
 
 test('offers a complaint beside a low rating', async () => {
   const { getCurrentRoute } = await renderRating();
-  await userEvent.press(await screen.findByRole('radio', { name: '2 stars' }));
+  await selectRadio('2 stars');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Report a problem' }));
+  await pressButton('Report a problem');
 
   expect(getCurrentRoute()).toEqual({ name: 'NewComplaint', params: { orderId: 'order-1' } });
 });

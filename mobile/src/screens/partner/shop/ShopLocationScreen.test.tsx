@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildUser, fakeApi, FakeApiError, renderScreen } from '../../../../test';
 import { pressAndroidBack } from '../../../../test/androidBack';
+import { pressButton } from '../../../../test/forms';
 import { sendMapMessage } from '../../../../test/mapPage';
 import { ShopLocationScreen } from './ShopLocationScreen';
 
@@ -11,10 +12,10 @@ test('moving the pin saves the new position and keeps the address', async () => 
   const point = { lat: -6.9, lng: 107.62 };
   const { getCurrentRoute } = await renderScreen(ShopLocationScreen, { user });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Move pin' }));
+  await pressButton('Move pin');
   await sendMapMessage('Map with a movable pin', { type: 'pinMoved', point });
   await userEvent.press(await screen.findByRole('button', { name: 'Confirm location', busy: false }));
-  await userEvent.press(screen.getByRole('button', { name: 'Save location' }));
+  await pressButton('Save location');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
   expect(fakeApi.getRequests('updateShop')[0]?.body).toEqual({ ...point, addressText: 'Jl. Surapati No. 88' });
@@ -25,14 +26,14 @@ test('shows the refusal of a pin outside the region beside the address', async (
   fakeApi.failOnce('updateShop', new FakeApiError(422, { message, fields: { lat: message } }));
   await renderScreen(ShopLocationScreen, { user });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Save location' }));
+  await pressButton('Save location');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
 test('Android Back returns from the search to the saved location', async () => {
   await renderScreen(ShopLocationScreen, { user });
-  await userEvent.press(await screen.findByRole('button', { name: /^Search/ }));
+  await pressButton(/^Search/);
 
   await pressAndroidBack();
 

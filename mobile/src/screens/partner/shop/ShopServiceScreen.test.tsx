@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildUser, fakeApi, FakeApiError, renderScreen } from '../../../../test';
 import { buildShopService } from '../../../../test/factories/shop';
+import { pressButton, selectRadio } from '../../../../test/forms';
 import { ShopServiceScreen } from './ShopServiceScreen';
 
 const user = buildUser({ role: 'partner' });
@@ -9,10 +10,10 @@ const user = buildUser({ role: 'partner' });
 test('adds a per-item service with a price typed in Indonesian notation', async () => {
   const { getCurrentRoute } = await renderScreen(ShopServiceScreen, { user });
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Shoes' }));
+  await selectRadio('Shoes');
   await userEvent.paste(screen.getByLabelText('Price per pair'), 'Rp 35.000');
   await userEvent.paste(screen.getByLabelText('Hours until ready'), '72');
-  await userEvent.press(screen.getByRole('button', { name: 'Save service' }));
+  await pressButton('Save service');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
   expect(fakeApi.getRequests('createService')[0]?.body).toEqual({
@@ -28,7 +29,7 @@ test('adds a per-item service with a price typed in Indonesian notation', async 
 test('a kind that already has a regular price starts as express', async () => {
   await renderScreen(ShopServiceScreen, { user });
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Wash & fold' }));
+  await selectRadio('Wash & fold');
 
   expect(screen.getByRole('radio', { name: 'Express' })).toBeChecked();
 });
@@ -37,7 +38,7 @@ test('pausing a service keeps its other values', async () => {
   const { getCurrentRoute } = await renderScreen(ShopServiceScreen, { user, params: { serviceId: 'service-1' } });
 
   await userEvent.press(await screen.findByRole('switch', { name: 'Offer this service' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Save service' }));
+  await pressButton('Save service');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
   expect(fakeApi.state.shop.services).toEqual([buildShopService({ active: false })]);
@@ -48,8 +49,8 @@ test('shows the refusal of a duplicate service in the form', async () => {
   fakeApi.failOnce('updateService', new FakeApiError(409, { message, fields: { isExpress: message } }));
   await renderScreen(ShopServiceScreen, { user, params: { serviceId: 'service-1' } });
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Express' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Save service' }));
+  await selectRadio('Express');
+  await pressButton('Save service');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
