@@ -8,7 +8,7 @@ import { useNextAction } from './useNextAction';
 
 export function JobFooter({ order, onOpenSheet, hasLinks }: JobActionsProps & { hasLinks: boolean }) {
   const { t } = useTranslation();
-  const { primary, secondary } = useNextAction(order, () => onOpenSheet('handover'));
+  const { primary } = useNextAction(order, () => onOpenSheet('handover'));
   const waitLabel = t(
     order.priceApproval === 'pending' ? 'courier.actions.awaitApproval' : 'courier.actions.awaitPayment',
   );
