@@ -2,22 +2,19 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
+import { pressButtons } from './support/controls';
 import { expect, test } from './support/fixtures';
+import type { ApiServer } from './support/server';
 
 const generateEmail = () => `${randomUUID()}@example.com`;
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function fillField(page: Page, label: string, text: string): Promise<void> {
   return page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
 }
 
-async function enterMailedCode(page: Page, serverUrl: string, email: string): Promise<void> {
+async function enterMailedCode(page: Page, server: ApiServer, email: string): Promise<void> {
   await expect(page.getByLabel('Six-digit code')).toBeVisible();
-  const mails: { recipient: string; subject: string }[] = await (await fetch(`${serverUrl}/dev/mails`)).json();
-  const mail = mails.findLast(({ recipient }) => recipient === email);
+  const mail = (await server.getMails(email)).at(-1);
   if (!mail) throw new Error(`No mail was sent to ${email}`);
   await fillField(page, 'Six-digit code', mail.subject);
 }
@@ -28,11 +25,11 @@ async function expectSignedIn(page: Page): Promise<void> {
 
 test('a customer who signs up by phone stays signed in after a reload', async ({ openApp }) => {
   const page = await openApp(null);
-  await pressButton(page, 'Create an account');
+  await pressButtons(page, 'Create an account');
   await fillField(page, 'Your name', 'Dewi');
   await fillField(page, 'Phone number or e-mail', `0813-${randomInt(10_000_000, 100_000_000)}`);
   await fillField(page, 'Password', 'correct horse');
-  await pressButton(page, 'Create account');
+  await pressButtons(page, 'Create account');
   await expectSignedIn(page);
 
   await page.reload();
@@ -43,20 +40,20 @@ test('a customer who signs up by phone stays signed in after a reload', async ({
 test('a customer signs up by e-mail, signs out and signs in with a code', async ({ openApp, server }) => {
   const email = generateEmail();
   const page = await openApp(null);
-  await pressButton(page, 'Create an account');
+  await pressButtons(page, 'Create an account');
   await fillField(page, 'Your name', 'Dewi');
   await fillField(page, 'Phone number or e-mail', email);
-  await pressButton(page, 'Continue');
-  await enterMailedCode(page, server.url, email);
+  await pressButtons(page, 'Continue');
+  await enterMailedCode(page, server, email);
 
   await page.getByRole('tab', { name: 'Profile' }).click();
   await page.getByRole('button', { name: 'Settings' }).click();
-  await pressButton(page, 'Sign out');
-  await pressButton(page, 'Yes, sign out');
+  await pressButtons(page, 'Sign out');
+  await pressButtons(page, 'Yes, sign out');
 
   await fillField(page, 'Phone number or e-mail', email);
-  await pressButton(page, 'Send me a one-time code');
-  await enterMailedCode(page, server.url, email);
+  await pressButtons(page, 'Send me a one-time code');
+  await enterMailedCode(page, server, email);
   await expectSignedIn(page);
 });
 
@@ -67,10 +64,10 @@ test('a customer adds an e-mail address with its code', async ({ signUp, openApp
 
   await page.getByRole('button', { name: 'Add one to get sign-in codes' }).click();
   await fillField(page, 'New e-mail', email);
-  await pressButton(page, 'Send code');
-  await enterMailedCode(page, server.url, email);
+  await pressButtons(page, 'Send code');
+  await enterMailedCode(page, server, email);
   await fillField(page, 'Current password', customer.password);
-  await pressButton(page, 'Save');
+  await pressButtons(page, 'Save');
 
   await expect(page.getByRole('button', { name: email })).toBeVisible();
 });
@@ -80,13 +77,13 @@ test('a phone-only account resets its password with a code from support', async 
   const { code } = await operator.api.issueResetCode({ path: { id: customer.user.id } });
   const page = await openApp(null);
 
-  await pressButton(page, 'Sign in');
-  await pressButton(page, 'Forgot password?');
+  await pressButtons(page, 'Sign in');
+  await pressButtons(page, 'Forgot password?');
   await fillField(page, 'Phone number or e-mail', customer.identifier);
-  await pressButton(page, 'Send code');
+  await pressButtons(page, 'Send code');
   await fillField(page, 'Six-digit code', code);
   await fillField(page, 'New password', 'battery staple');
-  await pressButton(page, 'Save and sign in');
+  await pressButtons(page, 'Save and sign in');
 
   await expectSignedIn(page);
 });
@@ -97,12 +94,12 @@ test("an applicant's app follows a rejection and an approval by itself", async (
   const operatorPage = await openApp(operator, { path: `people/${courier.user.id}` });
   await expect(courierPage.getByText('We are reviewing your application')).toBeVisible();
 
-  await pressButton(operatorPage, 'Reject');
+  await pressButtons(operatorPage, 'Reject');
   await operatorPage.getByRole('radio', { name: 'Some of your details are missing' }).click();
-  await pressButton(operatorPage, 'Reject application');
-  await pressButton(courierPage, 'Send again');
-  await pressButton(operatorPage, 'Approve');
-  await pressButton(operatorPage, 'Approve application');
+  await pressButtons(operatorPage, 'Reject application');
+  await pressButtons(courierPage, 'Send again');
+  await pressButtons(operatorPage, 'Approve');
+  await pressButtons(operatorPage, 'Approve application');
 
   await expect(courierPage.getByRole('tab', { name: 'Jobs' })).toBeVisible();
 });
@@ -125,8 +122,8 @@ test('a pending top-up blocks deletion until it is rejected', async ({ signIn, s
   await expect(page.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
 
   await operator.api.rejectTopup({ path: { id: topup.id }, body: { note: 'No transfer arrived' } });
-  await pressButton(page, 'Delete my account');
-  await pressButton(page, 'Delete for good');
+  await pressButtons(page, 'Delete my account');
+  await pressButtons(page, 'Delete for good');
 
   await expect(page.getByText('Your account is deleted')).toBeVisible();
 });

@@ -1,20 +1,16 @@
 import type { Page } from '@playwright/test';
 
 import type { Account } from './support/accounts';
+import { pressButtons } from './support/controls';
 import { expect, test } from './support/orders';
-
-/** Taps one button per name. */
-async function tapButtons(page: Page, names: (string | RegExp)[]) {
-  for (const name of names) await page.getByRole('button', { name, exact: true }).click();
-}
 
 async function addAddress(page: Page, placeName: string) {
   await expect(page.getByRole('heading', { name: 'Set your pickup address' })).toBeVisible();
-  await tapButtons(page, ['Add an address']);
+  await pressButtons(page, 'Add an address');
   await page.getByRole('searchbox').fill(placeName);
   await expect(page.getByRole('heading', { name: 'Results' })).toBeVisible();
   await page.getByRole('button', { name: placeName }).first().click();
-  await tapButtons(page, ['Confirm location', 'Save address']);
+  await pressButtons(page, 'Confirm location', 'Save address');
 }
 
 async function getConfirmedOrder(page: Page, customer: Account) {
@@ -43,19 +39,19 @@ test('booking takes 3 taps from Home and leads to the order', async ({ orders, o
   const customer = await orders.createCustomer();
   const page = await openApp(customer);
 
-  await tapButtons(page, ['Wash & fold', /Dago Bersih.*Rp33,000/, 'Book pickup']);
+  await pressButtons(page, 'Wash & fold', /Dago Bersih.*Rp33,000/, 'Book pickup');
 
   expect(await getConfirmedOrder(page, customer)).toMatchObject({ status: 'requested', estimatedKg: 4, total: 33_000 });
-  await tapButtons(page, ['Track order']);
+  await pressButtons(page, 'Track order');
   await expect(page.getByRole('heading', { name: 'Waiting for an answer' })).toBeVisible();
 });
 
 test('Back from the confirmation returns to Home, not to the form', async ({ orders, openApp }) => {
   const page = await openApp(await orders.createCustomer());
-  await tapButtons(page, [/Dago Bersih/, 'Book a pickup', 'Book pickup']);
+  await pressButtons(page, /Dago Bersih/, 'Book a pickup', 'Book pickup');
   await expect(page.getByRole('heading', { name: 'Pickup requested' })).toBeVisible();
 
-  await tapButtons(page, ['Back']);
+  await pressButtons(page, 'Back');
 
   await expect(page.getByRole('heading', { name: 'What needs cleaning?' })).toBeVisible();
 });
@@ -65,7 +61,7 @@ test('a repeat order takes 2 taps from Home', async ({ orders, openApp }) => {
   const { customer, order } = await orders.arrangeOrder('completed', details);
   const page = await openApp(customer);
 
-  await tapButtons(page, ['Order again', 'Book pickup']);
+  await pressButtons(page, 'Order again', 'Book pickup');
 
   expect(await getConfirmedOrder(page, customer)).toMatchObject({
     ...details,
@@ -81,11 +77,11 @@ test('"Choose another laundry" books a declined order elsewhere with its details
   await partner.api.declineOrder({ path: { id: order.id }, body: { reason: 'Fully booked' } });
   const page = await openApp(customer, { path: `orders/${order.id}` });
 
-  await tapButtons(page, ['Choose another laundry']);
+  await pressButtons(page, 'Choose another laundry');
   await page.getByRole('radio', { name: 'Nearest' }).click();
   await expect(page.getByRole('button', { name: /Busa Pagi/ }).first()).toBeVisible();
   await expect(page.getByRole('button', { name: /Dago Bersih/ })).toHaveCount(0);
-  await tapButtons(page, [/Kiloan Melati/, 'Book pickup']);
+  await pressButtons(page, /Kiloan Melati/, 'Book pickup');
 
   expect(await getConfirmedOrder(page, customer)).toMatchObject({ ...details, partner: { name: 'Kiloan Melati' } });
 });

@@ -1,14 +1,11 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
-const SCROLL_STEP_PIXELS = 400;
+import { scrollToRow } from './lists';
 
-/** Filters the queue and scrolls to the card, because the list renders only the cards near the viewport. */
+/** Filters the queue and scrolls to the card. */
 export async function findQueueCard(page: Page, filterName: string, cardName: string): Promise<Locator> {
   await page.getByRole('radio', { name: filterName }).click();
   const card = page.getByRole('group', { name: cardName });
-  await expect(async () => {
-    if (!(await card.isVisible())) await page.mouse.wheel(0, SCROLL_STEP_PIXELS);
-    await expect(card).toBeVisible({ timeout: 500 });
-  }).toPass();
+  await scrollToRow(card);
   return card;
 }

@@ -38,9 +38,9 @@ export function arrangeOrder(role: Role, stage: OrderStage, { update, ...options
   };
 }
 
-export async function sendMessage(sender: Account, orderId: string, body: string, imageUrl?: string): Promise<void> {
+export async function sendMessage(sender: Account, orderId: string, body: string): Promise<void> {
   const socket = io(API_URL, { transports: ['websocket'], auth: { token: sender.token }, forceNew: true });
-  await socket.emitWithAck('message:send', { clientId: randomUUID(), orderId, body, imageUrl });
+  await socket.emitWithAck('message:send', { clientId: randomUUID(), orderId, body });
   socket.disconnect();
 }
 
