@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen, ScrollBody, SearchField, StackHeader } from '../../components';
 import { PlaceResults } from '../../components/map/PlaceResults';
+import limits from '../../constants/limits.generated.json';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import type { ScreenProps } from '../../navigation/types';
 import { useJobAreaStore } from '../../store/jobArea';
@@ -21,7 +22,13 @@ export function JobAreaScreen({ navigation }: ScreenProps<'JobArea'>) {
 
   const header = (
     <StackHeader title={t('courier.area.title')}>
-      <SearchField label={t('address.search.field')} value={text} onChangeText={setText} autoFocus />
+      <SearchField
+        label={t('address.search.field')}
+        value={text}
+        onChangeText={setText}
+        maxLength={limits.maxPlaceQueryLength}
+        autoFocus
+      />
     </StackHeader>
   );
 
