@@ -71,3 +71,13 @@ async def test_the_statement_count_of_a_list_does_not_grow_with_its_page_size(
     # A first request also loads the shops' positions and audits the reading of the transcript.
     await count_list_statements(1)
     assert await count_list_statements(ITEM_COUNT) == await count_list_statements(1)
+
+
+async def test_repeated_and_reordered_filter_values_share_a_prepared_statement(runtime, customer):
+    with record_statements(runtime.engine) as expected_statements:
+        await customer.list_items("/orders", status=["accepted", "ready"])
+
+    with record_statements(runtime.engine) as statements:
+        await customer.list_items("/orders", status=["ready", "accepted", "ready"])
+
+    assert statements == expected_statements

@@ -43,6 +43,8 @@ class ListQuery(Generic[EntityT]):
         self, uow: UnitOfWork, page: PageRequest, **parameters: object
     ) -> tuple[list[EntityT], str | None]:
         """Return the rows of `page` and the cursor of the next page."""
+        # A list is written into the SQL text, and each distinct text takes memory as a prepared statement.
+        parameters |= {name: sorted(set(value)) for name, value in parameters.items() if isinstance(value, list)}
         filter_names = tuple(name for name in self.filters if parameters.get(name) not in (None, []))
         statement = _build_statement(self, filter_names, has_cursor=page.cursor is not None)
         if page.cursor is not None:
