@@ -12,7 +12,7 @@ CREAM = "#FBF8F3"
 AMBER = "#FFBD4A"
 
 
-def draw_shop_cover(name: str, hue: int, variant: int) -> BytesIO:
+def draw_shop_cover(name: str, hue: int, variant: int) -> bytes:
     """Draw a storefront in the color `hue`. `variant` changes its awning, machines and surroundings."""
     image = Image.new("RGB", COVER_SIZE, f"hsl({hue}, 45%, 87%)")
     draw = ImageDraw.Draw(image)
@@ -37,7 +37,7 @@ def draw_shop_cover(name: str, hue: int, variant: int) -> BytesIO:
     return _encode_jpeg(image.reduce(2))
 
 
-def draw_scale(weight_kg: float) -> BytesIO:
+def draw_scale(weight_kg: float) -> bytes:
     image = Image.new("RGB", (640, 480), "#8A969D")
     draw = ImageDraw.Draw(image)
     draw.rounded_rectangle((90, 130, 550, 350), 44, "#1F2E36")
@@ -46,7 +46,7 @@ def draw_scale(weight_kg: float) -> BytesIO:
     return _encode_jpeg(image)
 
 
-def draw_stained_shirt() -> BytesIO:
+def draw_stained_shirt() -> bytes:
     image = Image.new("RGB", (1280, 960), "#A9B7BE")
     draw = ImageDraw.Draw(image)
     left_outline = [(640, 230), (540, 150), (400, 190), (230, 380), (340, 470), (430, 380), (430, 820)]
@@ -82,8 +82,7 @@ def _draw_machine(draw: ImageDraw.ImageDraw, box: Box, glass_color: str) -> None
     draw.circle((right - 26, top + 26), 9, AMBER)
 
 
-def _encode_jpeg(image: Image.Image) -> BytesIO:
+def _encode_jpeg(image: Image.Image) -> bytes:
     output = BytesIO()
     image.save(output, "JPEG", quality=95, subsampling=0)
-    output.seek(0)
-    return output
+    return output.getvalue()

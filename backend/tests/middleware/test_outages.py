@@ -58,6 +58,18 @@ async def test_a_full_upload_disk_leaves_no_row_and_no_file(runtime, factory, co
     assert list(tmp_path.rglob("*.jpg")) == []
 
 
+async def test_a_failed_commit_of_an_upload_leaves_no_file(runtime, courier, monkeypatch, tmp_path):
+    class DisconnectingStorage(PhotoStorage):
+        async def write_photo(self, upload_id, content):
+            async with disable_database(runtime):
+                await super().write_photo(upload_id, content)
+
+    monkeypatch.setattr(runtime.gateways, "storage", DisconnectingStorage(tmp_path))
+
+    assert read_error(await courier.post("/uploads", files={"file": create_image()})) == UNAVAILABLE
+    assert list(tmp_path.rglob("*.jpg")) == []
+
+
 async def test_a_full_temporary_disk_is_not_blamed_on_the_upload(courier, monkeypatch):
     monkeypatch.setattr(SpooledTemporaryFile, "write", Mock(side_effect=DISK_FULL_ERROR))
     assert read_error(await courier.post("/uploads", files={"file": create_image()})) == UNAVAILABLE

@@ -3,6 +3,8 @@ from io import BytesIO
 from httpx import ASGITransport, AsyncClient
 from PIL import Image
 
+from lipat.services.uploads.photos import store_photo
+
 
 def read_json(response):
     """Return the body of a response that must have succeeded."""
@@ -29,6 +31,7 @@ class ApiClient(AsyncClient):
         super().__init__(transport=ASGITransport(app), base_url="http://test", headers=headers)
         self.user = user
         self.token = token
+        self._runtime = app.state.runtime
 
     async def get_json(self, path, **parameters):
         return read_json(await self.get(path, params=parameters or None))
@@ -40,4 +43,6 @@ class ApiClient(AsyncClient):
         return (await self.get_json(path, **parameters))["items"]
 
     async def upload_photo(self):
-        return read_json(await self.post("/uploads", files={"file": ("photo.jpg", create_image())}))["url"]
+        """Return the URL of a new photo. This skips the route, whose converter takes a process for each photo."""
+        async with self._runtime.begin_work() as uow:
+            return (await store_photo(uow, self.user, create_image())).url

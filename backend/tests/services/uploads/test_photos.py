@@ -6,6 +6,7 @@ from PIL import ExifTags, Image
 from pillow_heif import register_heif_opener
 
 from lipat.domain.photos import MAX_UPLOAD_BYTES
+from lipat.services.uploads import images
 from tests.support.client import create_image, read_error, read_json
 
 register_heif_opener()
@@ -42,6 +43,12 @@ async def test_metadata_is_removed(courier):
     assert dict(image.getexif()) == {}
 
 
+async def test_transparency_becomes_white(courier):
+    content = BytesIO()
+    Image.new("RGBA", (40, 30)).save(content, "PNG")
+    assert (await store_and_open(courier, content.getvalue())).getpixel((0, 0)) == (255, 255, 255)
+
+
 async def test_a_large_photo_is_scaled_to_1600_pixels(courier):
     assert (await store_and_open(courier, create_image((3200, 800)))).size == (1600, 400)
 
@@ -61,9 +68,23 @@ async def test_more_than_64_megapixels_is_refused(courier):
     assert read_error(await post_file(courier, content.getvalue())) == (422, "photo_too_many_pixels")
 
 
-async def test_a_converter_that_runs_out_of_memory_is_not_blamed_on_the_photo(courier, monkeypatch):
-    command = [sys.executable, "-c", "import sys; sys.stdin.buffer.read(); raise MemoryError"]
-    monkeypatch.setattr("lipat.services.uploads.images.CONVERTER_COMMAND", command)
+@pytest.mark.parametrize(
+    "command",
+    [
+        [sys.executable, "-c", "import sys; sys.stdin.buffer.read(); raise MemoryError"],
+        [sys.executable, "-c", "import signal; signal.raise_signal(signal.SIGKILL)"],
+        ["/nonexistent"],
+    ],
+    ids=["out of memory", "killed before reading", "not started"],
+)
+async def test_a_failed_converter_is_not_blamed_on_the_photo(courier, monkeypatch, command):
+    monkeypatch.setattr(images, "CONVERTER_COMMAND", command)
+    assert read_error(await post_file(courier, bytes(2_000_000))) == (503, "storage_unavailable")
+
+
+async def test_a_converter_that_hangs_times_out(courier, monkeypatch):
+    monkeypatch.setattr(images, "CONVERTER_COMMAND", [sys.executable, "-c", "import time; time.sleep(60)"])
+    monkeypatch.setattr(images, "CONVERSION_TIMEOUT_SECONDS", 0)
     assert read_error(await post_file(courier, create_image())) == (503, "storage_unavailable")
 
 

@@ -3,27 +3,35 @@
 Each conversion is a child process. Decoding takes up to 800 MB, and a worker's allocator would keep most of it.
 """
 
+import subprocess
 import sys
 from shutil import copyfileobj
-from subprocess import PIPE, CalledProcessError, Popen
+from tempfile import TemporaryFile
 from typing import BinaryIO
 
 from lipat.errors import InvalidInputError, UnavailableError
+from lipat.services.uploads.exit_statuses import ERROR_CODE_BY_STATUS
 
 CONVERTER_COMMAND = [sys.executable, "-P", "-W", "ignore", "-m", "lipat.services.uploads.converter"]
-UNREADABLE_STATUS = 3
-TOO_MANY_PIXELS_STATUS = 4
+CONVERSION_TIMEOUT_SECONDS = 60
 
 
 def convert_to_jpeg(file: BinaryIO) -> bytes:
-    with Popen(CONVERTER_COMMAND, stdin=PIPE, stdout=PIPE) as process:
-        assert process.stdin is not None, "stdin is a pipe"
-        copyfileobj(file, process.stdin)
-        content, _ = process.communicate()
-    if process.returncode == UNREADABLE_STATUS:
-        raise InvalidInputError("photo_unreadable", field="file")
-    if process.returncode == TOO_MANY_PIXELS_STATUS:
-        raise InvalidInputError("photo_too_many_pixels", field="file")
-    if process.returncode:
-        raise UnavailableError("storage_unavailable") from CalledProcessError(process.returncode, process.args)
-    return content
+    try:
+        process = _run_converter(file)
+        if error_code := ERROR_CODE_BY_STATUS.get(process.returncode):
+            raise InvalidInputError(error_code, field="file")
+        process.check_returncode()
+    except (OSError, subprocess.SubprocessError) as error:
+        raise UnavailableError("storage_unavailable") from error
+    return process.stdout
+
+
+def _run_converter(file: BinaryIO) -> subprocess.CompletedProcess[bytes]:
+    # `file` may have no descriptor, and passing its content as `input` would load it into the worker.
+    with TemporaryFile() as stdin:
+        copyfileobj(file, stdin)
+        stdin.seek(0)
+        return subprocess.run(
+            CONVERTER_COMMAND, stdin=stdin, stdout=subprocess.PIPE, timeout=CONVERSION_TIMEOUT_SECONDS
+        )

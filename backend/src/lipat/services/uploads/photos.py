@@ -18,16 +18,26 @@ from lipat.services.uploads.images import convert_to_jpeg
 IMAGE_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image")
 
 
-async def store_photo(uow: UnitOfWork, owner: User, file: BinaryIO) -> Upload:
+async def upload_photo(uow: UnitOfWork, owner: User, file: BinaryIO) -> Upload:
     await _check_quota(uow, owner)
     # Returns the connection to the pool while the image is decoded.
     await uow.commit_changes()
     content = await asyncio.get_running_loop().run_in_executor(IMAGE_EXECUTOR, convert_to_jpeg, file)
-    # Checked again under the lock, so that concurrent uploads cannot exceed the quota.
+    return await store_photo(uow, owner, content)
+
+
+async def store_photo(uow: UnitOfWork, owner: User, content: bytes) -> Upload:
+    """Store `content`, which is a converted JPEG, and commit `uow`."""
+    # The lock keeps concurrent uploads from exceeding the quota.
     await lock_user(uow, owner.id)
     await _check_quota(uow, owner)
     upload = await uow.insert_entity(Upload(owner_id=owner.id, expires_at=uow.now + UNATTACHED_UPLOAD_LIFETIME))
     await uow.gateways.storage.write_photo(upload.id, content)
+    try:
+        await uow.commit_changes()
+    except Exception:
+        await uow.gateways.storage.delete_photo(upload.id)
+        raise
     return upload
 
 
