@@ -1,8 +1,4 @@
-"""The `lipat` command.
-
-Each subcommand imports its implementation when it runs. Every worker process imports this module again, and must not
-load the region builder, nor miss its supervisor's first health check while it imports the whole server.
-"""
+"""The `lipat` command. Each subcommand imports its implementation when it runs, which takes seconds."""
 
 import asyncio
 from pathlib import Path

@@ -1,6 +1,8 @@
 """The commands of `lipat.cli` that use the database."""
 
 import asyncio
+import os
+import sys
 
 from pydantic import ValidationError
 
@@ -10,7 +12,6 @@ from lipat.locales import Language
 from lipat.migrations import migrate_database
 from lipat.schemas.auth import CreateOperatorRequest
 from lipat.schemas.errors import describe_validation_errors
-from lipat.server import run_server
 from lipat.services.accounts import registration
 from lipat.services.money.reconciliation import reconcile_money
 from lipat.startup import check_server_prerequisites, exit_on_failure, load_settings, open_runtime
@@ -37,9 +38,9 @@ async def create_operator(name: str, identifier: str, password: str) -> None:
 
 
 def serve_api() -> None:
-    settings = load_settings(Settings)
-    asyncio.run(check_server_prerequisites(settings))
-    run_server(settings)
+    asyncio.run(check_server_prerequisites(load_settings(Settings)))
+    # Replacing the process frees what the checks loaded: Alembic and a copy of the region.
+    os.execv(sys.executable, [sys.executable, "-P", "-m", "lipat.server"])
 
 
 async def print_reconciliation() -> None:

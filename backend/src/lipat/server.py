@@ -1,3 +1,5 @@
+"""The program that `lipat serve` becomes once its checks pass."""
+
 import uvicorn
 
 from lipat.config import Settings
@@ -32,3 +34,7 @@ def run_server(settings: Settings, app_factory: str = "lipat.main:create_product
         log_config=None,
         access_log=False,
     )
+
+
+if __name__ == "__main__":
+    run_server(Settings())

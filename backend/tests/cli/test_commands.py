@@ -22,7 +22,7 @@ async def run_command(*arguments, **options):
 
 @pytest.fixture(autouse=True)
 def replace_server(monkeypatch):
-    monkeypatch.setattr("lipat.commands.run_server", lambda settings: print("Serving"))
+    monkeypatch.setattr("os.execv", lambda path, arguments: print("Serving"))
 
 
 @pytest.fixture
