@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { screen } from '@testing-library/react-native';
 
 import { renderScreen } from '../../../test';
 import { pressButton } from '../../../test/forms';

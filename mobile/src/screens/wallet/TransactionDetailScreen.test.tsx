@@ -1,8 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { fakeApi, fakeSocket, renderScreen } from '../../../test';
 import { buildOrderTransaction, buildPendingTransfer } from '../../../test/factories/wallet';
+import { pressButton } from '../../../test/forms';
 import type { TransactionResponse } from '../../services/api/generated';
 import { TransactionDetailScreen } from './TransactionDetailScreen';
 
@@ -12,8 +13,6 @@ function renderTransaction(transaction: TransactionResponse) {
   fakeApi.state.transactions = [transaction];
   return renderScreen(TransactionDetailScreen, { params: { transactionId: transaction.id } });
 }
-
-const pressButton = async (name: string | RegExp) => userEvent.press(await screen.findByRole('button', { name }));
 
 test.each([
   ['Account number', '0001112233'],

@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildUser, fakeApi, renderScreen } from '../../../../test';
 import { buildOrderInStatus } from '../../../../test/factories/orders';
+import { pressButton, selectRadio } from '../../../../test/forms';
 import { OrderHistoryScreen } from './OrderHistoryScreen';
 
 const user = buildUser({ role: 'partner' });
@@ -10,7 +11,7 @@ test('an order is listed by its customer and opens its detail', async () => {
   fakeApi.state.orders = [buildOrderInStatus('completed')];
   const { getCurrentRoute } = await renderScreen(OrderHistoryScreen, { user });
 
-  await userEvent.press(await screen.findByRole('button', { name: /Rina Wulandari/ }));
+  await pressButton(/Rina Wulandari/);
 
   expect(getCurrentRoute()).toMatchObject({ name: 'OrderDetail', params: { orderId: 'order-1' } });
 });
@@ -26,7 +27,7 @@ test('an order is listed with its earning instead of the total of the bill', asy
 test('searches for the trimmed text within the chosen statuses', async () => {
   await renderScreen(OrderHistoryScreen, { user });
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Finished' }));
+  await selectRadio('Finished');
   await userEvent.paste(screen.getByLabelText('Order code or customer'), ' 9zzz ');
 
   await screen.findByText('No matching order');
@@ -39,9 +40,9 @@ test('searches for the trimmed text within the chosen statuses', async () => {
 test('an empty result offers to clear the filter', async () => {
   fakeApi.state.orders = [buildOrderInStatus('completed')];
   await renderScreen(OrderHistoryScreen, { user });
-  await userEvent.press(await screen.findByRole('radio', { name: 'Cancelled' }));
+  await selectRadio('Cancelled');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'See all' }));
+  await pressButton('See all');
 
   expect(await screen.findByText('Rina Wulandari')).toBeOnTheScreen();
 });

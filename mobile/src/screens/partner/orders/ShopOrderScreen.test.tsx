@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildUser, fakeApi, fakeDevice, renderScreen } from '../../../../test';
 import { buildOrderInStatus } from '../../../../test/factories/orders';
+import { pressButton, selectRadio } from '../../../../test/forms';
 import { Button } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
 import { storeOrder } from '../../../queries/orders';
@@ -14,9 +15,9 @@ function renderOrder(order: OrderResponse) {
 }
 
 async function submitGarmentCount(text: string): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name: 'Count pieces' }));
+  await pressButton('Count pieces');
   await userEvent.paste(screen.getByLabelText('Number of pieces'), text);
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 }
 
 test.each([
@@ -68,9 +69,9 @@ test('a fractional garment count is refused beside the field', async () => {
 test('an accepted order is cancelled with a reason', async () => {
   await renderOrder(buildOrderInStatus('accepted'));
 
-  await userEvent.press(await screen.findByRole('button', { name: /Cancel this order/ }));
-  await userEvent.press(screen.getByRole('radio', { name: 'A machine is out of order' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Cancel order' }));
+  await pressButton(/Cancel this order/);
+  await selectRadio('A machine is out of order');
+  await pressButton('Cancel order');
 
   await waitFor(() => expect(fakeDevice.toastMessages).toEqual(['LP-4K7Q cancelled']));
   expect(fakeApi.getRequests('cancelOrder')[0]?.body).toEqual({ reason: 'A machine is out of order' });
@@ -94,7 +95,7 @@ test('a delivered order shows its return and its earning instead of a deadline',
 test('opens the problem report for the order', async () => {
   const { getCurrentRoute } = await renderOrder(buildOrderInStatus('washing', { allowedActions: ['report_problem'] }));
 
-  await userEvent.press(await screen.findByRole('button', { name: /Report a problem/ }));
+  await pressButton(/Report a problem/);
 
   expect(getCurrentRoute()).toMatchObject({ name: 'ReportProblem', params: { orderId: 'order-1' } });
 });
@@ -115,9 +116,9 @@ test('an open cancellation sheet does not carry over to another order', async ()
     params: { orderId: 'order-1' },
     beforeRender: () => storeOrder(otherOrder),
   });
-  await userEvent.press(await screen.findByRole('button', { name: /Cancel this order/ }));
+  await pressButton(/Cancel this order/);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Open link' }));
+  await pressButton('Open link');
 
   expect(await screen.findByRole('heading', { name: 'LP-9X2M' })).toBeOnTheScreen();
   expect(screen.queryByText('Cancel LP-9X2M?')).toBeNull();
