@@ -16,8 +16,11 @@ function buildLateDetail(role: Role, stage: OrderStage, elapsedMinutes: number):
 
 export const customerDeadlineCaptures: Captures = {
   'request-expired': buildLateDetail('customer', 'requested', 16),
+  // The booked slot starts in 90 to 150 minutes, and the order is cancelled 60 minutes after that.
+  'assignment-late': buildLateDetail('customer', 'accepted', 150),
   'no-courier': buildLateDetail('customer', 'accepted', 2 * MINUTES_PER_DAY),
   'pickup-late': buildLateDetail('customer', 'courier_assigned', 2 * MINUTES_PER_DAY),
+  'wait-ended': buildLateDetail('customer', 'arrived', 11),
   'payment-overdue': buildLateDetail('customer', 'weighed', 16),
   'payment-expired': {
     route: 'Payment',

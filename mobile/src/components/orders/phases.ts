@@ -11,7 +11,9 @@ type PhaseAppearance = { step: (typeof STEPS)[number] | null; illustration: Illu
 export const PHASES = {
   requested: { step: 'booked', illustration: 'waiting' },
   accepted: { step: 'booked', illustration: 'booked' },
+  assignment_late: { step: 'booked', illustration: 'waiting' },
   courier_assigned: { step: 'pickup', illustration: 'pickup' },
+  pickup_late: { step: 'pickup', illustration: 'pickup' },
   pickup_arrived: { step: 'pickup', illustration: 'pickup' },
   approval_pending: { step: 'pickup', illustration: 'weighing' },
   reweigh_requested: { step: 'pickup', illustration: 'weighing' },
@@ -30,6 +32,7 @@ export const PHASES = {
   completed: { step: 'done', illustration: 'done' },
   cancelled: { step: null, illustration: 'cancelled' },
   declined: { step: null, illustration: 'cancelled' },
+  request_expired: { step: null, illustration: 'cancelled' },
   closed: { step: null, illustration: 'cancelled' },
 } satisfies Record<string, PhaseAppearance>;
 
@@ -40,24 +43,29 @@ export type PhaseDescription = { phase: OrderPhase; title: string; message: stri
 /** The phases in which the courier waits for the customer to act in the app. */
 export const ACTION_PHASES: OrderPhase[] = ['approval_pending', 'payment_due', 'payment_pending'];
 
-export function getOrderPhase(order: OrderSummary, currentTime: number): OrderPhase {
+export function getOrderPhase(order: OrderSummary, isLate: boolean): OrderPhase {
   const status = getDisplayStatus(order);
   switch (status) {
+    case 'accepted':
+      return isLate ? 'assignment_late' : status;
     case 'courier_assigned':
       if (order.priceApproval === 'pending') return 'approval_pending';
       if (order.priceApproval === 'reweigh_requested') return 'reweigh_requested';
-      return order.arrivedAt ? 'pickup_arrived' : status;
+      if (order.arrivedAt) return 'pickup_arrived';
+      return isLate ? 'pickup_late' : status;
     case 'picked_up':
       if (order.payment.state === 'pending') return 'payment_pending';
       return hasBeenPaid(order) ? status : 'payment_due';
     case 'at_partner':
     case 'washing':
-      if (order.readyBy && Date.parse(order.readyBy) < currentTime) return 'cleaning_late';
+      if (isLate) return 'cleaning_late';
       return status === 'washing' && order.serviceKind === 'iron_only' ? 'ironing' : status;
     case 'ready':
       return order.leg ? 'return_assigned' : status;
     case 'out_for_delivery':
       return order.arrivedAt ? 'return_arrived' : status;
+    case 'declined':
+      return order.closeReason === 'partner_timeout' ? 'request_expired' : status;
     default:
       return status;
   }

@@ -1,22 +1,37 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Countdown, ListRow } from '../../../components';
+import { Card, Countdown, ListRow, Notice } from '../../../components';
+import { useHasPassed } from '../../../hooks/useHasPassed';
 import type { OrderSummary } from '../../../services/api/generated';
 
+function getDeadlineKind({ acceptBy, status }: OrderSummary) {
+  if (acceptBy) return 'answer';
+  return status === 'picked_up' ? 'payment' : 'pickup';
+}
+
 /** Counts down to the partner's acceptance deadline, or to the end of the courier's wait at the door. */
-export function DeadlineCard({ order: { acceptBy, courierWaitsUntil, status } }: { order: OrderSummary }) {
+export function DeadlineCard({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();
-  const deadline = acceptBy ?? courierWaitsUntil;
+  const deadline = order.acceptBy ?? order.courierWaitsUntil;
+  const hasPassed = useHasPassed(deadline);
   if (!deadline) return null;
 
-  const waitHint = t(
-    status === 'picked_up' ? 'orders.detail.courierWaitsForPayment' : 'orders.detail.courierWaitsForPickup',
-  );
+  const kind = getDeadlineKind(order);
+  if (hasPassed) {
+    return (
+      <Notice
+        tone={kind === 'answer' ? 'warning' : 'danger'}
+        icon="timer"
+        title={t(`orders.deadlines.${kind}.endedTitle`)}
+        message={t(`orders.deadlines.${kind}.endedMessage`)}
+      />
+    );
+  }
   return (
     <Card>
       <ListRow
-        title={t(acceptBy ? 'orders.detail.answerTime' : 'orders.detail.courierWaits')}
-        subtitle={acceptBy ? t('orders.detail.answerHint') : waitHint}
+        title={t(`orders.deadlines.${kind}.title`)}
+        subtitle={t(`orders.deadlines.${kind}.hint`)}
         minTitleWidth={140}
         trailing={<Countdown deadline={deadline} />}
       />

@@ -17,6 +17,12 @@ function DetailAfterList(props: ScreenProps<'OrderDetail'>) {
   return useOrders().data ? <OrderDetailScreen {...props} /> : <></>;
 }
 
+/** Sets the clock to `timestamp`, then runs one second of timers. */
+async function advanceClockPast(timestamp: string) {
+  jest.setSystemTime(Date.parse(timestamp));
+  await act(() => jest.advanceTimersByTimeAsync(1_000));
+}
+
 beforeEach(() => {
   jest.useFakeTimers({ now: Date.parse('2027-01-04T02:45:00Z') });
 });
@@ -37,7 +43,7 @@ test.each([
   ['delivered', 'Back with you', /^Delivered .*, 12:00$/],
   ['completed', 'All done', 'Thanks for choosing Dago Bersih'],
   ['cancelled', 'Order cancelled', 'You cancelled this order.'],
-  ['declined', 'Order declined', 'The laundry did not answer in time.'],
+  ['declined', 'Request expired', 'The laundry did not answer in time.'],
 ] as const)('describes status %s', async (status, title, message) => {
   await renderOrder(buildOrderInStatus(status));
 
@@ -47,12 +53,47 @@ test.each([
 
 test('counts down to the acceptance deadline', async () => {
   await renderOrder(buildOrder({ acceptBy: '2027-01-04T02:56:00Z' }));
-  await screen.findByText('Time left to answer');
+  await screen.findByText('Expect an answer within');
 
-  jest.setSystemTime(Date.parse('2027-01-04T02:49:59.999Z'));
-  await act(() => jest.advanceTimersByTimeAsync(1_000));
+  await advanceClockPast('2027-01-04T02:49:59.999Z');
 
   expect(screen.getByText('6:00')).toBeOnTheScreen();
+});
+
+test("distinguishes the partner's refusal from a timeout", async () => {
+  await renderOrder(buildOrderInStatus('declined', { closeReason: 'partner_declined' }));
+
+  expect(await screen.findByRole('heading', { name: 'Order declined' })).toBeOnTheScreen();
+});
+
+test("replaces the countdown when the courier's wait ends", async () => {
+  await renderOrder(buildOrderInStatus('picked_up', { courierWaitsUntil: '2027-01-04T02:56:00Z' }));
+  await screen.findByText('Your courier is waiting');
+
+  await advanceClockPast('2027-01-04T02:56:00Z');
+
+  expect(screen.getByText('Pay now, or your courier may hand your bag back.')).toBeOnTheScreen();
+  expect(screen.queryByText('Your courier is waiting')).not.toBeOnTheScreen();
+});
+
+test.each([
+  ['accepted', 'slotStart', 'Finding your courier', 'No courier yet'],
+  ['courier_assigned', 'slotEnd', 'Your pickup is set', 'Your pickup is late'],
+] as const)('reports status %s as late once %s passes', async (status, dueField, initialTitle, expectedTitle) => {
+  const order = buildOrderInStatus(status);
+  await renderOrder(order);
+  await screen.findByRole('heading', { name: initialTitle });
+
+  await advanceClockPast(order[dueField]);
+
+  expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+});
+
+test('does not report a late pickup once the courier has arrived', async () => {
+  jest.setSystemTime(Date.parse('2027-01-04T04:10:00Z'));
+  await renderOrder(buildOrderInStatus('courier_assigned', { arrivedAt: '2027-01-04T04:05:00Z' }));
+
+  expect(await screen.findByRole('heading', { name: 'Your courier is here' })).toBeOnTheScreen();
 });
 
 test('reports a missed ready time', async () => {
@@ -70,7 +111,7 @@ test('labels an order that was cancelled after weighing as not charged', async (
 test('identifies the courier during a leg', async () => {
   await renderOrder(buildOrderInStatus('courier_assigned'));
 
-  expect(await screen.findByText('D 4821 ABK')).toBeOnTheScreen();
+  expect(await screen.findByText('Courier · D 4821 ABK')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Call Budi Santoso' })).toBeOnTheScreen();
 });
 

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { getOrderPhase, type PhaseDescription } from '../../../components/orders/phases';
+import type { PhaseDescription } from '../../../components/orders/phases';
+import { useCurrentPhase } from '../../../components/orders/useCurrentPhase';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OrderSummary } from '../../../services/api/generated';
-import { getServerTime } from '../../../services/serverClock';
 import { getFirstName } from '../../../utils/getFirstName';
 
 export function useOrderPhase(order: OrderSummary): PhaseDescription {
   const { t } = useTranslation();
   const { formatDay, formatDayTime, formatSlot, formatTime } = useFormat();
   const { courier, readyBy, deliveredAt, closedAt } = order;
-  const phase = getOrderPhase(order, getServerTime());
+  const phase = useCurrentPhase(order);
   const dayOptions = { isMidSentence: true };
 
   const message = t(`orders.phases.${phase}.message`, {

@@ -1,20 +1,26 @@
 import { useTranslation } from 'react-i18next';
 
-import { getOrderPhase, type OrderPhase, type PhaseDescription } from '../../../components/orders/phases';
+import type { OrderPhase, PhaseDescription } from '../../../components/orders/phases';
+import { useCurrentPhase } from '../../../components/orders/useCurrentPhase';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OrderSummary } from '../../../services/api/generated';
-import { getServerTime } from '../../../services/serverClock';
 import { getFirstName } from '../../../utils/getFirstName';
 
 /** Merges the phases that differ only for the customer. */
 function getTextKey(phase: OrderPhase) {
   switch (phase) {
+    case 'assignment_late':
+      return 'accepted';
+    case 'pickup_late':
+      return 'courier_assigned';
     case 'reweigh_requested':
       return 'pickup_arrived';
     case 'payment_pending':
       return 'payment_due';
     case 'return_arrived':
       return 'out_for_delivery';
+    case 'request_expired':
+      return 'declined';
     default:
       return phase;
   }
@@ -24,7 +30,7 @@ export function useShopOrderPhase(order: OrderSummary): PhaseDescription {
   const { t } = useTranslation();
   const { formatDayTime } = useFormat();
   const { customer, courier, closedAt } = order;
-  const phase = getOrderPhase(order, getServerTime());
+  const phase = useCurrentPhase(order);
   const textKey = getTextKey(phase);
 
   const message = t(`partner.phases.${textKey}.message`, {
