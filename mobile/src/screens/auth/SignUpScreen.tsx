@@ -1,12 +1,13 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '../../components';
 import { CodeEntry } from '../../components/account/CodeEntry';
 import { IdentifierField, NameField, NewPasswordField } from '../../components/account/AccountFields';
 import { FormScreen } from '../../components/account/FormScreen';
 import { LegalLinks } from '../../components/account/LegalLinks';
+import { spacing } from '../../constants/theme';
 import { isEmail } from '../../utils/isEmail';
 import { RoleField } from './RoleField';
 import { useSignUpForm } from './useSignUpForm';
@@ -47,9 +48,14 @@ export function SignUpScreen() {
             />
           </View>
           {role !== 'customer' && <Notice message={t('auth.signUp.reviewNotice')} />}
-          <LegalLinks />
+          <View style={styles.legalLinks}>
+            <LegalLinks />
+          </View>
         </>
       )}
     </FormScreen>
   );
 }
+
+// Cancels the form's gap, which the height of the links' touch targets already provides.
+const styles = StyleSheet.create({ legalLinks: { marginTop: -spacing.lg } });
