@@ -35,13 +35,10 @@ export function TabBar({ state, descriptors, navigation, insets, icons, centerAc
   return (
     <View
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[
-        styles.container,
-        { paddingTop: centerAction ? CENTER_BUTTON_OVERHANG : 0, paddingBottom: insets.bottom },
-      ]}
+      style={[styles.container, { paddingTop: centerAction ? CENTER_BUTTON_OVERHANG : 0 }]}
     >
       <TabBarBackground width={width} height={BAR_HEIGHT + insets.bottom} hasNotch={Boolean(centerAction)} />
-      <View role="tablist" style={styles.tabs}>
+      <View role="tablist" style={[styles.tabs, { marginBottom: insets.bottom }]}>
         {state.routes.map((route, index) => {
           const { title = route.name, tabBarBadge = 0 } = descriptors[route.key]?.options ?? {};
           const icon = icons[route.name];
