@@ -19,6 +19,7 @@ export function buildTransaction(overrides: Partial<TransactionResponse> = {}): 
     accountHolder: null,
     receiptPhotoUrl: null,
     checkoutUrl: null,
+    leg: null,
     isLateCredit: false,
     originalTransactionId: null,
     failureReason: null,

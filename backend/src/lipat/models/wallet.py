@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from lipat.domain.orders.states import Leg
 from lipat.domain.payments import FailureReason
 from lipat.domain.wallet import TransactionMethod, TransactionState, TransactionType, calculate_balance_effect
 from lipat.models.base import Base, Entity, Rupiah
@@ -48,6 +49,8 @@ class WalletTxn(Entity):
     """The deciding operator's note to the user."""
 
     order_id: Mapped[UUID | None] = mapped_column(ForeignKey("orders.id"), index=True)
+    leg: Mapped[Leg | None]
+    """The leg that a courier's earning pays for. Null in rows that predate migration 0003."""
     charge_id: Mapped[UUID | None] = mapped_column(ForeignKey("charges.id"), index=True)
     complaint_id: Mapped[UUID | None]
     original_transaction_id: Mapped[UUID | None] = mapped_column(ForeignKey("wallet_transactions.id"), unique=True)

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from lipat.domain.catalog import ServiceKind, ServiceUnit
 from lipat.domain.earnings import EarningsPeriod
+from lipat.domain.orders.states import Leg
 from lipat.domain.payments import FailureReason
 from lipat.domain.users import Role
 from lipat.domain.wallet import TransactionMethod, TransactionState, TransactionType
@@ -50,6 +51,8 @@ class TransactionResponse(Schema):
     state: TransactionState
     reference: str
     order: TransactionOrder | None
+    leg: Leg | None
+    """The leg that a courier's earning pays for, if it is recorded."""
     complaint_id: UUID | None
     bank_code: str | None
     bank_name: str | None

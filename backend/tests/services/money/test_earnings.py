@@ -11,6 +11,18 @@ async def test_delivery_pays_the_subtotal_to_the_partner_and_the_fee_to_the_cour
     assert (await read_wallet(partner), await read_wallet(courier)) == ((29_400, 0), (5_000, 0))
 
 
+async def test_a_couriers_earnings_name_their_legs(courier, orders):
+    await orders.create_order("delivered")
+
+    assert [item["leg"] for item in await courier.list_items("/wallet/transactions")] == ["return", "pickup"]
+
+
+async def test_a_partners_earning_has_no_leg(partner, orders):
+    await orders.create_order("delivered")
+
+    assert [item["leg"] for item in await partner.list_items("/wallet/transactions")] == [None]
+
+
 async def test_two_legs_of_one_order_count_as_one_order(courier, orders):
     await orders.create_order("delivered")
 

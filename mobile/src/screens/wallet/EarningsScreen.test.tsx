@@ -43,6 +43,12 @@ test('lists an earning with its service and weight', async () => {
   expect(screen.getByText('+Rp2,500')).toBeOnTheScreen();
 });
 
+test("lists a courier's earning with its leg", async () => {
+  fakeApi.state.transactions = [buildOrderTransaction({ type: 'earning', leg: 'return' })];
+  await renderEarnings();
+  expect(await screen.findByText('Return · Dago Bersih')).toBeOnTheScreen();
+});
+
 test('shows the time of each earning of one order', async () => {
   fakeApi.state.transactions = [
     buildOrderTransaction({ id: 'return', type: 'earning', createdAt: '2025-01-06T09:15:00Z' }),

@@ -1,9 +1,10 @@
 from datetime import datetime, time
-from uuid import UUID
 
 from sqlalchemy import Date, Text, bindparam, cast, func, select
 
 from lipat.domain.earnings import EarningsPeriod, list_bucket_dates
+from lipat.domain.orders.states import Leg
+from lipat.domain.pricing import calculate_leg_pay
 from lipat.domain.wallet import TransactionState, TransactionType
 from lipat.models.order import Order
 from lipat.models.user import User
@@ -23,11 +24,20 @@ BUCKET_QUERY = select(BUCKET_DATE, func.sum(WalletTxn.amount)).where(IS_PERIOD_E
 ORDER_COUNT_QUERY = select(func.count(WalletTxn.order_id.distinct())).where(IS_PERIOD_EARNING)
 
 
-async def credit_earnings(uow: UnitOfWork, order: Order, amounts: dict[UUID, int]) -> None:
-    """Credit `amounts` by user id, in the order in which wallets are locked."""
-    for user_id, amount in sorted(amounts.items()):
+async def credit_earnings(uow: UnitOfWork, order: Order, courier: User, leg: Leg) -> None:
+    """Pay `courier` for the finished `leg`. The return leg also pays the partner."""
+    amount_by_user_id = {courier.id: calculate_leg_pay(order.delivery_fee)}
+    if leg is Leg.RETURN:
+        amount_by_user_id[order.partner_user_id] = order.subtotal
+    # Wallets are locked in the order of their user ids.
+    for user_id, amount in sorted(amount_by_user_id.items()):
         earning = WalletTxn(
-            user_id=user_id, type=TransactionType.EARNING, state=TransactionState.DONE, amount=amount, order_id=order.id
+            user_id=user_id,
+            type=TransactionType.EARNING,
+            state=TransactionState.DONE,
+            amount=amount,
+            order_id=order.id,
+            leg=leg if user_id == courier.id else None,
         )
         await record_transaction(uow, earning)
 

@@ -65,6 +65,7 @@ def serialize_transaction(transaction: WalletTxn) -> TransactionResponse:
         state=transaction.state,
         reference=transaction.reference,
         order=_serialize_order(transaction.order) if transaction.order else None,
+        leg=transaction.leg,
         complaint_id=transaction.complaint_id,
         bank_code=transaction.bank_code,
         bank_name=BANK_NAME_BY_CODE[transaction.bank_code] if transaction.bank_code else None,

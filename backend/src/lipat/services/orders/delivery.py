@@ -4,9 +4,8 @@ from uuid import UUID
 
 from lipat.domain.orders.codes import MAX_DELIVERY_CODE_ATTEMPTS
 from lipat.domain.orders.deadlines import COMPLETION_TIMEOUT, DeadlineKind
-from lipat.domain.orders.states import JobState, OrderAction, OrderEventKind, OverdueReason
+from lipat.domain.orders.states import JobState, Leg, OrderAction, OrderEventKind, OverdueReason
 from lipat.domain.photos import PhotoPurpose
-from lipat.domain.pricing import calculate_leg_pay
 from lipat.errors import ConflictError, InvalidInputError
 from lipat.models.order import Order
 from lipat.models.user import User
@@ -31,9 +30,7 @@ async def deliver_to_customer(uow: UnitOfWork, courier: User, order_id: UUID, re
     set_deadline(order, DeadlineKind.COMPLETION, uow.now + COMPLETION_TIMEOUT)
     await record_event(uow, order, OrderEventKind.DELIVERED, courier, status, **evidence)
     await update_current_job(uow, order, JobState.FINISHED)
-    await credit_earnings(
-        uow, order, {courier.id: calculate_leg_pay(order.delivery_fee), order.partner_user_id: order.subtotal}
-    )
+    await credit_earnings(uow, order, courier, Leg.RETURN)
     await notify_party(uow, order, order.customer_id, "order_delivered")
     await notify_party(uow, order, order.partner_user_id, "order_earned", amount=order.subtotal)
     return order

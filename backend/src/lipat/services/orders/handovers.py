@@ -4,8 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from lipat.domain.orders.deadlines import LEG_TIMEOUT, DeadlineKind
-from lipat.domain.orders.states import LEG_BY_STATUS, JobState, OrderAction, OrderEventKind
-from lipat.domain.pricing import calculate_leg_pay
+from lipat.domain.orders.states import LEG_BY_STATUS, JobState, Leg, OrderAction, OrderEventKind
 from lipat.models.order import Order
 from lipat.models.user import User
 from lipat.services.money.earnings import credit_earnings
@@ -32,7 +31,7 @@ async def deliver_to_partner(uow: UnitOfWork, courier: User, order_id: UUID) -> 
     await update_current_job(uow, order, JobState.FINISHED)
     order.pickup_courier_id = courier.id
     set_courier(order, None)
-    await credit_earnings(uow, order, {courier.id: calculate_leg_pay(order.delivery_fee)})
+    await credit_earnings(uow, order, courier, Leg.PICKUP)
     await notify_party(uow, order, order.partner_user_id, "bag_received")
     await notify_party(uow, order, order.customer_id, "order_at_partner", hours=order.turnaround_hours)
     return order

@@ -7,11 +7,12 @@ import { joinDetails } from '../../../utils/joinDetails';
 export function useTransactionText(transaction: TransactionResponse) {
   const { t } = useTranslation();
   const { formatQuantity, formatRupiah, formatSignedRupiah } = useFormat();
-  const { type, state, order, failureReason } = transaction;
+  const { type, state, order, leg, failureReason } = transaction;
 
   function describeSource(): string {
     if (!order) return transaction.bankName ?? t(`wallet.methods.${transaction.method}`);
     if (type !== 'earning') return order.shopName;
+    if (leg) return joinDetails(t(`courier.legs.${leg}`), order.shopName);
     const quantity = formatQuantity(order.quantity, { kind: order.serviceKind, unit: order.unit });
     return joinDetails(t(`common.services.${order.serviceKind}`), quantity);
   }
