@@ -13,7 +13,7 @@ function getPadding(insets: MapInsets, hasLabels: boolean): FitBoundsOptions {
 export function createFittedViewport(map: LeafletMap): (scene: MapScene) => void {
   let bounds = map.getBounds();
   let padding: FitBoundsOptions = {};
-  let topInset = 0;
+  let fittedInsets: MapInsets = { top: 0, bottom: 0 };
   let selectedId: string | undefined;
 
   const fitContent = () => map.fitBounds(bounds, { ...padding, maxZoom: MAX_FIT_ZOOM, animate: false });
@@ -26,13 +26,14 @@ export function createFittedViewport(map: LeafletMap): (scene: MapScene) => void
     padding = getPadding(insets, hasLabels);
     // Half zoom levels spread the shops further apart in a small window, at the cost of smaller street names.
     map.options.zoomSnap = hasLabels ? 0.5 : 1;
-    // A change that moves nothing, such as a selection, must not undo the user's own zoom.
-    if (!sceneBounds.equals(bounds) || insets.top !== topInset) {
+    const selectedMarker = markers.find((marker) => marker.isSelected);
+    // A selected marker's card changes the bottom inset, which must not undo the user's own zoom.
+    const hasNewInsets = insets.top !== fittedInsets.top || (!selectedMarker && insets.bottom !== fittedInsets.bottom);
+    if (!sceneBounds.equals(bounds) || hasNewInsets) {
       bounds = sceneBounds;
-      topInset = insets.top;
+      fittedInsets = insets;
       fitContent();
     }
-    const selectedMarker = markers.find((marker) => marker.isSelected);
     if (selectedMarker && selectedMarker.id !== selectedId) map.panInside(selectedMarker, padding);
     selectedId = selectedMarker?.id;
   };
