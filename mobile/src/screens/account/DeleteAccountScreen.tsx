@@ -32,7 +32,7 @@ function DeleteButton({ isBlocked }: { isBlocked: boolean }) {
         label={t('account.deletion.action')}
         onPress={() => setIsConfirming(true)}
         disabledReason={isBlocked ? t('account.deletion.blockedReason') : undefined}
-        requiresConnection
+        requiresConnection={!isBlocked}
       />
       <ConfirmSheet
         isVisible={isConfirming}
