@@ -11,8 +11,9 @@ from lipat.errors import UnavailableError
 from lipat.gateways.connection_pool import FifoPool
 
 CONNECT_TIMEOUT_SECONDS = 5
-# Per connection. The server has several hundred distinct statements, which would evict each other from the default 100.
-PREPARED_STATEMENT_CACHE_SIZE = 500
+# Per connection. The frequent statements would evict each other from the default 100. Varied list filters can fill any
+# size, with statements that take 50 kB each in the worker and 200 kB in PostgreSQL.
+PREPARED_STATEMENT_CACHE_SIZE = 200
 # Connection exception, insufficient resources (a full disk), operator intervention (a shutdown) and system error.
 UNAVAILABLE_SQLSTATE_CLASSES = ("08", "53", "57", "58")
 
