@@ -21,12 +21,12 @@ router = APIRouter(prefix="/me", tags=[Resource.ACCOUNT])
 
 @router.get("")
 async def get_me(user: SignedInUser) -> UserResponse:
-    return UserResponse.model_validate(user)
+    return UserResponse.from_attributes(user)
 
 
 @router.patch("")
 async def update_me(uow: Uow, user: SignedInUser, request: UpdateMeRequest) -> UserResponse:
-    return UserResponse.model_validate(await profile.update_profile(uow, user, request))
+    return UserResponse.from_attributes(await profile.update_profile(uow, user, request))
 
 
 @router.delete("", status_code=HTTPStatus.NO_CONTENT)
@@ -43,14 +43,14 @@ async def list_deletion_blockers(uow: Uow, user: SignedInUser) -> Page[DeletionB
 async def change_password(
     uow: Uow, principal: CurrentPrincipal, request: ChangePasswordRequest, client_address: ClientAddress
 ) -> UserResponse:
-    return UserResponse.model_validate(await credentials.change_password(uow, principal, request, client_address))
+    return UserResponse.from_attributes(await credentials.change_password(uow, principal, request, client_address))
 
 
 @router.put("/email")
 async def change_email(
     uow: Uow, user: SignedInUser, request: ChangeEmailRequest, client_address: ClientAddress
 ) -> UserResponse:
-    return UserResponse.model_validate(await credentials.change_email(uow, user, request, client_address))
+    return UserResponse.from_attributes(await credentials.change_email(uow, user, request, client_address))
 
 
 @router.get("/application", tags=[Resource.PARTNERS])

@@ -43,9 +43,9 @@ async def count_shop_orders(uow: Uow, owner: ShopReader) -> ShopOrderCounts:
 
 @router.post("/services", status_code=HTTPStatus.CREATED)
 async def create_service(uow: Uow, owner: ShopEditor, request: CreateServiceRequest) -> ServiceResponse:
-    return ServiceResponse.model_validate(await price_list.create_service(uow, owner, request))
+    return ServiceResponse.from_attributes(await price_list.create_service(uow, owner, request))
 
 
 @router.patch("/services/{id}")
 async def update_service(uow: Uow, owner: ShopEditor, id: UUID, request: UpdateServiceRequest) -> ServiceResponse:
-    return ServiceResponse.model_validate(await price_list.update_service(uow, owner, id, request))
+    return ServiceResponse.from_attributes(await price_list.update_service(uow, owner, id, request))

@@ -20,7 +20,7 @@ PHOTO_HEADERS = {
 
 @router.post("/uploads", status_code=HTTPStatus.CREATED)
 async def upload_photo(uow: Uow, user: SignedInUser, file: UploadFile) -> UploadResponse:
-    return UploadResponse.model_validate(await photos.upload_photo(uow, user, file.file))
+    return UploadResponse.from_attributes(await photos.upload_photo(uow, user, file.file))
 
 
 @router.get("/uploads/{id}", responses={HTTPStatus.OK: {"content": {"image/jpeg": {}}}})

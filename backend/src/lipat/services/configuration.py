@@ -26,8 +26,8 @@ def get_config(uow: UnitOfWork) -> ConfigResponse:
         region=RegionConfig(
             name=uow.region.name,
             utc_offset_minutes=utc_offset // timedelta(minutes=1),
-            center=Coordinates.model_validate(uow.region.center),
-            bounds=RegionBounds.model_validate(uow.region.bounds),
+            center=Coordinates.from_attributes(uow.region.center),
+            bounds=RegionBounds.from_attributes(uow.region.bounds),
         ),
         pricing=PRICING_CONFIG,
         has_payment_gateway=uow.gateways.payment is not None,

@@ -12,8 +12,8 @@ def search_places(region: Region, request: PlaceSearchRequest) -> PlaceListRespo
     matches = region.search_places(request.query, near, RESULT_LIMIT) if request.query else []
     suggestions = [] if matches else region.suggest_places(near, SUGGESTION_LIMIT)
     return PlaceListResponse(
-        items=[PlaceResponse.model_validate(match) for match in matches],
-        suggestions=[PlaceResponse.model_validate(suggestion) for suggestion in suggestions],
+        items=[PlaceResponse.from_attributes(match) for match in matches],
+        suggestions=[PlaceResponse.from_attributes(suggestion) for suggestion in suggestions],
         next_cursor=None,
     )
 
@@ -22,7 +22,7 @@ def find_nearest_place(region: Region, point: Point) -> PlaceResponse:
     nearest_place = region.find_nearest_place(point)
     if nearest_place is None:
         raise NotFoundError("outside_region", region=region.name)
-    return PlaceResponse.model_validate(nearest_place)
+    return PlaceResponse.from_attributes(nearest_place)
 
 
 def find_route(region: Region, request: RouteRequest) -> RouteResponse:
@@ -31,4 +31,4 @@ def find_route(region: Region, request: RouteRequest) -> RouteResponse:
     )
     if route is None:
         raise InvalidInputError("outside_region", region=region.name)
-    return RouteResponse.model_validate(route)
+    return RouteResponse.from_attributes(route)

@@ -16,10 +16,10 @@ async def approve_application(
     uow: Uow, operator: CurrentOperator, id: UUID, request: ApproveApplicationRequest
 ) -> UserResponse:
     """`id` is the applicant's user id."""
-    return UserResponse.model_validate(await applications.approve_application(uow, operator, id, request.note))
+    return UserResponse.from_attributes(await applications.approve_application(uow, operator, id, request.note))
 
 
 @router.post("/{id}/reject")
 async def reject_application(uow: Uow, operator: CurrentOperator, id: UUID, request: StatusNoteRequest) -> UserResponse:
     """`id` is the applicant's user id."""
-    return UserResponse.model_validate(await applications.reject_application(uow, operator, id, request.note))
+    return UserResponse.from_attributes(await applications.reject_application(uow, operator, id, request.note))

@@ -27,12 +27,12 @@ async def get_person(uow: Uow, operator: CurrentOperator, id: UUID) -> PersonRes
 
 @router.post("/{id}/suspend")
 async def suspend_user(uow: Uow, operator: CurrentOperator, id: UUID, request: StatusNoteRequest) -> UserResponse:
-    return UserResponse.model_validate(await moderation.suspend_user(uow, operator, id, request.note))
+    return UserResponse.from_attributes(await moderation.suspend_user(uow, operator, id, request.note))
 
 
 @router.post("/{id}/reinstate")
 async def reinstate_user(uow: Uow, operator: CurrentOperator, id: UUID) -> UserResponse:
-    return UserResponse.model_validate(await moderation.reinstate_user(uow, operator, id))
+    return UserResponse.from_attributes(await moderation.reinstate_user(uow, operator, id))
 
 
 @router.post("/{id}/reset-code")

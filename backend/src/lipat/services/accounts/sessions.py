@@ -37,7 +37,7 @@ async def create_session(uow: UnitOfWork, user: User) -> str:
 
 
 async def start_session(uow: UnitOfWork, user: User) -> SessionResponse:
-    return SessionResponse(access_token=await create_session(uow, user), user=UserResponse.model_validate(user))
+    return SessionResponse(access_token=await create_session(uow, user), user=UserResponse.from_attributes(user))
 
 
 async def authenticate_token(uow: UnitOfWork, token: str) -> Principal:

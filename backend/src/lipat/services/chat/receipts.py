@@ -37,7 +37,7 @@ UNREAD_THREAD_QUERY = (
 async def count_unread_messages(uow: UnitOfWork, user: User) -> UnreadMessagesResponse:
     rows = (await uow.execute_statement(UNREAD_THREAD_QUERY, user_id=user.id)).all()
     return UnreadMessagesResponse(
-        unread_count=rows[0].total_count if rows else 0, threads=[UnreadThread.model_validate(row) for row in rows]
+        unread_count=rows[0].total_count if rows else 0, threads=[UnreadThread.from_attributes(row) for row in rows]
     )
 
 

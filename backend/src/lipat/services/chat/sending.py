@@ -35,14 +35,14 @@ async def send_message(uow: UnitOfWork, sender: User, request: SendMessageReques
         select(ChatMessage).filter_by(sender_id=sender.id, order_id=order.id, client_id=request.client_id)
     )
     if message is not None:
-        return ChatMessageResponse.model_validate(message)
+        return ChatMessageResponse.from_attributes(message)
 
     recipient = await _get_recipient(uow, order, sender, request.recipient_id)
     state = get_thread_state(uow, order, sender, recipient)
     if state is not ChatState.OPEN:
         raise ConflictError(f"chat_{state}")
     message = await _insert_message(uow, sender, recipient, request)
-    response = ChatMessageResponse.model_validate(message)
+    response = ChatMessageResponse.from_attributes(message)
     publish_event(uow, [sender.id, recipient.id], "message:new", response)
     await _replace_notification(uow, order, sender, message)
     return response

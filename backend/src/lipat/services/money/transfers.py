@@ -105,7 +105,7 @@ async def get_operator_transaction(
 async def _serialize_for_operator(uow: UnitOfWork, transaction: WalletTxn, owner: User) -> OperatorTransactionResponse:
     return OperatorTransactionResponse(
         **vars(serialize_transaction(transaction)),
-        user=TransactionOwner.model_validate(owner),
+        user=TransactionOwner.from_attributes(owner),
         can_credit_late=await _can_credit_late(uow, transaction, owner),
     )
 
@@ -127,6 +127,7 @@ async def _record_decision(
     action = AUDIT_ACTION_BY_DECISION[transfer.type, outcome]
     record_audit_entry(uow, operator, action, user_id=transfer.user_id, amount=transfer.amount, note=note)
     await close_queue_item(uow, transfer.id, outcome, operator, note)
+    # Loaded first, so that the notification finds the owner in the session.
     owner = await uow.session.get_one(User, transfer.user_id)
     await notify_settlement(uow, transfer)
     return await _serialize_for_operator(uow, await get_transaction(uow, operator, transfer.id), owner)

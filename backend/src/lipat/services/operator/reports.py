@@ -31,7 +31,7 @@ async def summarize_orders(uow: UnitOfWork, day_count: int) -> SummaryResponse:
         .group_by(booking_date)
     )
     rows = (await uow.session.execute(query)).all()
-    totals_by_date = {row.booking_date: DailyTotals.model_validate(row) for row in rows}
+    totals_by_date = {row.booking_date: DailyTotals.from_attributes(row) for row in rows}
     days = [totals_by_date.get(date) or DailyTotals(booking_date=date, order_count=0, revenue=0) for date in dates]
     accepted_count = sum(row.accepted_count for row in rows)
     return SummaryResponse(

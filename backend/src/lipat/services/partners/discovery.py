@@ -89,4 +89,4 @@ def _describe_shop(shop: ListedShop, minute: datetime) -> dict[str, Any]:
 @lru_cache(maxsize=2048)
 def _get_cached_status(hours_json: str, minute: datetime) -> OpeningStatusResponse:
     """Opening hours are whole minutes, so the status cannot change within `minute`."""
-    return OpeningStatusResponse.model_validate(get_opening_status(json.loads(hours_json), minute))
+    return OpeningStatusResponse.from_attributes(get_opening_status(json.loads(hours_json), minute))

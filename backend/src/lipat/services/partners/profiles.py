@@ -76,12 +76,12 @@ async def list_services(uow: UnitOfWork, shop: Partner) -> list[Service]:
 def describe_profile(uow: UnitOfWork, shop: Partner, services: list[Service]) -> dict[str, Any]:
     """Return the fields of `PartnerProfile`."""
     opening_status = opening_hours.get_opening_status(shop.hours, uow.local_now)
-    return dict(PartnerIdentity.model_validate(shop)) | {
+    return dict(PartnerIdentity.from_attributes(shop)) | {
         "lat": shop.lat,
         "lng": shop.lng,
         "address_text": shop.address_text,
         "is_open": shop.is_open,
-        "opening_status": OpeningStatusResponse.model_validate(opening_status),
+        "opening_status": OpeningStatusResponse.from_attributes(opening_status),
         "hours": shop.hours,
         "services": services,
     }
