@@ -13,8 +13,9 @@ from lipat.models.wallet import WalletTxn
 from lipat.schemas.pagination import DEFAULT_PAGE_SIZE
 from lipat.schemas.users import DeletionBlocker
 from lipat.services.accounts.erasure import erase_personal_data
-from lipat.services.accounts.users import lock_user, match_own_orders
+from lipat.services.accounts.users import lock_user
 from lipat.services.money.ledger import get_balance, lock_wallet
+from lipat.services.orders.access import match_own_orders
 from lipat.services.unit_of_work import UnitOfWork
 
 ACTIVE_ORDER_QUERY = (

@@ -2,7 +2,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, false, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.exc import IntegrityError
 
 from lipat.domain.identifiers import is_email
@@ -11,7 +11,6 @@ from lipat.errors import ConflictError, NotFoundError
 from lipat.models.user import User
 from lipat.schemas.events import Resource
 from lipat.services.events import publish_change, refresh_user_sockets
-from lipat.services.orders.access import match_party
 from lipat.services.unit_of_work import UnitOfWork
 
 LOCK_QUERY = (
@@ -43,11 +42,6 @@ async def refuse_duplicate(uow: UnitOfWork, identifier: str, *, field: str) -> A
         await uow.session.flush()
     except IntegrityError as error:
         raise ConflictError("email_taken" if is_email(identifier) else "phone_taken", field=field) from error
-
-
-def match_own_orders(user: User) -> ColumnElement[bool]:
-    """Return the condition on `Order` for the orders that `user` takes part in. An operator only reads orders."""
-    return false() if user.role is Role.OPERATOR else match_party(user)
 
 
 def publish_account(uow: UnitOfWork, user: User) -> None:

@@ -34,8 +34,11 @@ ORDER_BY_ID_QUERY: Select[Order] = (
 
 def match_party(user: User) -> ColumnElement[bool]:
     """Return the condition on `Order` that holds for the orders that `user` may read."""
-    if user.is_active_operator:
-        return true()
+    return true() if user.is_active_operator else match_own_orders(user)
+
+
+def match_own_orders(user: User) -> ColumnElement[bool]:
+    """Return the condition on `Order` for the orders that `user` takes part in. An operator only reads orders."""
     return or_(false(), *(column == user.id for column in PARTY_COLUMNS_BY_ROLE[user.role]))
 
 

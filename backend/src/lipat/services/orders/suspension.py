@@ -6,8 +6,7 @@ from lipat.domain.orders.states import ACTIVE_STATUSES, OrderAction, OverdueReas
 from lipat.domain.orders.transitions import Party, list_allowed_actions
 from lipat.models.order import Order
 from lipat.models.user import User
-from lipat.services.accounts.users import match_own_orders
-from lipat.services.orders.access import get_party
+from lipat.services.orders.access import get_party, match_own_orders
 from lipat.services.orders.assignment import release_leg
 from lipat.services.orders.locking import lock_order
 from lipat.services.orders.timeline import clear_overdue_flag, flag_overdue, notify_party

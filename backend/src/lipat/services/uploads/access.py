@@ -12,8 +12,7 @@ from lipat.models.audit import AuditEntry
 from lipat.models.order import Order
 from lipat.models.upload import Upload, UploadAttachment
 from lipat.models.user import User
-from lipat.services.accounts.users import match_own_orders
-from lipat.services.orders.access import match_party
+from lipat.services.orders.access import match_own_orders, match_party
 from lipat.services.unit_of_work import UnitOfWork
 
 
