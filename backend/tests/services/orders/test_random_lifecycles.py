@@ -1,5 +1,6 @@
 """Applies seeded random actions by all roles, and clock advances, to one order through the API."""
 
+from functools import partial
 from random import Random
 
 import pytest
@@ -95,6 +96,21 @@ async def test_the_server_accepts_exactly_the_allowed_actions(walk):
         for action in walk.build_bodies(client):
             if action not in allowed_actions:
                 assert (await walk.post_action(client, action)).status_code in (403, 404, 409), action
+
+
+async def test_the_response_of_an_action_equals_the_stored_order(walk):
+    async def compare_with_stored_order(client, response):
+        if response.request.method == "POST" and response.is_success:
+            await response.aread()
+            stored_order = await client.get(f"/orders/{response.json()['id']}")
+            # A courier who has released a job may no longer read its order.
+            assert response.url.path.endswith("/release") or response.json() == stored_order.json()
+
+    for client in walk.clients:
+        client.event_hooks = {"response": [partial(compare_with_stored_order, client)]}
+
+    async for _ in walk.visit_states():
+        pass
 
 
 async def test_every_active_state_offers_some_party_an_action_that_ends_the_order(walk):
