@@ -7,7 +7,8 @@ import sys
 import aiohttp
 import pytest
 
-HOST = "127.0.0.1"
+from tests.support.ports import HOST, is_port_open
+
 TIMEOUT_SECONDS = 120
 
 
@@ -15,15 +16,6 @@ async def wait_for_port(port, *, is_open):
     async with asyncio.timeout(TIMEOUT_SECONDS):
         while await is_port_open(port) != is_open:  # noqa: ASYNC110
             await asyncio.sleep(0.1)
-
-
-async def is_port_open(port):
-    try:
-        _, writer = await asyncio.open_connection(HOST, port)
-    except ConnectionError:
-        return False
-    writer.close()
-    return True
 
 
 @pytest.fixture
