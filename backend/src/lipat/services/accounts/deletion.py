@@ -37,13 +37,14 @@ PENDING_TRANSACTION_QUERY = (
     .order_by(WalletTxn.created_at, WalletTxn.id)
     .limit(DEFAULT_PAGE_SIZE)
 )
+# A subquery, because PostgreSQL expects a join to match every transaction while none has a charge.
+TOPUP_ID = select(WalletTxn.id).where(WalletTxn.charge_id == Charge.id).scalar_subquery()
 # A charge for an order may have no wallet transaction, so its blocker names the order.
-CHARGE_SUBJECT_ID = func.coalesce(Charge.order_id, WalletTxn.id)
+CHARGE_SUBJECT_ID = func.coalesce(Charge.order_id, TOPUP_ID).label("subject_id")
 ABANDONED_CHARGE_QUERY = (
     select(CHARGE_SUBJECT_ID, Order.code, func.sum(Charge.amount))
     .select_from(Charge)
     .outerjoin(Order, Order.id == Charge.order_id)
-    .outerjoin(WalletTxn, WalletTxn.charge_id == Charge.id)
     .where(Charge.user_id == bindparam("user_id"), Charge.state == ChargeState.ABANDONED)
     # True of every abandoned charge. It lets PostgreSQL use the partial index on `next_poll_at`.
     .where(Charge.next_poll_at.is_not(None))
