@@ -35,6 +35,7 @@ class TransactionOrder(Schema):
     code: str
     shop_name: str
     service_kind: ServiceKind
+    is_express: bool
     unit: ServiceUnit
     quantity: float
     """Kilograms or items."""

@@ -34,6 +34,7 @@ async def test_payment_describes_its_order(customer, order):
         "code": order["code"],
         "shopName": "Dago Bersih",
         "serviceKind": "wash_fold",
+        "isExpress": False,
         "unit": "kg",
         "quantity": 4.2,
     }

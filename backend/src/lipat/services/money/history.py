@@ -25,7 +25,14 @@ from lipat.services.unit_of_work import UnitOfWork
 TRANSACTION_QUERY = select_projection(
     WalletTxn,
     Join(WalletTxn.charge, Charge.state, Charge.checkout_url),
-    Join(WalletTxn.order, Order.code, Order.service_kind, *QUANTITY_COLUMNS, Join(Order.partner, Partner.name)),
+    Join(
+        WalletTxn.order,
+        Order.code,
+        Order.service_kind,
+        Order.is_express,
+        *QUANTITY_COLUMNS,
+        Join(Order.partner, Partner.name),
+    ),
 )
 """Transactions with what `serialize_transaction` reads."""
 TRANSACTION_BY_ID_QUERY = TRANSACTION_QUERY.where(WalletTxn.id == bindparam("id"))
@@ -95,6 +102,7 @@ def _serialize_order(order: Order) -> TransactionOrder:
         code=order.code,
         shop_name=order.partner.name,
         service_kind=order.service_kind,
+        is_express=order.is_express,
         unit=order.unit,
         quantity=order.quantity / 10 if order.unit is ServiceUnit.KG else order.quantity,
     )
