@@ -7,6 +7,7 @@ import { radii, type ColorName } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { OfflineBanner } from '../feedback/OfflineBanner';
 import { FooterHeightContext } from './FooterHeightContext';
+import { HeaderExtensionContext } from './HeaderExtension';
 
 type ScreenProps = {
   header?: ReactNode;
@@ -29,6 +30,7 @@ export function Screen({
   children,
 }: ScreenProps) {
   const { colors } = useTheme();
+  const [isHeaderExtended, setIsHeaderExtended] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
   const footerHeightState = useMemo(() => ({ footerHeight, setFooterHeight }), [footerHeight]);
 
@@ -38,10 +40,12 @@ export function Screen({
       {header && (
         <>
           <View style={{ zIndex: 1 }}>{header}</View>
-          <OfflineBanner message={offlineMessage} topOverlap={radii.sheet} />
+          {!isHeaderExtended && <OfflineBanner message={offlineMessage} topOverlap={radii.sheet} />}
         </>
       )}
-      <FooterHeightContext value={footerHeightState}>{children}</FooterHeightContext>
+      <HeaderExtensionContext value={setIsHeaderExtended}>
+        <FooterHeightContext value={footerHeightState}>{children}</FooterHeightContext>
+      </HeaderExtensionContext>
     </View>
   );
 }

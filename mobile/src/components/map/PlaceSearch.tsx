@@ -1,19 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Keyboard, View } from 'react-native';
+import { ActivityIndicator, Keyboard } from 'react-native';
 
 import limits from '../../constants/limits.generated.json';
-import { radii, spacing } from '../../constants/theme';
 import { useCurrentLocation } from '../../hooks/useCurrentLocation';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { createStyles, useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/useTheme';
 import { describePoint } from '../../queries/places';
 import type { Point, SelectedPlace } from '../../utils/point';
 import { Card } from '../display/Card';
 import { ListRow } from '../display/ListRow';
 import { SearchField } from '../inputs/SearchField';
+import { HeaderExtension } from '../layout/HeaderExtension';
 import { ScrollBody } from '../layout/ScrollBody';
 import { appendHouseNumber } from './appendHouseNumber';
 import { LocationFailureNotice } from './LocationFailureNotice';
@@ -28,9 +27,6 @@ type PlaceSearchProps = {
 /** Typed search and "Use my location". Its field continues the screen's header, above the scrolling results. */
 export function PlaceSearch({ onSelect, near }: PlaceSearchProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  // The offline banner separates the field from the header's bottom padding.
-  const paddingTop = useIsOnline() ? 0 : spacing.md;
   const [text, setText] = useState('');
   const [selectionCount, setSelectionCount] = useState(0);
   const query = useDebouncedValue(text.trim());
@@ -43,7 +39,7 @@ export function PlaceSearch({ onSelect, near }: PlaceSearchProps) {
 
   return (
     <>
-      <View style={[styles.field, { paddingTop }]}>
+      <HeaderExtension>
         <SearchField
           label={t('address.search.field')}
           value={text}
@@ -52,7 +48,7 @@ export function PlaceSearch({ onSelect, near }: PlaceSearchProps) {
           autoComplete="street-address"
           autoFocus
         />
-      </View>
+      </HeaderExtension>
       <ScrollBody>
         {/* Typing or selecting unmounts the card, so that a late position cannot override the user's choice. */}
         {text === '' && <CurrentLocationCard key={selectionCount} onSelect={selectPlace} />}
@@ -95,13 +91,3 @@ function CurrentLocationCard({ onSelect }: Pick<PlaceSearchProps, 'onSelect'>) {
     </>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  field: {
-    paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.lg,
-    borderBottomLeftRadius: radii.sheet,
-    borderBottomRightRadius: radii.sheet,
-    backgroundColor: colors.header,
-  },
-}));

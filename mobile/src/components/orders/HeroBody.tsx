@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { radii, spacing } from '../../constants/theme';
-import { createStyles } from '../../hooks/useTheme';
+import { spacing } from '../../constants/theme';
+import { HeaderExtension } from '../layout/HeaderExtension';
 import { ScrollBody } from '../layout/ScrollBody';
 import { Column } from '../primitives/Flex';
 
@@ -9,12 +10,13 @@ type HeroBodyProps = { hero: ReactNode; onRefresh?: () => unknown; children: Rea
 
 /** Continues the header with `hero`, which scrolls, because a fixed one would fill half of a small window. */
 export function HeroBody({ hero, onRefresh, children }: HeroBodyProps) {
-  const styles = useStyles();
   return (
     <ScrollBody onRefresh={onRefresh} isPadded={false}>
-      <Column gap="md" style={styles.hero}>
-        {hero}
-      </Column>
+      <HeaderExtension>
+        <Column gap="md" style={styles.hero}>
+          {hero}
+        </Column>
+      </HeaderExtension>
       <Column gap="md" style={styles.sections}>
         {children}
       </Column>
@@ -22,14 +24,7 @@ export function HeroBody({ hero, onRefresh, children }: HeroBodyProps) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  hero: {
-    paddingTop: spacing.xs,
-    paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.lg,
-    borderBottomLeftRadius: radii.sheet,
-    borderBottomRightRadius: radii.sheet,
-    backgroundColor: colors.header,
-  },
+const styles = StyleSheet.create({
+  hero: { paddingTop: spacing.xs },
   sections: { paddingTop: spacing.lg, paddingHorizontal: spacing.gutter },
-}));
+});
