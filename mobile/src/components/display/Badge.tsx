@@ -13,11 +13,20 @@ type BadgeProps = {
   icon?: IconName;
   /** Uses the surface color as the background, for a badge inside a tinted card. */
   isOnTint?: boolean;
+  /** Adds a border, because the dark theme's tints are close to the header color. */
+  isOnHeader?: boolean;
   /** Keeps the width constant while the digits of `label` change. */
   hasTabularDigits?: boolean;
 };
 
-export function Badge({ label, tone = 'neutral', icon, isOnTint = false, hasTabularDigits = false }: BadgeProps) {
+export function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+  isOnTint = false,
+  isOnHeader = false,
+  hasTabularDigits = false,
+}: BadgeProps) {
   const { colors } = useTheme();
   const iconScale = useIconScale();
   const { foreground, background } = tones[tone];
@@ -25,7 +34,11 @@ export function Badge({ label, tone = 'neutral', icon, isOnTint = false, hasTabu
     <Row
       gap="xs"
       justify="center"
-      style={[styles.badge, { backgroundColor: colors[isOnTint ? 'surface' : background] }]}
+      style={[
+        styles.badge,
+        { backgroundColor: colors[isOnTint ? 'surface' : background] },
+        isOnHeader && { borderWidth: 1, borderColor: colors.buttonBorder },
+      ]}
     >
       {icon && <Icon name={icon} size={14 * iconScale} color={foreground} />}
       <Text variant="captionStrong" color={foreground} style={hasTabularDigits && styles.tabularDigits}>

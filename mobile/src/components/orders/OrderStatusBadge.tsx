@@ -12,7 +12,7 @@ const TONE_BY_STATUS: Partial<Record<DisplayStatus, Tone>> = {
   declined: 'danger',
 };
 
-export function OrderStatusBadge({ order }: { order: StatusFields }) {
+export function OrderStatusBadge({ order, isOnHeader }: { order: StatusFields; isOnHeader?: boolean }) {
   const { formatStatus } = useOrderText();
-  return <Badge label={formatStatus(order)} tone={TONE_BY_STATUS[getDisplayStatus(order)]} />;
+  return <Badge label={formatStatus(order)} tone={TONE_BY_STATUS[getDisplayStatus(order)]} isOnHeader={isOnHeader} />;
 }

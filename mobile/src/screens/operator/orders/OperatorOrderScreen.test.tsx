@@ -44,6 +44,28 @@ test('closes a lost order with a note', async () => {
   expect(fakeApi.getRequests('closeOrder')[0]?.body).toEqual({ closeReason: 'lost', note: 'The bag is missing' });
 });
 
+test('closing an order requires a selected reason', async () => {
+  await renderOrder('washing');
+  await pressButton(/Close order/);
+  await fillField('Note to everyone on the order', 'The bag is missing');
+
+  await pressButton('Yes, close it');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Choose a reason to continue.');
+  expect(fakeApi.getRequests('closeOrder')).toEqual([]);
+});
+
+test.each([
+  ['at_partner', 1],
+  ['washing', 1],
+  ['ready', 0],
+] as const)('an order in status %s has %i "Ready by" rows', async (status, expectedRowCount) => {
+  await renderOrder(status);
+  await screen.findByRole('button', { name: /Close order/ });
+
+  expect(screen.queryAllByText('Ready by')).toHaveLength(expectedRowCount);
+});
+
 test('a paid order cannot be closed as unpaid', async () => {
   await renderOrder('washing');
 

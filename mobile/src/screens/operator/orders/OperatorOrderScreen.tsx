@@ -24,7 +24,7 @@ export function OperatorOrderScreen({ navigation, route }: ScreenProps<'OrderDet
   const header = (
     <StackHeader
       title={orderQuery.data?.code ?? t('operator.order.title')}
-      trailing={orderQuery.data && <OrderStatusBadge order={orderQuery.data} />}
+      trailing={orderQuery.data && <OrderStatusBadge order={orderQuery.data} isOnHeader />}
     />
   );
   return (

@@ -1,33 +1,24 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, RadioRow, ReasonSheet, SectionLabel } from '../../../components';
+import { Card, ReasonSheet, SectionLabel } from '../../../components';
 import { ActionRow } from '../../../components/display/ActionRow';
-import { useIsLargeText } from '../../../components/primitives/FontScaleLimit';
 import { useFormat } from '../../../hooks/useFormat';
 import { useCloseOrder, useRefundOrder } from '../../../queries/operatorOrders';
 import { useCancelOrder } from '../../../queries/orderActions';
-import type { CloseRequest, OrderSummary } from '../../../services/api/generated';
+import type { OrderSummary } from '../../../services/api/generated';
 import { CreditSheet } from '../CreditSheet';
 import { useActionSheet } from '../useActionSheet';
-
-const CLOSE_REASONS = ['returned_unwashed', 'returned_unpaid', 'lost'] as const;
+import { CloseOrderSheet } from './CloseOrderSheet';
 
 /** The sheets outlive the rows, so that they can report an order that has changed meanwhile. */
 export function OrderActions({ order, remainingRefund }: { order: OrderSummary; remainingRefund: number }) {
   const { t } = useTranslation();
   const { formatRupiah } = useFormat();
-  const isLargeText = useIsLargeText();
-  const [closeReason, setCloseReason] = useState<CloseRequest['closeReason']>(CLOSE_REASONS[0]);
   const refund = useActionSheet(useRefundOrder(order.id), t('operator.order.refund.done'));
   const cancellation = useActionSheet(useCancelOrder(order.id), t('operator.order.cancel.done'));
   const closing = useActionSheet(useCloseOrder(order.id), t('operator.order.close.done'));
   const canCancel = order.allowedActions.includes('cancel');
   const canClose = order.allowedActions.includes('close');
-  // A selected reason stays listed if the payment arrives while the sheet is open.
-  const closeReasons = CLOSE_REASONS.filter(
-    (reason) => reason !== 'returned_unpaid' || !order.payment.paidAt || reason === closeReason,
-  );
 
   return (
     <>
@@ -81,26 +72,13 @@ export function OrderActions({ order, remainingRefund }: { order: OrderSummary; 
         onConfirm={cancellation.submitAction}
         isDestructive
       />
-      <ReasonSheet
-        {...closing.sheetProps}
-        title={t('operator.order.close.action')}
-        message={t('operator.order.close.message')}
-        fieldLabel={t('operator.order.close.note')}
-        confirmLabel={t('operator.order.close.confirm')}
-        onConfirm={(note) => closing.submitAction({ closeReason, note })}
-        isDestructive
-      >
-        <Column role="radiogroup" gap={isLargeText ? 'lg' : 'none'}>
-          {closeReasons.map((reason) => (
-            <RadioRow
-              key={reason}
-              title={t(`operator.order.close.reasons.${reason}`)}
-              isSelected={reason === closeReason}
-              onPress={() => setCloseReason(reason)}
-            />
-          ))}
-        </Column>
-      </ReasonSheet>
+      {closing.sheetProps.isVisible && (
+        <CloseOrderSheet
+          {...closing.sheetProps}
+          isPaid={Boolean(order.payment.paidAt)}
+          onConfirm={closing.submitAction}
+        />
+      )}
     </>
   );
 }

@@ -10,7 +10,8 @@ export function OrderOverview({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();
   const { formatSlot, formatDayTime } = useFormat();
   const { formatService, formatLoad } = useOrderText();
-  const { address, readyBy, deliveredAt } = order;
+  const { status, address, readyBy, deliveredAt } = order;
+  const isBeingCleaned = status === 'at_partner' || status === 'washing';
   return (
     <Card isDivided>
       <ListRow
@@ -21,10 +22,11 @@ export function OrderOverview({ order }: { order: OrderSummary }) {
       />
       <Column gap="sm">
         <KeyValueRow label={t('operator.order.pickup')} value={formatSlot(order.slotStart)} />
-        {deliveredAt ? (
+        {isBeingCleaned && readyBy !== null && (
+          <KeyValueRow label={t('operator.order.readyBy')} value={formatDayTime(readyBy)} />
+        )}
+        {deliveredAt !== null && (
           <KeyValueRow label={t('operator.order.deliveredAt')} value={formatDayTime(deliveredAt)} />
-        ) : (
-          readyBy !== null && <KeyValueRow label={t('operator.order.readyBy')} value={formatDayTime(readyBy)} />
         )}
       </Column>
       <ListRow icon="location-outline" title={address.text ?? address.district} subtitle={address.district} />
