@@ -66,7 +66,7 @@ export function SheetPanel({ isOpen, title, onRequestClose, onBackdropPress, chi
             <View style={styles.handle} />
             <Row justify="space-between" style={styles.header}>
               <ShortWindowFontScaleLimit>
-                <Text role="heading" variant="heading">
+                <Text role="heading" variant="heading" style={styles.title}>
                   {title}
                 </Text>
               </ShortWindowFontScaleLimit>
@@ -98,4 +98,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.borderStrong,
   },
   header: { paddingLeft: spacing.gutter, paddingRight: spacing.xs },
+  title: { paddingVertical: 10 },
 }));
