@@ -56,6 +56,7 @@ export function buildOrderTransaction(overrides: Partial<TransactionResponse> = 
       code: 'LP-4K7Q',
       shopName: 'Dago Bersih',
       serviceKind: 'wash_fold',
+      isExpress: false,
       unit: 'kg',
       quantity: 4.2,
     },

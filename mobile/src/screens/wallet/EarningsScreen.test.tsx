@@ -43,6 +43,18 @@ test('lists an earning with its service and weight', async () => {
   expect(screen.getByText('+Rp2,500')).toBeOnTheScreen();
 });
 
+test.each([
+  [true, 'Wash & fold express · 4.2 kg'],
+  // A cached row can lack the field.
+  [undefined, 'Wash & fold · 4.2 kg'],
+])('names the service of an earning whose isExpress is %s', async (isExpress, expectedText) => {
+  const earning = buildOrderTransaction({ type: 'earning' });
+  Object.assign(earning.order!, { isExpress });
+  fakeApi.state.transactions = [earning];
+  await renderEarnings();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 test("lists a courier's earning with its leg", async () => {
   fakeApi.state.transactions = [buildOrderTransaction({ type: 'earning', leg: 'return' })];
   await renderEarnings();

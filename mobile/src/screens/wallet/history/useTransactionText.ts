@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useOrderText } from '../../../components/orders/useOrderText';
 import { useFormat } from '../../../hooks/useFormat';
 import type { TransactionResponse } from '../../../services/api/generated';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -7,6 +8,7 @@ import { joinDetails } from '../../../utils/joinDetails';
 export function useTransactionText(transaction: TransactionResponse) {
   const { t } = useTranslation();
   const { formatQuantity, formatRupiah, formatSignedRupiah } = useFormat();
+  const { formatService } = useOrderText();
   const { type, state, order, leg, failureReason } = transaction;
 
   function describeSource(): string {
@@ -14,7 +16,7 @@ export function useTransactionText(transaction: TransactionResponse) {
     if (type !== 'earning') return order.shopName;
     if (leg) return joinDetails(t(`courier.legs.${leg}`), order.shopName);
     const quantity = formatQuantity(order.quantity, { kind: order.serviceKind, unit: order.unit });
-    return joinDetails(t(`common.services.${order.serviceKind}`), quantity);
+    return joinDetails(formatService(order), quantity);
   }
 
   return {
