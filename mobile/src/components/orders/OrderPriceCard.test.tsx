@@ -22,6 +22,12 @@ test('explains the minimum charge for a weight below 3 kg', async () => {
   expect(screen.getByText('2.4 kg is charged as the 3 kg minimum')).toBeOnTheScreen();
 });
 
+test('formats a measured weight with one decimal digit', async () => {
+  await renderCard(buildOrderInStatus('picked_up', { weightKg: 5, billableQuantity: 5 }));
+
+  expect(screen.getByText('5.0 kg × Rp7,000')).toBeOnTheScreen();
+});
+
 test('prices shoes by the pair with no minimum', async () => {
   await renderCard(buildOrder({ serviceKind: 'shoes', unit: 'item', unitPrice: 35_000, billableQuantity: 2 }));
 

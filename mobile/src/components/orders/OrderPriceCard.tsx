@@ -20,7 +20,7 @@ function PaymentRows({ payment: { walletAmount, externalAmount, refundedAmount }
         <KeyValueRow label={t('orders.price.paidExternally')} value={formatRupiah(externalAmount)} />
       ) : null}
       {refundedAmount ? (
-        <KeyValueRow label={t('orders.price.refunded')} value={formatRupiah(refundedAmount)} valueColor="success" />
+        <KeyValueRow label={t('orders.price.refunded')} value={formatRupiah(-refundedAmount)} valueColor="success" />
       ) : null}
     </>
   );
@@ -36,7 +36,8 @@ export function OrderPriceCard({ order }: { order: OrderSummary }) {
     <Card gap="sm">
       <PriceBreakdown
         price={order}
-        weightKg={order.weightKg ?? order.estimatedKg}
+        estimatedKg={order.estimatedKg}
+        measuredKg={order.weightKg}
         totalLabel={isAwaitingApproval ? t('orders.price.newTotal') : totalLabel}
         previousTotal={isAwaitingApproval ? order.estimatedTotal : undefined}
       />

@@ -6,16 +6,15 @@ import { KeyValueRow } from '../display/KeyValueRow';
 import { Divider } from '../primitives/Divider';
 import { Column, Row } from '../primitives/Flex';
 import { Text } from '../primitives/Text';
-import { usePriceHints, type Price } from './usePriceHints';
+import { useOrderText } from './useOrderText';
+import { usePriceHints, type Price, type Weights } from './usePriceHints';
 
-type PriceBreakdownProps = {
+type PriceBreakdownProps = Weights & {
   price: Price;
   totalLabel?: string;
   totalVariant?: 'heading' | 'title';
   /** Displayed struck through, before the total. */
   previousTotal?: number;
-  /** The estimated or measured weight, which is named when the minimum charge applies. */
-  weightKg?: number | null;
 };
 
 export function PriceBreakdown({
@@ -23,17 +22,18 @@ export function PriceBreakdown({
   totalLabel,
   totalVariant = 'heading',
   previousTotal,
-  weightKg,
+  estimatedKg,
+  measuredKg,
 }: PriceBreakdownProps) {
   const { t } = useTranslation();
-  const { formatRupiah, formatDistance, formatQuantity } = useFormat();
-  const hints = usePriceHints(price, weightKg);
-  const quantity = formatQuantity(price.billableQuantity, { kind: price.serviceKind, unit: price.unit });
+  const { formatRupiah, formatDistance } = useFormat();
+  const { formatSubtotalCalculation } = useOrderText();
+  const hints = usePriceHints(price, { estimatedKg, measuredKg });
 
   return (
     <Column gap="sm">
       <KeyValueRow
-        label={`${quantity} × ${formatRupiah(price.unitPrice)}`}
+        label={formatSubtotalCalculation(price, measuredKg)}
         hint={hints.subtotal}
         value={formatRupiah(price.subtotal)}
       />

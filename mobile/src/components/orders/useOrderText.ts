@@ -6,10 +6,11 @@ import { joinDetails } from '../../utils/joinDetails';
 import { getDisplayStatus, type StatusFields } from './displayStatus';
 
 type Measurement = Pick<OrderSummary, 'weightKg' | 'itemCount' | 'garmentCount'>;
+type SubtotalFields = Pick<OrderSummary, 'billableQuantity' | 'serviceKind' | 'unit' | 'unitPrice'>;
 
 export function useOrderText() {
   const { t } = useTranslation();
-  const { formatQuantity, formatWeight } = useFormat();
+  const { formatQuantity, formatRupiah, formatWeight } = useFormat();
 
   function formatService({ serviceKind, isExpress }: Pick<OrderSummary, 'serviceKind' | 'isExpress'>): string {
     const service = t(`common.services.${serviceKind}`);
@@ -33,9 +34,17 @@ export function useOrderText() {
     return joinDetails(formatOrderQuantity(order, measurement), count !== null && t('common.pieces', { count }));
   }
 
+  /** `5.0 kg × Rp6,000` when `measuredKg` is billed; `3 kg × Rp6,000` for an estimate or the minimum. */
+  function formatSubtotalCalculation(price: SubtotalFields, measuredKg?: number | null): string {
+    const { billableQuantity, serviceKind: kind, unit, unitPrice } = price;
+    const quantity =
+      billableQuantity === measuredKg ? formatWeight(measuredKg) : formatQuantity(billableQuantity, { kind, unit });
+    return `${quantity} × ${formatRupiah(unitPrice)}`;
+  }
+
   function formatStatus(order: StatusFields): string {
     return t(`orders.statuses.${getDisplayStatus(order)}`);
   }
 
-  return { formatService, formatEstimate, formatOrderQuantity, formatLoad, formatStatus };
+  return { formatService, formatEstimate, formatOrderQuantity, formatLoad, formatSubtotalCalculation, formatStatus };
 }

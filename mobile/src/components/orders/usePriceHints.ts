@@ -7,20 +7,24 @@ import type { PricePreviewResponse, PricingConfig } from '../../services/api/gen
 /** The fields that a quote, a price preview and an order share. */
 export type Price = Omit<PricePreviewResponse, 'requiresApproval'>;
 
+export type Weights = { estimatedKg?: number | null; measuredKg?: number | null };
+
 type PriceHints = { subtotal?: string; delivery?: string; insurance?: string };
 
 /** Describes how the server calculated each amount of `price`. Empty until the config has loaded. */
-export function usePriceHints(price: Price, weightKg: number | null | undefined): PriceHints {
+export function usePriceHints(price: Price, { estimatedKg, measuredKg }: Weights): PriceHints {
   const { t } = useTranslation();
-  const { formatRupiah, formatDistance, formatQuantity } = useFormat();
+  const { formatRupiah, formatDistance, formatQuantity, formatWeight } = useFormat();
   const pricing = useConfig()?.pricing;
   const service = { kind: price.serviceKind, unit: price.unit };
 
   function describeMinimum({ minBillableKg }: PricingConfig): string | undefined {
     if (price.unit !== 'kg' || price.billableQuantity > minBillableKg) return undefined;
     const minimum = formatQuantity(minBillableKg, service);
+    const weightKg = measuredKg ?? estimatedKg;
     if (!weightKg || weightKg >= minBillableKg) return t('orders.price.minimum', { minimum });
-    return t('orders.price.minimumForWeight', { minimum, weight: formatQuantity(weightKg, service) });
+    const weight = measuredKg ? formatWeight(measuredKg) : formatQuantity(weightKg, service);
+    return t('orders.price.minimumForWeight', { minimum, weight });
   }
 
   function describeDelivery({ includedDistanceKm, baseDeliveryFee, deliveryFeePerKm }: PricingConfig): string {

@@ -33,6 +33,12 @@ test('shares a PDF with the price and the split', async () => {
   ]);
 });
 
+test('a refund is a negative amount on the screen and in the PDF', async () => {
+  const document = await shareReceipt({ ...paidOrder, payment: { ...paidOrder.payment, refundedAmount: 12_000 } });
+  expect(screen.getByText('−Rp12,000')).toBeOnTheScreen();
+  expect(document?.html).toContain('<td>−Rp12,000</td>');
+});
+
 test('a shop name stays text in the PDF', async () => {
   const partner = { ...paidOrder.partner, name: '<img src=x onerror=alert(1)>' };
   const document = await shareReceipt({ ...paidOrder, partner });

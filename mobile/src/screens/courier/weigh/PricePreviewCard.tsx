@@ -39,7 +39,7 @@ export function PricePreviewCard({ preview }: { preview: PricePreview }) {
 
   return (
     <Card variant="highlighted" style={isOutdated && { opacity: opacities.disabled }}>
-      <PriceBreakdown price={query.data} weightKg={measurement.weightKg} totalVariant="title" />
+      <PriceBreakdown price={query.data} measuredKg={measurement.weightKg} totalVariant="title" />
     </Card>
   );
 }

@@ -23,7 +23,7 @@ export function EstimateCard({ draft }: { draft: OrderDraft }) {
       <PriceBreakdown
         price={quote}
         totalLabel={t('orders.price.estimatedTotal')}
-        weightKg={quoteRequest?.estimatedKg}
+        estimatedKg={quoteRequest?.estimatedKg}
       />
       <Footnote icon="information-circle-outline" message={t('booking.form.approvalRule', { percent })} />
     </Card>

@@ -9,15 +9,14 @@ export type ReceiptRow = { label: string; value: string; hint?: string; isTotal?
 /** Returns the rows of a paid order's receipt, which the screen and the PDF both render. */
 export function useReceipt(order: Order) {
   const { t } = useTranslation();
-  const { formatRupiah, formatQuantity, formatDistance, formatDate, formatTime } = useFormat();
-  const { formatService, formatLoad } = useOrderText();
+  const { formatRupiah, formatDistance, formatDate, formatTime } = useFormat();
+  const { formatService, formatLoad, formatSubtotalCalculation } = useOrderText();
   const { paidAt, walletAmount, externalAmount, externalRef, refundedAmount } = order.payment;
 
   function buildAmountRows(label: string, amount: number | null | undefined, hint?: string): ReceiptRow[] {
     return amount ? [{ label, value: formatRupiah(amount), hint }] : [];
   }
 
-  const billedQuantity = formatQuantity(order.billableQuantity, { kind: order.serviceKind, unit: order.unit });
   const orderRows: ReceiptRow[] = [
     { label: t('wallet.receipt.order'), value: order.code },
     { label: t('wallet.receipt.paidOn'), value: paidAt ? `${formatDate(paidAt)}, ${formatTime(paidAt)}` : '' },
@@ -27,7 +26,7 @@ export function useReceipt(order: Order) {
   ];
   const totalRow: ReceiptRow = { label: t('common.total'), value: formatRupiah(order.total), isTotal: true };
   const priceRows = [
-    ...buildAmountRows(formatService(order), order.subtotal, `${billedQuantity} × ${formatRupiah(order.unitPrice)}`),
+    ...buildAmountRows(formatService(order), order.subtotal, formatSubtotalCalculation(order, order.weightKg)),
     ...buildAmountRows(t('wallet.receipt.delivery'), order.deliveryFee, formatDistance(order.distanceKm)),
     ...buildAmountRows(t('wallet.receipt.insurance'), order.insuranceFee),
     totalRow,
@@ -35,7 +34,7 @@ export function useReceipt(order: Order) {
   const paymentRows = [
     ...buildAmountRows(t('wallet.methods.internal'), walletAmount),
     ...buildAmountRows(t('wallet.methods.external'), externalAmount, externalRef ?? undefined),
-    ...buildAmountRows(t('wallet.receipt.refunded'), refundedAmount),
+    ...buildAmountRows(t('wallet.receipt.refunded'), -(refundedAmount ?? 0)),
   ];
   return { sections: [orderRows, priceRows, paymentRows], paymentRows, totalRow };
 }
