@@ -78,7 +78,7 @@ export const account = {
     blockedMessage: 'You can delete your account once these are settled.',
     blockedReason: 'Settle the items above first',
     blockers: {
-      active_order: { title: 'Order {{orderCode}} is active', subtitle: 'Finish or cancel it' },
+      active_order: { title: 'Order {{orderCode}} is active', subtitle: 'Wait until it is finished' },
       open_complaint: { title: 'Complaint on {{orderCode}} is open', subtitle: 'Wait for our decision' },
       pending_transaction: { title: '{{amount}} is pending', subtitle: 'Wait until it is settled' },
       balance: { title: 'Balance of {{amount}}', subtitle: 'Withdraw it to your bank account' },

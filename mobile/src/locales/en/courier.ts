@@ -92,7 +92,7 @@ export const courier = {
     payment_pending: { title: '{{customer}} is paying', message: 'Stay until the order shows as paid.' },
     payment_failed: {
       title: 'The payment failed',
-      message: 'Ask {{customer}} to try again, and stay until it is paid.',
+      message: 'Ask {{customer}} to try again. Do not take cash.',
     },
     to_drop_off: { title: 'Take it to {{shop}}', message: '{{customer}} has paid. You are good to go.' },
     to_collection: { title: 'Collect from {{shop}}', message: 'Ask for bag {{code}} at the counter.' },
@@ -114,11 +114,13 @@ export const courier = {
   },
   late: { title: 'The pickup time has passed', message: 'Let {{customer}} know when you will arrive.' },
   wait: {
-    title: 'Waiting time',
-    beforeCancel: 'No answer by then? You can cancel.',
-    beforeReturn: 'Unpaid by then? Hand the bag back.',
+    title: 'Time left to wait',
+    beforeCancel: 'After that, you can cancel the pickup.',
+    beforeReturn: 'After that, you can hand the bag back.',
     endedTitle: 'You have waited long enough',
     endedMessage: 'Try calling once more before you leave.',
+    notApproved: 'Not approved yet',
+    notPaid: 'Not paid yet',
   },
   handover: {
     dropOffTitle: 'Are you at {{shop}}?',

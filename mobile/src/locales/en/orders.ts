@@ -147,20 +147,20 @@ export const orders = {
   },
   deadlines: {
     answer: {
-      title: 'Expect an answer within',
+      title: 'Time left for an answer',
       hint: 'After that, you can choose another laundry at no cost.',
       endedTitle: 'The laundry’s time is up',
       endedMessage: 'If it did not accept, you can choose another at no cost.',
     },
     pickup: {
-      title: 'Your courier is waiting',
-      hint: 'After this, the pickup may be cancelled.',
+      title: 'Waiting time left',
+      hint: 'Your courier may then cancel the pickup.',
       endedTitle: 'The waiting time is up',
       endedMessage: 'Your courier may cancel the pickup now. Call or chat if you need a moment.',
     },
     payment: {
-      title: 'Your courier is waiting',
-      hint: 'After this, your bag may be handed back.',
+      title: 'Time left to pay',
+      hint: 'Your courier may then hand your bag back.',
       endedTitle: 'The waiting time is up',
       endedMessage: 'Pay now, or your courier may hand your bag back.',
     },

@@ -20,6 +20,7 @@ export const partner = {
     title: 'Incoming orders',
     view: 'View new orders',
     offline: 'New orders cannot reach you.',
+    order: 'Order',
     pickup: 'Pickup',
     accept: 'Accept',
     acceptOrder: 'Accept {{code}}',

@@ -80,7 +80,7 @@ export const account: typeof english = {
     blockedMessage: 'Akun bisa dihapus setelah semuanya beres.',
     blockedReason: 'Selesaikan dulu hal-hal di atas',
     blockers: {
-      active_order: { title: 'Pesanan {{orderCode}} masih aktif', subtitle: 'Selesaikan atau batalkan' },
+      active_order: { title: 'Pesanan {{orderCode}} masih aktif', subtitle: 'Tunggu sampai pesanan selesai' },
       open_complaint: { title: 'Komplain {{orderCode}} masih diproses', subtitle: 'Tunggu keputusan kami' },
       pending_transaction: { title: '{{amount}} masih diproses', subtitle: 'Tunggu sampai selesai' },
       balance: { title: 'Saldo {{amount}}', subtitle: 'Tarik ke rekening bankmu' },

@@ -26,7 +26,7 @@ export const app: typeof english = {
     Profile: 'Profil',
     Incoming: 'Masuk',
     Board: 'Proses',
-    Earnings: 'Saldo',
+    Earnings: 'Pendapatan',
     Shop: 'Toko',
     Jobs: 'Tugas',
     ActiveJobs: 'Aktif',

@@ -91,7 +91,7 @@ export const courier: typeof english = {
     payment_pending: { title: '{{customer}} sedang membayar', message: 'Tunggu sampai pesanan berstatus lunas.' },
     payment_failed: {
       title: 'Pembayaran gagal',
-      message: 'Minta {{customer}} mencoba lagi, lalu tunggu sampai lunas.',
+      message: 'Minta {{customer}} mencoba lagi. Jangan terima tunai.',
     },
     to_drop_off: { title: 'Bawa ke {{shop}}', message: '{{customer}} sudah membayar. Kamu boleh berangkat.' },
     to_collection: { title: 'Ambil di {{shop}}', message: 'Minta cucian {{code}} di konter.' },
@@ -113,11 +113,13 @@ export const courier: typeof english = {
   },
   late: { title: 'Jadwal jemput sudah lewat', message: 'Kabari {{customer}} kapan kamu tiba.' },
   wait: {
-    title: 'Waktu tunggu',
-    beforeCancel: 'Tetap tak dijawab? Boleh dibatalkan.',
-    beforeReturn: 'Tetap belum lunas? Kembalikan cucian.',
+    title: 'Sisa waktu tunggu',
+    beforeCancel: 'Setelah itu, kamu boleh membatalkan.',
+    beforeReturn: 'Setelah itu, cucian boleh dikembalikan.',
     endedTitle: 'Waktu tunggu sudah habis',
     endedMessage: 'Coba telepon sekali lagi sebelum pergi.',
+    notApproved: 'Belum disetujui',
+    notPaid: 'Belum dibayar',
   },
   handover: {
     dropOffTitle: 'Sudah sampai di {{shop}}?',

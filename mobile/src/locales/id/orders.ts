@@ -158,20 +158,20 @@ export const orders: typeof english = {
   },
   deadlines: {
     answer: {
-      title: 'Laundry menjawab dalam',
+      title: 'Sisa waktu menjawab',
       hint: 'Setelah itu, kamu bisa memilih laundry lain tanpa biaya.',
       endedTitle: 'Waktu menjawab sudah habis',
       endedMessage: 'Kalau pesananmu tidak diterima, kamu bisa memilih laundry lain tanpa biaya.',
     },
     pickup: {
-      title: 'Kurirmu sedang menunggu',
-      hint: 'Setelah ini, penjemputan bisa dibatalkan.',
+      title: 'Sisa waktu tunggu kurir',
+      hint: 'Setelah itu, penjemputan bisa dibatalkan.',
       endedTitle: 'Waktu tunggu sudah habis',
       endedMessage: 'Kurir kini bisa membatalkan penjemputan. Telepon atau chat kalau kamu masih butuh waktu.',
     },
     payment: {
-      title: 'Kurirmu sedang menunggu',
-      hint: 'Setelah ini, cucianmu bisa dikembalikan.',
+      title: 'Sisa waktu membayar',
+      hint: 'Setelah itu, cucianmu bisa dikembalikan.',
       endedTitle: 'Waktu tunggu sudah habis',
       endedMessage: 'Bayar sekarang agar cucianmu tidak dikembalikan.',
     },

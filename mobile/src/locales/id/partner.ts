@@ -22,6 +22,7 @@ export const partner: typeof english = {
     title: 'Pesanan masuk',
     view: 'Lihat pesanan masuk',
     offline: 'Pesanan baru tidak bisa masuk.',
+    order: 'Pesanan',
     pickup: 'Jemput',
     accept: 'Terima',
     acceptOrder: 'Terima {{code}}',

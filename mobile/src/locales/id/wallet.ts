@@ -76,7 +76,7 @@ export const wallet: typeof english = {
     accountNumber: 'Nomor rekening',
     accountHolder: 'Atas nama',
     reference: 'Kode referensi',
-    deadline: 'Transfer sebelum {{time}}',
+    deadline: 'Transfer paling lambat {{time}}',
     details: 'Rincian',
     stepsTitle: 'Caranya',
     steps: {

@@ -57,6 +57,17 @@ test('refetches the allowed actions when the wait ends', async () => {
   expect(await screen.findByRole('button', { name: 'Customer is not answering' })).toBeEnabled();
 });
 
+test.each([
+  ['Not paid yet', buildOverdueUnpaidOrder()],
+  [
+    'Not approved yet',
+    buildOrderInStatus('courier_assigned', { ...waitEnded, priceApproval: 'pending', allowedActions: ['cancel'] }),
+  ],
+])('shows the heading "%s" once the wait has ended', async (expectedHeading, order) => {
+  await renderJob(order);
+  expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+});
+
 test('cancels the pickup of an absent customer', async () => {
   await renderJob(buildOrderInStatus('courier_assigned', { ...waitEnded, allowedActions: ['cancel'] }));
   await pressButton('Customer is not answering');

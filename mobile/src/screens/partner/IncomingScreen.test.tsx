@@ -20,6 +20,13 @@ test('shows an order that arrives by socket with its district, earning and note'
   expect(screen.getByText('No softener')).toBeOnTheScreen();
 });
 
+test('shows the order code and marks the weight as an estimate', async () => {
+  fakeApi.state.orders = [buildOrder()];
+  await renderScreen(IncomingScreen, { user });
+
+  expect(await screen.findByText('LP-4K7Q · about 4 kg')).toBeOnTheScreen();
+});
+
 test('accepting removes the order from the list', async () => {
   fakeApi.state.orders = [buildOrder()];
   await renderScreen(IncomingScreen, { user });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Countdown, ListRow, Notice } from '../../../components';
 import type { OrderSummary } from '../../../services/api/generated';
+import { getActionAfterWait, hasWaitEnded } from '../shared/jobPhase';
 import type { JobSheetName } from './sheetProps';
 
 /** Exceeds the error of `getServerTime`, so that the refetch reaches the server after its own deadline. */
@@ -15,8 +16,8 @@ export function WaitCard({ order, onExpire, onOpenSheet }: WaitCardProps) {
   const deadline = order.courierWaitsUntil;
   if (!deadline) return null;
 
-  const action = order.status === 'picked_up' ? 'return_unpaid' : 'cancel';
-  if (order.allowedActions.includes(action)) {
+  const action = getActionAfterWait(order);
+  if (hasWaitEnded(order)) {
     return (
       <Notice
         icon="timer"

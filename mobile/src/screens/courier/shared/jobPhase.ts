@@ -37,6 +37,15 @@ export function getJobPhase(order: Order): JobPhase {
   return order.arrivedAt ? 'at_pickup' : 'to_pickup';
 }
 
+/** Returns the action that the server allows the courier from `courierWaitsUntil`. */
+export function getActionAfterWait({ status }: Order): 'return_unpaid' | 'cancel' {
+  return status === 'picked_up' ? 'return_unpaid' : 'cancel';
+}
+
+export function hasWaitEnded(order: Order): boolean {
+  return order.allowedActions.includes(getActionAfterWait(order));
+}
+
 /** Describes an `order` whose `leg` is null. Its `courier` is then set only if the reader was its last courier. */
 export function getJobOutcome({ courier, status, deliveredAt, closeReason, readyBy }: Order): JobOutcome {
   if (status === 'cancelled') return 'cancelled';

@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
 import type { Order } from '../../../queries/orders';
 import { getFirstName } from '../../../utils/getFirstName';
-import { getJobPhase } from './jobPhase';
+import { getJobPhase, hasWaitEnded, type JobPhase } from './jobPhase';
+
+function getTitleKey(order: Order, phase: JobPhase) {
+  if (phase === 'approval_pending' && hasWaitEnded(order)) return 'courier.wait.notApproved';
+  if (phase === 'payment_due' && hasWaitEnded(order)) return 'courier.wait.notPaid';
+  return `courier.phases.${phase}.title` as const;
+}
 
 export function usePhaseText(order: Order): { title: string; message: string } {
   const { t } = useTranslation();
@@ -17,5 +23,5 @@ export function usePhaseText(order: Order): { title: string; message: string } {
     total: formatRupiah(order.total),
     slot: formatSlot(order.slotStart, { isMidSentence: true }),
   };
-  return { title: t(`courier.phases.${phase}.title`, values), message: t(`courier.phases.${phase}.message`, values) };
+  return { title: t(getTitleKey(order, phase), values), message: t(`courier.phases.${phase}.message`, values) };
 }

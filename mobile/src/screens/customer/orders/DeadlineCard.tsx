@@ -27,14 +27,14 @@ export function DeadlineCard({ order }: { order: OrderSummary }) {
       />
     );
   }
-  return (
-    <Card>
-      <ListRow
-        title={t(`orders.deadlines.${kind}.title`)}
-        subtitle={t(`orders.deadlines.${kind}.hint`)}
-        minTitleWidth={140}
-        trailing={<Countdown deadline={deadline} />}
-      />
-    </Card>
+  const countdownRow = (
+    <ListRow
+      title={t(`orders.deadlines.${kind}.title`)}
+      subtitle={t(`orders.deadlines.${kind}.hint`)}
+      minTitleWidth={140}
+      trailing={<Countdown deadline={deadline} />}
+    />
   );
+  // During the courier's wait, a card's padding would push the total below the footer.
+  return kind === 'answer' ? <Card>{countdownRow}</Card> : countdownRow;
 }

@@ -53,7 +53,7 @@ test.each([
 
 test('counts down to the acceptance deadline', async () => {
   await renderOrder(buildOrder({ acceptBy: '2027-01-04T02:56:00Z' }));
-  await screen.findByText('Expect an answer within');
+  await screen.findByText('Time left for an answer');
 
   await advanceClockPast('2027-01-04T02:49:59.999Z');
 
@@ -68,12 +68,12 @@ test("distinguishes the partner's refusal from a timeout", async () => {
 
 test("replaces the countdown when the courier's wait ends", async () => {
   await renderOrder(buildOrderInStatus('picked_up', { courierWaitsUntil: '2027-01-04T02:56:00Z' }));
-  await screen.findByText('Your courier is waiting');
+  await screen.findByText('Time left to pay');
 
   await advanceClockPast('2027-01-04T02:56:00Z');
 
   expect(screen.getByText('Pay now, or your courier may hand your bag back.')).toBeOnTheScreen();
-  expect(screen.queryByText('Your courier is waiting')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Time left to pay')).not.toBeOnTheScreen();
 });
 
 test.each([

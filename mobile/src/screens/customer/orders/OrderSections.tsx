@@ -21,6 +21,7 @@ export function OrderSections({ order }: { order: Order }) {
   return (
     <>
       <CloseNotice order={order} />
+      <DeadlineCard order={order} />
       {hasPaymentFailed && <Notice tone="danger" message={t('orders.detail.paymentFailed')} />}
       {reviewStars !== null && (
         <Card>
@@ -33,7 +34,6 @@ export function OrderSections({ order }: { order: Order }) {
           <OrderPriceCard order={order} />
         </>
       )}
-      <DeadlineCard order={order} />
       <ContactsCard order={order} />
       {!isPriceFirst && <WeighingCard order={order} />}
       <OrderTimeline order={order} />

@@ -13,13 +13,13 @@ import { CustomerNote } from './CustomerNote';
 export function IncomingCard({ order, onDecline }: { order: OrderSummary; onDecline: () => void }) {
   const { t } = useTranslation();
   const { formatDistance, formatRupiah, formatSlot } = useFormat();
-  const { formatService, formatEstimate } = useOrderText();
+  const { formatService, formatOrderQuantity } = useOrderText();
   const navigation = useNavigation();
   return (
     <Card variant="elevated" accessibilityLabel={order.code}>
       <ListRow
         leading={<ServiceTile kind={order.serviceKind} />}
-        title={joinDetails(formatService(order), formatEstimate(order))}
+        title={formatService(order)}
         titleVariant="strong"
         subtitle={joinDetails(
           getFirstName(order.customer.name),
@@ -31,6 +31,7 @@ export function IncomingCard({ order, onDecline }: { order: OrderSummary; onDecl
       />
       <Divider />
       <Column gap="sm">
+        <KeyValueRow label={t('partner.incoming.order')} value={joinDetails(order.code, formatOrderQuantity(order))} />
         <KeyValueRow label={t('partner.incoming.pickup')} value={formatSlot(order.slotStart)} />
         <KeyValueRow label={t('partner.order.estimatedEarning')} value={formatRupiah(order.subtotal)} />
       </Column>

@@ -21,7 +21,7 @@ export function IncomingCardsSkeleton() {
     <Card key={index}>
       <SkeletonRow />
       <Divider />
-      <KeyValueRowsSkeleton count={2} />
+      <KeyValueRowsSkeleton count={3} />
       <ButtonsSkeleton count={2} />
     </Card>
   ));
