@@ -83,6 +83,6 @@ test('the map renders with the network off', async ({ signUp, openApp }) => {
   await editButton.click();
 
   await expect(page.getByText('© OpenStreetMap contributors')).toBeVisible();
-  const tiles = page.getByTitle('Map of the pickup point').contentFrame().locator('canvas');
-  expect(await tiles.evaluateAll(hasPixelOfColor, PARK_COLOR)).toBe(true);
+  const tiles = page.getByTitle('Map of the pickup point').contentFrame().locator('canvas.leaflet-tile-loaded');
+  await expect.poll(() => tiles.evaluateAll(hasPixelOfColor, PARK_COLOR)).toBe(true);
 });
