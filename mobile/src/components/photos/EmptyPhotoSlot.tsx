@@ -13,7 +13,7 @@ export function EmptyPhotoSlot({ width, height, caption, hasError }: EmptyPhotoS
     <View style={[styles.slot, hasError && styles.error, { minWidth: width, minHeight: height }]}>
       <Icon name="camera-outline" size={24} color={hasError ? 'danger' : 'link'} />
       {caption ? (
-        <Text variant="captionStrong" color="link">
+        <Text variant="captionStrong" color="link" align="center">
           {caption}
         </Text>
       ) : null}
@@ -25,7 +25,7 @@ const useStyles = createStyles(({ colors }) => ({
   slot: {
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.xs,
+    padding: spacing.sm,
     borderRadius: radii.field,
     borderWidth: 1.5,
     borderStyle: 'dashed',

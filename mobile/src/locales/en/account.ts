@@ -16,7 +16,7 @@ export const account = {
     complaints: 'My complaints',
     reports: 'Problems I reported',
     app: 'App',
-    settingsSummary: 'Sound, language and appearance',
+    settingsSummary: 'Sound, language, appearance, sign out',
     helpSummary: 'Answers and support',
     notAdded: 'Not added yet',
   },

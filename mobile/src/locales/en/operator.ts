@@ -114,7 +114,7 @@ export const operator = {
   },
   credit: {
     limit: 'Up to {{amount}}, added to their balance at once',
-    useLimit: 'Full amount',
+    useLimit: 'Use maximum',
     note: 'Note to {{name}}',
     notePlaceholder: 'Explain your decision',
   },
@@ -159,7 +159,7 @@ export const operator = {
     },
     close: {
       action: 'Close order',
-      hint: 'The bag is lost or went back unwashed',
+      hint: 'If the bag is lost or went back unwashed',
       message: 'This ends the order without a delivery and refunds what was paid.',
       reasons: { returned_unwashed: 'Returned unwashed', returned_unpaid: 'Handed back unpaid', lost: 'Lost' },
       note: 'Note to everyone on the order',

@@ -113,6 +113,7 @@ export const wallet = {
     title: 'Payment',
     toPay: 'To pay',
     leftToPay: 'Left to pay',
+    totalToPay: 'Total to pay',
     fromBalance: 'From balance',
     yourBalance: 'Your balance',
     useBalance: 'Use my balance',

@@ -17,7 +17,7 @@ export const account: typeof english = {
     complaints: 'Komplain saya',
     reports: 'Laporan masalah saya',
     app: 'Aplikasi',
-    settingsSummary: 'Suara, bahasa, dan tampilan',
+    settingsSummary: 'Suara, bahasa, tampilan, keluar',
     helpSummary: 'Tanya jawab dan kontak',
     notAdded: 'Belum diisi',
   },

@@ -21,7 +21,7 @@ export const app: typeof english = {
   tabs: {
     Home: 'Beranda',
     Orders: 'Pesanan',
-    NewOrder: 'Pesan',
+    NewOrder: 'Cuci',
     Wallet: 'Dompet',
     Profile: 'Profil',
     Incoming: 'Masuk',

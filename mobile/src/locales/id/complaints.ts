@@ -3,7 +3,7 @@ import type { complaints as english } from '../en/complaints';
 export const complaints: typeof english = {
   kinds: { complaint: 'Komplain', claim: 'Klaim asuransi', problem_report: 'Laporan masalah' },
   categories: { damage: 'Rusak', loss: 'Hilang', late: 'Terlambat', price: 'Harga', other: 'Lainnya' },
-  statuses: { open: 'Menunggu', in_review: 'Ditinjau', resolved: 'Selesai', rejected: 'Ditolak' },
+  statuses: { open: 'Menunggu', in_review: 'Ditinjau', resolved: 'Diselesaikan', rejected: 'Ditolak' },
   photoCount_one: '{{count}} foto',
   photoCount_other: '{{count}} foto',
   payout: 'Ganti rugi',

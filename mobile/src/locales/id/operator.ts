@@ -160,7 +160,7 @@ export const operator: typeof english = {
     },
     close: {
       action: 'Tutup pesanan',
-      hint: 'Cucian hilang atau dikembalikan tanpa dicuci',
+      hint: 'Jika hilang atau dikembalikan tanpa dicuci',
       message: 'Pesanan berakhir tanpa pengantaran, dan pembayarannya dikembalikan.',
       reasons: {
         returned_unwashed: 'Dikembalikan tanpa dicuci',

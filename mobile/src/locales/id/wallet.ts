@@ -121,6 +121,7 @@ export const wallet: typeof english = {
     title: 'Pembayaran',
     toPay: 'Sisa',
     leftToPay: 'Sisa tagihan',
+    totalToPay: 'Total tagihan',
     fromBalance: 'Dari saldo',
     yourBalance: 'Saldomu',
     useBalance: 'Pakai saldo',

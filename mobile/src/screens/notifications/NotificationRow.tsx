@@ -6,6 +6,7 @@ import { radii, typography } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { createStyles } from '../../hooks/useTheme';
 import type { NotificationResponse } from '../../services/api/generated';
+import { insertWordJoiners } from '../../utils/insertWordJoiners';
 import { getNotificationIcon } from './notificationIcons';
 
 type NotificationRowProps = { notification: NotificationResponse; onPress: () => void };
@@ -35,7 +36,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
             </Row>
           </Row>
           <Text variant="caption" color="textMuted">
-            {body}
+            {insertWordJoiners(body)}
           </Text>
         </Column>
       </Row>

@@ -67,7 +67,7 @@ test('resolving a problem report asks for no amount', async () => {
   await renderCase({ kind: 'problem_report', isClaim: false, maxAmount: 0 });
   await pressButton('Resolve');
   await screen.findByLabelText('Note to Rina');
-  expect(screen.queryByText('Full amount')).toBeNull();
+  expect(screen.queryByText('Use maximum')).toBeNull();
 });
 
 test('rejects a case with a reason', async () => {

@@ -89,7 +89,7 @@ test('a failed delivery shows the reason of the last attempt', async () => {
 test('refunds the full remaining amount with an idempotency key', async () => {
   await renderOrder('delivered', { remainingRefund: 24_400 });
   await pressButton(/Refund customer/);
-  await pressButton('Full amount');
+  await pressButton('Use maximum');
   await fillField('Note to Rina Wulandari', 'Delivered late');
 
   await pressButton('Send refund');

@@ -81,7 +81,7 @@ export function FailedPayment({ order: { payment, total }, balance, onRetry }: F
         ) : null}
         <Card>
           <KeyValueRow label={t('wallet.payment.yourBalance')} value={formatRupiah(balance)} />
-          <KeyValueRow isTotal label={t('common.total')} value={formatRupiah(total)} />
+          <KeyValueRow isTotal label={t('wallet.payment.totalToPay')} value={formatRupiah(total)} />
         </Card>
       </StatusBody>
       <Footer>
