@@ -78,7 +78,7 @@ export const account = {
     blockedMessage: 'You can delete your account once these are settled.',
     blockedReason: 'Settle the items above first',
     blockers: {
-      active_order: { title: 'Order {{orderCode}} is active', subtitle: 'Wait until it is finished' },
+      active_order: { title: 'Order {{orderCode}} is active', subtitle: 'Open it to see what is left' },
       open_complaint: { title: 'Complaint on {{orderCode}} is open', subtitle: 'Wait for our decision' },
       pending_transaction: { title: '{{amount}} is pending', subtitle: 'Wait until it is settled' },
       balance: { title: 'Balance of {{amount}}', subtitle: 'Withdraw it to your bank account' },
@@ -99,12 +99,12 @@ export const account = {
     draft: { title: 'One more step', message: 'Add your phone number to send your application to our team.' },
     submitted: {
       title: 'We are reviewing your application',
-      message: 'Lipat opens by itself as soon as you are approved.',
+      message: 'You can start as soon as you are approved.',
     },
     rejected: { title: 'Your application needs changes', message: 'Update your details, then send it again.' },
     approved: { title: 'You are approved', message: 'Lipat is opening.' },
     note: 'From our team',
-    incomplete: 'Add the missing details below while you wait. Lipat opens as soon as you are approved.',
+    incomplete: 'Add the missing details below while you wait. You can start as soon as you are approved.',
     progress: 'Your details · {{doneCount}} of {{stepCount}}',
     resubmit: 'Send again',
     openEditProfile: 'Complete your profile',

@@ -59,7 +59,7 @@ export const address = {
     text: 'Street and house number',
     textHint: 'Add the number, block or room so the courier finds you.',
     note: 'Landmark (optional)',
-    notePlaceholder: 'e.g. green gate beside the mosque',
+    notePlaceholder: 'e.g. green gate',
     save: 'Save address',
     saved: 'Address saved',
   },

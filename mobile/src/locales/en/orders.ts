@@ -188,7 +188,7 @@ export const orders = {
     pay: 'Pay {{total}}',
     continuePayment: 'Continue payment',
     rate: 'Rate this order',
-    confirm: 'Confirm delivery',
+    confirm: 'Complete order',
     reorder: 'Order again',
     chooseAnother: 'Choose another laundry',
     chat: 'Chat',

@@ -43,7 +43,7 @@ export const people = {
     action: 'Suspend account',
     title: 'Suspend {{name}}?',
     message:
-      'They will see your reason and can only view their history and withdraw. Their unfinished orders go to other couriers or to the queue.',
+      'They will see your reason and can only view their history and withdraw. Check the queue for their unfinished orders.',
     confirm: 'Suspend',
     done: 'Account suspended',
   },

@@ -42,7 +42,7 @@ export const wallet = {
     heldForPayment: 'This is on hold until the rest of the order is paid.',
     heldForWithdrawal: 'This is on hold until we make the transfer. We will let you know when it is sent.',
     returnedToBalance: 'The amount is back in your balance.',
-    transferNotCredited: 'Nothing was added. If you did transfer, send support the reference and we will look into it.',
+    transferNotCredited: 'Nothing was added. If you made the transfer, send us the reference and we will look into it.',
     chargeNotCredited: 'Nothing was added. If the payment still goes through, it is added to your balance.',
     supportNote: 'Note from support',
     date: 'Date',

@@ -80,7 +80,7 @@ export const account: typeof english = {
     blockedMessage: 'Akun bisa dihapus setelah semuanya beres.',
     blockedReason: 'Selesaikan dulu hal-hal di atas',
     blockers: {
-      active_order: { title: 'Pesanan {{orderCode}} masih aktif', subtitle: 'Tunggu sampai pesanan selesai' },
+      active_order: { title: 'Pesanan {{orderCode}} masih aktif', subtitle: 'Buka untuk melihat langkah berikutnya' },
       open_complaint: { title: 'Komplain {{orderCode}} masih diproses', subtitle: 'Tunggu keputusan kami' },
       pending_transaction: { title: '{{amount}} masih diproses', subtitle: 'Tunggu sampai selesai' },
       balance: { title: 'Saldo {{amount}}', subtitle: 'Tarik ke rekening bankmu' },
@@ -99,11 +99,11 @@ export const account: typeof english = {
   application: {
     title: 'Pendaftaran',
     draft: { title: 'Satu langkah lagi', message: 'Tambahkan nomor HP untuk mengirim pendaftaranmu ke tim kami.' },
-    submitted: { title: 'Pendaftaranmu sedang ditinjau', message: 'Lipat terbuka otomatis begitu kamu disetujui.' },
+    submitted: { title: 'Pendaftaranmu sedang ditinjau', message: 'Kamu bisa mulai begitu disetujui.' },
     rejected: { title: 'Pendaftaranmu perlu diperbaiki', message: 'Perbarui datamu, lalu kirim ulang.' },
     approved: { title: 'Kamu sudah disetujui', message: 'Lipat sedang dibuka.' },
     note: 'Dari tim kami',
-    incomplete: 'Sambil menunggu, lengkapi data di bawah ini. Lipat terbuka begitu kamu disetujui.',
+    incomplete: 'Sambil menunggu, lengkapi data di bawah ini. Kamu bisa mulai begitu disetujui.',
     progress: 'Datamu · {{doneCount}} dari {{stepCount}}',
     resubmit: 'Kirim ulang',
     openEditProfile: 'Lengkapi profil',

@@ -61,7 +61,7 @@ export const address: typeof english = {
     text: 'Jalan dan nomor rumah',
     textHint: 'Tambahkan nomor, blok, atau kamar agar mudah ditemukan kurir.',
     note: 'Patokan (opsional)',
-    notePlaceholder: 'Mis. pagar hijau dekat masjid',
+    notePlaceholder: 'Mis. pagar hijau',
     save: 'Simpan alamat',
     saved: 'Alamat disimpan',
   },

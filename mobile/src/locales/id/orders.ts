@@ -158,7 +158,7 @@ export const orders: typeof english = {
   },
   deadlines: {
     answer: {
-      title: 'Sisa waktu menjawab',
+      title: 'Sisa waktu tunggu jawaban',
       hint: 'Setelah itu, kamu bisa memilih laundry lain tanpa biaya.',
       endedTitle: 'Waktu menjawab sudah habis',
       endedMessage: 'Kalau pesananmu tidak diterima, kamu bisa memilih laundry lain tanpa biaya.',
@@ -215,7 +215,7 @@ export const orders: typeof english = {
     reasonLabel: 'Alasan (opsional)',
     reasonPlaceholder: 'Mis. rencana berubah',
     confirm: 'Ya, batalkan',
-    keep: 'Tidak jadi',
+    keep: 'Jangan batalkan',
   },
   rate: {
     title: 'Nilai pesananmu',

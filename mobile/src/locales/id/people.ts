@@ -45,7 +45,7 @@ export const people: typeof english = {
     action: 'Tangguhkan akun',
     title: 'Tangguhkan {{name}}?',
     message:
-      'Ia akan membaca alasanmu, dan hanya bisa melihat riwayat serta menarik saldo. Pesanan yang belum selesai dialihkan ke kurir lain atau ke antrean.',
+      'Ia akan membaca alasanmu, dan hanya bisa melihat riwayat serta menarik saldo. Cek antrean untuk pesanannya yang belum selesai.',
     confirm: 'Tangguhkan',
     done: 'Akun ditangguhkan',
   },

@@ -25,7 +25,7 @@ export function BookingCard({ order }: { order: OrderSummary }) {
         title={address.text ?? address.district}
         subtitle={joinDetails(address.label, address.note)}
       />
-      {notes ? <ListRow icon="create-outline" title={t('orders.detail.notes')} subtitle={notes} /> : null}
+      {notes ? <ListRow icon="document-text-outline" title={t('orders.detail.notes')} subtitle={notes} /> : null}
     </Card>
   );
 }

@@ -96,7 +96,7 @@ test('shows a refused cancellation inside the sheet', async () => {
 test('completes a delivered order', async () => {
   await renderOrder(buildOrderInStatus('delivered'));
 
-  await pressButton('Confirm delivery');
+  await pressButton('Complete order');
 
   expect(await screen.findByText('All done')).toBeOnTheScreen();
 });

@@ -33,7 +33,7 @@ export function OrderOverview({ order }: { order: OrderSummary }) {
       {address.note ? (
         <Footnote icon="flag-outline" message={t('courier.job.landmark', { landmark: address.note })} />
       ) : null}
-      {order.notes ? <Footnote icon="create-outline" message={order.notes} /> : null}
+      {order.notes ? <Footnote icon="document-text-outline" message={order.notes} /> : null}
     </Card>
   );
 }
