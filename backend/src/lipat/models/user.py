@@ -1,14 +1,18 @@
 from datetime import datetime
+from typing import TYPE_CHECKING
 from uuid import UUID
 
 from sqlalchemy import Computed, ForeignKey, Index
 from sqlalchemy.dialects.postgresql import TSVECTOR
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from lipat.domain.accounts import ApplicationStatus
 from lipat.domain.users import NotificationSound, Role, UserStatus
 from lipat.locales import Language
 from lipat.models.base import Entity
+
+if TYPE_CHECKING:
+    from lipat.models.partner import Partner
 
 # Punctuation becomes spaces, because the text search parser would keep an e-mail address as one word.
 SEARCH_VECTOR_SQL = (
@@ -44,6 +48,12 @@ class User(Entity):
     """Whether a courier takes new jobs."""
     deleted_at: Mapped[datetime | None]
     search_vector: Mapped[str] = mapped_column(TSVECTOR, Computed(SEARCH_VECTOR_SQL, persisted=True), deferred=True)
+
+    shop: Mapped["Partner | None"] = relationship(lazy="raise", viewonly=True)
+
+    @property
+    def shop_name(self) -> str | None:
+        return self.shop.name if self.shop else None
 
     @property
     def has_password(self) -> bool:

@@ -16,6 +16,10 @@ class PeopleRequest(PageRequest):
     status: UserStatus | None = None
 
 
+class PersonSummary(UserResponse):
+    shop_name: str | None
+
+
 class PersonShop(Schema):
     id: UUID
     name: str

@@ -21,6 +21,11 @@ async def test_search_finds_a_partner_by_the_name_of_their_shop(operator, partne
     assert await list_names(operator, query="dago ber") == ["Partner"]
 
 
+async def test_only_a_partner_is_listed_with_a_shop_name(operator, partner):
+    people = await operator.list_items("/operator/people")
+    assert {person["role"]: person["shopName"] for person in people} == {"partner": "Dago Bersih", "operator": None}
+
+
 async def test_search_by_digits_also_matches_the_name_of_a_shop(operator, partner, factory):
     await factory.update_entity(partner.shop, name="Laundry 24 Jam")
     assert await list_names(operator, query="24") == ["Partner"]

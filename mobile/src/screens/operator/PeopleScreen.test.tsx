@@ -14,6 +14,14 @@ test('a row opens the person', async () => {
   expect(getCurrentRoute()).toEqual({ name: 'Person', params: { userId: 'courier-1' } });
 });
 
+test("a partner's row names their shop", async () => {
+  const partner = { ...buildUser({ role: 'partner' }), shopName: 'Dago Bersih' };
+  fakeApi.setHandler('listPeople', () => ({ items: [partner], nextCursor: null }));
+  await renderScreen(PeopleScreen, { user: operator });
+
+  expect(await screen.findByText('Dago Bersih')).toBeOnTheScreen();
+});
+
 test('the search text and both filters are sent together', async () => {
   await renderScreen(PeopleScreen, { user: operator });
   await screen.findByText('Budi Santoso');
@@ -33,7 +41,7 @@ test('the search text and both filters are sent together', async () => {
 
 test('an empty result offers to clear the search', async () => {
   fakeApi.setHandler('listPeople', ({ query }, state) => ({
-    items: query?.query ? [] : [state.person.user],
+    items: query?.query ? [] : [{ ...state.person.user, shopName: null }],
     nextCursor: null,
   }));
   await renderScreen(PeopleScreen, { user: operator });

@@ -16,12 +16,12 @@ import {
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFormat } from '../../hooks/useFormat';
 import { usePeople, type PeopleFilter } from '../../queries/people';
-import type { UserResponse } from '../../services/api/generated';
+import type { PersonSummary } from '../../services/api/generated';
 import { OperatorHeader } from './OperatorHeader';
 import { PeopleFilters } from './people/PeopleFilters';
 import { StatusBadge } from './people/StatusBadge';
 
-function PersonRow({ user }: { user: UserResponse }) {
+function PersonRow({ user }: { user: PersonSummary }) {
   const { t } = useTranslation();
   const { formatPhone } = useFormat();
   const navigation = useNavigation();
@@ -31,7 +31,7 @@ function PersonRow({ user }: { user: UserResponse }) {
   const details = (
     <Row isWrapping style={{ rowGap: 0 }}>
       <Text variant="captionStrong" color="link">
-        {role}
+        {user.shopName || role}
       </Text>
       <Text variant="caption" color="textMuted">
         {contact}

@@ -22,7 +22,7 @@ export const accountHandlers: Handlers = {
   resubmitApplication: (_request, state) => (state.application = { ...state.application, status: 'submitted' }),
   listDeletionBlockers: (_request, state) => ({ items: state.deletionBlockers, nextCursor: null }),
   deleteMe: () => {},
-  listPeople: (_request, state) => ({ items: [state.person.user], nextCursor: null }),
+  listPeople: (_request, state) => ({ items: [{ ...state.person.user, shopName: null }], nextCursor: null }),
   getPerson: (_request, state) => state.person,
   approveApplication: (_request, state) => state.person.user,
   rejectApplication: (_request, state) => state.person.user,

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from lipat.routes.dependencies import CurrentOperator, Uow
 from lipat.schemas.base import Page
 from lipat.schemas.events import Resource
-from lipat.schemas.people import PeopleRequest, PersonResponse, ResetCodeResponse, StatusNoteRequest
+from lipat.schemas.people import PeopleRequest, PersonResponse, PersonSummary, ResetCodeResponse, StatusNoteRequest
 from lipat.schemas.users import UserResponse
 from lipat.services.accounts import moderation, people
 
@@ -16,7 +16,7 @@ router = APIRouter(prefix="/people", tags=[Resource.PEOPLE])
 @router.get("")
 async def list_people(
     uow: Uow, operator: CurrentOperator, request: Annotated[PeopleRequest, Query()]
-) -> Page[UserResponse]:
+) -> Page[PersonSummary]:
     return await people.list_people(uow, request)
 
 

@@ -14,21 +14,21 @@ from lipat.models.partner import Partner
 from lipat.models.user import User
 from lipat.models.wallet import Wallet
 from lipat.schemas.base import Page
-from lipat.schemas.people import PeopleRequest, PersonResponse, PersonShop
+from lipat.schemas.people import PeopleRequest, PersonResponse, PersonShop, PersonSummary
 from lipat.schemas.users import UserResponse
 from lipat.services.accounts.applications import get_application
 from lipat.services.accounts.moderation import list_person_actions
 from lipat.services.conditions import bind_literal, match_any, match_substring
 from lipat.services.orders.access import PARTY_COLUMNS
 from lipat.services.pagination import ListQuery
-from lipat.services.projections import select_projection
+from lipat.services.projections import Join, select_projection
 from lipat.services.unit_of_work import UnitOfWork
 
 PARTIAL_PHONE_PATTERN = re.compile(r"(?:\+?62|0)?([0-9]+)")
 HIGHEST_PHONE_SUFFIX = "9" * 15
 
 PEOPLE_LIST = ListQuery(
-    select_projection(User).where(User.deleted_at.is_(None)),
+    select_projection(User, Join(User.shop, Partner.name)).where(User.deleted_at.is_(None)),
     User.created_at,
     filters={"role": User.role == bind_literal("role"), "status": User.status == bind_literal("status")},
 )
@@ -64,9 +64,9 @@ PERSON_QUERY = (
 )
 
 
-async def list_people(uow: UnitOfWork, request: PeopleRequest) -> Page[UserResponse]:
+async def list_people(uow: UnitOfWork, request: PeopleRequest) -> Page[PersonSummary]:
     users, next_cursor = await _fetch_matching_users(uow, request)
-    return Page[UserResponse](items=[UserResponse.from_attributes(user) for user in users], next_cursor=next_cursor)
+    return Page[PersonSummary](items=[PersonSummary.from_attributes(user) for user in users], next_cursor=next_cursor)
 
 
 async def get_person(uow: UnitOfWork, operator: User, user_id: UUID) -> PersonResponse:
