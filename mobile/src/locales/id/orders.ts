@@ -171,9 +171,9 @@ export const orders: typeof english = {
     },
     payment: {
       title: 'Sisa waktu membayar',
-      hint: 'Setelah itu, cucianmu bisa dikembalikan.',
+      hint: 'Jika belum dibayar, cucian bisa batal dijemput.',
       endedTitle: 'Waktu tunggu sudah habis',
-      endedMessage: 'Bayar sekarang agar cucianmu tidak dikembalikan.',
+      endedMessage: 'Bayar sekarang agar cucianmu tidak dikembalikan tanpa dicuci.',
     },
   },
   detail: {

@@ -32,7 +32,7 @@ export function useReceipt(order: Order) {
     totalRow,
   ];
   const paymentRows = [
-    ...buildAmountRows(t('wallet.methods.internal'), walletAmount),
+    ...buildAmountRows(t('orders.price.paidFromBalance'), walletAmount),
     ...buildAmountRows(t('wallet.methods.external'), externalAmount, externalRef ?? undefined),
     ...buildAmountRows(t('wallet.receipt.refunded'), -(refundedAmount ?? 0)),
   ];
