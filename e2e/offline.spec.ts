@@ -5,6 +5,16 @@ import { expect, test } from './support/orders';
 
 const getVisibleText = (page: Page, text: string) => page.getByText(text).filter({ visible: true }).first();
 
+type StoredQuery = { queryKey: [{ _id: string; query?: { status?: string[] } }] };
+
+/** Runs in the page. Home's order lists, which filter by status, are stored before that of the Orders tab. */
+function isCacheStored(): boolean {
+  const queries: StoredQuery[] = JSON.parse(sessionStorage.getItem('lipat.queries') ?? '{}').clientState?.queries ?? [];
+  return ['listOrders', 'getWallet'].every((name) =>
+    queries.some(({ queryKey: [key] }) => key._id === name && !key.query?.status?.length),
+  );
+}
+
 test('a cold start offline shows the cached orders, balance and profile', async ({ orders, openApp, server }) => {
   const { customer, order } = await orders.arrangeOrder('requested');
   await topUpBalance(customer, 50_000, server.url);
@@ -14,9 +24,7 @@ test('a cold start offline shows the cached orders, balance and profile', async 
     await page.getByRole('tab', { name }).click();
     await expect(getVisibleText(page, text)).toBeVisible();
   }
-  await page.waitForFunction(() =>
-    ['listOrders', 'getWallet'].every((name) => sessionStorage.getItem('lipat.queries')?.includes(`"${name}"`)),
-  );
+  await page.waitForFunction(isCacheStored);
 
   // Airplane mode would also block the bundle, which a phone has installed, so only the API is blocked.
   await page.route(`${server.url}/**`, (route) => route.abort('internetdisconnected'));
