@@ -5,6 +5,7 @@ import {
   Button,
   Card,
   ChipGroup,
+  Column,
   FieldError,
   Footer,
   Footnote,
@@ -58,7 +59,7 @@ export function ComplaintForm({ order }: { order: OrderSummary }) {
             error={isClaim.fieldState.error?.message}
           />
         )}
-        <Card gap="lg">
+        <Card>
           <FormTextField
             control={form.control}
             name="description"
@@ -67,15 +68,19 @@ export function ComplaintForm({ order }: { order: OrderSummary }) {
             rules={{ required: t('complaints.form.descriptionRequired') }}
             multiline
           />
-          <PhotoListField
-            label={t('complaints.form.photos')}
-            value={photoUrls.field.value}
-            onChange={photoUrls.field.onChange}
-            onPendingChange={form.setIsUploading}
-            maxCount={limits.maxComplaintPhotoCount}
-            error={photoUrls.fieldState.error?.message}
-          />
         </Card>
+        <Column onLayout={form.savePhotosOffset}>
+          <Card>
+            <PhotoListField
+              label={t('complaints.form.photos')}
+              value={photoUrls.field.value}
+              onChange={photoUrls.field.onChange}
+              onPendingChange={form.setIsUploading}
+              maxCount={limits.maxComplaintPhotoCount}
+              error={photoUrls.fieldState.error?.message}
+            />
+          </Card>
+        </Column>
         <Footnote icon="lock-closed-outline" message={t('complaints.form.privacy')} />
         {/* Last, because it loads after the form and would otherwise shift the fields. */}
         <ComplaintLinks

@@ -2,8 +2,10 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ComponentRef } from 'react';
 import { useController, useForm, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { LayoutChangeEvent } from 'react-native';
 
 import { showSuccessToast, type ScrollBody } from '../../components';
+import { spacing } from '../../constants/theme';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFileComplaint } from '../../queries/complaints';
 import { useCurrentUser } from '../../queries/session';
@@ -29,6 +31,7 @@ export function useComplaintForm(orderId: string) {
   const navigation = useNavigation();
   const form = useForm({ defaultValues: DEFAULT_VALUES, shouldFocusError: false });
   const scrollRef = useRef<ComponentRef<typeof ScrollBody>>(null);
+  const photosOffsetRef = useRef(0);
   const { control } = form;
   const category = useController({
     control,
@@ -48,6 +51,10 @@ export function useComplaintForm(orderId: string) {
     navigation.dispatch(StackActions.replace('ComplaintDetail', { complaintId: id }));
   }
 
+  function savePhotosOffset(event: LayoutChangeEvent): void {
+    photosOffsetRef.current = event.nativeEvent.layout.y - spacing.lg;
+  }
+
   function revealInvalidField(errors: FieldErrors<ComplaintValues>): void {
     if (errors.category) scrollRef.current?.scrollTo({ y: 0 });
     else form.setFocus('description');
@@ -57,7 +64,7 @@ export function useComplaintForm(orderId: string) {
     showFormErrors(error, form);
     const fieldErrors = getApiError(error)?.fields;
     if (fieldErrors?.isClaim) scrollRef.current?.scrollTo({ y: 0 });
-    if (fieldErrors?.photoUrls) scrollRef.current?.scrollToEnd();
+    if (fieldErrors?.photoUrls) scrollRef.current?.scrollTo({ y: photosOffsetRef.current });
   }
 
   function sendValues(values: ComplaintValues): void {
@@ -79,6 +86,7 @@ export function useComplaintForm(orderId: string) {
     setIsUploading,
     isSending: filing.isPending,
     scrollRef,
+    savePhotosOffset,
     submitForm: () => form.handleSubmit(sendValues, revealInvalidField)(),
   };
 }
