@@ -104,6 +104,7 @@ export function buildOrder(overrides: Partial<OrderResponse> = {}): OrderRespons
     legPay: 2_500,
     deliveryCode: null,
     deliveryCodeAttemptsLeft: 5,
+    hasFailedDelivery: false,
     reviewStars: null,
     acceptBy: null,
     courierWaitsUntil: null,

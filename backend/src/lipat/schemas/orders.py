@@ -112,6 +112,8 @@ class OrderSummary(PriceBreakdown):
     delivery_code: str | None
     """Only the customer reads it."""
     delivery_code_attempts_left: int
+    has_failed_delivery: bool
+    """True while a failed delivery attempt keeps the order in the operators' queue."""
     review_stars: int | None
 
     accept_by: datetime | None

@@ -77,3 +77,9 @@ async def test_a_delivery_without_proof_is_refused(order, courier):
 async def test_a_failed_delivery_keeps_the_status_and_queues_the_order(order, courier, list_overdue_reasons):
     failed_order = await courier.post_json(f"/orders/{order['id']}/record-failed-delivery", {"reason": "Nobody home"})
     assert (failed_order["status"], await list_overdue_reasons()) == ("out_for_delivery", ["delivery_failed"])
+
+
+async def test_the_customer_reads_that_a_delivery_failed(orders, order, courier):
+    await courier.post_json(f"/orders/{order['id']}/record-failed-delivery", {"reason": "Nobody home"})
+    failed_order = await orders.reload_order(order)
+    assert (order["hasFailedDelivery"], failed_order["hasFailedDelivery"]) == (False, True)

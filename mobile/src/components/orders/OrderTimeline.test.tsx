@@ -21,7 +21,7 @@ test('lists the newest event first', async () => {
 
 test.each<[string, Partial<OrderEventResponse>]>([
   ['5.0 kg · 21 pieces · Budi', { kind: 'weighed', weightKg: 5, garmentCount: 21, courierName: 'Budi' }],
-  ['18 of 18 pieces counted', { kind: 'garments_counted', garmentCount: 18 }],
+  ['Pieces counted: 18 of 18', { kind: 'garments_counted', garmentCount: 18 }],
   ['17 at the laundry, 18 at pickup', { kind: 'garments_counted', garmentCount: 17 }],
   ['Budi took the return', { kind: 'courier_assigned', status: 'ready', courierName: 'Budi' }],
   ['Nobody at home', { kind: 'delivery_failed', reason: 'Nobody at home' }],

@@ -28,6 +28,7 @@ export const PHASES = {
   return_assigned: { step: 'return', illustration: 'return' },
   out_for_delivery: { step: 'return', illustration: 'return' },
   return_arrived: { step: 'return', illustration: 'return' },
+  delivery_failed: { step: 'return', illustration: 'waiting' },
   delivered: { step: 'done', illustration: 'done' },
   completed: { step: 'done', illustration: 'done' },
   cancelled: { step: null, illustration: 'cancelled' },
@@ -63,7 +64,8 @@ export function getOrderPhase(order: OrderSummary, isLate: boolean): OrderPhase 
     case 'ready':
       return order.leg ? 'return_assigned' : status;
     case 'out_for_delivery':
-      return order.arrivedAt ? 'return_arrived' : status;
+      if (order.arrivedAt) return 'return_arrived';
+      return order.hasFailedDelivery ? 'delivery_failed' : status;
     case 'declined':
       return order.closeReason === 'partner_timeout' ? 'request_expired' : status;
     default:

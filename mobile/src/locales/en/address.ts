@@ -44,8 +44,13 @@ export const address = {
     title: 'Pickup point',
     subtitle: 'Put the pin on your door or gate',
     unnamed: 'Pinned location',
-    outsideTitle: 'No partners nearby',
-    outsideMessage: 'Lipat serves {{city}}. You can save this address, but you cannot book a pickup here yet.',
+    outside: {
+      pickup: {
+        title: 'No partners nearby',
+        message: 'Lipat serves {{city}}. You can save this address, but you cannot book a pickup here yet.',
+      },
+      shop: { title: 'Outside our area', message: 'Lipat serves {{city}}. Your shop must be in that area.' },
+    },
     confirm: 'Confirm location',
   },
   form: {

@@ -119,7 +119,7 @@ export const booking = {
     message: 'We sent your order to {{name}}. There is nothing to pay yet.',
     header: 'Your order',
     nextSteps: 'What happens next',
-    answerTitle: 'The laundry accepts',
+    answerTitle: 'The laundry answers',
     answerMessage: 'Within 15 minutes.',
     weighMessage: 'You see the final price before you pay.',
     returnTitle: 'It comes back clean',

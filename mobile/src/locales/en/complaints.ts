@@ -8,6 +8,7 @@ export const complaints = {
   refund: 'Refund',
   form: {
     title: 'Report a problem',
+    customerTitle: 'Report a problem',
     category: 'What went wrong?',
     categoryRequired: 'Choose what went wrong.',
     description: 'What happened?',

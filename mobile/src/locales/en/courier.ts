@@ -168,8 +168,8 @@ export const courier = {
     },
   },
   outcomes: {
-    dropped_off: { label: 'Dropped off', title: 'Pickup done', message: 'The bag is with {{shop}}. Thank you!' },
-    delivered: { label: 'Delivered', title: 'Delivery done', message: '{{customer}} has the laundry back. Thank you!' },
+    dropped_off: { label: 'Dropped off', title: 'Pickup done', message: '{{shop}} received the bag. Thank you!' },
+    delivered: { label: 'Delivered', title: 'Delivery done', message: 'The customer has the laundry back. Thank you!' },
     cancelled: { label: 'Cancelled', title: 'This job was cancelled', message: 'There is nothing more for you to do.' },
     closed: { label: 'Closed', title: 'This job was closed', message: 'There is nothing more for you to do.' },
     reassigned: {
@@ -195,7 +195,7 @@ export const courier = {
     pieces: 'Pieces',
     piecesHint: 'Optional, counted together',
     preview: 'Show the customer',
-    previewEmpty: 'Enter the weight to see the price.',
+    previewEmpty: 'Enter a valid weight or count to see the price.',
     needsApproval: 'The estimate was {{estimate}}, so {{customer}} has to approve this price.',
     confirmWeight: 'Confirm weight',
     confirmCount: 'Confirm count',

@@ -37,7 +37,7 @@ export const faq = {
   absentCustomer: {
     question: 'What if the customer is not there?',
     answer:
-      'Mark that you have arrived, then call or chat. You can cancel a pickup after 10 minutes. For a return, record the failed attempt and our team takes over.',
+      'Mark that you have arrived, then call or chat. You can cancel a pickup after 10 minutes. For a return, record the failed attempt, keep the bag and agree on a new time.',
   },
   wrongWeight: {
     question: 'I entered the wrong weight',

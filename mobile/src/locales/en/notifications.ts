@@ -7,8 +7,8 @@ export const notifications = {
     title: 'No notifications yet',
     customer: 'Updates about your orders and your balance will show up here.',
     partner: 'New orders, messages and earnings will show up here.',
-    courier: 'Updates about your jobs and your earnings will show up here.',
-    operator: 'Updates about your account will show up here. New cases go to the queue.',
+    courier: 'Updates about your jobs and withdrawals will show up here.',
+    operator: 'New cases and overdue orders will show up here.',
     book: 'Book a pickup',
   },
 };

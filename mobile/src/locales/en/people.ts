@@ -26,7 +26,7 @@ export const people = {
   suspensionNote: 'Reason for the suspension',
   approve: {
     title: 'Approve {{name}}?',
-    message: 'They can start taking orders at once.',
+    message: 'They can start using Lipat at once.',
     note: 'Note for the team (optional)',
     confirm: 'Approve application',
     done: 'Application approved',
@@ -44,6 +44,7 @@ export const people = {
     title: 'Suspend {{name}}?',
     message:
       'They will see your reason and can only view their history and withdraw. Check the queue for their unfinished orders.',
+    operatorMessage: 'They will see your reason and lose access until they are reinstated.',
     confirm: 'Suspend',
     done: 'Account suspended',
   },

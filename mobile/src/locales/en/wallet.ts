@@ -36,7 +36,7 @@ export const wallet = {
       withdrawal: 'Withdrawal',
     },
     lateCredit: 'Late payment added',
-    lateCreditNotice: 'This money reached us after its payment had ended, so we added it to your balance.',
+    lateCreditNotice: 'This money reached us late, so we added it to your balance.',
     states: { pending: 'Pending', done: 'Completed', rejected: 'Rejected' },
     failures: { declined: 'Failed', cancelled: 'Cancelled', expired: 'Expired', operator_rejected: 'Rejected' },
     heldForPayment: 'This is on hold until the rest of the order is paid.',
@@ -144,7 +144,7 @@ export const wallet = {
     paidMessage: 'Your order at {{shop}} is paid in full.',
     viewReceipt: 'View receipt',
     notDueTitle: 'Nothing to pay right now',
-    notDueMessage: 'You pay for an open order once the courier has weighed it.',
+    notDueMessage: 'You pay for an open order once the courier has weighed or counted it.',
   },
   checkout: {
     waitingTitle: 'Waiting for your payment',

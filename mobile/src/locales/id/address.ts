@@ -46,8 +46,16 @@ export const address: typeof english = {
     title: 'Titik jemput',
     subtitle: 'Taruh pin di pintu atau pagarmu',
     unnamed: 'Lokasi pin',
-    outsideTitle: 'Belum ada mitra di dekatmu',
-    outsideMessage: 'Lipat melayani {{city}}. Alamat ini bisa disimpan, tapi kami belum bisa menjemput di sini.',
+    outside: {
+      pickup: {
+        title: 'Belum ada mitra di dekatmu',
+        message: 'Lipat melayani {{city}}. Alamat ini bisa disimpan, tapi kami belum bisa menjemput di sini.',
+      },
+      shop: {
+        title: 'Di luar wilayah layanan',
+        message: 'Lipat melayani {{city}}. Tokomu harus berada di wilayah itu.',
+      },
+    },
     confirm: 'Konfirmasi lokasi',
   },
   form: {

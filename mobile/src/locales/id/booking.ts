@@ -83,7 +83,7 @@ export const booking: typeof english = {
     addNote: 'Tambah catatan untuk laundry',
     note: 'Catatan untuk laundry',
     notePlaceholder: 'Tanpa pelembut, batik dicuci terpisah',
-    estimates: { kg: 'Perkiraan · bayar nanti', item: 'Perkiraan · bayar nanti' },
+    estimates: { kg: 'Perkiraan · bayar saat jemput', item: 'Perkiraan · bayar saat jemput' },
     approvalRule: 'Jika harga saat dijemput berbeda lebih dari {{percent}}%, kami minta persetujuanmu dulu.',
     submit: 'Pesan jemput',
     shortfall: 'Pesanan dibayar dengan saldo. Saldomu kurang {{amount}} dari perkiraan ini.',

@@ -10,6 +10,7 @@ export const complaints: typeof english = {
   refund: 'Dana kembali',
   form: {
     title: 'Laporkan masalah',
+    customerTitle: 'Ajukan komplain',
     category: 'Apa masalahnya?',
     categoryRequired: 'Pilih jenis masalahnya.',
     description: 'Apa yang terjadi?',
@@ -31,10 +32,10 @@ export const complaints: typeof english = {
   },
   list: {
     filter: 'Status',
-    emptyTitle: 'Belum ada laporan',
+    emptyTitle: 'Belum ada masalah',
     emptyMessage: 'Kalau ada yang tidak beres, buka pesanannya dan laporkan dari sana.',
     viewOrders: 'Lihat pesanan saya',
-    noMatchTitle: 'Tidak ada laporan berstatus ini',
+    noMatchTitle: 'Tidak ada yang berstatus ini',
     noMatchMessage: 'Pilih status lain untuk melihat sisanya.',
   },
   detail: {

@@ -175,7 +175,7 @@ export const courier: typeof english = {
     delivered: {
       label: 'Terantar',
       title: 'Pengantaran selesai',
-      message: 'Cucian sudah kembali ke {{customer}}. Terima kasih!',
+      message: 'Cucian sudah kembali ke pelanggan. Terima kasih!',
     },
     cancelled: {
       label: 'Dibatalkan',
@@ -207,7 +207,7 @@ export const courier: typeof english = {
     pieces: 'Jumlah potong',
     piecesHint: 'Opsional, hitung bersama',
     preview: 'Tunjukkan ke pelanggan',
-    previewEmpty: 'Isi beratnya untuk melihat harga.',
+    previewEmpty: 'Isi berat atau jumlah yang benar untuk melihat harga.',
     needsApproval: 'Perkiraannya {{estimate}}, jadi {{customer}} harus menyetujui harga ini.',
     confirmWeight: 'Konfirmasi berat',
     confirmCount: 'Konfirmasi jumlah',

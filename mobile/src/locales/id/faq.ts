@@ -40,7 +40,7 @@ export const faq: typeof english = {
   absentCustomer: {
     question: 'Bagaimana kalau pelanggan tidak ada?',
     answer:
-      'Tandai bahwa kamu sudah tiba, lalu telepon atau chat. Penjemputan bisa dibatalkan setelah 10 menit. Untuk pengantaran, catat gagal antar dan tim kami akan menanganinya.',
+      'Tandai bahwa kamu sudah tiba, lalu telepon atau chat. Penjemputan bisa dibatalkan setelah 10 menit. Untuk pengantaran, catat gagal antar, simpan cuciannya, lalu atur waktu baru.',
   },
   wrongWeight: {
     question: 'Saya salah memasukkan berat',

@@ -9,8 +9,8 @@ export const notifications: typeof english = {
     title: 'Belum ada notifikasi',
     customer: 'Kabar tentang pesanan dan saldomu akan muncul di sini.',
     partner: 'Pesanan baru, chat, dan pendapatan akan muncul di sini.',
-    courier: 'Kabar tentang tugas dan pendapatanmu akan muncul di sini.',
-    operator: 'Kabar tentang akunmu akan muncul di sini. Kasus baru masuk ke antrean.',
+    courier: 'Kabar tentang tugas dan penarikanmu akan muncul di sini.',
+    operator: 'Kasus baru dan pesanan terlambat akan muncul di sini.',
     book: 'Pesan penjemputan',
   },
 };

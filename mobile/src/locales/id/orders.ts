@@ -67,7 +67,7 @@ export const orders: typeof english = {
     notInsured: '{{total}} · tanpa asuransi',
     estimate: 'Perkiraanmu {{quantity}}',
   },
-  garments: { atPickup: 'Hitungan kurir', atShop: 'Hitungan laundry', notCounted: 'Belum dihitung' },
+  garments: { atPickup: 'Hitungan kurir', atShop: 'Hitungan laundry', notCounted: 'Tidak ada' },
   timeline: {
     title: 'Riwayat pesanan',
     photo: 'Lihat foto pukul {{time}}',
@@ -81,6 +81,7 @@ export const orders: typeof english = {
     pickedUp: 'Ditimbang dan dijemput',
     counted: 'Dihitung',
     countedAndPickedUp: 'Dihitung dan dijemput',
+    ironingStarted: 'Mulai disetrika',
     autoDeclined: 'Ditolak otomatis',
   },
   events: {
@@ -92,7 +93,7 @@ export const orders: typeof english = {
     courier_released: 'Kurir batal bertugas',
     courier_arrived: 'Kurir tiba di lokasi',
     weighed: 'Ditimbang',
-    reweigh_requested: 'Timbang ulang diminta',
+    reweigh_requested: 'Cek ulang diminta',
     price_approved: 'Harga baru disetujui',
     paid: 'Pembayaran diterima',
     delivered_to_partner: 'Tiba di laundry',
@@ -149,6 +150,7 @@ export const orders: typeof english = {
     return_assigned: { title: 'Segera diantar', message: '{{courier}} sedang mengambilnya di {{shop}}' },
     out_for_delivery: { title: 'Sedang diantar', message: 'Siapkan kode pengantaranmu' },
     return_arrived: { title: 'Cucianmu sudah tiba', message: 'Temui {{courier}} dan sebutkan kode pengantaran' },
+    delivery_failed: { title: 'Gagal diantar', message: 'Chat {{courier}} untuk mengatur waktu baru' },
     delivered: { title: 'Cucian sudah sampai', message: 'Diterima {{deliveryTime}}' },
     completed: { title: 'Semua beres', message: 'Terima kasih sudah memilih {{shop}}' },
     cancelled: { title: 'Pesanan dibatalkan', message: '{{shop}}\n{{closeTime}}' },
@@ -171,7 +173,7 @@ export const orders: typeof english = {
     },
     payment: {
       title: 'Sisa waktu membayar',
-      hint: 'Jika belum dibayar, cucian bisa batal dijemput.',
+      hint: 'Jika belum dibayar, cucian bisa dikembalikan tanpa dicuci.',
       endedTitle: 'Waktu tunggu sudah habis',
       endedMessage: 'Bayar sekarang agar cucianmu tidak dikembalikan tanpa dicuci.',
     },

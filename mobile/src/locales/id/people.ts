@@ -28,7 +28,7 @@ export const people: typeof english = {
   suspensionNote: 'Alasan penangguhan',
   approve: {
     title: 'Setujui {{name}}?',
-    message: 'Ia bisa langsung menerima pesanan.',
+    message: 'Ia bisa langsung mulai memakai Lipat.',
     note: 'Catatan untuk tim (opsional)',
     confirm: 'Setujui pendaftaran',
     done: 'Pendaftaran disetujui',
@@ -46,6 +46,7 @@ export const people: typeof english = {
     title: 'Tangguhkan {{name}}?',
     message:
       'Ia akan membaca alasanmu, dan hanya bisa melihat riwayat serta menarik saldo. Cek antrean untuk pesanannya yang belum selesai.',
+    operatorMessage: 'Ia akan membaca alasanmu dan kehilangan akses sampai diaktifkan kembali.',
     confirm: 'Tangguhkan',
     done: 'Akun ditangguhkan',
   },

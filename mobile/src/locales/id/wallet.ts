@@ -44,7 +44,7 @@ export const wallet: typeof english = {
       withdrawal: 'Penarikan',
     },
     lateCredit: 'Dana masuk terlambat',
-    lateCreditNotice: 'Dana ini kami terima setelah pembayarannya berakhir, jadi kami masukkan ke saldomu.',
+    lateCreditNotice: 'Dana ini terlambat kami terima, jadi kami masukkan ke saldomu.',
     states: { pending: 'Menunggu', done: 'Berhasil', rejected: 'Ditolak' },
     failures: { declined: 'Gagal', cancelled: 'Dibatalkan', expired: 'Kedaluwarsa', operator_rejected: 'Ditolak' },
     heldForPayment: 'Saldo ini ditahan sampai sisa tagihan dibayar.',
@@ -152,7 +152,7 @@ export const wallet: typeof english = {
     paidMessage: 'Pesananmu di {{shop}} sudah lunas.',
     viewReceipt: 'Lihat struk',
     notDueTitle: 'Belum ada yang perlu dibayar',
-    notDueMessage: 'Pesanan yang berjalan dibayar setelah ditimbang kurir.',
+    notDueMessage: 'Pesanan yang berjalan dibayar setelah ditimbang atau dihitung kurir.',
   },
   checkout: {
     waitingTitle: 'Menunggu pembayaranmu',

@@ -16,7 +16,7 @@ test.each<[DeletionBlocker, RegExp, object]>([
   ],
   [
     { kind: 'open_complaint', id: 'complaint-1', orderCode: 'LP-4K7Q' },
-    /Complaint on LP-4K7Q is open/,
+    /A problem with LP-4K7Q is open/,
     { name: 'ComplaintDetail', params: { complaintId: 'complaint-1' } },
   ],
   [

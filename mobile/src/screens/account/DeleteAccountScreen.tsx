@@ -19,6 +19,7 @@ import {
   StackHeader,
 } from '../../components';
 import { useDeleteMe, useDeletionBlockers } from '../../queries/account';
+import { useCurrentUser } from '../../queries/session';
 import { DeletionBlockerRow } from './DeletionBlockerRow';
 
 function DeleteButton({ isBlocked }: { isBlocked: boolean }) {
@@ -60,6 +61,7 @@ function DeletionSkeleton() {
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
+  const { role } = useCurrentUser();
   const blockersQuery = useDeletionBlockers();
   return (
     <Screen header={<StackHeader title={t('account.deletion.title')} />}>
@@ -87,12 +89,12 @@ export function DeleteAccountScreen() {
                   icon="trash"
                   tone="danger"
                   title={t('account.deletion.erasedTitle')}
-                  subtitle={t('account.deletion.erasedMessage')}
+                  subtitle={t(`account.deletion.erased.${role}`)}
                 />
                 <ListRow
                   icon="archive"
                   title={t('account.deletion.keptTitle')}
-                  subtitle={t('account.deletion.keptMessage')}
+                  subtitle={t(`account.deletion.kept.${role}`)}
                 />
               </Card>
             </ScrollBody>

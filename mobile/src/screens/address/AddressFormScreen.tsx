@@ -49,7 +49,7 @@ export function AddressFormScreen({ navigation, route: { params } }: ScreenProps
           onSubmit={form.handleSubmit((values) => saveAddress(values, leaveFlow))}
         />
       ) : (
-        <PinStep initialPlace={place} onConfirm={confirmPlace} />
+        <PinStep purpose="pickup" initialPlace={place} onConfirm={confirmPlace} />
       )}
       <DiscardSheet guard={guard} />
     </Screen>

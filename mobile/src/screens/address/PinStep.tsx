@@ -9,9 +9,13 @@ import { useNearestPlace } from '../../queries/places';
 import { getApiError } from '../../services/api/errors';
 import type { Point, SelectedPlace } from '../../utils/point';
 
-type PinStepProps = { initialPlace: SelectedPlace; onConfirm: (place: SelectedPlace) => void };
+type PinStepProps = {
+  purpose: 'pickup' | 'shop';
+  initialPlace: SelectedPlace;
+  onConfirm: (place: SelectedPlace) => void;
+};
 
-export function PinStep({ initialPlace, onConfirm }: PinStepProps) {
+export function PinStep({ purpose, initialPlace, onConfirm }: PinStepProps) {
   const { t } = useTranslation();
   const city = useConfig()?.region.name;
   const [movedPoint, setMovedPoint] = useState<Point>();
@@ -29,8 +33,8 @@ export function PinStep({ initialPlace, onConfirm }: PinStepProps) {
           {getApiError(error)?.code === 'outside_region' ? (
             <Notice
               tone="warning"
-              title={t('address.pin.outsideTitle')}
-              message={t('address.pin.outsideMessage', { city })}
+              title={t(`address.pin.outside.${purpose}.title`)}
+              message={t(`address.pin.outside.${purpose}.message`, { city })}
             />
           ) : (
             <ListRow

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FooterSkeleton, QueryView, Screen, StackHeader } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { useOrder } from '../../queries/orders';
+import { useCurrentUser } from '../../queries/session';
 import { joinDetails } from '../../utils/joinDetails';
 import { ComplaintForm } from './ComplaintForm';
 import { ComplaintFormSkeleton } from './ComplaintFormSkeleton';
@@ -12,8 +13,9 @@ export function NewComplaintScreen({ route }: ScreenProps<'NewComplaint'> | Scre
   const { t } = useTranslation();
   const orderQuery = useOrder(route.params.orderId);
   const subtitle = orderQuery.data && joinDetails(orderQuery.data.code, orderQuery.data.partner.name);
+  const title = t(useCurrentUser().role === 'customer' ? 'complaints.form.customerTitle' : 'complaints.form.title');
   return (
-    <Screen header={<StackHeader title={t('complaints.form.title')} subtitle={subtitle} />}>
+    <Screen header={<StackHeader title={title} subtitle={subtitle} />}>
       <QueryView query={orderQuery} skeleton={<ComplaintFormSkeleton />} footerSkeleton={<FooterSkeleton />}>
         {(order) => <ComplaintForm order={order} />}
       </QueryView>

@@ -9,7 +9,7 @@ from lipat.domain.catalog import ServiceKind, ServiceUnit
 from lipat.domain.opening_hours import SLOT_DURATION
 from lipat.domain.orders.codes import MAX_DELIVERY_CODE_ATTEMPTS
 from lipat.domain.orders.guards import get_courier_wait_end
-from lipat.domain.orders.states import LEG_BY_STATUS, OrderEventKind, OrderStatus
+from lipat.domain.orders.states import LEG_BY_STATUS, OrderEventKind, OrderStatus, OverdueReason
 from lipat.domain.orders.transitions import Party, list_allowed_actions
 from lipat.domain.pricing import Price, PriceTerms, calculate_leg_pay, calculate_payout_limit
 from lipat.domain.users import UserStatus
@@ -102,6 +102,7 @@ def summarize_order(uow: UnitOfWork, order: Order, reader: User) -> OrderSummary
         leg_pay=calculate_leg_pay(order.delivery_fee),
         delivery_code=order.delivery_code if party is Party.CUSTOMER else None,
         delivery_code_attempts_left=MAX_DELIVERY_CODE_ATTEMPTS - order.delivery_code_attempt_count,
+        has_failed_delivery=order.overdue_reason is OverdueReason.DELIVERY_FAILED,
         review_stars=order.review_stars,
         accept_by=order.deadline_at if order.status is OrderStatus.REQUESTED else None,
         courier_waits_until=get_courier_wait_end(state),

@@ -5,7 +5,6 @@ import { ReportProblemLink } from '../../../components/complaints/ReportProblemL
 import { CloseNotice } from '../../../components/orders/CloseNotice';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OrderSummary } from '../../../services/api/generated';
-import { getFirstName } from '../../../utils/getFirstName';
 import { getJobOutcome, isPaidOutcome, type JobOutcome } from '../shared/jobPhase';
 import { JobDetails } from './JobDetails';
 
@@ -32,14 +31,13 @@ export function EndedJob({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();
   const { formatSignedRupiah } = useFormat();
   const outcome = getJobOutcome(order);
-  const names = { customer: getFirstName(order.customer.name), shop: order.partner.name };
 
   return (
     <>
       <EmptyState
         illustration={ILLUSTRATION_BY_OUTCOME[outcome]}
         title={t(`courier.outcomes.${outcome}.title`)}
-        message={t(`courier.outcomes.${outcome}.message`, names)}
+        message={t(`courier.outcomes.${outcome}.message`, { shop: order.partner.name })}
       />
       {isPaidOutcome(outcome) ? (
         <Card variant="highlighted">

@@ -30,7 +30,7 @@ export function getJobPhase(order: Order): JobPhase {
   if (order.status === 'ready') return 'to_collection';
   if (order.status === 'out_for_delivery') {
     if (order.arrivedAt) return 'at_delivery';
-    return order.events?.at(-1)?.kind === 'delivery_failed' ? 'delivery_failed' : 'to_delivery';
+    return order.hasFailedDelivery ? 'delivery_failed' : 'to_delivery';
   }
   if (order.priceApproval === 'pending') return 'approval_pending';
   if (order.priceApproval === 'reweigh_requested') return 'reweigh_requested';

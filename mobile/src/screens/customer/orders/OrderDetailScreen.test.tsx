@@ -66,6 +66,12 @@ test("distinguishes the partner's refusal from a timeout", async () => {
   expect(await screen.findByRole('heading', { name: 'Order declined' })).toBeOnTheScreen();
 });
 
+test('asks the customer to agree on a new time after a failed delivery', async () => {
+  await renderOrder(buildOrderInStatus('out_for_delivery', { hasFailedDelivery: true }));
+
+  expect(await screen.findByText('Chat with Budi to agree on a new time')).toBeOnTheScreen();
+});
+
 test("replaces the countdown when the courier's wait ends", async () => {
   await renderOrder(buildOrderInStatus('picked_up', { courierWaitsUntil: '2027-01-04T02:56:00Z' }));
   await screen.findByText('Time left to pay');

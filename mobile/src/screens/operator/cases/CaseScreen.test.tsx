@@ -81,6 +81,11 @@ test('rejects a case with a reason', async () => {
   expect(fakeApi.getRequests('rejectCase')[0]?.body).toEqual({ note: 'The stain is older' });
 });
 
+test('calls an accepted complaint resolved', async () => {
+  await renderCase({ ...OTHER_OPERATOR, kind: 'complaint', status: 'resolved', decidedAt: EARLIER_TIME });
+  expect(await screen.findByText('Resolved by Fajar')).toBeOnTheScreen();
+});
+
 test('another operator’s decision replaces the buttons', async () => {
   await renderCase({ ...OTHER_OPERATOR, status: 'in_review', reviewStartedAt: EARLIER_TIME });
   await screen.findByText(/^Fajar opened this case/);

@@ -22,11 +22,11 @@ export function CaseStatusNotice({ complaint }: { complaint: CaseResponse }) {
   const { t } = useTranslation();
   const { formatDayTime } = useFormat();
   const currentUser = useCurrentUser();
-  const { id, status, operatorId, operatorName, resolutionNote, reviewStartedAt, decidedAt } = complaint;
+  const { id, kind, status, operatorId, operatorName, resolutionNote, reviewStartedAt, decidedAt } = complaint;
 
   if (decidedAt) {
     const outcome = status === 'resolved' ? 'approved' : 'rejected';
-    return <DecisionNotice decision={{ outcome, operatorName, note: resolutionNote, decidedAt }} />;
+    return <DecisionNotice decision={{ outcome, operatorName, note: resolutionNote, decidedAt }} kind={kind} />;
   }
   if (!reviewStartedAt) return <ReviewStarter caseId={id} />;
   if (operatorId === currentUser.id) return null;

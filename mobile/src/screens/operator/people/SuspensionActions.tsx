@@ -27,7 +27,9 @@ export function SuspensionActions({ person: { user, allowedActions } }: { person
       <ReasonSheet
         {...suspension.sheetProps}
         title={t('account.people.suspend.title', { name: user.name })}
-        message={t('account.people.suspend.message')}
+        message={t(
+          user.role === 'operator' ? 'account.people.suspend.operatorMessage' : 'account.people.suspend.message',
+        )}
         confirmLabel={t('account.people.suspend.confirm')}
         onConfirm={(note) => suspension.submitAction({ path, body: { note } })}
         isDestructive

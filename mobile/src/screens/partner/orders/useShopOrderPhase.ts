@@ -18,6 +18,7 @@ function getTextKey(phase: OrderPhase) {
     case 'payment_pending':
       return 'payment_due';
     case 'return_arrived':
+    case 'delivery_failed':
       return 'out_for_delivery';
     case 'request_expired':
       return 'declined';

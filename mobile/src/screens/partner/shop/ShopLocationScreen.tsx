@@ -66,7 +66,7 @@ function LocationSteps({ shop }: { shop: ShopResponse }) {
       {step.name === 'search' && (
         <PlaceSearch near={step.place} onSelect={(place) => setStep({ name: 'pin', place })} />
       )}
-      {step.name === 'pin' && <PinStep initialPlace={step.place} onConfirm={confirmPlace} />}
+      {step.name === 'pin' && <PinStep purpose="shop" initialPlace={step.place} onConfirm={confirmPlace} />}
       {step.name === 'details' && (
         <>
           <ScrollBody>
