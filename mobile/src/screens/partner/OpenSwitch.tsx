@@ -16,6 +16,7 @@ export function OpenSwitch({ shop }: { shop: ShopResponse }) {
   function describeState(): string {
     if (!isOnline) return t('partner.openSwitch.offline');
     if (!isOpen) return t('partner.openSwitch.paused');
+    if (!shop.checklist.isComplete) return t('partner.openSwitch.incomplete');
     if (!today?.hours) return t('partner.openSwitch.closedToday');
     return isAllDay(today.hours)
       ? t('partner.openSwitch.allDay')

@@ -9,12 +9,17 @@ import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import type { ScreenProps } from '../../../navigation/types';
 import { STATUSES_BY_GROUP, type StatusGroup, useOrders } from '../../../queries/orders';
 
+function getEmptyKind(query: string | undefined, filter: StatusGroup) {
+  if (query) return 'noMatch';
+  return filter === 'all' ? 'empty' : 'filtered';
+}
+
 export function OrderHistoryScreen({ navigation }: ScreenProps<'OrderHistory'>) {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<StatusGroup>('all');
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim()) || undefined;
-  const emptyKind = query ? 'noMatch' : 'empty';
+  const emptyKind = getEmptyKind(query, filter);
   const resetAction = { label: t('common.seeAll'), onPress: clearFilters };
   const incomingAction = {
     label: t('partner.incoming.view'),
@@ -43,7 +48,7 @@ export function OrderHistoryScreen({ navigation }: ScreenProps<'OrderHistory'>) 
             illustration={query ? 'search' : 'orders'}
             title={t(`partner.history.${emptyKind}Title`)}
             message={t(`partner.history.${emptyKind}Message`)}
-            action={query || filter !== 'all' ? resetAction : incomingAction}
+            action={emptyKind === 'empty' ? incomingAction : resetAction}
           />
         }
         renderItem={(order) => (

@@ -6,8 +6,8 @@ import { useFormat } from '../../../hooks/useFormat';
 import type { OrderSummary } from '../../../services/api/generated';
 import { getFirstName } from '../../../utils/getFirstName';
 
-/** Merges the phases that differ only for the customer. */
-function getTextKey(phase: OrderPhase) {
+/** Merges the phases that differ only for the customer, and splits `at_partner` by `partnerGarmentCount`. */
+function getTextKey(phase: OrderPhase, { partnerGarmentCount }: OrderSummary) {
   switch (phase) {
     case 'assignment_late':
       return 'accepted';
@@ -17,11 +17,10 @@ function getTextKey(phase: OrderPhase) {
       return 'pickup_arrived';
     case 'payment_pending':
       return 'payment_due';
+    case 'at_partner':
+      return partnerGarmentCount === null ? phase : 'counted';
     case 'return_arrived':
-    case 'delivery_failed':
       return 'out_for_delivery';
-    case 'request_expired':
-      return 'declined';
     default:
       return phase;
   }
@@ -32,7 +31,7 @@ export function useShopOrderPhase(order: OrderSummary): PhaseDescription {
   const { formatDayTime } = useFormat();
   const { customer, courier, closedAt } = order;
   const phase = useCurrentPhase(order);
-  const textKey = getTextKey(phase);
+  const textKey = getTextKey(phase, order);
 
   const message = t(`partner.phases.${textKey}.message`, {
     customer: getFirstName(customer.name),
