@@ -5,9 +5,11 @@ import { arrangeAccount, factory, signIn, type Arrange } from '../scenarios/acco
 import {
   arrangeOrder,
   cancelOrder,
+  closeOrder,
   failDelivery,
   failPayment,
   OVERWEIGHT,
+  reassignJob,
   recordArrival,
   requestReweigh,
   startPayment,
@@ -16,6 +18,7 @@ import { createDetailBuilder } from './orderDetail';
 
 const { actions, problems, weigh } = en.courier;
 const buildJob = createDetailBuilder('courier');
+const showFinishedJobs = selectOption(en.courier.active.finished);
 const arrangeArrived = arrangeOrder('courier', 'arrived');
 const arrangeDelivery = arrangeOrder('courier', 'out_for_delivery', { update: recordArrival });
 const arrangeOnlineCourier: Arrange = async () => ({ account: await factory.createCourier() });
@@ -38,10 +41,13 @@ export const courierCaptures: Captures = {
     arrange: arrangeOnlineCourier,
     steps: [enterQuery('majalaya'), pressButton(/Majalaya/)],
   },
-  area: { route: 'JobArea' },
+  area: { route: 'JobArea', hasDataStates: true },
+  'area-no-match': { route: 'JobArea', steps: [enterQuery('zzqxw')] },
   active: { route: 'ActiveJobs', arrange: async () => ({ account: await signIn('courier', 1) }), hasDataStates: true },
   'active-empty': { route: 'ActiveJobs' },
-  finished: { route: 'ActiveJobs', steps: [selectOption(en.courier.active.finished)] },
+  finished: { route: 'ActiveJobs', steps: [showFinishedJobs] },
+  'finished-empty': { route: 'ActiveJobs', arrange: arrangeOnlineCourier, steps: [showFinishedJobs] },
+  'finished-loading': { route: 'ActiveJobs', pendingUrl: /\/orders$/, steps: [showFinishedJobs] },
   'job-to-pickup': { ...buildJob('courier_assigned', { notes: 'No softener, please.' }), hasDataStates: true },
   'job-at-pickup': buildJob('arrived'),
   'job-problems': { ...buildJob('arrived'), steps: [pressButton(problems.title)] },
@@ -61,6 +67,8 @@ export const courierCaptures: Captures = {
   'job-delivery-failed': buildJob('out_for_delivery', { update: failDelivery }),
   'job-delivered': buildJob('delivered'),
   'job-cancelled': buildJob('courier_assigned', { update: cancelOrder }),
+  'job-closed': buildJob('paid', { update: closeOrder }),
+  'job-reassigned': buildJob('paid', { update: reassignJob }),
   weigh: { route: 'Weigh', arrange: arrangeArrived, hasDataStates: true },
   'weigh-preview': { route: 'Weigh', arrange: arrangeArrived, steps: [fillField(weigh.weight, '6,5')] },
   'weigh-invalid': {
@@ -81,6 +89,7 @@ export const courierCaptures: Captures = {
   'earnings-empty': { route: 'Earnings', arrange: arrangeOnlineCourier },
   profile: { route: 'Profile' },
   'edit-profile': { route: 'EditProfile' },
+  deletion: { route: 'DeleteAccount', arrange: arrangeOnlineCourier },
   'account-waiting': { route: 'AccountStatus', arrange: arrangeAccount('courier') },
   'account-rejected': { route: 'AccountStatus', arrange: arrangeAccount('courier', 'rejected') },
 };

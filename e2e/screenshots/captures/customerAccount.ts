@@ -2,6 +2,7 @@ import { en } from '../../../mobile/src/locales/en';
 import { enterQuery, fillField, pressButton } from '../harness/steps';
 import type { Captures } from '../harness/types';
 import { arrangeAccount, createEmail } from '../scenarios/accounts';
+import { EMPTY_PAGE } from './responses';
 
 const arrangeNewCustomer = arrangeAccount('customer');
 const openCamera = pressButton(en.account.edit.addPhoto);
@@ -34,6 +35,7 @@ export const customerAccountCaptures: Captures = {
   },
   suspended: { route: 'AccountStatus', arrange: arrangeAccount('customer', 'suspended') },
   'order-history': { route: 'AccountOrders', hasDataStates: true },
+  'order-history-empty': { route: 'AccountOrders', responseFieldsByPath: { '/orders': EMPTY_PAGE } },
   notifications: { route: 'Notifications', hasDataStates: true },
   'notifications-empty': { route: 'Notifications', arrange: arrangeNewCustomer },
   addresses: { route: 'Addresses', hasDataStates: true },
@@ -44,6 +46,12 @@ export const customerAccountCaptures: Captures = {
   'address-no-match': { route: 'AddressSearch', steps: [enterQuery('zzqxw')] },
   'location-denied': { route: 'AddressSearch', permissions: 'denied', steps: [pressButton(en.address.location.use)] },
   'address-pin': { route: 'AddressForm', initialRoute: 'AddressSearch', steps: pinSteps },
+  'address-pin-location-denied': {
+    route: 'AddressForm',
+    initialRoute: 'AddressSearch',
+    permissions: 'denied',
+    steps: [...pinSteps, pressButton(en.address.location.use)],
+  },
   'address-details': {
     route: 'AddressForm',
     initialRoute: 'AddressSearch',

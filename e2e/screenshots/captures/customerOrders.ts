@@ -1,15 +1,42 @@
 import { en } from '../../../mobile/src/locales/en';
-import { fillField, goOffline, pressButton, selectOption, toggleSwitch } from '../harness/steps';
-import type { Captures } from '../harness/types';
+import {
+  failMap,
+  failRequests,
+  fillField,
+  goOffline,
+  goOnline,
+  pressButton,
+  selectOption,
+  toggleSwitch,
+} from '../harness/steps';
+import type { Capture, Captures } from '../harness/types';
 import { arrangeAccount } from '../scenarios/accounts';
 import { arrangeClaim, arrangeResolvedComplaint } from '../scenarios/marketplace';
-import { arrangeOrder, arrangeSeededOrder, closeOrder, OVERWEIGHT, requestReweigh } from '../scenarios/orders';
+import {
+  arrangeMissingThread,
+  arrangeOrder,
+  arrangeSeededOrder,
+  closeOrder,
+  failDelivery,
+  OVERWEIGHT,
+  requestReweigh,
+} from '../scenarios/orders';
 import { createDetailBuilder } from './orderDetail';
 
+const ORDER_URL = /\/orders\/[^/]+$/;
+const PHOTO_URL = /\/uploads\//;
 const buildDetail = createDetailBuilder('customer');
 const arrangeWashing = arrangeSeededOrder('customer', 'washing');
 const arrangeDelivered = arrangeSeededOrder('customer', 'delivered');
 const sendMessageSteps = [fillField(en.chat.composer.placeholder, 'Thank you!'), pressButton(en.chat.composer.send)];
+const damageClaimSteps = [selectOption(en.complaints.categories.damage), toggleSwitch()];
+const openPhoto = pressButton(en.orders.weighing.photo);
+const photo: Capture = {
+  route: 'PhotoViewer',
+  initialRoute: 'OrderDetail',
+  arrange: arrangeWashing,
+  steps: [openPhoto],
+};
 
 export const customerOrderCaptures: Captures = {
   list: { route: 'Orders', hasDataStates: true },
@@ -27,18 +54,23 @@ export const customerOrderCaptures: Captures = {
   washing: { route: 'OrderDetail', arrange: arrangeWashing, hasDataStates: true },
   ready: buildDetail('ready'),
   'out-for-delivery': buildDetail('out_for_delivery'),
+  'delivery-failed': buildDetail('out_for_delivery', { update: failDelivery }),
   delivered: { route: 'OrderDetail', arrange: arrangeDelivered },
   completed: { route: 'OrderDetail', arrange: arrangeSeededOrder('customer', 'completed') },
   cancelled: { route: 'OrderDetail', arrange: arrangeSeededOrder('customer', 'cancelled') },
   declined: { route: 'OrderDetail', arrange: arrangeSeededOrder('customer', 'declined') },
   closed: buildDetail('paid', { update: closeOrder }),
-  photo: {
-    route: 'PhotoViewer',
-    initialRoute: 'OrderDetail',
+  'refresh-failed': {
+    route: 'OrderDetail',
     arrange: arrangeWashing,
-    steps: [pressButton(en.orders.weighing.photo)],
+    steps: [failRequests(ORDER_URL), goOffline, goOnline],
   },
+  'map-failed': { ...buildDetail('courier_assigned'), steps: [failMap] },
+  photo,
+  'photo-loading': { ...photo, pendingUrl: PHOTO_URL },
+  'photo-error': { ...photo, steps: [failRequests(PHOTO_URL), openPhoto] },
   rate: { route: 'RateOrder', arrange: arrangeDelivered, hasDataStates: true },
+  'rate-unavailable': { route: 'RateOrder', arrange: arrangeWashing },
   'rate-sent': {
     route: 'RateOrder',
     arrange: arrangeOrder('customer', 'delivered'),
@@ -48,6 +80,7 @@ export const customerOrderCaptures: Captures = {
   chat: { route: 'Chat', arrange: arrangeWashing, hasDataStates: true },
   'chat-empty': { route: 'Chat', arrange: arrangeOrder('customer', 'accepted') },
   'chat-not-open': { route: 'Chat', arrange: arrangeOrder('customer', 'requested') },
+  'chat-unavailable': { route: 'Chat', arrange: arrangeMissingThread },
   'chat-failed': {
     route: 'Chat',
     arrange: arrangeOrder('customer', 'accepted'),
@@ -59,13 +92,19 @@ export const customerOrderCaptures: Captures = {
     arrange: arrangeDelivered,
     steps: [pressButton(en.complaints.form.send.complaint)],
   },
-  'claim-form': {
+  'claim-form': { route: 'NewComplaint', arrange: arrangeDelivered, steps: damageClaimSteps },
+  'claim-no-photo': {
     route: 'NewComplaint',
     arrange: arrangeDelivered,
-    steps: [selectOption(en.complaints.categories.damage), toggleSwitch()],
+    steps: [
+      ...damageClaimSteps,
+      fillField(en.complaints.form.description, 'Two white shirts came back pink.'),
+      pressButton(en.complaints.form.send.claim),
+    ],
   },
   complaints: { route: 'Complaints', hasDataStates: true },
   'complaints-empty': { route: 'Complaints', arrange: arrangeAccount('customer') },
+  'complaints-no-match': { route: 'Complaints', steps: [selectOption(en.complaints.statuses.rejected)] },
   'complaints-uncached': {
     route: 'Complaints',
     initialRoute: 'Profile',

@@ -12,7 +12,13 @@ const arrangeUnpaid = arrangeOrder('customer', 'weighed', { update: addBalance }
 export const customerWalletCaptures: Captures = {
   wallet: { route: 'Wallet', hasDataStates: true },
   'wallet-empty': { route: 'Wallet', arrange: arrangeAccount('customer') },
+  'wallet-no-match': {
+    route: 'Wallet',
+    arrange: arrangeUnpaid,
+    steps: [selectOption(en.wallet.history.filters.refunds)],
+  },
   transactions: { route: 'Transactions', hasDataStates: true },
+  'transactions-empty': { route: 'Transactions', arrange: arrangeAccount('customer') },
   payment: { route: 'Payment', arrange: arrangeUnpaid, hasDataStates: true },
   'payment-no-balance': { route: 'Payment', arrange: arrangeOrder('customer', 'weighed') },
   'payment-no-gateway': { route: 'Payment', arrange: arrangeUnpaid, responseFieldsByPath: NO_GATEWAY },
@@ -28,8 +34,13 @@ export const customerWalletCaptures: Captures = {
   'payment-paid': { route: 'Payment', arrange: arrangeSeededOrder('customer', 'washing') },
   'payment-not-due': { route: 'Payment', arrange: arrangeOrder('customer', 'requested') },
   receipt: { route: 'Receipt', arrange: arrangeSeededOrder('customer', 'delivered'), hasDataStates: true },
+  'receipt-unpaid': { route: 'Receipt', arrange: arrangeUnpaid },
   'top-up': { route: 'TopUp', hasDataStates: true },
   'top-up-no-gateway': { route: 'TopUp', responseFieldsByPath: NO_GATEWAY },
+  'top-up-unavailable': {
+    route: 'TopUp',
+    responseFieldsByPath: { ...NO_GATEWAY, '/wallet/config': { topupBanks: [] } },
+  },
   'top-up-transfer': { route: 'TransactionDetail', arrange: arrangeTopup('bank_transfer'), hasDataStates: true },
   'top-up-checkout': { route: 'TransactionDetail', arrange: arrangeTopup('external') },
   'top-up-rejected': {

@@ -1,15 +1,17 @@
 import { en } from '../../../mobile/src/locales/en';
-import { pressButton, selectOption, toggleSwitch } from '../harness/steps';
+import { enterQuery, pressButton, selectOption, toggleSwitch } from '../harness/steps';
 import type { Captures } from '../harness/types';
-import { arrangeAccount } from '../scenarios/accounts';
+import { arrangeAccount, type Arrange } from '../scenarios/accounts';
 import { arrangeMainShop, createOpenShop } from '../scenarios/marketplace';
 import { arrangeOrder, arrangeSeededOrder, cancelOrder } from '../scenarios/orders';
 import { arrangeSeededTransaction } from '../scenarios/wallet';
 import { createDetailBuilder } from './orderDetail';
 
 const IDLE_SHOP = { name: 'Soreang Wangi', addressText: 'Jl. Raya Soreang No. 12' };
+const POINT_OUTSIDE_REGION = { lat: -6.2, lng: 106.82 };
 const buildDetail = createDetailBuilder('partner');
 const arrangeNewShop = arrangeAccount('partner', 'approved');
+const arrangeIdleShop: Arrange = async () => ({ account: await createOpenShop('Wulan Permata', IDLE_SHOP, 7_000) });
 const arrangeReceived = arrangeSeededOrder('partner', 'at_partner');
 
 export const partnerCaptures: Captures = {
@@ -18,10 +20,8 @@ export const partnerCaptures: Captures = {
     arrange: arrangeOrder('partner', 'requested', { notes: 'No softener, please.' }),
     hasDataStates: true,
   },
-  'incoming-empty': {
-    route: 'Incoming',
-    arrange: async () => ({ account: await createOpenShop('Wulan Permata', IDLE_SHOP, 7_000) }),
-  },
+  'incoming-empty': { route: 'Incoming', arrange: arrangeIdleShop },
+  'incoming-paused': { route: 'Incoming', arrange: arrangeIdleShop, steps: [toggleSwitch()] },
   'incoming-setup': { route: 'Incoming', arrange: arrangeNewShop },
   decline: {
     route: 'Incoming',
@@ -36,6 +36,7 @@ export const partnerCaptures: Captures = {
   'inbound-empty': { route: 'InboundOrders', arrange: arrangeNewShop },
   history: { route: 'OrderHistory', hasDataStates: true },
   'history-empty': { route: 'OrderHistory', arrange: arrangeNewShop },
+  'history-no-match': { route: 'OrderHistory', steps: [enterQuery('zzqxw')] },
   'order-requested': buildDetail('requested'),
   'order-accepted': buildDetail('accepted'),
   'order-courier-assigned': buildDetail('courier_assigned'),
@@ -59,12 +60,24 @@ export const partnerCaptures: Captures = {
   'shop-setup': { route: 'ShopSetup', arrange: arrangeAccount('partner'), hasDataStates: true },
   'shop-profile': { route: 'ShopProfile', hasDataStates: true },
   'shop-location': { route: 'ShopLocation', hasDataStates: true },
+  'shop-location-denied': {
+    route: 'ShopLocation',
+    arrange: arrangeNewShop,
+    permissions: 'denied',
+    steps: [pressButton(en.address.location.use)],
+  },
+  'shop-pin-outside-region': {
+    route: 'ShopLocation',
+    responseFieldsByPath: { '/partners/me': POINT_OUTSIDE_REGION },
+    steps: [pressButton(en.address.form.movePin)],
+  },
   'shop-hours': { route: 'ShopHours', hasDataStates: true },
   'shop-hours-new': { route: 'ShopHours', arrange: arrangeNewShop, steps: [toggleSwitch(en.partner.weekdays.tuesday)] },
-  'service-new': { route: 'ShopService' },
+  'service-new': { route: 'ShopService', hasDataStates: true },
   'service-edit': { route: 'ShopService', arrange: arrangeMainShop, hasDataStates: true },
   reviews: { route: 'ShopReviews', hasDataStates: true },
   'reviews-empty': { route: 'ShopReviews', arrange: arrangeNewShop },
   profile: { route: 'Profile' },
+  deletion: { route: 'DeleteAccount', arrange: arrangeNewShop },
   'account-waiting': { route: 'AccountStatus', arrange: arrangeAccount('partner'), hasDataStates: true },
 };

@@ -46,8 +46,10 @@ export class AppDriver {
 
   async mountApp(token: string | null, path: string): Promise<void> {
     await this.page.evaluate((options) => window.automation.mountApp(options), { token, path });
+  }
+
+  async waitForControl(): Promise<void> {
     await this.page.locator('#root :is([role="button"], [role="tab"])').first().waitFor({ state: 'attached' });
-    await this.waitForIdle();
   }
 
   async setPermissions(state: Capture['permissions']): Promise<void> {

@@ -22,8 +22,9 @@ async function recordVariants(app: AppDriver, recorder: Recorder): Promise<void>
 }
 
 async function recordDataStates(app: AppDriver, recorder: Recorder, mountApp: () => Promise<void>): Promise<void> {
-  await app.setVariant(VARIANTS.light);
-  await app.page.evaluate(() => window.automation.scaleText());
+  // A remount discards the scroll offsets and measured sizes of the variants.
+  await app.unmountApp();
+  await mountApp();
   await setOnline(app.page, false);
   await recorder.saveState('offline');
   await recorder.auditState();
@@ -43,7 +44,12 @@ async function recordCapture(app: AppDriver, recorder: Recorder, audience: Audie
   if (capture.elapsedMinutes) await app.server.advanceClock(capture.elapsedMinutes * 60);
   const token = audience === 'signedOut' ? null : (scenario?.account ?? (await signIn(audience))).token;
   const initialRoute = findRoute(app.routes, audience, capture.initialRoute ?? capture.route);
-  const mountApp = () => app.mountApp(token, buildPath(initialRoute, scenario));
+
+  async function mountApp(): Promise<void> {
+    await app.mountApp(token, buildPath(initialRoute, scenario));
+    if (!capture.isLaunchPending) await app.waitForControl();
+    await app.waitForIdle();
+  }
 
   await app.setPermissions(capture.permissions);
   if (capture.pendingUrl) await app.holdRequests(capture.pendingUrl);

@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import type { PageMessage } from '../../../mobile/src/components/map/messages';
 import { setOnline } from './connectivity';
 import { scrollContent, waitForIdle } from './pageScripts';
 import type { Step } from './types';
@@ -56,3 +57,18 @@ export const scrollToEnd: Step = async (page) => {
 };
 
 export const goOffline: Step = (page) => setOnline(page, false);
+
+/** The app refetches its queries when the connection returns. */
+export const goOnline: Step = (page) => setOnline(page, true);
+
+/** Answers every later request that matches `url` with status 503. */
+export function failRequests(url: RegExp): Step {
+  return (page) => page.route(url, (route) => route.fulfill({ status: 503 }));
+}
+
+/** Posts the message that the map page sends when it cannot render. */
+export const failMap: Step = (page) => {
+  const message: PageMessage = { type: 'failed' };
+  const mapBody = page.frameLocator('iframe').locator('body');
+  return mapBody.evaluate((_, data) => window.parent.postMessage(data, '*'), JSON.stringify(message));
+};

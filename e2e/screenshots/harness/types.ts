@@ -23,6 +23,8 @@ export type Capture = {
   pendingUrl?: RegExp;
   /** Overrides fields of API responses, for a state that needs other server settings or an empty database. */
   responseFieldsByPath?: Record<string, object>;
+  /** Does not wait for a button or tab after mounting, because the launch skeleton has neither. */
+  isLaunchPending?: boolean;
   /** Allows the console errors of a deliberate render error. */
   expectsCrash?: boolean;
   /** Adds the offline, loading and error screenshots. */

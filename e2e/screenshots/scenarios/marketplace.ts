@@ -18,6 +18,15 @@ export async function arrangeMainShop(): Promise<Scenario> {
   return { params: { partnerId: shop.id }, query: { serviceId: getFirstItem({ items: shop.services }).id } };
 }
 
+export async function arrangeUnratedShop(): Promise<Scenario> {
+  const owner = await createOpenShop(
+    'Euis Kartika',
+    { name: 'Kiloan Euis', addressText: 'Jl. Raya Soreang No. 40' },
+    6_000,
+  );
+  return { params: { partnerId: (await owner.api.getShop()).id } };
+}
+
 /** The address is more than 10 km from every shop. */
 export async function arrangeRemoteCustomer(): Promise<Scenario> {
   const account = await createAccount('customer', 'new');
@@ -48,19 +57,29 @@ export async function arrangeResolvedComplaint(): Promise<Scenario> {
   return { params: { complaintId: getFirstItem(await api.listComplaints()).id } };
 }
 
+async function createClaim(): Promise<{ customer: Account; id: string }> {
+  const partner = await signIn('partner', 1);
+  const { customer, order } = await factory.arrangeOrder('delivered', { partner, insured: true });
+  const { id } = await customer.api.createComplaint({
+    body: {
+      orderId: order.id,
+      category: 'damage',
+      description: 'Two white shirts came back pink.',
+      photoUrls: [await uploadSamplePhoto(customer)],
+      isClaim: true,
+    },
+  });
+  return { customer, id };
+}
+
+/** Opens a new claim as an operator's case. Its order has no messages. */
+export async function arrangeNewCase(): Promise<Scenario> {
+  return { params: { caseId: (await createClaim()).id } };
+}
+
 export function arrangeClaim(rejectionNote?: string): Arrange {
   return async () => {
-    const [partner, operator] = await Promise.all([signIn('partner', 1), signIn('operator', 1)]);
-    const { customer, order } = await factory.arrangeOrder('delivered', { partner, insured: true });
-    const { id } = await customer.api.createComplaint({
-      body: {
-        orderId: order.id,
-        category: 'damage',
-        description: 'Two white shirts came back pink.',
-        photoUrls: [await uploadSamplePhoto(customer)],
-        isClaim: true,
-      },
-    });
+    const [{ customer, id }, operator] = await Promise.all([createClaim(), signIn('operator', 1)]);
     if (rejectionNote) await operator.api.rejectCase({ path: { id }, body: { note: rejectionNote } });
     return { account: customer, params: { complaintId: id } };
   };

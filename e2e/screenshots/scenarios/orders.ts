@@ -38,6 +38,12 @@ export function arrangeOrder(role: Role, stage: OrderStage, { update, ...options
   };
 }
 
+/** The recipient is not a party to the order, so the order has no thread with them. */
+export const arrangeMissingThread: Arrange = async () => {
+  const [{ account, params }, courier] = await Promise.all([arrangeOrder('customer', 'accepted')(), signIn('courier')]);
+  return { account, params: { ...params, recipientId: courier.user.id } };
+};
+
 export async function sendMessage(sender: Account, orderId: string, body: string): Promise<void> {
   const socket = io(API_URL, { transports: ['websocket'], auth: { token: sender.token }, forceNew: true });
   await socket.emitWithAck('message:send', { clientId: randomUUID(), orderId, body });
@@ -60,6 +66,11 @@ export const failPayment: OrderUpdate = async (scenario) => {
 export const requestReweigh: OrderUpdate = ({ customer, path }) => customer.api.requestReweigh({ path });
 
 export const cancelOrder: OrderUpdate = ({ customer, path }) => customer.api.cancelOrder({ path, body: {} });
+
+export const reassignJob: OrderUpdate = async ({ path }) => {
+  const [{ api }, courier] = await Promise.all([signIn('operator', 1), factory.createCourier('Ujang Suryana')]);
+  await api.assignCourier({ path, body: { courierId: courier.user.id } });
+};
 
 export const recordArrival: OrderUpdate = ({ courier, path }) => courier.api.recordArrival({ path });
 

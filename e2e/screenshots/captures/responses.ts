@@ -1,0 +1,1 @@
+export const EMPTY_PAGE = { items: [], nextCursor: null };
