@@ -1,6 +1,6 @@
-import type { CloseReason, OrderStatus, OrderSummary } from '../../services/api/generated';
+import type { CloseReason, OrderStatus, OrderSummary, ServiceKind } from '../../services/api/generated';
 
-export type StatusFields = { status: OrderStatus; closeReason?: CloseReason | null };
+export type StatusFields = { status: OrderStatus; closeReason?: CloseReason | null; serviceKind: ServiceKind };
 
 export type DisplayStatus = OrderStatus | 'closed';
 

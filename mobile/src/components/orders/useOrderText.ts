@@ -43,6 +43,7 @@ export function useOrderText() {
   }
 
   function formatStatus(order: StatusFields): string {
+    if (order.status === 'washing' && order.serviceKind === 'iron_only') return t('orders.statuses.ironing');
     return t(`orders.statuses.${getDisplayStatus(order)}`);
   }
 

@@ -12,7 +12,7 @@ export const complaints = {
     category: 'What went wrong?',
     categoryRequired: 'Choose what went wrong.',
     description: 'What happened?',
-    descriptionPlaceholder: 'Which items, and when did you notice?',
+    descriptionPlaceholder: 'Add details such as items, times or amounts.',
     descriptionRequired: 'Tell us what happened.',
     photos: 'Photos',
     photosPending: 'Wait for the upload, or retry or remove the photo that failed',

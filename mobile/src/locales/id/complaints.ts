@@ -14,7 +14,7 @@ export const complaints: typeof english = {
     category: 'Apa masalahnya?',
     categoryRequired: 'Pilih jenis masalahnya.',
     description: 'Apa yang terjadi?',
-    descriptionPlaceholder: 'Barang yang mana, dan kapan kamu menyadarinya?',
+    descriptionPlaceholder: 'Tulis rinciannya, seperti barang, waktu, atau nominal.',
     descriptionRequired: 'Ceritakan apa yang terjadi.',
     photos: 'Foto',
     photosPending: 'Tunggu unggahan selesai, atau ulangi atau hapus foto yang gagal',
@@ -39,11 +39,11 @@ export const complaints: typeof english = {
     noMatchMessage: 'Pilih status lain untuk melihat sisanya.',
   },
   detail: {
-    steps: { sent: 'Terkirim', review: 'Tinjauan', decision: 'Keputusan' },
+    steps: { sent: 'Dikirim', review: 'Tinjauan', decision: 'Keputusan' },
     headings: {
       open: 'Sudah kami terima',
       in_review: 'Sedang kami periksa',
-      resolved: 'Selesai',
+      resolved: 'Sudah diselesaikan',
       rejected: 'Tidak disetujui',
     },
     waiting: 'Kami akan mengabarimu begitu ada keputusan.',

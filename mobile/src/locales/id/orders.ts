@@ -12,6 +12,7 @@ export const orders: typeof english = {
     picked_up: 'Sudah dijemput',
     at_partner: 'Di laundry',
     washing: 'Dicuci',
+    ironing: 'Disetrika',
     ready: 'Siap diantar',
     out_for_delivery: 'Sedang diantar',
     delivered: 'Sudah sampai',
@@ -143,7 +144,7 @@ export const orders: typeof english = {
     washing: { title: 'Sedang dicuci', message: 'Siap {{readyDay}} pukul {{readyTime}} di {{shop}}' },
     ironing: { title: 'Sedang disetrika', message: 'Siap {{readyDay}} pukul {{readyTime}} di {{shop}}' },
     cleaning_late: {
-      title: 'Sedikit terlambat',
+      title: 'Cucianmu terlambat',
       message: 'Seharusnya siap {{readyDay}} pukul {{readyTime}} di {{shop}}',
     },
     ready: { title: 'Bersih dan siap diantar', message: 'Kami sedang mencari kurir untuk mengantarnya' },

@@ -50,6 +50,13 @@ test('labels an order that was closed without a delivery as closed', async () =>
   expect(await screen.findByText('Closed')).toBeOnTheScreen();
 });
 
+test('labels an iron-only order in the washing status as ironing', async () => {
+  fakeApi.state.orders = [buildOrderInStatus('washing', { serviceKind: 'iron_only' })];
+  await renderScreen(OrdersScreen);
+
+  expect(await screen.findByText('Ironing')).toBeOnTheScreen();
+});
+
 test('repeats a completed order from its card', async () => {
   fakeApi.state.orders = [buildOrderInStatus('completed')];
   const { getCurrentRoute } = await renderScreen(OrdersScreen);
