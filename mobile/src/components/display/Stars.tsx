@@ -50,7 +50,7 @@ export function StarsInput({ label, value, onChange }: StarsInputProps) {
           <Icon
             name={getStarIcon(starValue, value)}
             size={42}
-            color={starValue <= value ? 'accentStrong' : 'borderStrong'}
+            color={starValue <= value ? 'accentStrong' : 'textMuted'}
           />
         </Touchable>
       ))}

@@ -2,7 +2,6 @@ import {
   Card,
   ChipsSkeleton,
   CircleSkeleton,
-  Column,
   FieldSkeleton,
   KeyValueRowsSkeleton,
   SectionLabelSkeleton,
@@ -22,12 +21,12 @@ export function ComplaintFormSkeleton() {
     <>
       <SectionLabelSkeleton width="40%" />
       <ChipsSkeleton widths={CATEGORY_CHIP_WIDTHS} />
-      <Card gap="lg">
+      <Card>
         <FieldSkeleton height={DESCRIPTION_HEIGHT} />
-        <Column gap="sm">
-          <TextSkeleton width="20%" />
-          <Skeleton width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} radius={radii.field} />
-        </Column>
+      </Card>
+      <Card gap="sm">
+        <TextSkeleton width="20%" />
+        <Skeleton width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} radius={radii.field} />
       </Card>
       <TextSkeleton variant="caption" width="70%" />
     </>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Card, Column, ListRow, Row, Text } from '../../../components';
+import { Avatar, Card, Column, ListRow, Row } from '../../../components';
 import { CallButton } from '../../../components/chat/CallButton';
 import { ChatButton } from '../../../components/chat/ChatButton';
 import { hasChat } from '../../../components/orders/displayStatus';
@@ -18,20 +18,20 @@ function CourierRow({ order, courier }: { order: OrderSummary; courier: OrderCou
   const isAtDoor = order.arrivedAt !== null && !hasLeftWithBag;
   const isRoleVisible = !useIsNarrowWindow() || !vehiclePlate;
   return (
-    <Row gap="md">
-      <Avatar name={name} photoUrl={photoUrl} />
+    <Row>
       <Column flex={1}>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {isAtDoor ? t('orders.detail.courierAtDoor', { name: getFirstName(name) }) : name}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          {joinDetails(isRoleVisible && t('common.roles.courier'), vehiclePlate?.replaceAll(' ', NO_BREAK_SPACE))}
-        </Text>
+        <ListRow
+          leading={<Avatar name={name} photoUrl={photoUrl} />}
+          title={isAtDoor ? t('orders.detail.courierAtDoor', { name: getFirstName(name) }) : name}
+          titleLines={2}
+          subtitle={joinDetails(
+            isRoleVisible && t('common.roles.courier'),
+            vehiclePlate?.replaceAll(' ', NO_BREAK_SPACE),
+          )}
+        />
       </Column>
-      <Row>
-        {phone ? <CallButton name={name} phone={phone} /> : null}
-        <ChatButton orderId={order.id} recipientId={id} recipientName={name} />
-      </Row>
+      {phone ? <CallButton name={name} phone={phone} /> : null}
+      <ChatButton orderId={order.id} recipientId={id} recipientName={name} />
     </Row>
   );
 }

@@ -7,7 +7,7 @@ export function OverflowActions({ order, actions }: { order: OrderSummary; actio
   const { overflow } = useActionLayout(order);
   if (overflow.length === 0) return null;
   return (
-    <Card isDivided gap="sm">
+    <Card isDivided>
       {overflow.map((action) => {
         const { label, icon, onPress } = actions[action];
         return <ListRow key={action} title={label} icon={icon} onPress={onPress} />;
