@@ -14,6 +14,8 @@ export function LoadStepper({ kind, unit, load, onChange }: LoadStepperProps) {
   const pricing = useConfig()?.pricing;
   if (!pricing) return null;
   const fieldName = unit === 'kg' ? 'estimatedKg' : 'estimatedItemCount';
+  const isBelowMinimum = unit === 'kg' && load.estimatedKg < pricing.minBillableKg;
+  const minimum = formatQuantity(pricing.minBillableKg, { kind, unit: 'kg' });
 
   function describeLoad(): string {
     if (unit === 'item') return t('booking.load.itemPrompt');
@@ -25,7 +27,7 @@ export function LoadStepper({ kind, unit, load, onChange }: LoadStepperProps) {
   return (
     <ListRow
       title={describeLoad()}
-      subtitle={t(`booking.load.hints.${unit}`)}
+      subtitle={isBelowMinimum ? t('orders.price.minimum', { minimum }) : t(`booking.load.hints.${unit}`)}
       trailing={
         <Stepper
           label={t(`booking.load.labels.${unit}`)}

@@ -60,6 +60,16 @@ test('passes the chosen offer and load to the order form', async () => {
   });
 });
 
+test('names the minimum charge only for a load below it', async () => {
+  await renderScreen(ComparePartnersScreen);
+
+  await pressButton('Decrease weight');
+  expect(screen.queryByText('3 kg minimum charge')).not.toBeOnTheScreen();
+
+  await pressButton('Decrease weight');
+  expect(await screen.findByText('3 kg minimum charge')).toBeOnTheScreen();
+});
+
 test('asks for both quantities when shops price a kind by different units', async () => {
   fakeApi.state.offers = [
     buildOffer({ kind: 'bedding', unit: 'item' }),
