@@ -163,3 +163,13 @@ test('asks before discarding a typed note', async () => {
   expect(screen.getByRole('button', { name: /^Discard/ })).toBeOnTheScreen();
   expect(getCurrentRoute().name).toBe('Subject');
 });
+
+test('a balance shortfall offers no top-up while the shop has no available slot', async () => {
+  fakeApi.state.quote = buildQuote({ balanceShortfall: 13_000 });
+  fakeApi.state.slots = [];
+  await renderOrderForm();
+  await screen.findByText(/Rp13,000 short/);
+
+  expect(await screen.findByText('No pickup time available')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Top up to book' })).not.toBeOnTheScreen();
+});

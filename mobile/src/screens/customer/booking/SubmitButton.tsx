@@ -26,7 +26,7 @@ export function SubmitButton({ draft, isSubmitting, onSubmit }: SubmitButtonProp
     return quote ? undefined : t('booking.form.missing.quote');
   }
 
-  if (quote?.balanceShortfall) {
+  if (quote?.balanceShortfall && draft.hasAvailableSlots) {
     const openTopUp = () => navigation.navigate('TopUp', { amount: quote.balanceShortfall });
     return <Button label={t('booking.form.topUp')} onPress={openTopUp} requiresConnection />;
   }
