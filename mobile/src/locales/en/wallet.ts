@@ -83,6 +83,7 @@ export const wallet = {
     all: 'Withdraw all',
     sendTo: 'Send to',
     amountRequired: 'Enter how much to withdraw.',
+    overBalance: 'That is more than your balance of {{balance}}.',
     bankRequired: 'Choose your bank.',
     numberRequired: 'Enter your account number.',
     holderRequired: 'Enter the name on the account.',

@@ -91,6 +91,7 @@ export const wallet: typeof english = {
     all: 'Tarik semua',
     sendTo: 'Kirim ke',
     amountRequired: 'Masukkan jumlah yang mau ditarik.',
+    overBalance: 'Jumlah ini melebihi saldomu, {{balance}}.',
     bankRequired: 'Pilih bankmu.',
     numberRequired: 'Masukkan nomor rekeningmu.',
     holderRequired: 'Masukkan nama pemilik rekening.',

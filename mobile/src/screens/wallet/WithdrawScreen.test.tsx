@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildUser, fakeApi, FakeApiError, renderScreen } from '../../../test';
 import { buildPendingTransfer } from '../../../test/factories/wallet';
-import { pressButton, selectRadio } from '../../../test/forms';
+import { fillField, pressButton, selectRadio } from '../../../test/forms';
 import { WithdrawScreen } from './WithdrawScreen';
 
 async function withdrawBalance(): Promise<void> {
@@ -32,6 +32,19 @@ test('shows a refusal beside its field and keeps the form', async () => {
   await withdrawBalance();
   expect(await screen.findByText(fields.amount)).toBeOnTheScreen();
   expect(screen.getByLabelText('Account number')).toHaveDisplayValue('0012345678');
+});
+
+test.each([
+  ['0', 'Enter how much to withdraw.'],
+  ['20001', 'That is more than your balance of Rp20,000.'],
+])('refuses the amount %s before the confirmation', async (amountText, expectedError) => {
+  fakeApi.state.transactions = [buildPendingTransfer({ type: 'withdrawal', accountNumber: '0012345678' })];
+  await renderScreen(WithdrawScreen);
+  await screen.findByDisplayValue('0012345678');
+  await fillField('Amount', amountText);
+  await pressButton('Continue');
+  expect(await screen.findByRole('alert')).toHaveTextContent(expectedError);
+  expect(screen.queryByRole('button', { name: 'Yes, withdraw' })).not.toBeOnTheScreen();
 });
 
 test('asks for a bank', async () => {

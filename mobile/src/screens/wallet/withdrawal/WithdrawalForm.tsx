@@ -51,6 +51,12 @@ export function WithdrawalForm({ balance, banks, lastWithdrawal, onCreated }: Wi
   });
   const guard = useDiscardGuard(Object.keys(form.formState.dirtyFields).length > 0);
 
+  function validateAmount(text: string): string | true {
+    const amount = parseRupiah(text);
+    if (!amount) return t('wallet.withdrawal.amountRequired');
+    return amount <= balance || t('wallet.withdrawal.overBalance', { balance: formatRupiah(balance) });
+  }
+
   const submitForm = form.handleSubmit((values) => {
     Keyboard.dismiss();
     setUnconfirmedRequest({ ...values, amount: parseRupiah(values.amount) ?? 0 });
@@ -75,7 +81,7 @@ export function WithdrawalForm({ balance, banks, lastWithdrawal, onCreated }: Wi
           <FormMoneyField
             control={form.control}
             name="amount"
-            rules={{ required: t('wallet.withdrawal.amountRequired') }}
+            rules={{ required: t('wallet.withdrawal.amountRequired'), validate: validateAmount }}
             style={PROMINENT_AMOUNT_STYLE}
             label={t('wallet.amount')}
             hint={t('wallet.available', { amount: formatRupiah(balance) })}
