@@ -21,5 +21,5 @@ test('refuses a phone number', async () => {
 
   await pressButton('Send code');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent('Enter your e-mail.');
+  expect(await screen.findByRole('alert')).toHaveTextContent('Enter an e-mail address such as name@example.com.');
 });
