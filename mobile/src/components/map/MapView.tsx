@@ -8,6 +8,7 @@ import { createStyles, useTheme } from '../../hooks/useTheme';
 import { useAdapters } from '../../services/adapters/AdaptersContext';
 import type { Point } from '../../utils/point';
 import { Button } from '../buttons/Button';
+import { FontScaleLimit } from '../primitives/FontScaleLimit';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import type { MapInsets, MapMarker } from './messages';
@@ -53,10 +54,12 @@ export function MapView({
       <View style={styles.container}>
         <View style={placeholderStyle}>
           <Icon name="map-outline" size={28} color="textMuted" />
-          <Text color="textMuted" align="center">
-            {t('address.map.unavailable')}
-          </Text>
-          <Button variant="link" label={t('address.map.reload')} onPress={reloadPage} />
+          <FontScaleLimit>
+            <Text color="textMuted" align="center">
+              {t('address.map.unavailable')}
+            </Text>
+            <Button variant="link" label={t('address.map.reload')} onPress={reloadPage} />
+          </FontScaleLimit>
         </View>
       </View>
     );
@@ -77,7 +80,7 @@ export function MapView({
         </View>
       ) : (
         <View style={[styles.controls, insets]}>
-          {children}
+          <FontScaleLimit>{children}</FontScaleLimit>
           <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.2} style={styles.attribution}>
             {t('address.attribution')}
           </Text>

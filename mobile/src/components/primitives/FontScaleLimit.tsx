@@ -12,7 +12,7 @@ const MAX_REGULAR_FONT_SCALE = 1.3;
 
 const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
-/** Reduces the maximum font scale inside a bar, as the iOS and Android navigation bars do. */
+/** Reduces the maximum font scale inside a bar or over a map, as the iOS and Android navigation bars do. */
 export function FontScaleLimit({ children }: { children: ReactNode }) {
   return <MaxFontScaleContext value={REDUCED_MAX_FONT_SCALE}>{children}</MaxFontScaleContext>;
 }
