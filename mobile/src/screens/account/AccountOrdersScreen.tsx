@@ -28,6 +28,7 @@ export function AccountOrdersScreen({ navigation }: ScreenProps<'AccountOrders'>
             illustration="orders"
             title={t('account.suspension.noOrdersTitle')}
             message={t('account.suspension.noOrdersMessage')}
+            action={{ label: t('common.goBack'), onPress: navigation.goBack }}
           />
         }
       />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components';
@@ -6,9 +7,15 @@ import type { ChatThreadResponse } from '../../services/api/generated';
 /** `thread` is undefined when the order has no thread with the requested user. */
 export function EmptyThread({ thread }: { thread: ChatThreadResponse | undefined }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   if (!thread) {
     return (
-      <EmptyState illustration="chat" title={t('chat.unavailable')} message={t('chat.states.party_removed.message')} />
+      <EmptyState
+        illustration="chat"
+        title={t('chat.unavailable')}
+        message={t('chat.states.party_removed.message')}
+        action={{ label: t('common.goBack'), onPress: navigation.goBack }}
+      />
     );
   }
   const { state, peer } = thread;

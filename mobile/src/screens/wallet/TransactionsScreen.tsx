@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, QueryView, Screen, SkeletonCard, StackHeader } from '../../components';
+import type { ScreenProps } from '../../navigation/types';
 import { useWallet } from '../../queries/wallet';
 import { TransactionGroupsSkeleton, TransactionList } from './history/TransactionList';
 import { AvailableBalanceCard } from './shared/AvailableBalanceCard';
@@ -15,7 +16,7 @@ function TransactionsSkeleton() {
 }
 
 /** The wallet outside the tabs, which a suspended user does not have. */
-export function TransactionsScreen() {
+export function TransactionsScreen({ navigation }: ScreenProps<'Transactions'>) {
   const { t } = useTranslation();
   return (
     <Screen header={<StackHeader title={t('wallet.title')} />}>
@@ -28,6 +29,7 @@ export function TransactionsScreen() {
                 illustration="wallet"
                 title={t('wallet.history.emptyTitle')}
                 message={t('wallet.withdrawal.emptyMessage')}
+                action={{ label: t('common.goBack'), onPress: navigation.goBack }}
               />
             }
           />
