@@ -1,4 +1,7 @@
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { FadeInUp, FadeOutUp } from 'react-native-reanimated';
+import { FullWindowOverlay } from 'react-native-screens';
 import { Toaster as SonnerToaster } from 'sonner-native';
 
 import { radii, shadows, typography } from '../../constants/theme';
@@ -6,6 +9,11 @@ import { useTheme } from '../../hooks/useTheme';
 import { Icon } from '../primitives/Icon';
 
 const TOAST_ANIMATION = { enter: FadeInUp, exit: FadeOutUp };
+
+/** The default iOS overlay of sonner-native is modal, which hides the app from VoiceOver while a toast is visible. */
+function NonModalOverlay({ children }: { children: ReactNode }) {
+  return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{children}</FullWindowOverlay>;
+}
 
 export function Toaster() {
   const { colors, isDark } = useTheme();
@@ -15,6 +23,7 @@ export function Toaster() {
       position="top-center"
       animation={TOAST_ANIMATION}
       visibleToasts={2}
+      ToasterOverlayWrapper={Platform.OS === 'ios' ? NonModalOverlay : undefined}
       icons={{
         success: <Icon name="checkmark-circle" color="success" />,
         error: <Icon name="alert-circle" color="danger" />,
