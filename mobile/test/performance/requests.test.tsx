@@ -9,6 +9,7 @@ import { buildQueueItem } from '../factories/operator';
 import { buildOrderInStatus } from '../factories/orders';
 import { createMemoryStorage } from '../fakeAdapters';
 import { renderApp } from '../renderApp';
+import { TAB_ROLE } from '../tabRole';
 
 const COMMON_REQUEST_NAMES: OperationName[] = ['countUnreadNotifications', 'getConfig', 'getMe'];
 const ONE_HOUR_MS = 3_600_000;
@@ -143,7 +144,7 @@ describe.each<{ role: Role; tabName: RegExp; rowText: RegExp; detailText: RegExp
 
   beforeEach(async () => {
     await startApp(role);
-    await userEvent.press(screen.getByRole('tab', { name: tabName }));
+    await userEvent.press(screen.getByRole(TAB_ROLE, { name: tabName }));
     await flushPendingWork();
     fakeApi.takeRequestNames();
   });

@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { renderScreen } from '../../../test';
 import { pressButton } from '../../../test/forms';
+import { TAB_ROLE } from '../../../test/tabRole';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -28,9 +29,9 @@ async function renderTabs() {
 test('selects the pressed tab', async () => {
   await renderTabs();
 
-  await userEvent.press(screen.getByRole('tab', { name: 'Wallet' }));
+  await userEvent.press(screen.getByRole(TAB_ROLE, { name: 'Wallet' }));
 
-  expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Wallet');
+  expect(screen.getByRole(TAB_ROLE, { selected: true })).toHaveAccessibleName('Wallet');
 });
 
 test('runs the center action without changing the selected tab', async () => {
@@ -39,5 +40,5 @@ test('runs the center action without changing the selected tab', async () => {
   await pressButton('New order');
 
   expect(onPress).toHaveBeenCalledTimes(1);
-  expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Home');
+  expect(screen.getByRole(TAB_ROLE, { selected: true })).toHaveAccessibleName('Home');
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring, withTiming } from 'react-native-reanimated';
 
 import { durations, radii, spacing } from '../../constants/theme';
@@ -50,7 +50,8 @@ export function TabBarItem({ label, icon, badgeCount, isSelected, onPress }: Tab
 
   return (
     <Touchable
-      role="tab"
+      // The `tab` role maps to no iOS accessibility trait.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-label={badgeCount > 0 ? t('common.labelWithNewCount', { label, newCount: badgeCount }) : label}
       aria-selected={isSelected}
       onPress={onPress}
