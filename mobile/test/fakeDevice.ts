@@ -17,6 +17,8 @@ function createDeviceState() {
     hasLocationServices: true,
     currentPoint: { lat: -6.8915, lng: 107.617 } as Point | Promise<Point>,
     lastKnownPoint: null as Point | null,
+    isMotionReduced: false,
+    hapticEffects: [] as string[],
     toastMessages: [] as string[],
   };
 }

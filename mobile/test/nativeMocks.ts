@@ -1,5 +1,10 @@
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./mocks/modal'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: () => require('./fakeDevice').fakeDevice.isMotionReduced,
+}));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
@@ -11,6 +16,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 jest.mock('expo-camera', () => require('./mocks/expoCamera'));
+jest.mock('expo-haptics', () => require('./mocks/expoHaptics'));
 jest.mock('expo-image-manipulator', () => require('./mocks/expoImageManipulator'));
 jest.mock('expo-image-picker', () => require('./mocks/expoImagePicker'));
 jest.mock('expo-location', () => require('./mocks/expoLocation'));

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildUser, fakeApi, fakeSocket, renderScreen } from '../../../test';
+import { buildUser, fakeApi, fakeDevice, fakeSocket, renderScreen } from '../../../test';
 import { buildApplication } from '../../../test/factories/account';
 import { pressButton } from '../../../test/forms';
 import { AccountStatusScreen } from './AccountStatusScreen';
@@ -38,6 +38,7 @@ test('a resubmitted application is waiting again', async () => {
   await pressButton('Send again');
 
   expect(await screen.findByText('We are reviewing your application')).toBeOnTheScreen();
+  expect(fakeDevice.hapticEffects).toEqual(['success']);
 });
 
 test('a suspended user reads the reason', async () => {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, Footer, Notice, ScrollBody, SectionLabel } from '../../components';
+import { Button, EmptyState, Footer, Notice, ScrollBody, SectionLabel, triggerHaptic } from '../../components';
 import { ApplicationSteps } from '../../components/account/ApplicationSteps';
 import { useResubmitApplication } from '../../queries/account';
 import { invalidateTags } from '../../queries/queryClient';
@@ -18,23 +18,11 @@ const ROUTE_BY_STEP: Record<ApplicationStepKind, 'EditProfile' | 'ShopSetup'> = 
   shop_services: 'ShopSetup',
 };
 
-function ResubmitButton() {
-  const { t } = useTranslation();
-  const resubmit = useResubmitApplication();
-  return (
-    <Button
-      label={t('account.application.resubmit')}
-      onPress={() => resubmit.mutate({})}
-      isPending={resubmit.isPending}
-      requiresConnection
-    />
-  );
-}
-
 export function ApplicationView({ application: { status, steps } }: { application: ApplicationResponse }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { statusNote } = useCurrentUser();
+  const resubmit = useResubmitApplication();
   const isRejected = status === 'rejected';
   const nextStep = steps.find((step) => !step.isDone);
   const isIncomplete = status === 'submitted' && nextStep !== undefined;
@@ -56,7 +44,12 @@ export function ApplicationView({ application: { status, steps } }: { applicatio
       </ScrollBody>
       {isRejected && (
         <Footer>
-          <ResubmitButton />
+          <Button
+            label={t('account.application.resubmit')}
+            onPress={() => resubmit.mutate({}, { onSuccess: () => triggerHaptic('success') })}
+            isPending={resubmit.isPending}
+            requiresConnection
+          />
         </Footer>
       )}
       {!isRejected && nextStep && (

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fakeApi, fakeSocket, renderScreen } from '../../../test';
+import { fakeApi, fakeDevice, fakeSocket, renderScreen } from '../../../test';
 import { buildCourier } from '../../../test/factories/jobs';
 import { buildOrderInStatus } from '../../../test/factories/orders';
 import { pressButton, selectRadio } from '../../../test/forms';
@@ -77,6 +77,7 @@ test('cancels the pickup of an absent customer', async () => {
 
   expect(await screen.findByText('This job was cancelled')).toBeOnTheScreen();
   expect(fakeApi.getRequests('cancelOrder')[0]?.body).toEqual({ reason: 'Nobody came to the door' });
+  expect(fakeDevice.hapticEffects).toEqual(['success']);
 });
 
 test('closes the job when an unpaid bag is handed back', async () => {
@@ -84,6 +85,7 @@ test('closes the job when an unpaid bag is handed back', async () => {
   await pressButton('Hand the bag back');
   await pressButton('I handed it back');
   expect(await screen.findByText('This job was closed')).toBeOnTheScreen();
+  expect(fakeDevice.hapticEffects).toEqual(['success']);
 });
 
 test('closes the hand-back confirmation when the customer pays', async () => {
@@ -107,6 +109,7 @@ test('records a failed delivery with its reason', async () => {
 
   await waitFor(() => expect(screen.queryByText('Record the attempt')).toBeNull());
   expect(fakeApi.getRequests('recordFailedDelivery')[0]?.body).toEqual({ reason: 'Nobody is home' });
+  expect(fakeDevice.hapticEffects).toEqual(['success']);
 });
 
 test('opens the report form', async () => {

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { fakeApi, FakeApiError, renderScreen } from '../../../test';
+import { fakeApi, FakeApiError, fakeDevice, renderScreen } from '../../../test';
 import { pressButton, selectRadio } from '../../../test/forms';
 import { TopUpScreen } from './TopUpScreen';
 
@@ -30,6 +30,7 @@ test('a quick amount and a bank lead to the transfer instructions', async () => 
     method: 'bank_transfer',
     bankCode: '008',
   });
+  expect(fakeDevice.hapticEffects).toEqual(['success']);
 });
 
 test('shows the server message beside the amount and keeps the text', async () => {

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
-import { fakeApi, fakeSocket, renderScreen } from '../../../test';
+import { fakeApi, fakeDevice, fakeSocket, renderScreen } from '../../../test';
 import { buildOrderTransaction, buildPendingTransfer } from '../../../test/factories/wallet';
 import { pressButton } from '../../../test/forms';
 import type { TransactionResponse } from '../../services/api/generated';
@@ -50,6 +50,7 @@ test('cancels a pending transfer after confirmation', async () => {
   await pressButton('Cancel top-up');
   await pressButton('Yes, cancel');
   expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+  expect(fakeDevice.hapticEffects).toEqual(['success']);
 });
 
 test("a rejected transfer shows the operator's note and offers another top-up", async () => {

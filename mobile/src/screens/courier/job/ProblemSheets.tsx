@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet, ReasonSheet, showSuccessToast } from '../../../components';
+import { ConfirmSheet, ReasonSheet, showSuccessToast, triggerHaptic } from '../../../components';
 import { useRecordFailedDelivery, useReleaseJob, useReturnUnpaidBag } from '../../../queries/jobs';
 import { useCancelOrder } from '../../../queries/orderActions';
 import { deleteJobDraft } from '../../../store/jobDrafts';
@@ -46,7 +46,7 @@ export function CancelPickupSheet({ order, onClose }: JobSheetProps) {
       message={t('courier.cancel.message')}
       reasons={[t(order.weighedAt ? 'courier.cancel.reasons.unanswered' : 'courier.cancel.reasons.absent')]}
       confirmLabel={t('courier.cancel.confirm')}
-      onConfirm={(reason) => mutate(reason)}
+      onConfirm={(reason) => mutate(reason, { onSuccess: () => triggerHaptic('success') })}
       onClose={onClose}
       isPending={isPending}
       error={error}
@@ -64,7 +64,7 @@ export function ReturnUnpaidSheet({ order, onClose }: JobSheetProps) {
       title={t('courier.problems.return_unpaid.title')}
       message={t('courier.returnUnpaid.message', { customer: getFirstName(order.customer.name) })}
       confirmLabel={t('courier.returnUnpaid.confirm')}
-      onConfirm={() => mutate()}
+      onConfirm={() => mutate(undefined, { onSuccess: () => triggerHaptic('success') })}
       onClose={onClose}
       isPending={isPending}
       error={error}
@@ -75,6 +75,12 @@ export function ReturnUnpaidSheet({ order, onClose }: JobSheetProps) {
 export function FailedDeliverySheet({ order, onClose }: JobSheetProps) {
   const { t } = useTranslation();
   const { mutate, isPending, error } = useRecordFailedDelivery(order.id);
+
+  function handleSuccess(): void {
+    triggerHaptic('success');
+    onClose();
+  }
+
   return (
     <ReasonSheet
       isVisible
@@ -82,7 +88,7 @@ export function FailedDeliverySheet({ order, onClose }: JobSheetProps) {
       message={t('courier.failedDelivery.message')}
       reasons={Object.values(t('courier.failedDelivery.reasons', { returnObjects: true }))}
       confirmLabel={t('courier.failedDelivery.confirm')}
-      onConfirm={(reason) => mutate(reason, { onSuccess: onClose })}
+      onConfirm={(reason) => mutate(reason, { onSuccess: handleSuccess })}
       onClose={onClose}
       isPending={isPending}
       error={error}

@@ -70,6 +70,7 @@ test('requests a reweigh', async () => {
   await pressButton('Ask to reweigh');
 
   expect(await screen.findByText('We asked Budi to check it once more')).toBeOnTheScreen();
+  expect(fakeDevice.hapticEffects).toEqual(['success']);
 });
 
 test('cancels with the typed reason after a confirmation', async () => {

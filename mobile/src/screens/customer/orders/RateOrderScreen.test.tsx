@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { fakeApi, FakeApiError, renderScreen } from '../../../../test';
+import { fakeApi, FakeApiError, fakeDevice, renderScreen } from '../../../../test';
 import { buildOrderInStatus } from '../../../../test/factories/orders';
 import { pressButton, selectRadio } from '../../../../test/forms';
 import { RateOrderScreen } from './RateOrderScreen';
@@ -23,6 +23,7 @@ test('sends the stars and the trimmed comment', async () => {
 
   expect(await screen.findByText('Thanks for your rating')).toBeOnTheScreen();
   expect(fakeApi.getRequests('reviewOrder')[0]?.body).toEqual({ stars: 4, comment: 'Neatly folded' });
+  expect(fakeDevice.hapticEffects).toEqual(['selection', 'success']);
 });
 
 test('leaves without a discard prompt after the comment is sent', async () => {

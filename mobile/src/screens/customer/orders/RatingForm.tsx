@@ -14,6 +14,7 @@ import {
   StarsInput,
   Text,
   TextField,
+  triggerHaptic,
 } from '../../../components';
 import { DiscardSheet } from '../../../components/forms/DiscardSheet';
 import { useOrderText } from '../../../components/orders/useOrderText';
@@ -42,7 +43,8 @@ export function RatingForm({ order }: { order: OrderSummary }) {
 
   function submitRating(): void {
     setIsSubmitted(true);
-    if (verdict) review.mutate({ stars, comment: comment.trim() || undefined });
+    if (!verdict) return;
+    review.mutate({ stars, comment: comment.trim() || undefined }, { onSuccess: () => triggerHaptic('success') });
   }
 
   return (

@@ -38,7 +38,7 @@ export function useCustomerActions(order: OrderSummary, openCancelSheet: () => v
     },
     reweigh: {
       label: t(order.unit === 'kg' ? 'orders.actions.reweigh' : 'orders.actions.recount'),
-      onPress: () => reweighRequest.mutate(),
+      onPress: () => reweighRequest.mutate(undefined, { onSuccess: () => triggerHaptic('success') }),
       isPending: reweighRequest.isPending,
       // The approve button above it already displays the reason.
       isDisabled: !isOnline,

@@ -1,13 +1,14 @@
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmSheet } from '../../../components';
+import { Button, ConfirmSheet, triggerHaptic } from '../../../components';
 
 type CancelButtonProps = {
   label: string;
   title: string;
   message: string;
-  mutation: { mutate: () => void; isPending: boolean; error: unknown };
+  mutation: UseMutationResult<unknown, unknown, void>;
 };
 
 /** Runs `mutation` after confirmation. The parent unmounts it once there is nothing left to cancel. */
@@ -24,7 +25,7 @@ export function CancelButton({ label, title, message, mutation }: CancelButtonPr
         message={message}
         confirmLabel={t('wallet.confirmCancel')}
         isDestructive
-        onConfirm={() => mutation.mutate()}
+        onConfirm={() => mutation.mutate(undefined, { onSuccess: () => triggerHaptic('success') })}
         isPending={mutation.isPending}
         error={mutation.error}
       />

@@ -11,6 +11,7 @@ import {
   RadioRow,
   ScrollBody,
   SectionLabel,
+  triggerHaptic,
 } from '../../../components';
 import { PROMINENT_AMOUNT_STYLE } from '../../../components/inputs/MoneyField';
 import { useFormat } from '../../../hooks/useFormat';
@@ -42,10 +43,15 @@ export function TopupForm({ config, hasGateway, suggestedAmount, suggestedMethod
   const [chosenBankCode, setChosenBankCode] = useState(suggestedMethod === 'bank_transfer' ? firstBankCode : undefined);
   const bankCode = hasGateway ? chosenBankCode : (chosenBankCode ?? firstBankCode);
 
+  function handleSuccess(topup: TransactionResponse): void {
+    triggerHaptic('success');
+    onCreated(topup);
+  }
+
   const submitForm = form.handleSubmit(() =>
     createTopup.mutate(
       { amount, method: bankCode ? 'bank_transfer' : 'external', bankCode },
-      { onSuccess: onCreated, onError: (error) => showFormErrors(error, form) },
+      { onSuccess: handleSuccess, onError: (error) => showFormErrors(error, form) },
     ),
   );
 
