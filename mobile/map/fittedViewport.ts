@@ -1,6 +1,7 @@
 import { type FitBoundsOptions, latLngBounds, type Map as LeafletMap } from 'leaflet';
 
 import type { MapInsets, MapScene } from '../src/components/map/messages';
+import { getPanOptions } from './motion';
 
 const MAX_FIT_ZOOM = 16;
 
@@ -34,7 +35,9 @@ export function createFittedViewport(map: LeafletMap): (scene: MapScene) => void
       fittedInsets = insets;
       fitContent();
     }
-    if (selectedMarker && selectedMarker.id !== selectedId) map.panInside(selectedMarker, padding);
+    if (selectedMarker && selectedMarker.id !== selectedId) {
+      map.panInside(selectedMarker, { ...padding, ...getPanOptions() });
+    }
     selectedId = selectedMarker?.id;
   };
 }

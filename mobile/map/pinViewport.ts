@@ -3,6 +3,7 @@ import { DomUtil, latLng, type Map as LeafletMap } from 'leaflet';
 import type { MapScene } from '../src/components/map/messages';
 import type { Point } from '../src/utils/point';
 import { sendMessage } from './bridge';
+import { getPanOptions } from './motion';
 
 const INITIAL_ZOOM = 16;
 // Zooming and resizing round the center to whole pixels, which is not a move by the user.
@@ -19,7 +20,7 @@ export function createPinViewport(map: LeafletMap, initialPoint: Point): (scene:
 
   Object.assign(map.options, { touchZoom: 'center', doubleClickZoom: 'center', scrollWheelZoom: 'center' });
   map.setView(initialPoint, INITIAL_ZOOM);
-  map.on('click', ({ latlng }) => map.panTo(latlng));
+  map.on('click', ({ latlng }) => map.panTo(latlng, getPanOptions()));
   map.on('dragstart', () => element.classList.add('pin-dragging'));
   map.on('moveend', () => {
     element.classList.remove('pin-dragging');
@@ -33,6 +34,6 @@ export function createPinViewport(map: LeafletMap, initialPoint: Point): (scene:
     // The app echoes each reported point, possibly during the next drag.
     if (!pin || latLng(pin).equals(currentPoint)) return;
     currentPoint = pin;
-    map.panTo(pin);
+    map.panTo(pin, getPanOptions());
   };
 }

@@ -6,12 +6,13 @@ import { createBaseLayer } from './baseLayer';
 import { sendMessage } from './bridge';
 import { createFittedViewport } from './fittedViewport';
 import { createMarkers, hideOverlappingLabels } from './markers';
+import { isMotionReduced } from './motion';
 import { palettes } from './palette';
 import { createPinViewport } from './pinViewport';
 import { createRouteLines } from './route';
 
 function createMap(header: Header): LeafletMap {
-  const isAnimated = !matchMedia('(prefers-reduced-motion: reduce)').matches;
+  const isAnimated = !isMotionReduced();
   return new LeafletMap('map', {
     center: [header.centerLat, header.centerLon],
     zoom: 12,

@@ -1,8 +1,9 @@
+import { FlashList } from '@shopify/flash-list';
 import { focusManager } from '@tanstack/react-query';
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Linking, ScrollView } from 'react-native';
 
-import { buildUser, createDeferred, fakeApi, fakeSocket, setOnline } from '../../../test';
+import { buildUser, createDeferred, fakeApi, fakeDevice, fakeSocket, setOnline } from '../../../test';
 import { getMessageLabels, renderChat, sendMessage, typeMessage } from '../../../test/chatScreen';
 import { getSendRequests } from '../../../test/chatServer';
 import { buildMessage, buildThread } from '../../../test/factories/chat';
@@ -159,4 +160,29 @@ test('the call button dials the peer', async () => {
   await pressButton('Call Budi');
 
   expect(openUrl).toHaveBeenCalledWith('tel:+6281200000002');
+});
+
+describe('under reduced motion', () => {
+  beforeEach(async () => {
+    fakeDevice.isMotionReduced = true;
+    fakeApi.state.messages = [ownMessage];
+    await renderChat();
+    await screen.findByText('Green gate');
+  });
+
+  test('the list follows new messages without animation', () => {
+    const { maintainVisibleContentPosition } = screen.UNSAFE_getByType(FlashList).props;
+    expect(maintainVisibleContentPosition.animateAutoScrollToBottom).toBe(false);
+  });
+
+  test('the button scrolls to the latest message without animation', async () => {
+    await fireEventAsync.scroll(screen.UNSAFE_getByType(FlashList), {
+      nativeEvent: { contentOffset: { y: 0 }, contentSize: { height: 3_000 }, layoutMeasurement: { height: 600 } },
+    });
+    jest.mocked(ScrollView.prototype.scrollToEnd).mockClear();
+
+    await pressButton('Go to the latest message');
+
+    await waitFor(() => expect(ScrollView.prototype.scrollToEnd).toHaveBeenLastCalledWith({ animated: false }));
+  });
 });

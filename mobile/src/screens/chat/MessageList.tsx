@@ -3,6 +3,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Badge, Button, Column, IconButton, Row } from '../../components';
 import { FlashListCell } from '../../components/data/FlashListCell';
@@ -26,6 +27,7 @@ export function MessageList({ rows, peerName, query }: MessageListProps) {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
   const listRef = useRef<FlashListRef<MessageRow>>(null);
+  const isMotionReduced = useReducedMotion();
   const [isAtEnd, setIsAtEnd] = useState(true);
 
   const lastOwnKey = rows.findLast((row) => row.status !== 'received')?.key;
@@ -65,7 +67,7 @@ export function MessageList({ rows, peerName, query }: MessageListProps) {
         CellRendererComponent={FlashListCell}
         keyExtractor={(row) => row.key}
         getItemType={(row) => (row.imageUrl || row.localImageUri ? 'photo' : 'text')}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        maintainVisibleContentPosition={{ ...SCROLL_ANCHORING, animateAutoScrollToBottom: !isMotionReduced }}
         onStartReached={loadEarlierMessages}
         onScroll={(event) => setIsAtEnd(isNearEnd(event.nativeEvent))}
         ListHeaderComponent={
@@ -89,7 +91,7 @@ export function MessageList({ rows, peerName, query }: MessageListProps) {
           variant="floating"
           icon="chevron-down"
           label={t('chat.scrollToLatest')}
-          onPress={() => listRef.current?.scrollToEnd()}
+          onPress={() => listRef.current?.scrollToEnd({ animated: !isMotionReduced })}
           style={styles.scrollButton}
         />
       )}

@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { buildUser, fakeApi, fakeDevice, renderScreen } from '../../../test';
 import { buildClaimEligibility } from '../../../test/factories/complaints';
@@ -123,4 +124,13 @@ test('a courier sends a problem report', async () => {
 
   await waitFor(() => expect(fakeDevice.toastMessages).toEqual(['Report sent']));
   expect(fakeApi.state.complaints).toMatchObject([{ kind: 'problem_report', description: 'A torn sleeve' }]);
+});
+
+test('scrolls to a missing category without animation under reduced motion', async () => {
+  fakeDevice.isMotionReduced = true;
+  await renderForm();
+
+  await pressButton(/^Send/);
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 0, animated: false });
 });

@@ -3,6 +3,7 @@ import { useRef, useState, type ComponentRef } from 'react';
 import { useController, useForm, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { LayoutChangeEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { showSuccessToast, type ScrollBody } from '../../components';
 import { spacing } from '../../constants/theme';
@@ -32,6 +33,7 @@ export function useComplaintForm(orderId: string) {
   const form = useForm({ defaultValues: DEFAULT_VALUES, shouldFocusError: false });
   const scrollRef = useRef<ComponentRef<typeof ScrollBody>>(null);
   const photosOffsetRef = useRef(0);
+  const isMotionReduced = useReducedMotion();
   const { control } = form;
   const category = useController({
     control,
@@ -55,16 +57,20 @@ export function useComplaintForm(orderId: string) {
     photosOffsetRef.current = event.nativeEvent.layout.y - spacing.lg;
   }
 
+  function scrollToOffset(offset: number): void {
+    scrollRef.current?.scrollTo({ y: offset, animated: !isMotionReduced });
+  }
+
   function revealInvalidField(errors: FieldErrors<ComplaintValues>): void {
-    if (errors.category) scrollRef.current?.scrollTo({ y: 0 });
+    if (errors.category) scrollToOffset(0);
     else form.setFocus('description');
   }
 
   function showRefusal(error: unknown): void {
     showFormErrors(error, form);
     const fieldErrors = getApiError(error)?.fields;
-    if (fieldErrors?.isClaim) scrollRef.current?.scrollTo({ y: 0 });
-    if (fieldErrors?.photoUrls) scrollRef.current?.scrollTo({ y: photosOffsetRef.current });
+    if (fieldErrors?.isClaim) scrollToOffset(0);
+    if (fieldErrors?.photoUrls) scrollToOffset(photosOffsetRef.current);
   }
 
   function sendValues(values: ComplaintValues): void {

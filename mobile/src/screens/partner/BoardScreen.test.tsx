@@ -1,11 +1,12 @@
 import { act, screen, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { buildUser, fakeApi, renderScreen, setOnline } from '../../../test';
+import { buildUser, fakeApi, fakeDevice, renderScreen, setOnline } from '../../../test';
 import { buildThread } from '../../../test/factories/chat';
 import { buildOrderInStatus } from '../../../test/factories/orders';
-import { pressButton } from '../../../test/forms';
+import { pressButton, selectRadio } from '../../../test/forms';
 import { BoardScreen } from './BoardScreen';
 
 const user = buildUser({ role: 'partner' });
@@ -103,4 +104,16 @@ test('a card counts the unread messages of its order', async () => {
   await renderScreen(BoardScreen, { user });
 
   expect(await screen.findByText('2 new messages')).toBeOnTheScreen();
+});
+
+test.each([
+  { isMotionReduced: false, animated: true },
+  { isMotionReduced: true, animated: false },
+])('scrolls to a column with %j', async ({ isMotionReduced, animated }) => {
+  fakeDevice.isMotionReduced = isMotionReduced;
+  await renderScreen(BoardScreen, { user });
+
+  await selectRadio(/Washing/);
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ x: 408, animated });
 });

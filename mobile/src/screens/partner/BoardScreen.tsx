@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { ChipGroup, Column, IconButton, Screen } from '../../components';
 import { FontScaleLimit } from '../../components/primitives/FontScaleLimit';
@@ -24,7 +25,9 @@ export function BoardScreen() {
   const columnInterval = columnWidth + COLUMN_GAP;
   const scrollViewRef = useRef<ScrollView>(null);
   const [columnIndex, setColumnIndex] = useState(0);
-  const showColumn = (index: number) => scrollViewRef.current?.scrollTo({ x: index * columnInterval });
+  const isMotionReduced = useReducedMotion();
+  const showColumn = (index: number) =>
+    scrollViewRef.current?.scrollTo({ x: index * columnInterval, animated: !isMotionReduced });
   const drag = useBoardDrag(showColumn);
   const columnIndexRef = useLatestRef(columnIndex);
 

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import {
   buildUser,
@@ -69,6 +70,16 @@ test('an expired slot is reported beside the field, and the other values are kep
     estimatedKg: 5,
     notes: 'No softener',
   });
+});
+
+test('scrolls to an expired slot without animation under reduced motion', async () => {
+  fakeDevice.isMotionReduced = true;
+  await renderOrderForm();
+  fakeApi.failOnce('createOrder', buildFieldError('slotStart', SLOT_MESSAGE));
+
+  await submitOrderForm();
+
+  await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0, animated: false }));
 });
 
 test('a slot that expires in the background is not replaced silently', async () => {

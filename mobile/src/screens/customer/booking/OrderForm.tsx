@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Card, ConfirmSheet, Footer, ScrollBody, SectionLabel, triggerHaptic } from '../../../components';
 import { DiscardSheet } from '../../../components/forms/DiscardSheet';
@@ -25,13 +26,14 @@ export function OrderForm({ partner, prefill }: { partner: PartnerResponse; pref
   const { formatRupiah } = useFormat();
   const navigation = useNavigation();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const isMotionReduced = useReducedMotion();
   const draft = useOrderDraft(partner, prefill);
   const { form, service, quote } = draft;
   const { field: loadField } = useController({ control: form.control, name: 'load' });
   const guard = useDiscardGuard(Boolean(form.formState.dirtyFields.notes));
   const { changedTotal, ...submission } = useOrderSubmission(draft, {
     onCreated: openConfirmation,
-    onSlotError: () => scrollViewRef.current?.scrollTo({ y: 0 }),
+    onSlotError: () => scrollViewRef.current?.scrollTo({ y: 0, animated: !isMotionReduced }),
   });
 
   /** Keeps only the tabs below the confirmation, so that Back cannot return to the booking screens. */
