@@ -13,7 +13,6 @@ jest.mock('./src/navigation/roles/courier', () => ({}));
 jest.mock('./src/navigation/roles/operator', () => ({}));
 jest.mock('./src/navigation/SessionEffects', () => ({ SessionEffects: () => null }));
 
-// The launch URL is read once per process, so this test needs a file of its own.
 test('the order link that launched the app opens in the first session only', async () => {
   const user = buildUser({ name: 'Rina' });
   jest.mocked(Linking.getInitialURL).mockResolvedValue('lipat://orders/order-7');
@@ -24,4 +23,16 @@ test('the order link that launched the app opens in the first session only', asy
   await act(async () => startSession({ accessToken: 'token-2', user }));
 
   expect(await screen.findByText('Signed in as Rina')).toBeOnTheScreen();
+});
+
+test('opens the launch link of a new Android activity in the same process', async () => {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
+  const adapters = await renderApp({ user: buildUser({ name: 'Rina' }) });
+  await screen.findByText('Signed in as Rina');
+  await screen.unmountAsync();
+
+  jest.mocked(Linking.getInitialURL).mockResolvedValue('lipat://orders/order-8');
+  await renderApp({ adapters });
+
+  expect(await screen.findByRole('button', { name: 'Close order-8' })).toBeOnTheScreen();
 });

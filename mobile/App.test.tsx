@@ -2,11 +2,11 @@ import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { timeoutManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import { queryClient } from './src/queries/queryClient';
 import { startSession } from './src/queries/session';
-import { buildUser, createDeferred, fakeApi, FakeApiError, fakeSocket, returnToForeground } from './test';
+import { buildUser, createDeferred, fakeApi, FakeApiError, fakeSocket, returnToForeground, setOnline } from './test';
 import { createMemoryStorage } from './test/fakeAdapters';
 import { pressButton } from './test/forms';
 import { renderApp } from './test/renderApp';
@@ -58,6 +58,16 @@ test('a cold start with Wi-Fi but no API shows cached data under the offline ban
   expect(await screen.findByText('Signed in as Rina')).toBeOnTheScreen();
   expect(screen.getByText(/offline/i)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Pay' })).toBeDisabled();
+});
+
+test('a lost connection is announced once, and not again by the banner', async () => {
+  await renderApp({ user: rina });
+  await screen.findByText('Signed in as Rina');
+
+  await setOnline(false);
+
+  expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([['You are offline.']]);
+  expect(screen.UNSAFE_queryAllByProps({ 'aria-live': 'polite' })).toHaveLength(0);
 });
 
 test('the sign-in survives slow storage while NetInfo emits at once', async () => {

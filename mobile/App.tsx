@@ -7,7 +7,9 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import { AppProviders } from './src/AppProviders';
+import { OfflineAnnouncer } from './src/components/feedback/OfflineAnnouncer';
 import { Toaster } from './src/components/feedback/Toaster';
+import { resetPendingUrl } from './src/navigation/linking';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { removeQueriesExceptTags } from './src/queries/queryClient';
 import { ErrorBoundary } from './src/screens/app/ErrorBoundary';
@@ -43,6 +45,9 @@ export function App({ adapters }: { adapters: Adapters }) {
 
   useEffect(() => adapters.setColorScheme(theme), [adapters, theme]);
 
+  // Android can destroy the activity and keep the process. The next activity mounts App with its own launch URL.
+  useEffect(() => () => resetPendingUrl(), []);
+
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
@@ -54,6 +59,7 @@ export function App({ adapters }: { adapters: Adapters }) {
         <RootNavigator />
       </ErrorBoundary>
       <Toaster />
+      <OfflineAnnouncer />
     </AppProviders>
   );
 }

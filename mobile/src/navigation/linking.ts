@@ -21,6 +21,11 @@ export async function consumePendingUrl(): Promise<string | null> {
   return url;
 }
 
+/** Makes the next `consumePendingUrl` call read the launch URL again. */
+export function resetPendingUrl(): void {
+  pendingUrl = undefined;
+}
+
 export function createLinkingOptions(screenGroup: ScreenGroup): LinkingOptions<ParamListBase> {
   const linkedScreens = Object.entries(screenGroup)
     .filter(([, { path, screens }]) => path ?? screens)

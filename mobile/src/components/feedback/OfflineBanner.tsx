@@ -20,11 +20,7 @@ export function OfflineBanner({ message, topOverlap = 0 }: OfflineBannerProps) {
   const isOnline = useIsOnline();
   if (isOnline) return null;
   return (
-    <Row
-      role="alert"
-      aria-live="polite"
-      style={[styles.banner, { marginTop: -topOverlap, paddingTop: topOverlap + spacing.sm }]}
-    >
+    <Row role="alert" style={[styles.banner, { marginTop: -topOverlap, paddingTop: topOverlap + spacing.sm }]}>
       <Icon name="cloud-offline-outline" size={18} color="warning" />
       <ShortWindowFontScaleLimit>
         <Text color="warning">

@@ -7,6 +7,7 @@ import { createStyles } from '../../hooks/useTheme';
 import { useConfig } from '../../queries/config';
 import { containsPoint, type Point } from '../../utils/point';
 import { IconButton } from '../buttons/IconButton';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 import { Text } from '../primitives/Text';
 import { LocationFailureNotice } from './LocationFailureNotice';
 import { MapView } from './MapView';
@@ -18,6 +19,8 @@ export function PinPicker({ point, onChange }: PinPickerProps) {
   const styles = useStyles();
   const { requestLocation, isLocating, failure } = useCurrentLocation();
   const region = useConfig()?.region;
+  const hint = getHint();
+  useAnnouncement(failure ? t(`address.location.${failure}.title`) : hint);
 
   function getHint(): string {
     if (isLocating) return t('address.location.locating');
@@ -35,9 +38,9 @@ export function PinPicker({ point, onChange }: PinPickerProps) {
       {failure ? (
         <LocationFailureNotice failure={failure} />
       ) : (
-        <View aria-live="polite" style={[styles.outline, styles.hint]}>
+        <View style={[styles.outline, styles.hint]}>
           <Text variant="captionStrong" align="center">
-            {getHint()}
+            {hint}
           </Text>
         </View>
       )}

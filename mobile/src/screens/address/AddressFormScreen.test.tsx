@@ -1,4 +1,5 @@
 import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { fakeApi, FakeApiError, fakeDevice, renderScreen } from '../../../test';
 import { pressAndroidBack } from '../../../test/androidBack';
@@ -123,4 +124,10 @@ test('explains the empty map outside the region', async () => {
   await renderScreen(AddressFormScreen, { params: { place: { ...place, lat: -6.175, lng: 106.827 } } });
   await sendMapMessage(PIN_MAP_LABEL, { type: 'rendered' });
   expect(screen.getByText('The map only covers Bandung')).toBeOnTheScreen();
+});
+
+test('announces that the pin has left the region', async () => {
+  await renderScreen(AddressFormScreen, { params: { place } });
+  await sendMapMessage(PIN_MAP_LABEL, { type: 'pinMoved', point: { lat: -6.175, lng: 106.827 } });
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('The map only covers Bandung');
 });

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { Dimensions, Linking, Platform } from 'react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Dimensions, Linking, Platform } from 'react-native';
 
 import { fakeApi, fakeSocket, renderScreen, setOnline } from '../../../test';
 import { buildCourier } from '../../../test/factories/jobs';
@@ -119,6 +119,25 @@ test('hides the cached address of a job that was reassigned', async () => {
 
   expect(await screen.findByText('This job is no longer yours')).toBeOnTheScreen();
   expect(screen.queryByText(/Jl\. Dipati Ukur/)).toBeNull();
+});
+
+test.each([
+  ['Take it to Dago Bersih. Rina has paid. You are good to go.', [buildPaidOrder()]],
+  ['Pickup done. Dago Bersih received the bag. Thank you!', [buildOrderInStatus('at_partner')]],
+  ['Delivery done. The customer has the laundry back. Thank you!', [buildOrderInStatus('delivered')]],
+  ['This job was cancelled. There is nothing more for you to do.', [buildOrderInStatus('cancelled')]],
+  [
+    'This job is no longer yours. It was released or given to another courier. If you have the bag, hand it to the new courier.',
+    [],
+  ],
+])('announces "%s" after a socket event', async (expectedMessage, orders) => {
+  await renderJob(buildOrderInStatus('picked_up'));
+  await screen.findByText('Stay until it is paid');
+
+  fakeApi.state.orders = orders;
+  await fakeSocket.emitFromServer('order:status', { orderId: 'order-1', status: orders[0]?.status ?? 'picked_up' });
+
+  await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expectedMessage));
 });
 
 test('keeps the address and disables the next action while offline', async () => {

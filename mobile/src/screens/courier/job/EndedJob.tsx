@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, EmptyState, ListRow, Text, type IllustrationName } from '../../../components';
+import { Card, EmptyState, ListRow, Text, useAnnouncement, type IllustrationName } from '../../../components';
 import { ReportProblemLink } from '../../../components/complaints/ReportProblemLink';
 import { CloseNotice } from '../../../components/orders/CloseNotice';
 import { useFormat } from '../../../hooks/useFormat';
@@ -18,27 +18,23 @@ const ILLUSTRATION_BY_OUTCOME: Record<JobOutcome, IllustrationName> = {
 
 export function ReassignedJob() {
   const { t } = useTranslation();
-  return (
-    <EmptyState
-      illustration={ILLUSTRATION_BY_OUTCOME.reassigned}
-      title={t('courier.outcomes.reassigned.title')}
-      message={t('courier.outcomes.reassigned.message')}
-    />
-  );
+  const title = t('courier.outcomes.reassigned.title');
+  const message = t('courier.outcomes.reassigned.message');
+  useAnnouncement(`${title}. ${message}`);
+  return <EmptyState illustration={ILLUSTRATION_BY_OUTCOME.reassigned} title={title} message={message} />;
 }
 
 export function EndedJob({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();
   const { formatSignedRupiah } = useFormat();
   const outcome = getJobOutcome(order);
+  const title = t(`courier.outcomes.${outcome}.title`);
+  const message = t(`courier.outcomes.${outcome}.message`, { shop: order.partner.name });
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <>
-      <EmptyState
-        illustration={ILLUSTRATION_BY_OUTCOME[outcome]}
-        title={t(`courier.outcomes.${outcome}.title`)}
-        message={t(`courier.outcomes.${outcome}.message`, { shop: order.partner.name })}
-      />
+      <EmptyState illustration={ILLUSTRATION_BY_OUTCOME[outcome]} title={title} message={message} />
       {isPaidOutcome(outcome) ? (
         <Card variant="highlighted">
           <ListRow

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
-import { fakeApi, fakeDevice, renderScreen, setOnline } from '../../../../test';
+import { fakeApi, fakeDevice, fakeSocket, renderScreen, setOnline } from '../../../../test';
 import { OPERATOR } from '../../../../test/factories/operator';
 import { buildOrderEvent, buildOrderInStatus } from '../../../../test/factories/orders';
 import { fillField, pressButton, selectRadio } from '../../../../test/forms';
@@ -125,4 +126,15 @@ test('an action row shows a reason instead of opening its sheet while offline', 
 
   expect(screen.queryByRole('button', { name: /Refund customer/ })).toBeNull();
   expect(screen.getByText('Available when you are back online')).toBeOnTheScreen();
+});
+
+test('announces a status that arrives by socket', async () => {
+  await renderOrder('washing');
+  await screen.findByText('Washing');
+
+  fakeApi.state.orders = [buildOrderInStatus('ready')];
+  await fakeSocket.emitFromServer('order:status', { orderId: 'order-1', status: 'ready' });
+
+  await screen.findByText('Ready');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('LP-4K7Q. Ready');
 });

@@ -1,9 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Footer, FooterSkeleton, QueryView, Screen, ScrollBody, StackHeader } from '../../../components';
+import {
+  Button,
+  Footer,
+  FooterSkeleton,
+  QueryView,
+  Screen,
+  ScrollBody,
+  StackHeader,
+  useAnnouncement,
+} from '../../../components';
 import { ComplaintLinks } from '../../../components/complaints/ComplaintLinks';
 import { CloseNotice } from '../../../components/orders/CloseNotice';
 import { OrderStatusBadge } from '../../../components/orders/OrderStatusBadge';
+import { useOrderText } from '../../../components/orders/useOrderText';
 import type { ScreenProps } from '../../../navigation/types';
 import { useOperatorOrderDetails } from '../../../queries/operatorOrders';
 import { useOrder } from '../../../queries/orders';
@@ -18,9 +28,11 @@ import { ReviewSection } from './ReviewSection';
 
 export function OperatorOrderScreen({ navigation, route }: ScreenProps<'OrderDetail'>) {
   const { t } = useTranslation();
+  const { formatStatus } = useOrderText();
   const { orderId } = route.params;
   const orderQuery = useOrder(orderId);
   const detailsQuery = useOperatorOrderDetails(orderId);
+  useAnnouncement(orderQuery.data && `${orderQuery.data.code}. ${formatStatus(orderQuery.data)}`);
   const header = (
     <StackHeader
       title={orderQuery.data?.code ?? t('operator.order.title')}
