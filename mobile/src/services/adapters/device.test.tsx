@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { setItemAsync } from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
+import { Appearance } from 'react-native';
 
 import { createDeviceAdapters } from './device';
 
@@ -72,6 +73,16 @@ test('shares the latest PDF when a file name is reused', async () => {
   await adapters.sharePdf({ fileName: 'LP-4K7Q.pdf', html: 'first' });
   await adapters.sharePdf({ fileName: 'LP-4K7Q.pdf', html: 'second' });
   expect(await readSharedFile()).toEqual({ fileName: 'LP-4K7Q.pdf', mimeType: 'application/pdf', text: 'second' });
+});
+
+test.each([
+  ['system', 'unspecified'],
+  ['light', 'light'],
+  ['dark', 'dark'],
+] as const)('sets the theme %s as the native color scheme %s', (theme, expectedColorScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  adapters.setColorScheme(theme);
+  expect(setColorScheme.mock.calls).toEqual([[expectedColorScheme]]);
 });
 
 describe('HtmlView', () => {
