@@ -27,6 +27,7 @@ type PagedListProps<Item> = {
   getItemKey?: (item: Item) => string;
   /** Replaces the refetch of `query` on a pull gesture, for a `header` with data of its own. */
   onRefresh?: () => Promise<unknown>;
+  isRefreshOnHeader?: boolean;
 };
 
 function NextPageStatus({ query }: { query: UseInfiniteQueryResult<unknown, unknown> }) {
@@ -56,9 +57,10 @@ export function PagedList<Item extends { id: string | number }>({
   getGroupLabel,
   getItemKey = (item) => String(item.id),
   onRefresh = query.refetch,
+  isRefreshOnHeader,
 }: PagedListProps<Item>) {
   const paddingBottom = useContentBottomPadding();
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh, { isOnHeader: isRefreshOnHeader });
   const items = useMemo(() => getPageItems(query.data), [query.data]);
 
   function renderCell({ item, index }: ListRenderItemInfo<Item>): ReactElement {

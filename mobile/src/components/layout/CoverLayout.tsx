@@ -49,7 +49,7 @@ export function CoverLayout({ title, cover, coverHeight, isCoverDark, onRefresh,
   const styles = useStyles();
   const navigation = useNavigation();
   const { top: topInset } = useSafeAreaInsets();
-  const refreshControl = useRefreshControl(onRefresh, topInset);
+  const refreshControl = useRefreshControl(onRefresh, { topOffset: topInset });
   const [isCollapsed, setIsCollapsed] = useState(false);
 
   return (

@@ -9,14 +9,15 @@ import { useRefreshControl } from './useRefreshControl';
 
 type ScrollBodyProps = {
   onRefresh?: () => unknown;
+  isRefreshOnHeader?: boolean;
   isPadded?: boolean;
   ref?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 };
 
-export function ScrollBody({ onRefresh, isPadded = true, ref, children }: ScrollBodyProps) {
+export function ScrollBody({ onRefresh, isRefreshOnHeader, isPadded = true, ref, children }: ScrollBodyProps) {
   const { footerHeight } = useContext(FooterHeightContext);
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh, { isOnHeader: isRefreshOnHeader });
   const paddingBottom = useContentBottomPadding();
 
   return (

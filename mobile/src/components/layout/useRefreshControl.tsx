@@ -4,10 +4,16 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTheme } from '../../hooks/useTheme';
 
+type IndicatorOptions = {
+  topOffset?: number;
+  /** The content starts with a `HeaderOverscroll`, over which iOS draws the indicator. */
+  isOnHeader?: boolean;
+};
+
 /** Tracks its own state, so that the indicator appears for a pull gesture and not for a background refetch. */
 export function useRefreshControl(
   onRefresh?: () => unknown,
-  topOffset = 0,
+  { topOffset = 0, isOnHeader = false }: IndicatorOptions = {},
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
@@ -27,12 +33,12 @@ export function useRefreshControl(
     <RefreshControl
       refreshing={isRefreshing && isOnline}
       onRefresh={refreshContent}
-      tintColor={colors.link}
+      tintColor={isOnHeader ? colors.onPrimary : colors.link}
       colors={[colors.link]}
       progressBackgroundColor={colors.surface}
       progressViewOffset={topOffset}
-      // iOS draws the indicator behind the content, which hides it at a `topOffset` above 0.
-      style={topOffset > 0 && { zIndex: 1 }}
+      // iOS draws the indicator behind the content, which would cover it in these two cases.
+      style={(topOffset > 0 || isOnHeader) && { zIndex: 1 }}
     />
   );
 }

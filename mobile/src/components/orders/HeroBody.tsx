@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { HeaderExtension } from '../layout/HeaderExtension';
+import { HeaderOverscroll } from '../layout/HeaderOverscroll';
 import { ScrollBody } from '../layout/ScrollBody';
 import { Column } from '../primitives/Flex';
 
@@ -11,7 +12,8 @@ type HeroBodyProps = { hero: ReactNode; onRefresh?: () => unknown; children: Rea
 /** Continues the header with `hero`, which scrolls, because a fixed one would fill half of a small window. */
 export function HeroBody({ hero, onRefresh, children }: HeroBodyProps) {
   return (
-    <ScrollBody onRefresh={onRefresh} isPadded={false}>
+    <ScrollBody onRefresh={onRefresh} isRefreshOnHeader isPadded={false}>
+      <HeaderOverscroll />
       <HeaderExtension>
         <Column gap="md" style={styles.hero}>
           {hero}

@@ -1,10 +1,12 @@
 import { cleanupAsync, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
-import { fakeApi, renderScreen } from '../../../test';
+import { fakeApi, renderScreen, setOnline } from '../../../test';
 import { buildAddress } from '../../../test/factories/address';
 import { buildOrderInStatus } from '../../../test/factories/orders';
 import { buildPartnerSummary } from '../../../test/factories/partners';
 import { pressButton } from '../../../test/forms';
+import { HeaderOverscroll } from '../../components/layout/HeaderOverscroll';
 import { persistQueryCache } from '../../queries/persistence';
 import { queryClient } from '../../queries/queryClient';
 import { useActiveAddressStore } from '../../store/activeAddress';
@@ -109,3 +111,19 @@ test('a cold start sends every request without waiting for another', async () =>
 
   await waitFor(() => expect(HOME_OPERATIONS.filter((name) => fakeApi.getRequests(name).length === 0)).toEqual([]));
 });
+
+test.each([
+  { isOnline: true, overscrollCount: 1, tintColor: '#FFFFFF' },
+  { isOnline: false, overscrollCount: 0, tintColor: '#3D6173' },
+])(
+  'the refresh indicator contrasts with its background when isOnline is $isOnline',
+  async ({ isOnline, ...expected }) => {
+    await renderScreen(HomeScreen);
+    await screen.findByText('Rp7,000/kg');
+
+    await setOnline(isOnline);
+
+    expect(screen.UNSAFE_queryAllByType(HeaderOverscroll)).toHaveLength(expected.overscrollCount);
+    expect(screen.UNSAFE_getByType(RefreshControl).props.tintColor).toBe(expected.tintColor);
+  },
+);

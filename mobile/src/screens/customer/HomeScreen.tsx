@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PagedList, QueryView, Screen, ScrollBody, SectionHeading } from '../../components';
 import { useActiveAddress } from '../../hooks/useActiveAddress';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNearbyPartners } from '../../queries/partners';
 import { invalidateTags } from '../../queries/queryClient';
 import type { AddressResponse } from '../../services/api/generated';
@@ -18,7 +19,7 @@ function refreshHome(): Promise<void> {
   return invalidateTags('addresses', 'notifications', 'orders', 'partners', 'wallet');
 }
 
-function HomeFeed({ address }: { address: AddressResponse }) {
+function HomeFeed({ address, isRefreshOnHeader }: { address: AddressResponse; isRefreshOnHeader: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useNearbyPartners(address);
@@ -52,18 +53,21 @@ function HomeFeed({ address }: { address: AddressResponse }) {
       empty={<NoPartnersState />}
       renderItem={(partner) => <PartnerCard partner={partner} />}
       onRefresh={refreshHome}
+      isRefreshOnHeader={isRefreshOnHeader}
     />
   );
 }
 
 export function HomeScreen() {
   const { address, query } = useActiveAddress();
+  // BalanceCard continues the header only while online.
+  const isRefreshOnHeader = useIsOnline();
   return (
     <Screen header={<HomeHeader />}>
       {address ? (
-        <HomeFeed address={address} />
+        <HomeFeed address={address} isRefreshOnHeader={isRefreshOnHeader} />
       ) : (
-        <ScrollBody onRefresh={refreshHome}>
+        <ScrollBody onRefresh={refreshHome} isRefreshOnHeader={isRefreshOnHeader}>
           {/* A loaded address replaces this scroll view, which would cancel a press on the card. */}
           {query.isLoading ? <BalanceCardSkeleton /> : <BalanceCard />}
           <HomeOrders />

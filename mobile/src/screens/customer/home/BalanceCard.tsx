@@ -15,6 +15,7 @@ import {
   SkeletonRow,
   Text,
 } from '../../../components';
+import { HeaderOverscroll } from '../../../components/layout/HeaderOverscroll';
 import { useIsNarrowWindow } from '../../../components/primitives/useIsNarrowWindow';
 import { radii, sizes, spacing } from '../../../constants/theme';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -28,7 +29,11 @@ function HeaderCard({ children }: { children: ReactNode }) {
   const isBelowHeader = useIsOnline();
   return (
     <View style={isBelowHeader && styles.attached}>
-      {isBelowHeader && <View style={styles.headerEdge} />}
+      {isBelowHeader && (
+        <View style={styles.headerEdge}>
+          <HeaderOverscroll />
+        </View>
+      )}
       <Card variant="elevated" padding="md">
         {children}
       </Card>
