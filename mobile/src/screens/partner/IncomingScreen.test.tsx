@@ -76,3 +76,11 @@ test('an incomplete shop gets a checklist that opens each editor', async () => {
 
   expect(getCurrentRoute().name).toBe('ShopHours');
 });
+
+test('the open switch of an incomplete shop asks to finish the setup', async () => {
+  fakeApi.state.shop = { ...buildEmptyShop(), isOpen: true };
+
+  await renderScreen(IncomingScreen, { user });
+
+  expect(await screen.findByText('Finish setup so customers can book')).toBeOnTheScreen();
+});

@@ -46,3 +46,12 @@ test('an empty result offers to clear the filter', async () => {
 
   expect(await screen.findByText('Rina Wulandari')).toBeOnTheScreen();
 });
+
+test('an empty result names the status filter as its cause', async () => {
+  fakeApi.state.orders = [buildOrderInStatus('completed')];
+  await renderScreen(OrderHistoryScreen, { user });
+
+  await selectRadio('Cancelled');
+
+  expect(await screen.findByText('No orders with this status')).toBeOnTheScreen();
+});

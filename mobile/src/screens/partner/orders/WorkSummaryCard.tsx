@@ -15,12 +15,12 @@ function Deadline({ order: { status, acceptBy, readyBy } }: { order: OrderSummar
   return null;
 }
 
-function ScheduleRow({ order: { status, deliveredAt, readyBy, slotStart } }: { order: OrderSummary }) {
+function ScheduleRow({ order: { status, closeReason, deliveredAt, readyBy, slotStart } }: { order: OrderSummary }) {
   const { t } = useTranslation();
   const { formatDayTime, formatSlot } = useFormat();
   if (deliveredAt) return <KeyValueRow label={t('partner.order.deliveredAt')} value={formatDayTime(deliveredAt)} />;
   if (status === 'picked_up' || status === 'ready' || status === 'out_for_delivery') return null;
-  if (readyBy) return <KeyValueRow label={t('partner.order.readyBy')} value={formatDayTime(readyBy)} />;
+  if (readyBy && !closeReason) return <KeyValueRow label={t('partner.order.readyBy')} value={formatDayTime(readyBy)} />;
   return <KeyValueRow label={t('partner.incoming.pickup')} value={formatSlot(slotStart)} />;
 }
 
