@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildUser, fakeApi, FakeApiError, renderScreen } from '../../../../test';
 import { pressAndroidBack } from '../../../../test/androidBack';
+import { buildEmptyShop } from '../../../../test/factories/shop';
 import { pressButton } from '../../../../test/forms';
 import { sendMapMessage } from '../../../../test/mapPage';
 import { ShopLocationScreen } from './ShopLocationScreen';
@@ -47,4 +48,16 @@ test('Android Back returns from the search to the saved location', async () => {
   await pressAndroidBack();
 
   expect(screen.getByDisplayValue('Jl. Surapati No. 88')).toBeOnTheScreen();
+});
+
+test('Android Back returns from the pin to the search when the shop has no location', async () => {
+  fakeApi.state.shop = buildEmptyShop();
+  await renderScreen(ShopLocationScreen, { user });
+  await userEvent.paste(await screen.findByLabelText('Street, building or area'), 'dipati');
+  await pressButton(/Jalan Dipati Ukur/);
+  await screen.findByRole('button', { name: 'Confirm location' });
+
+  await pressAndroidBack();
+
+  expect(screen.getByLabelText('Street, building or area')).toBeOnTheScreen();
 });

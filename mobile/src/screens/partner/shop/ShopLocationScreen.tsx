@@ -33,6 +33,13 @@ function getFirstStep({ lat, lng, addressText }: ShopResponse): Step {
   return { name: 'details', place: { lat, lng, name: addressText, district: '' } };
 }
 
+/** Returns undefined when going back leaves the screen. */
+function getPreviousStep(step: Step, confirmedPlace: SelectedPlace | undefined): Step | undefined {
+  if (step.name === 'details') return undefined;
+  if (confirmedPlace) return { name: 'details', place: confirmedPlace };
+  return step.name === 'pin' ? { name: 'search' } : undefined;
+}
+
 function LocationSteps({ shop }: { shop: ShopResponse }) {
   const { t } = useTranslation();
   const update = useUpdateShop();
@@ -40,9 +47,10 @@ function LocationSteps({ shop }: { shop: ShopResponse }) {
   const [confirmedPlace, setConfirmedPlace] = useState(step.place);
   const form = useForm({ defaultValues: { addressText: shop.addressText } });
   const hasMoved = step.place !== undefined && (step.place.lat !== shop.lat || step.place.lng !== shop.lng);
+  const previousStep = getPreviousStep(step, confirmedPlace);
   const { guard, leaveAfterSave } = useEditorExit(
     form.formState.isDirty || hasMoved,
-    confirmedPlace && step.name !== 'details' ? () => setStep({ name: 'details', place: confirmedPlace }) : undefined,
+    previousStep ? () => setStep(previousStep) : undefined,
   );
 
   /** A searched place replaces the address text; a moved pin keeps it. */
