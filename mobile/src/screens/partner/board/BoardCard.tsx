@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Column, Icon, ListRow, Row, ServiceTile } from '../../../components';
 import { UnreadMessagesBadge } from '../../../components/chat/UnreadMessagesBadge';
 import { useOrderText } from '../../../components/orders/useOrderText';
+import { spacing } from '../../../constants/theme';
 import type { OrderSummary } from '../../../services/api/generated';
 import { getFirstName } from '../../../utils/getFirstName';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -21,7 +22,7 @@ export function BoardCard({ order, hasHandle, children }: BoardCardProps) {
   const navigation = useNavigation();
   return (
     <Card padding="md" gap="sm" accessibilityLabel={order.code}>
-      <Row gap="md">
+      <Row gap="md" align="flex-start">
         <Column flex={1}>
           <ListRow
             leading={<ServiceTile kind={order.serviceKind} />}
@@ -32,7 +33,11 @@ export function BoardCard({ order, hasHandle, children }: BoardCardProps) {
             hasChevron={false}
           />
         </Column>
-        {hasHandle && <Icon name="reorder-three-outline" size={24} color="textMuted" />}
+        {hasHandle && (
+          <Column style={styles.handle}>
+            <Icon name="reorder-three-outline" size={24} color="textMuted" />
+          </Column>
+        )}
       </Row>
       {order.notes && <CustomerNote text={order.notes} numberOfLines={2} />}
       <UnreadMessagesBadge orderId={order.id} />
@@ -51,6 +56,8 @@ export function BoardCard({ order, hasHandle, children }: BoardCardProps) {
 }
 
 const styles = StyleSheet.create({
+  // A fixed offset keeps the icon inside `HANDLE_AREA` of `useCardGesture` when the text wraps.
+  handle: { paddingTop: spacing.md },
   // Takes the free width of a shared line, so that the button stretches only on a line of its own.
   status: { flexGrow: 1000, maxWidth: '100%' },
 });

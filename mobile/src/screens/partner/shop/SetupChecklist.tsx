@@ -5,10 +5,10 @@ import { Badge, Card, ListRow, Row, Text } from '../../../components';
 import type { ShopResponse } from '../../../services/api/generated';
 
 const STEPS = [
-  { key: 'hasLocation', icon: 'location-outline', route: 'ShopLocation' },
-  { key: 'hasHours', icon: 'time-outline', route: 'ShopHours' },
-  { key: 'hasService', icon: 'pricetag-outline', route: 'ShopService' },
-  { key: 'hasPhoto', icon: 'camera-outline', route: 'ShopProfile' },
+  { key: 'hasLocation', icon: 'location', route: 'ShopLocation' },
+  { key: 'hasHours', icon: 'time', route: 'ShopHours' },
+  { key: 'hasService', icon: 'pricetags', route: 'ShopService' },
+  { key: 'hasPhoto', icon: 'camera', route: 'ShopProfile' },
 ] as const;
 
 export function SetupChecklist({ checklist }: Pick<ShopResponse, 'checklist'>) {

@@ -39,9 +39,10 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: sizes.field,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.field,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.borderStrong,
     backgroundColor: colors.background,
   },
 }));
