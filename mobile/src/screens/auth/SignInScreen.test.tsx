@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fakeApi, FakeApiError, fakeDevice, renderScreen } from '../../../test';
+import { fakeApi, FakeApiError, fakeDevice, renderScreen, setOnline } from '../../../test';
 import { buildFieldError, fillField, pressButton } from '../../../test/forms';
 import { useSessionStore } from '../../store/session';
 import { SignInScreen } from './SignInScreen';
@@ -19,6 +19,15 @@ test('signs in with a password', async () => {
 
   await waitFor(() => expect(useSessionStore.getState().token).toBe('new-token'));
   expect(fakeApi.getRequests('signIn')[0]?.body).toEqual({ identifier: '0812-3456-7890', password: 'correct horse' });
+});
+
+test.each(['Sign in', 'Send me a one-time code'])('"%s" is disabled while offline', async (name) => {
+  await renderWithIdentifier();
+
+  await setOnline(false);
+
+  expect(screen.getByRole('button', { name })).toBeDisabled();
+  expect(screen.getByText(/Reconnect to continue/)).toBeOnTheScreen();
 });
 
 test('a refusal shows the server message and keeps the input', async () => {

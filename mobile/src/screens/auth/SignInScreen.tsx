@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, Column, Row, Text, WashingMachine } from '../../components';
 import { CurrentPasswordField, IdentifierField } from '../../components/account/AccountFields';
 import { spacing } from '../../constants/theme';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/types';
 import { useSendCode, useSignIn } from '../../queries/auth';
 import { showFormErrors } from '../../services/api/errors';
@@ -28,6 +29,7 @@ function SignInHero() {
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { identifier: '', password: '' } });
+  const isOnline = useIsOnline();
   const signIn = useSignIn();
   const sendCode = useSendCode();
   const onError = (error: unknown) => showFormErrors(error, form);
@@ -58,13 +60,20 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         }}
         onSubmitEditing={submitForm}
       />
-      <Button label={t('auth.signIn.submit')} onPress={submitForm} isPending={signIn.isPending} style={styles.submit} />
+      <Button
+        label={t('auth.signIn.submit')}
+        onPress={submitForm}
+        isPending={signIn.isPending}
+        isDisabled={!isOnline}
+        style={styles.submit}
+      />
       <Button
         variant="outline"
         icon="keypad-outline"
         label={t('auth.signIn.sendCode')}
         onPress={requestCode}
         isPending={sendCode.isPending}
+        isDisabled={!isOnline}
       />
       <Row gap="xs" justify="center" isWrapping>
         <Text color="textMuted">{t('auth.signIn.newUser')}</Text>
