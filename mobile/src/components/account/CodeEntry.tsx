@@ -81,7 +81,7 @@ export function CodeEntry<Values extends FieldValues>({ control, name, sentCode,
         isVisible={isHelpVisible}
         onClose={() => setIsHelpVisible(false)}
         title={t('auth.code.help')}
-        message={t('auth.code.helpMessage')}
+        message={t(isEmail(identifier) ? 'auth.code.helpForEmail' : 'auth.code.helpForPhone')}
       >
         <SupportContacts />
       </Sheet>

@@ -57,7 +57,8 @@ export const auth = {
     resendIn: 'New code in {{time}}',
     resent: 'We sent a new code',
     help: 'No code?',
-    helpMessage:
+    helpForEmail: 'Look in your spam folder, and check the address for a typo.',
+    helpForPhone:
       'Look in your spam folder first. If your account has no e-mail address, support can give you a code to enter here.',
   },
   forgotPassword: {

@@ -59,7 +59,8 @@ export const auth: typeof english = {
     resendIn: 'Kode baru dalam {{time}}',
     resent: 'Kode baru sudah dikirim',
     help: 'Belum dapat?',
-    helpMessage:
+    helpForEmail: 'Cek folder spam, dan pastikan alamat emailnya tidak salah ketik.',
+    helpForPhone:
       'Cek folder spam dulu. Kalau akunmu belum punya email, tim bantuan bisa memberimu kode untuk dimasukkan di sini.',
   },
   forgotPassword: {

@@ -68,3 +68,14 @@ test('the help sheet has the support contacts', async () => {
 
   expect(await screen.findByText('support@example.com')).toBeOnTheScreen();
 });
+
+test.each([
+  ['rina@example.com', /check the address for a typo/],
+  ['0812-3456-7890', /support can give you a code/],
+])('the help sheet for %s matches %s', async (identifier, expectedText) => {
+  await renderCodeScreen({ identifier });
+
+  await pressButton('No code?');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
