@@ -27,6 +27,13 @@ test('formats a calendar date without applying the offset', () => {
   expect(createFormatters('id', -300).formatCalendarDate('2026-12-01')).toBe('1 Des 2026');
 });
 
+test.each([
+  ['2027-01-05', '5–11 January'],
+  ['2026-12-13', '13 December–11 January'],
+])('formats the range from %s to 11 January 2027 as %s', (startDate, expected) => {
+  expect(english.formatCalendarRange(startDate, '2027-01-11')).toBe(expected);
+});
+
 test('omits the seconds of a time of day', () => {
   expect(indonesian.formatTimeOfDay('21:00:00')).toBe('21.00');
 });

@@ -27,6 +27,8 @@ export type DateFormatters = {
   formatDate: (timestamp: Timestamp, template?: string) => string;
   /** As `formatDate`, for a `YYYY-MM-DD` `date`, which has no time zone. */
   formatCalendarDate: (date: string, template?: string) => string;
+  /** `5–11 January` or `13 December–11 January`, for `YYYY-MM-DD` dates. */
+  formatCalendarRange: (startDate: string, endDate: string) => string;
   formatTime: (timestamp: Timestamp) => string;
   /** Localizes an `HH:mm` or `HH:mm:ss` time of day. */
   formatTimeOfDay: (timeOfDay: string) => string;
@@ -68,6 +70,15 @@ export function createDateFormatters({
     return null;
   }
 
+  function formatCalendarDate(date: string, template = 'D MMM YYYY'): string {
+    return dayjs(date).locale(language).format(template);
+  }
+
+  function formatCalendarRange(startDate: string, endDate: string): string {
+    const startTemplate = dayjs(startDate).isSame(endDate, 'month') ? 'D' : 'D MMMM';
+    return `${formatCalendarDate(startDate, startTemplate)}–${formatCalendarDate(endDate, 'D MMMM')}`;
+  }
+
   function formatTimeOfDay(timeOfDay: string): string {
     return timeOfDay.split(':', 2).join(TIME_SEPARATORS[language]);
   }
@@ -107,6 +118,8 @@ export function createDateFormatters({
   }
 
   return {
+    formatCalendarDate,
+    formatCalendarRange,
     formatTime,
     formatTimeOfDay,
     formatDay,
@@ -115,7 +128,6 @@ export function createDateFormatters({
     formatDuration,
     formatTimeAgo,
     formatDate: (timestamp, template = 'D MMM YYYY') => convertToRegionTime(timestamp).format(template),
-    formatCalendarDate: (date, template = 'D MMM YYYY') => dayjs(date).locale(language).format(template),
     formatSlot: (slotStart, options) => `${formatDay(slotStart, options)}, ${formatSlotRange(slotStart)}`,
     formatDurationFromNow: (timestamp) => formatDuration(Math.max(1, Math.abs(getElapsedMinutes(timestamp)))),
   };

@@ -11,7 +11,7 @@ const TONE_BY_STATUS: Record<ComplaintStatus, Tone> = {
   rejected: 'danger',
 };
 
-export function ComplaintStatusBadge({ status }: { status: ComplaintStatus }) {
+export function ComplaintStatusBadge({ status, isOnHeader }: { status: ComplaintStatus; isOnHeader?: boolean }) {
   const { t } = useTranslation();
-  return <Badge tone={TONE_BY_STATUS[status]} label={t(`complaints.statuses.${status}`)} />;
+  return <Badge tone={TONE_BY_STATUS[status]} label={t(`complaints.statuses.${status}`)} isOnHeader={isOnHeader} />;
 }

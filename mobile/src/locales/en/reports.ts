@@ -43,7 +43,7 @@ export const reports = {
     subtitle: 'Every action of the support team',
     filter: 'Subject',
     groups: { money: 'Money', cases: 'Cases', orders: 'Orders', people: 'People' },
-    byOperator: 'By {{name}} at {{time}}',
+    byOperator: 'By {{name}} · {{time}}',
     emptyTitle: 'Nothing recorded yet',
     emptyMessage: 'Each action of the support team is listed here.',
     actions: {

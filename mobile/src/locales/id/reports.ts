@@ -45,7 +45,7 @@ export const reports: typeof english = {
     subtitle: 'Semua tindakan tim bantuan',
     filter: 'Topik',
     groups: { money: 'Keuangan', cases: 'Kasus', orders: 'Pesanan', people: 'Pengguna' },
-    byOperator: 'Oleh {{name}} pukul {{time}}',
+    byOperator: 'Oleh {{name}} · {{time}}',
     emptyTitle: 'Belum ada catatan',
     emptyMessage: 'Setiap tindakan tim bantuan tercatat di sini.',
     actions: {

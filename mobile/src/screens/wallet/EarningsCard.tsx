@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 
 import { AnimatedAmount, BarChart, Card, Column, Text } from '../../components';
@@ -13,11 +12,10 @@ const DATE_TEMPLATES: Record<EarningsPeriod, { axis: string; spoken: string }> =
 
 export function EarningsCard({ earnings }: { earnings: EarningsResponse }) {
   const { t } = useTranslation();
-  const { formatCalendarDate, formatRupiah } = useFormat();
+  const { formatCalendarDate, formatCalendarRange, formatRupiah } = useFormat();
   const { period, startDate, endDate, buckets } = earnings;
   // These are calendar dates in the region, so unlike timestamps they take no UTC offset.
-  const startTemplate = dayjs(startDate).isSame(endDate, 'month') ? 'D' : 'D MMMM';
-  const range = `${formatCalendarDate(startDate, startTemplate)}–${formatCalendarDate(endDate, 'D MMMM')}`;
+  const range = formatCalendarRange(startDate, endDate);
   const bars = buckets.map((bucket) => ({
     label: formatCalendarDate(bucket.startDate, DATE_TEMPLATES[period].axis),
     value: bucket.amount,

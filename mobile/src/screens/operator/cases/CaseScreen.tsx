@@ -44,7 +44,7 @@ export function CaseScreen({ route }: ScreenProps<'Case'>) {
     <StackHeader
       title={t(query.data ? `complaints.kinds.${query.data.kind}` : 'operator.cases.title')}
       subtitle={query.data && formatDayTime(query.data.createdAt)}
-      trailing={query.data && <ComplaintStatusBadge status={query.data.status} />}
+      trailing={query.data && <ComplaintStatusBadge status={query.data.status} isOnHeader />}
     />
   );
   return (

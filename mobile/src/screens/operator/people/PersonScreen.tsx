@@ -16,7 +16,10 @@ export function PersonScreen({ route }: ScreenProps<'Person'>) {
   const personQuery = usePerson(route.params.userId);
   const user = personQuery.data?.user;
   const header = (
-    <StackHeader title={t('account.people.detailTitle')} trailing={user && <StatusBadge status={user.status} />}>
+    <StackHeader
+      title={t('account.people.detailTitle')}
+      trailing={user && <StatusBadge status={user.status} isOnHeader />}
+    >
       {user ? <UserSummary user={user} /> : personQuery.isLoading && <UserSummarySkeleton />}
     </StackHeader>
   );

@@ -6,7 +6,7 @@ import type { UserStatus } from '../../../services/api/generated';
 
 const TONE_BY_STATUS: Record<UserStatus, Tone> = { active: 'success', pending: 'warning', suspended: 'danger' };
 
-export function StatusBadge({ status }: { status: UserStatus }) {
+export function StatusBadge({ status, isOnHeader }: { status: UserStatus; isOnHeader?: boolean }) {
   const { t } = useTranslation();
-  return <Badge tone={TONE_BY_STATUS[status]} label={t(`account.people.statuses.${status}`)} />;
+  return <Badge tone={TONE_BY_STATUS[status]} label={t(`account.people.statuses.${status}`)} isOnHeader={isOnHeader} />;
 }

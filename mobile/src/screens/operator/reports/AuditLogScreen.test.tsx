@@ -30,7 +30,7 @@ function renderAuditLog() {
 test('an entry names its subject and its operator', async () => {
   await renderAuditLog();
   expect(await screen.findByText('Rina · LP-4K7Q · Rp12,000')).toBeOnTheScreen();
-  expect(screen.getByText('By Fajar at 11:00')).toBeOnTheScreen();
+  expect(screen.getByText('By Fajar · 11:00')).toBeOnTheScreen();
 });
 
 test('a chip hides the actions of other groups', async () => {

@@ -17,10 +17,9 @@ type DailyChartCardProps = {
 
 export function DailyChartCard({ title, summary, metric, formatValue, hint }: DailyChartCardProps) {
   const { t } = useTranslation();
-  const { formatCalendarDate } = useFormat();
+  const { formatCalendarDate, formatCalendarRange } = useFormat();
   const { startDate, endDate, days } = summary;
   // These are calendar dates in the region, so unlike timestamps they take no UTC offset.
-  const formatShortDate = (date: string) => formatCalendarDate(date, 'D MMM');
   const bars = days.map((day) => ({
     label: formatCalendarDate(day.bookingDate, days.length > DAYS_PER_WEEK ? 'D MMM' : 'ddd'),
     value: day[metric],
@@ -31,9 +30,7 @@ export function DailyChartCard({ title, summary, metric, formatValue, hint }: Da
   return (
     <Card>
       <Column>
-        <Text color="textMuted">
-          {joinDetails(title, `${formatShortDate(startDate)} – ${formatShortDate(endDate)}`)}
-        </Text>
+        <Text color="textMuted">{joinDetails(title, formatCalendarRange(startDate, endDate))}</Text>
         <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
           {formatValue(summary[metric])}
         </Text>
@@ -41,7 +38,7 @@ export function DailyChartCard({ title, summary, metric, formatValue, hint }: Da
       <BarChart label={title} bars={bars} />
       {bestDay[metric] > 0 && (
         <KeyValueRow
-          label={t('operator.reports.bestDay', { date: formatShortDate(bestDay.bookingDate) })}
+          label={t('operator.reports.bestDay', { date: formatCalendarDate(bestDay.bookingDate, 'D MMM') })}
           value={formatValue(bestDay[metric])}
         />
       )}
