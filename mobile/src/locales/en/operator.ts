@@ -140,6 +140,8 @@ export const operator = {
     moreTransfers: 'Show more',
     emptyTitle: 'No orders found',
     emptyMessage: 'Search by order code, or by a whole phone number or reference.',
+    emptyFilterMessage: 'No order has this status.',
+    noOrdersMessage: 'Orders appear here as customers book them.',
   },
   order: {
     title: 'Order',
@@ -161,6 +163,7 @@ export const operator = {
       action: 'Close order',
       hint: 'If the bag is lost or went back unwashed',
       message: 'This ends the order without a delivery and refunds what was paid.',
+      unpaidMessage: 'This ends the order without a delivery. The customer has not paid.',
       reasons: { returned_unwashed: 'Returned unwashed', returned_unpaid: 'Handed back unpaid', lost: 'Lost' },
       note: 'Note to everyone on the order',
       confirm: 'Yes, close it',
@@ -199,6 +202,7 @@ export const operator = {
     confirm: 'Assign courier',
     done: 'Courier assigned',
     emptyTitle: 'No couriers found',
-    emptyMessage: 'Check the spelling, or include couriers who are offline.',
+    emptyMessage: 'Only couriers with an active account are listed.',
+    emptyOnlineMessage: 'You can also assign a courier who is offline.',
   },
 };

@@ -9,6 +9,7 @@ export const people = {
   statuses: { active: 'Active', pending: 'Applying', suspended: 'Suspended' },
   emptyTitle: 'Nobody found',
   emptyMessage: 'Check the spelling, or type the phone number from its first digit.',
+  emptyFilterMessage: 'No account matches these filters.',
   clearFilters: 'Show everyone',
   detailTitle: 'Account',
   overview: 'Overview',

@@ -141,6 +141,8 @@ export const operator: typeof english = {
     moreTransfers: 'Tampilkan lagi',
     emptyTitle: 'Pesanan tidak ditemukan',
     emptyMessage: 'Coba kode pesanan, nomor HP lengkap, atau kode referensi lengkap.',
+    emptyFilterMessage: 'Tidak ada pesanan dengan status ini.',
+    noOrdersMessage: 'Pesanan muncul di sini begitu pelanggan memesan.',
   },
   order: {
     title: 'Pesanan',
@@ -162,6 +164,7 @@ export const operator: typeof english = {
       action: 'Tutup pesanan',
       hint: 'Jika hilang atau dikembalikan tanpa dicuci',
       message: 'Pesanan berakhir tanpa pengantaran, dan pembayarannya dikembalikan.',
+      unpaidMessage: 'Pesanan berakhir tanpa pengantaran. Pelanggan belum membayar.',
       reasons: {
         returned_unwashed: 'Dikembalikan tanpa dicuci',
         returned_unpaid: 'Dikembalikan karena belum dibayar',
@@ -204,6 +207,7 @@ export const operator: typeof english = {
     confirm: 'Ya, tugaskan',
     done: 'Kurir ditugaskan',
     emptyTitle: 'Kurir tidak ditemukan',
-    emptyMessage: 'Periksa ejaannya, atau sertakan kurir yang sedang offline.',
+    emptyMessage: 'Hanya kurir dengan akun aktif yang ditampilkan.',
+    emptyOnlineMessage: 'Kamu juga bisa menugaskan kurir yang sedang offline.',
   },
 };

@@ -11,6 +11,7 @@ export const people: typeof english = {
   statuses: { active: 'Aktif', pending: 'Mendaftar', suspended: 'Ditangguhkan' },
   emptyTitle: 'Pengguna tidak ditemukan',
   emptyMessage: 'Periksa ejaannya, atau ketik nomor HP dari angka pertama.',
+  emptyFilterMessage: 'Tidak ada akun yang cocok dengan filter ini.',
   clearFilters: 'Tampilkan semua',
   detailTitle: 'Akun',
   overview: 'Ringkasan',

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { fakeApi, renderScreen } from '../../../test';
 import { OPERATOR } from '../../../test/factories/operator';
@@ -27,6 +27,22 @@ test('a reference leads to its transfer', async () => {
 test('clearing a search without results resets the status filter', async () => {
   await renderSearch();
   await selectRadio('Cancelled');
-  await pressButton('Clear search');
+  await fillField('Code, phone or reference', 'LP-0000');
+  // The search field's icon button has the same accessible name.
+  await userEvent.press(await screen.findByText('Clear search'));
   expect(await screen.findByText('Rina Wulandari')).toBeOnTheScreen();
+});
+
+test('a status without orders offers all orders', async () => {
+  await renderSearch();
+  await selectRadio('Cancelled');
+  await screen.findByText('No order has this status.');
+  await pressButton('See all');
+  expect(await screen.findByText('Rina Wulandari')).toBeOnTheScreen();
+});
+
+test('gives no search advice before the first order', async () => {
+  fakeApi.state.orders = [];
+  await renderScreen(OrderSearchScreen, { user: OPERATOR });
+  expect(await screen.findByText('Orders appear here as customers book them.')).toBeOnTheScreen();
 });

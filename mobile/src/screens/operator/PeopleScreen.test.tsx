@@ -22,6 +22,14 @@ test("a partner's row names their shop", async () => {
   expect(await screen.findByText('Dago Bersih')).toBeOnTheScreen();
 });
 
+test("a partner's row names their role while the shop has the owner's name", async () => {
+  const partner = { ...buildUser({ role: 'partner', name: 'Ratna' }), shopName: 'Ratna' };
+  fakeApi.setHandler('listPeople', () => ({ items: [partner], nextCursor: null }));
+  await renderScreen(PeopleScreen, { user: operator });
+
+  expect(await screen.findByText('Laundry')).toBeOnTheScreen();
+});
+
 test('the search text and both filters are sent together', async () => {
   await renderScreen(PeopleScreen, { user: operator });
   await screen.findByText('Budi Santoso');
@@ -50,4 +58,14 @@ test('an empty result offers to clear the search', async () => {
   await pressButton('Show everyone');
 
   expect(await screen.findByText('Budi Santoso')).toBeOnTheScreen();
+});
+
+test('an empty result without search text refers to the filters', async () => {
+  await renderScreen(PeopleScreen, { user: operator });
+  await screen.findByText('Budi Santoso');
+  fakeApi.setHandler('listPeople', () => ({ items: [], nextCursor: null }));
+
+  await selectRadio('Suspended');
+
+  expect(await screen.findByText('No account matches these filters.')).toBeOnTheScreen();
 });

@@ -26,12 +26,14 @@ function PersonRow({ user }: { user: PersonSummary }) {
   const { formatPhone } = useFormat();
   const navigation = useNavigation();
   const role = t(`common.roles.${user.role}`);
+  // A shop has its owner's name until the owner renames it.
+  const shopName = user.shopName === user.name ? null : user.shopName;
   const contact = user.phone ? formatPhone(user.phone) : user.email;
   // Separate texts let `contact` wrap as a whole instead of at a hyphen.
   const details = (
     <Row isWrapping style={{ rowGap: 0 }}>
       <Text variant="captionStrong" color="link">
-        {user.shopName || role}
+        {shopName || role}
       </Text>
       <Text variant="caption" color="textMuted">
         {contact}
@@ -79,7 +81,7 @@ export function PeopleScreen() {
             illustration="search"
             isCompact
             title={t('account.people.emptyTitle')}
-            message={t('account.people.emptyMessage')}
+            message={t(query ? 'account.people.emptyMessage' : 'account.people.emptyFilterMessage')}
             action={{ label: t('account.people.clearFilters'), onPress: clearFilters }}
           />
         }

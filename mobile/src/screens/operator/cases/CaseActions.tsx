@@ -13,7 +13,7 @@ export function CaseActions({ complaint: { id, kind, author, maxAmount, decidedA
   const rejection = useActionSheet(useRejectCase(), t('operator.cases.rejected'));
   const amountLabels = {
     claim: t('complaints.payout'),
-    complaint: t('operator.cases.optionalRefund'),
+    complaint: maxAmount > 0 ? t('operator.cases.optionalRefund') : undefined,
     problem_report: undefined,
   };
   return (

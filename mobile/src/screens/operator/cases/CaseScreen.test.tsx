@@ -70,6 +70,16 @@ test('resolving a problem report asks for no amount', async () => {
   expect(screen.queryByText('Use maximum')).toBeNull();
 });
 
+test.each([
+  [0, 0],
+  [34_400, 1],
+])('resolving a complaint with a refund limit of %d shows %d amount fields', async (maxAmount, expectedFieldCount) => {
+  await renderCase({ kind: 'complaint', isClaim: false, maxAmount });
+  await pressButton('Resolve');
+  await screen.findByLabelText('Note to Rina');
+  expect(screen.queryAllByLabelText('Refund (optional)')).toHaveLength(expectedFieldCount);
+});
+
 test('rejects a case with a reason', async () => {
   await renderCase();
   await pressButton('Reject');

@@ -48,7 +48,7 @@ function MessageRow({ message }: { message: TranscriptMessage }) {
   );
 }
 
-export function TranscriptScreen({ route }: ScreenProps<'Transcript'>) {
+export function TranscriptScreen({ navigation, route }: ScreenProps<'Transcript'>) {
   const { t } = useTranslation();
   const { orderId, orderCode } = route.params;
   return (
@@ -58,7 +58,12 @@ export function TranscriptScreen({ route }: ScreenProps<'Transcript'>) {
         variant="rows"
         skeleton={<IconRowsSkeleton count={4} />}
         empty={
-          <EmptyState illustration="chat" title={t('chat.empty.title')} message={t('operator.transcript.empty')} />
+          <EmptyState
+            illustration="chat"
+            title={t('chat.empty.title')}
+            message={t('operator.transcript.empty')}
+            action={{ label: t('common.goBack'), onPress: navigation.goBack }}
+          />
         }
         renderItem={(message) => <MessageRow message={message} />}
       />

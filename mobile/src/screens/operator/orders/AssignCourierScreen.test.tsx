@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { fakeApi, renderScreen } from '../../../../test';
 import { OPERATOR } from '../../../../test/factories/operator';
 import { buildOrderInStatus } from '../../../../test/factories/orders';
-import { pressButton } from '../../../../test/forms';
+import { pressButton, selectRadio } from '../../../../test/forms';
 import { AssignCourierScreen } from './AssignCourierScreen';
 
 function renderCouriers() {
@@ -31,4 +31,16 @@ test('the current courier cannot be chosen', async () => {
   await renderCouriers();
   await screen.findByText('Budi Santoso');
   expect(screen.queryByRole('button', { name: /Budi Santoso/ })).toBeNull();
+});
+
+test('an empty unfiltered list leads back to the order', async () => {
+  const { getCurrentRoute } = await renderCouriers();
+  await screen.findByText('Budi Santoso');
+  fakeApi.setHandler('listAssignableCouriers', () => ({ items: [], nextCursor: null }));
+  await selectRadio('All');
+  await screen.findByText('Only couriers with an active account are listed.');
+
+  await pressButton('Go back');
+
+  expect(getCurrentRoute().name).toBe('Previous');
 });

@@ -48,7 +48,7 @@ function CourierRow({ courier, isCurrent, onSelect }: CourierRowProps) {
   );
 }
 
-export function AssignCourierScreen({ route }: ScreenProps<'AssignCourier'>) {
+export function AssignCourierScreen({ navigation, route }: ScreenProps<'AssignCourier'>) {
   const { t } = useTranslation();
   const orderQuery = useOrder(route.params.orderId);
   const [searchText, setSearchText] = useState('');
@@ -66,6 +66,10 @@ export function AssignCourierScreen({ route }: ScreenProps<'AssignCourier'>) {
     setIsOnline(undefined);
   }
 
+  const emptyAction =
+    isOnline || searchText
+      ? { label: t('common.seeAll'), onPress: clearFilters }
+      : { label: t('common.goBack'), onPress: navigation.goBack };
   const header = (
     <StackHeader title={t('operator.couriers.title')} subtitle={orderQuery.data?.code}>
       <SearchField label={t('operator.couriers.search')} value={searchText} onChangeText={setSearchText} />
@@ -107,8 +111,8 @@ export function AssignCourierScreen({ route }: ScreenProps<'AssignCourier'>) {
                 <EmptyState
                   illustration="search"
                   title={t('operator.couriers.emptyTitle')}
-                  message={t('operator.couriers.emptyMessage')}
-                  action={{ label: t('common.seeAll'), onPress: clearFilters }}
+                  message={t(isOnline ? 'operator.couriers.emptyOnlineMessage' : 'operator.couriers.emptyMessage')}
+                  action={emptyAction}
                 />
               }
             />

@@ -33,7 +33,7 @@ export function CloseOrderSheet({ isPaid, onConfirm, ...sheetProps }: CloseOrder
     <ReasonSheet
       {...sheetProps}
       title={t('operator.order.close.action')}
-      message={t('operator.order.close.message')}
+      message={t(isPaid ? 'operator.order.close.message' : 'operator.order.close.unpaidMessage')}
       fieldLabel={t('operator.order.close.note')}
       confirmLabel={t('operator.order.close.confirm')}
       onConfirm={submitNote}

@@ -12,6 +12,7 @@ export function OrderOverview({ order }: { order: OrderSummary }) {
   const { formatService, formatLoad } = useOrderText();
   const { status, address, readyBy, deliveredAt } = order;
   const isBeingCleaned = status === 'at_partner' || status === 'washing';
+  const addressText = address.text ?? address.district;
   return (
     <Card isDivided>
       <ListRow
@@ -29,7 +30,11 @@ export function OrderOverview({ order }: { order: OrderSummary }) {
           <KeyValueRow label={t('operator.order.deliveredAt')} value={formatDayTime(deliveredAt)} />
         )}
       </Column>
-      <ListRow icon="location-outline" title={address.text ?? address.district} subtitle={address.district} />
+      <ListRow
+        icon="location-outline"
+        title={addressText}
+        subtitle={addressText === address.district ? undefined : address.district}
+      />
       {address.note ? (
         <Footnote icon="flag-outline" message={t('courier.job.landmark', { landmark: address.note })} />
       ) : null}

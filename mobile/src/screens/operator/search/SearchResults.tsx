@@ -31,6 +31,22 @@ function OrderResult({ order }: { order: OrderSummary }) {
   );
 }
 
+type NoOrdersProps = { query: string; filter: StatusGroup; onClear: () => void };
+
+function NoOrders({ query, filter, onClear }: NoOrdersProps) {
+  const { t } = useTranslation();
+  const sharedProps = { illustration: 'search', title: t('operator.search.emptyTitle') } as const;
+  if (query) {
+    const action = { label: t('common.field.clearSearch'), onPress: onClear };
+    return <EmptyState {...sharedProps} message={t('operator.search.emptyMessage')} action={action} />;
+  }
+  if (filter !== 'all') {
+    const action = { label: t('common.seeAll'), onPress: onClear };
+    return <EmptyState {...sharedProps} message={t('operator.search.emptyFilterMessage')} action={action} />;
+  }
+  return <EmptyState {...sharedProps} message={t('operator.search.noOrdersMessage')} />;
+}
+
 /** The transfers and orders that match `query`, or all orders when it is empty. */
 export function SearchResults({ query, onClear }: { query: string; onClear: () => void }) {
   const { t } = useTranslation();
@@ -46,12 +62,7 @@ export function SearchResults({ query, onClear }: { query: string; onClear: () =
     getPageItems(transferQuery.data).length > 0 ? (
       <Footnote icon="receipt-outline" message={t('operator.search.emptyTitle')} />
     ) : (
-      <EmptyState
-        illustration="search"
-        title={t('operator.search.emptyTitle')}
-        message={t('operator.search.emptyMessage')}
-        action={query || filter !== 'all' ? { label: t('common.field.clearSearch'), onPress: clearSearch } : undefined}
-      />
+      <NoOrders query={query} filter={filter} onClear={clearSearch} />
     );
   return (
     <PagedList
