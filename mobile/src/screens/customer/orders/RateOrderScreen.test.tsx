@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { fakeApi, FakeApiError, fakeDevice, renderScreen } from '../../../../test';
 import { buildOrderInStatus } from '../../../../test/factories/orders';
@@ -42,6 +43,14 @@ test('requires a star count', async () => {
 
   expect(screen.getByText('Choose 1 to 5 stars first.')).toBeOnTheScreen();
   expect(fakeApi.getRequests('reviewOrder')).toEqual([]);
+});
+
+test('scrolls to the stars when none is selected', async () => {
+  await renderRating();
+
+  await pressButton('Send rating');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 0, animated: true });
 });
 
 test('keeps the comment when the request fails', async () => {

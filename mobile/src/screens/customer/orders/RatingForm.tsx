@@ -1,5 +1,7 @@
-import { useState } from 'react';
+import { useRef, useState, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import {
   Avatar,
@@ -36,20 +38,30 @@ export function RatingForm({ order }: { order: OrderSummary }) {
   const [stars, setStars] = useState(0);
   const [comment, setComment] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const scrollRef = useRef<ComponentRef<typeof ScrollBody>>(null);
+  const isMotionReduced = useReducedMotion();
   const review = useReviewOrder(order.id);
   const guard = useDiscardGuard(comment.trim() !== '');
   const question = t('orders.rate.question', { shop: order.partner.name });
   const verdict = VERDICTS[stars - 1];
 
+  function revealStars(): void {
+    Keyboard.dismiss();
+    scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
+  }
+
   function submitRating(): void {
     setIsSubmitted(true);
-    if (!verdict) return;
+    if (!verdict) {
+      revealStars();
+      return;
+    }
     review.mutate({ stars, comment: comment.trim() || undefined }, { onSuccess: () => triggerHaptic('success') });
   }
 
   return (
     <>
-      <ScrollBody>
+      <ScrollBody ref={scrollRef}>
         <Card padding="lg">
           <Column align="center" gap="sm">
             <Avatar name={order.partner.name} photoUrl={order.partner.photoUrl} size={72} />
