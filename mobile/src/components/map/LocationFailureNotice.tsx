@@ -4,14 +4,20 @@ import { useAdapters } from '../../services/adapters/AdaptersContext';
 import type { LocationFailure } from '../../services/location';
 import { Notice } from '../feedback/Notice';
 
-export function LocationFailureNotice({ failure }: { failure: LocationFailure }) {
+type LocationFailureNoticeProps = {
+  failure: LocationFailure;
+  /** Replaces the default message, which refers to a search field. */
+  message?: string;
+};
+
+export function LocationFailureNotice({ failure, message }: LocationFailureNoticeProps) {
   const { t } = useTranslation();
   const { openSettings } = useAdapters();
   return (
     <Notice
       tone="warning"
       title={t(`address.location.${failure}.title`)}
-      message={t(`address.location.${failure}.message`)}
+      message={message ?? t(`address.location.${failure}.message`)}
       action={failure === 'blocked' ? { label: t('address.location.openSettings'), onPress: openSettings } : undefined}
     />
   );

@@ -36,7 +36,7 @@ export function PinPicker({ point, onChange }: PinPickerProps) {
   return (
     <MapView accessibilityLabel={t('address.map.pinPicker')} pin={point} onPinMove={onChange}>
       {failure ? (
-        <LocationFailureNotice failure={failure} />
+        <LocationFailureNotice failure={failure} message={t('address.map.dragHint')} />
       ) : (
         <View style={[styles.outline, styles.hint]}>
           <Text variant="captionStrong" align="center">
