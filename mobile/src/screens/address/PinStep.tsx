@@ -20,6 +20,7 @@ export function PinStep({ purpose, initialPlace, onConfirm }: PinStepProps) {
   const city = useConfig()?.region.name;
   const [movedPoint, setMovedPoint] = useState<Point>();
   const { data: nearestPlace, error, isFetching } = useNearestPlace(movedPoint ?? initialPlace);
+  const isOutsideRegion = getApiError(error)?.code === 'outside_region';
   const nearestName = nearestPlace ? appendHouseNumber(nearestPlace, initialPlace.name) : '';
   const place = movedPoint
     ? { ...movedPoint, name: nearestName, district: nearestPlace?.district ?? '' }
@@ -30,7 +31,7 @@ export function PinStep({ purpose, initialPlace, onConfirm }: PinStepProps) {
       <PinPicker point={place} onChange={setMovedPoint} />
       <Footer>
         <Column gap="md">
-          {getApiError(error)?.code === 'outside_region' ? (
+          {isOutsideRegion ? (
             <Notice
               tone="warning"
               title={t(`address.pin.outside.${purpose}.title`)}
@@ -47,6 +48,7 @@ export function PinStep({ purpose, initialPlace, onConfirm }: PinStepProps) {
           <Button
             label={t('address.pin.confirm')}
             isPending={movedPoint !== undefined && isFetching}
+            isDisabled={purpose === 'shop' && isOutsideRegion}
             onPress={() => onConfirm(place)}
           />
         </Column>

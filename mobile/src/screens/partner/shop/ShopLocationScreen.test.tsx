@@ -32,13 +32,14 @@ test('shows the refusal of a pin outside the region beside the address', async (
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
-test('warns that a shop must be inside the region while its pin is outside', async () => {
+test('explains why a pin outside the region cannot be confirmed', async () => {
   fakeApi.failOnce('findNearestPlace', new FakeApiError(404, { code: 'outside_region', message: 'Outside' }));
   await renderScreen(ShopLocationScreen, { user });
 
   await pressButton('Move pin');
 
   expect(await screen.findByText('Lipat serves Bandung. Your shop must be in that area.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Confirm location' })).toBeDisabled();
 });
 
 test('Android Back returns from the search to the saved location', async () => {
