@@ -9,11 +9,12 @@ type EmptyPhotoSlotProps = { width: number; height: number; caption?: string; ha
 
 export function EmptyPhotoSlot({ width, height, caption, hasError }: EmptyPhotoSlotProps) {
   const styles = useStyles();
+  const color = hasError ? 'danger' : 'link';
   return (
     <View style={[styles.slot, hasError && styles.error, { minWidth: width, minHeight: height }]}>
-      <Icon name="camera-outline" size={24} color={hasError ? 'danger' : 'link'} />
+      <Icon name="camera-outline" size={24} color={color} />
       {caption ? (
-        <Text variant="captionStrong" color="link" align="center">
+        <Text variant="captionStrong" color={color} align="center">
           {caption}
         </Text>
       ) : null}
