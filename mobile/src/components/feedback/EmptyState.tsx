@@ -16,7 +16,7 @@ type EmptyStateProps = {
   illustration: IllustrationName;
   title: string;
   message: string;
-  action?: ButtonAction & { isPending?: boolean; requiresConnection?: boolean };
+  action?: ButtonAction & { isPending?: boolean; requiresConnection?: boolean; disabledReason?: string | null };
   isCompact?: boolean;
   children?: ReactNode;
 };

@@ -7,6 +7,7 @@ import { Notice } from '../feedback/Notice';
 
 function formatCloseReason(t: TFunction, closeReason: CloseReason, role: Role): string {
   if (role === 'customer' && closeReason === 'customer_cancelled') return t('orders.cancelledByYou');
+  if (role === 'courier' && closeReason === 'courier_cancelled') return t('courier.cancel.done');
   const isPartnerReason =
     closeReason === 'partner_declined' || closeReason === 'partner_timeout' || closeReason === 'partner_cancelled';
   return role === 'partner' && isPartnerReason

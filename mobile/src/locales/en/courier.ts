@@ -17,6 +17,7 @@ export const courier = {
     emptyTitle: 'Ready to ride?',
     emptyMessage: 'Go online to see nearby pickups and returns.',
     goOnline: 'Go online',
+    needsConnection: 'Connect to the internet first',
   },
   offers: {
     title: 'Jobs near you',
@@ -112,6 +113,10 @@ export const courier = {
     deliver: 'Deliver the bag',
     deliverNow: 'Skip to delivery',
   },
+  suspended: {
+    title: 'This job is on hold',
+    message: 'Your account is suspended. Keep the bag safe until support passes the job on.',
+  },
   late: { title: 'The pickup time has passed', message: 'Let {{customer}} know when you will arrive.' },
   wait: {
     title: 'Time left to wait',
@@ -152,6 +157,7 @@ export const courier = {
   cancel: {
     message: 'This cancels the order. The customer is not charged.',
     confirm: 'Cancel the pickup',
+    done: 'You cancelled this pickup.',
     reasons: { absent: 'Nobody came to the door', unanswered: 'No answer to the new price' },
   },
   returnUnpaid: {
@@ -195,7 +201,8 @@ export const courier = {
     pieces: 'Pieces',
     piecesHint: 'Optional, counted together',
     preview: 'Show the customer',
-    previewEmpty: 'Enter a valid weight or count to see the price.',
+    previewEmpty: 'Enter the weight to see the price.',
+    previewInvalid: 'Correct the number above to see the price.',
     needsApproval: 'The estimate was {{estimate}}, so {{customer}} has to approve this price.',
     confirmWeight: 'Confirm weight',
     confirmCount: 'Confirm count',

@@ -19,6 +19,7 @@ export const courier: typeof english = {
     emptyTitle: 'Siap jalan?',
     emptyMessage: 'Mulai online untuk melihat tugas jemput dan antar di dekatmu.',
     goOnline: 'Mulai online',
+    needsConnection: 'Sambungkan ke internet dulu',
   },
   offers: {
     title: 'Tugas di dekatmu',
@@ -111,6 +112,10 @@ export const courier: typeof english = {
     deliver: 'Serahkan ke pelanggan',
     deliverNow: 'Langsung serahkan',
   },
+  suspended: {
+    title: 'Tugas ini ditunda',
+    message: 'Akunmu ditangguhkan. Simpan cuciannya sampai tim bantuan mengalihkan tugas ini.',
+  },
   late: { title: 'Jadwal jemput sudah lewat', message: 'Kabari {{customer}} kapan kamu tiba.' },
   wait: {
     title: 'Sisa waktu tunggu',
@@ -151,6 +156,7 @@ export const courier: typeof english = {
   cancel: {
     message: 'Pesanan akan dibatalkan. Pelanggan tidak dikenai biaya.',
     confirm: 'Batalkan penjemputan',
+    done: 'Kamu membatalkan penjemputan ini.',
     reasons: { absent: 'Tidak ada yang membukakan pintu', unanswered: 'Harga baru tidak ditanggapi' },
   },
   returnUnpaid: {
@@ -207,7 +213,8 @@ export const courier: typeof english = {
     pieces: 'Jumlah potong',
     piecesHint: 'Opsional, hitung bersama',
     preview: 'Tunjukkan ke pelanggan',
-    previewEmpty: 'Isi berat atau jumlah yang benar untuk melihat harga.',
+    previewEmpty: 'Isi beratnya untuk melihat harga.',
+    previewInvalid: 'Perbaiki angka di atas untuk melihat harga.',
     needsApproval: 'Perkiraannya {{estimate}}, jadi {{customer}} harus menyetujui harga ini.',
     confirmWeight: 'Konfirmasi berat',
     confirmCount: 'Konfirmasi jumlah',

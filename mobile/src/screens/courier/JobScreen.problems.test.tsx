@@ -11,9 +11,9 @@ const waitEnded = { arrivedAt: '2020-01-06T03:05:00Z', courierWaitsUntil: '2020-
 const buildOverdueUnpaidOrder = () =>
   buildOrderInStatus('picked_up', { ...waitEnded, allowedActions: ['return_unpaid'] });
 
-function renderJob(order: OrderResponse) {
+function renderJob(order: OrderResponse, user = buildCourier()) {
   fakeApi.state.orders = [order];
-  return renderScreen(JobScreen, { user: buildCourier(), params: { orderId: order.id } });
+  return renderScreen(JobScreen, { user, params: { orderId: order.id } });
 }
 
 test('releases a job with a reason and leaves its screen', async () => {
@@ -117,4 +117,18 @@ test('opens the report form', async () => {
   await pressButton('Something wrong?');
   await pressButton(/Report a problem/);
   expect(getCurrentRoute()).toEqual({ name: 'ReportProblem', params: { orderId: 'order-1' } });
+});
+
+test('attributes a cancellation to the courier who made it', async () => {
+  await renderJob(buildOrderInStatus('cancelled', { closeReason: 'courier_cancelled' }));
+  expect(await screen.findByText('You cancelled this pickup.')).toBeOnTheScreen();
+});
+
+test('shows a suspended courier that the job is on hold, with no countdown', async () => {
+  const order = buildOrderInStatus('picked_up', { courierWaitsUntil: '2099-01-01T00:00:00Z' });
+
+  await renderJob(order, buildCourier({ status: 'suspended' }));
+
+  expect(await screen.findByRole('heading', { name: 'This job is on hold' })).toBeOnTheScreen();
+  expect(screen.queryByText('Time left to wait')).toBeNull();
 });

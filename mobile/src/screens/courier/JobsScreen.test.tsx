@@ -1,6 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createDeferred, fakeApi, fakeDevice, fakeSocket, renderScreen } from '../../../test';
+import { createDeferred, fakeApi, fakeDevice, fakeSocket, renderScreen, setOnline } from '../../../test';
 import { buildCourier, buildJob } from '../../../test/factories/jobs';
 import { pressButton } from '../../../test/forms';
 import { queryClient } from '../../queries/queryClient';
@@ -121,6 +121,15 @@ test('shows offers after going online', async () => {
   await renderJobs({ user: buildCourier({ isOnline: false }) });
   await pressButton('Go online');
   expect(await screen.findByText('Dago Bersih')).toBeOnTheScreen();
+});
+
+test('disables "Go online" without a connection, with the reason', async () => {
+  await renderJobs({ user: buildCourier({ isOnline: false }) });
+
+  await setOnline(false);
+
+  expect(screen.getByRole('button', { name: 'Go online' })).toBeDisabled();
+  expect(screen.getByText('Connect to the internet first')).toBeOnTheScreen();
 });
 
 test('hides offers after the switch is turned off', async () => {

@@ -58,7 +58,7 @@ export function JobsScreen() {
               label: t('courier.availability.goOnline'),
               onPress: () => setAvailability(true),
               isPending: update.isPending,
-              requiresConnection: true,
+              disabledReason: isConnected ? null : t('courier.availability.needsConnection'),
             }}
           />
         </ScrollBody>

@@ -7,6 +7,7 @@ import { RouteLayout } from '../../../components/orders/RouteLayout';
 import { WeighingCard } from '../../../components/orders/WeighingCard';
 import { useIsLargeText } from '../../../components/primitives/FontScaleLimit';
 import type { Order } from '../../../queries/orders';
+import { useCurrentUser } from '../../../queries/session';
 import type { Leg } from '../../../services/api/generated';
 import type { Point } from '../../../utils/point';
 import { getJobPhase, type JobPhase } from '../shared/jobPhase';
@@ -39,6 +40,7 @@ export function ActiveJob({ order, leg, homePoint, query }: ActiveJobProps) {
   const { title, message } = usePhaseText(order);
   useAnnouncement(`${title}. ${message}`);
   const isLargeText = useIsLargeText();
+  const isSuspended = useCurrentUser().status === 'suspended';
   // A suspended courier can read the job but has no actions.
   const hasActions = order.allowedActions.length > 0;
 
@@ -61,7 +63,7 @@ export function ActiveJob({ order, leg, homePoint, query }: ActiveJobProps) {
         <JobProgress leg={leg} phase={phase} unit={order.unit} />
         <RefreshFailureNotice query={query} />
         {phase === 'to_pickup' && <LatePickupNotice order={order} />}
-        <WaitCard order={order} onExpire={query.refetch} onOpenSheet={openSheet} />
+        {!isSuspended && <WaitCard order={order} onExpire={query.refetch} onOpenSheet={openSheet} />}
         {leg === 'pickup' && phase !== 'to_drop_off' && <WeighingCard order={order} />}
         <StopCards order={order} phase={phase} />
         {phase === 'to_drop_off' && <WeighingCard order={order} />}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../../hooks/useFormat';
 import type { Order } from '../../../queries/orders';
+import { useCurrentUser } from '../../../queries/session';
 import { getFirstName } from '../../../utils/getFirstName';
 import { getJobPhase, hasWaitEnded, type JobPhase } from './jobPhase';
 
@@ -14,6 +15,9 @@ function getTitleKey(order: Order, phase: JobPhase) {
 export function usePhaseText(order: Order): { title: string; message: string } {
   const { t } = useTranslation();
   const { formatRupiah, formatSlot } = useFormat();
+  const isSuspended = useCurrentUser().status === 'suspended';
+  if (isSuspended) return { title: t('courier.suspended.title'), message: t('courier.suspended.message') };
+
   const phase = getJobPhase(order);
   const values = {
     customer: getFirstName(order.customer.name),

@@ -9,11 +9,15 @@ import type { PricePreview } from './useWeighingForm';
 export function PricePreviewCard({ preview }: { preview: PricePreview }) {
   const { t } = useTranslation();
   const { query, measurement, isOutdated, fieldErrors } = preview;
+  const isInvalid = Object.keys(fieldErrors).length > 0;
 
-  if (!measurement || Object.keys(fieldErrors).length > 0) {
+  if (!measurement || isInvalid) {
     return (
       <Card variant="muted">
-        <Footnote icon="pricetag-outline" message={t('courier.weigh.previewEmpty')} />
+        <Footnote
+          icon="pricetag-outline"
+          message={t(isInvalid ? 'courier.weigh.previewInvalid' : 'courier.weigh.previewEmpty')}
+        />
       </Card>
     );
   }
