@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Keyboard, ScrollView } from 'react-native';
 
 import { fakeApi, fakeDevice, renderScreen } from '../../../test';
 import { buildCourier } from '../../../test/factories/jobs';
@@ -54,6 +55,16 @@ test.each([
   expect(fakeApi.getRequests('previewPrice')[0]?.body).toEqual({ weightKg });
 });
 
+test('asks for a correction in place of the price when the server refuses the weight', async () => {
+  fakeApi.failOnce('previewPrice', buildFieldError('weightKg', RANGE_ERROR));
+  await renderWeighing();
+  await screen.findByText('Enter the weight to see the price.');
+
+  await fillField('Weight in kg', '0.3');
+
+  expect(await screen.findByText('Correct the number above to see the price.')).toBeOnTheScreen();
+});
+
 test('steps by 0.1 kg from the estimate', async () => {
   await renderWeighing();
   await pressButton('Increase Weight in kg');
@@ -81,6 +92,18 @@ test('requires the weight and the photo', async () => {
   expect(await screen.findByText('Enter the weight shown on the scale.')).toBeOnTheScreen();
   expect(screen.getByText('Add a photo to continue.')).toBeOnTheScreen();
   expect(fakeApi.getRequests('weighOrder')).toEqual([]);
+});
+
+test('dismisses the keyboard and scrolls to the fields when only the photo is missing', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await renderWeighing();
+  await fillField('Weight in kg', '4.2');
+  await fireEvent(screen.getByLabelText('Weight in kg'), 'layout', { nativeEvent: { layout: { y: 108 } } });
+
+  await pressButton('Confirm weight');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 100, animated: true });
 });
 
 test('sends the weight, the garment count and the photo, then returns to the job', async () => {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Footer, ScrollBody, SectionLabel } from '../../components';
+import { Button, Column, Footer, ScrollBody, SectionLabel } from '../../components';
 import { useIsLargeText } from '../../components/primitives/FontScaleLimit';
 import type { ScreenProps } from '../../navigation/types';
 import { CustomerSummary } from './shared/CustomerSummary';
@@ -16,7 +16,10 @@ import { WeighingSkeleton } from './weigh/WeighingSkeleton';
 
 function WeighingForm({ order, onSuccess }: JobFormProps) {
   const { t } = useTranslation();
-  const { control, preview, submitForm, isPending } = useWeighingForm({ order, onSuccess });
+  const { control, preview, isPending, scrollRef, saveFieldsOffset, submitForm } = useWeighingForm({
+    order,
+    onSuccess,
+  });
   const [isUploading, setIsUploading] = useState(false);
   // With large text, a footer that holds the warning fills the space above the keyboard.
   const isWarningInFooter = !useIsLargeText();
@@ -25,14 +28,16 @@ function WeighingForm({ order, onSuccess }: JobFormProps) {
 
   return (
     <>
-      <ScrollBody>
+      <ScrollBody ref={scrollRef}>
         <CustomerSummary order={order} />
-        <MeasurementFields
-          order={order}
-          control={control}
-          previewErrors={preview.fieldErrors}
-          onUploadingChange={setIsUploading}
-        />
+        <Column gap="md" onLayout={saveFieldsOffset}>
+          <MeasurementFields
+            order={order}
+            control={control}
+            previewErrors={preview.fieldErrors}
+            onUploadingChange={setIsUploading}
+          />
+        </Column>
         <SectionLabel title={t('courier.weigh.preview')} />
         {!isWarningInFooter && <ApprovalWarning order={order} preview={preview} />}
         <PricePreviewCard preview={preview} />

@@ -87,7 +87,15 @@ const useStyles = createStyles(({ colors }) => ({
   },
   invalid: { borderColor: colors.danger },
   value: { flex: 1, overflow: 'hidden' },
-  textCopy: { ...DIGIT_FONT, lineHeight: 72, marginLeft: UNIT_WIDTH, opacity: 0 },
+  textCopy: { ...DIGIT_FONT, lineHeight: 72, opacity: 0 },
   unit: { width: UNIT_WIDTH, flexShrink: 0 },
-  input: { ...inputStyle, ...DIGIT_FONT, width: '100%', paddingVertical: 0, textAlign: 'center', color: colors.text },
+  input: {
+    ...inputStyle,
+    ...DIGIT_FONT,
+    width: '100%',
+    paddingVertical: 0,
+    paddingRight: UNIT_WIDTH,
+    textAlign: 'center',
+    color: colors.text,
+  },
 }));

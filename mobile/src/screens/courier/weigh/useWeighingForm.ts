@@ -1,6 +1,10 @@
-import { useEffect, useMemo } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useEffect, useMemo, useRef, type ComponentRef } from 'react';
+import { useForm, useWatch, type FieldErrors } from 'react-hook-form';
+import { Keyboard, type LayoutChangeEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
+import type { ScrollBody } from '../../../components';
+import { spacing } from '../../../constants/theme';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { usePricePreview, useWeighOrder } from '../../../queries/jobs';
 import { getApiError, showFormErrors } from '../../../services/api/errors';
@@ -46,6 +50,9 @@ export function useWeighingForm({ order, onSuccess }: JobFormProps) {
   const [weight, itemCount] = useWatch({ control, name: ['weight', 'itemCount'] });
   const preview = useMeasurementPreview(order, weight, itemCount);
   const { mutate, isPending } = useWeighOrder(order.id);
+  const scrollRef = useRef<ComponentRef<typeof ScrollBody>>(null);
+  const fieldsOffsetRef = useRef(0);
+  const isMotionReduced = useReducedMotion();
 
   useEffect(
     () =>
@@ -56,7 +63,18 @@ export function useWeighingForm({ order, onSuccess }: JobFormProps) {
     [subscribe, order.id],
   );
 
-  const submitForm = handleSubmit((values) =>
+  function saveFieldsOffset(event: LayoutChangeEvent): void {
+    fieldsOffsetRef.current = event.nativeEvent.layout.y - spacing.sm;
+  }
+
+  /** The photo field cannot take focus, so the keyboard or the footer can cover its error. */
+  function revealPhotoError(errors: FieldErrors<WeighingValues>): void {
+    if (errors.weight) return;
+    Keyboard.dismiss();
+    scrollRef.current?.scrollTo({ y: fieldsOffsetRef.current, animated: !isMotionReduced });
+  }
+
+  function sendValues(values: WeighingValues): void {
     mutate(
       {
         ...parseMeasurement(order.unit, values.weight, values.itemCount),
@@ -64,8 +82,15 @@ export function useWeighingForm({ order, onSuccess }: JobFormProps) {
         scalePhotoUrl: values.scalePhotoUrl,
       },
       { onSuccess, onError: (error) => showFormErrors(error, form, { weightKg: 'weight' }) },
-    ),
-  );
+    );
+  }
 
-  return { control, preview, submitForm, isPending };
+  return {
+    control,
+    preview,
+    isPending,
+    scrollRef,
+    saveFieldsOffset,
+    submitForm: () => handleSubmit(sendValues, revealPhotoError)(),
+  };
 }
