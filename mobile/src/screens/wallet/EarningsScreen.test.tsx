@@ -14,7 +14,10 @@ const year = buildEarnings({
 
 const renderEarnings = () => renderScreen(EarningsScreen, { user: buildUser({ role: 'courier' }) });
 
-beforeEach(() => fakeApi.setHandler('getEarnings', ({ query }) => (query?.period === 'year' ? year : week)));
+beforeEach(() => {
+  fakeApi.state.transactions = [buildOrderTransaction({ type: 'earning' })];
+  fakeApi.setHandler('getEarnings', ({ query }) => (query?.period === 'year' ? year : week));
+});
 
 test('charts the last 7 days at first', async () => {
   await renderEarnings();
@@ -69,6 +72,23 @@ test('shows the time of each earning of one order', async () => {
   await renderEarnings();
   expect(await screen.findByText('16:15')).toBeOnTheScreen();
   expect(screen.getByText('09:41')).toBeOnTheScreen();
+});
+
+test('omits the chart when there are no transactions', async () => {
+  fakeApi.state.transactions = [];
+  await renderEarnings();
+  await screen.findByText('No earnings yet');
+  expect(screen.queryByText('5–11 January · 2 orders')).toBeNull();
+});
+
+test.each([
+  ['courier', 'Find jobs', 'Jobs'],
+  ['partner', 'View new orders', 'Incoming'],
+] as const)('offers a %s without transactions "%s", which opens the %s tab', async (role, label, expectedTab) => {
+  fakeApi.state.transactions = [];
+  const { getCurrentRoute } = await renderScreen(EarningsScreen, { user: buildUser({ role }) });
+  await pressButton(label);
+  expect(getCurrentRoute()).toEqual({ name: 'Tabs', params: { screen: expectedTab } });
 });
 
 test('leads to a withdrawal', async () => {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,51 +16,59 @@ const PERIODS: EarningsPeriod[] = ['week', 'month', 'year'];
 
 export function EarningsScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isPartner = useCurrentUser().role === 'partner';
   const Header = isPartner ? PartnerHeader : CourierHeader;
   const [period, setPeriod] = useState<EarningsPeriod>('week');
   const earningsQuery = useEarnings(period);
+  const transactions = useTransactions().data;
+  const isHistoryEmpty = transactions?.pages[0]?.items.length === 0;
   // When neither query has data, the list's error state stands for both.
-  const hasSummary = Boolean(useTransactions().data ?? earningsQuery.data) || earningsQuery.isFetching;
+  const hasSummary = Boolean(transactions ?? earningsQuery.data) || earningsQuery.isFetching;
 
   return (
     <Screen header={<Header title={t('wallet.earnings.title')} />}>
       <TransactionList
         header={
-          <>
-            <ChipGroup
-              label={t('wallet.earnings.period')}
-              options={PERIODS.map((value) => ({ value, label: t(`wallet.earnings.periods.${value}`) }))}
-              value={period}
-              onChange={setPeriod}
-            />
-            {hasSummary && (
-              <QueryView
-                query={earningsQuery}
-                skeleton={
-                  <>
-                    <ChartSkeleton />
-                    <AvailableBalanceSkeleton />
-                  </>
-                }
-                isInline
-              >
-                {(earnings) => (
-                  <>
-                    <EarningsCard earnings={earnings} />
-                    <AvailableBalanceCard />
-                  </>
-                )}
-              </QueryView>
-            )}
-          </>
+          !isHistoryEmpty && (
+            <>
+              <ChipGroup
+                label={t('wallet.earnings.period')}
+                options={PERIODS.map((value) => ({ value, label: t(`wallet.earnings.periods.${value}`) }))}
+                value={period}
+                onChange={setPeriod}
+              />
+              {hasSummary && (
+                <QueryView
+                  query={earningsQuery}
+                  skeleton={
+                    <>
+                      <ChartSkeleton />
+                      <AvailableBalanceSkeleton />
+                    </>
+                  }
+                  isInline
+                >
+                  {(earnings) => (
+                    <>
+                      <EarningsCard earnings={earnings} />
+                      <AvailableBalanceCard />
+                    </>
+                  )}
+                </QueryView>
+              )}
+            </>
+          )
         }
         empty={
           <EmptyState
             illustration="wallet"
             title={t('wallet.earnings.emptyTitle')}
             message={t(`wallet.earnings.emptyMessage.${isPartner ? 'partner' : 'courier'}`)}
-            isCompact
+            action={{
+              label: t(isPartner ? 'partner.incoming.view' : 'courier.findJobs'),
+              onPress: () => navigation.navigate('Tabs', { screen: isPartner ? 'Incoming' : 'Jobs' }),
+            }}
           />
         }
       />
