@@ -6,6 +6,7 @@ export const chat = {
   offline: 'Messages will send later.',
   you: 'You',
   photo: 'Photo',
+  historyFailed: 'We could not load earlier messages.',
   loadEarlier: 'Load earlier messages',
   scrollToLatest: 'Go to the latest message',
   closesAt: 'This chat closes {{time}}.',

@@ -8,6 +8,7 @@ export const chat: typeof english = {
   offline: 'Pesan akan dikirim nanti.',
   you: 'Kamu',
   photo: 'Foto',
+  historyFailed: 'Pesan sebelumnya gagal dimuat.',
   loadEarlier: 'Muat pesan sebelumnya',
   scrollToLatest: 'Ke pesan terbaru',
   closesAt: 'Chat ini ditutup {{time}}.',

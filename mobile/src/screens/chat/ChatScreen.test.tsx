@@ -186,3 +186,16 @@ describe('under reduced motion', () => {
     await waitFor(() => expect(ScrollView.prototype.scrollToEnd).toHaveBeenLastCalledWith({ animated: false }));
   });
 });
+
+test('a failed history can be retried after sending a message', async () => {
+  fakeApi.state.messages = [buildMessage()];
+  fakeApi.failOnce('listMessages', 'timeout');
+  await renderChat();
+  await screen.findByText('We could not load this');
+  await fakeSocket.dropConnection();
+  await sendMessage('Green gate');
+
+  await pressButton('Try again');
+
+  expect(await screen.findByLabelText('Budi: I am nearby')).toBeOnTheScreen();
+});

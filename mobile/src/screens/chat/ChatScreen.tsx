@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { Notice, Screen, ScrollBody, useBottomInset } from '../../components';
+import { Column, Notice, Screen, ScrollBody, useBottomInset } from '../../components';
 import { useIsSkeletonVisible, type QueryState } from '../../components/data/QueryFallback';
 import { ErrorState } from '../../components/feedback/ErrorState';
+import { spacing } from '../../constants/theme';
 import type { ScreenProps } from '../../navigation/types';
 import { useChatThreads } from '../../queries/chat';
 import type { ChatThreadResponse } from '../../services/api/generated';
@@ -55,6 +56,15 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>) {
         keyboardVerticalOffset={-bottomInset}
         style={styles.body}
       >
+        {hasRows && messagesQuery.isLoadingError && (
+          <Column style={styles.notice}>
+            <Notice
+              tone="warning"
+              message={t('chat.historyFailed')}
+              action={{ label: t('common.retry'), onPress: messagesQuery.refetch }}
+            />
+          </Column>
+        )}
         {hasRows ? (
           <MessageList rows={rows} peerName={thread?.peer.name ?? t('chat.title')} query={messagesQuery} />
         ) : (
@@ -84,4 +94,4 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>) {
   );
 }
 
-const styles = StyleSheet.create({ body: { flex: 1 } });
+const styles = StyleSheet.create({ body: { flex: 1 }, notice: { padding: spacing.gutter } });
