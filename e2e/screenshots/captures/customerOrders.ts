@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { en } from '../../../mobile/src/locales/en';
 import {
   failMap,
@@ -59,6 +61,7 @@ export const customerOrderCaptures: Captures = {
   completed: { route: 'OrderDetail', arrange: arrangeSeededOrder('customer', 'completed') },
   cancelled: { route: 'OrderDetail', arrange: arrangeSeededOrder('customer', 'cancelled') },
   declined: { route: 'OrderDetail', arrange: arrangeSeededOrder('customer', 'declined') },
+  'not-found': { route: 'OrderDetail', arrange: async () => ({ params: { orderId: randomUUID() } }) },
   closed: buildDetail('paid', { update: closeOrder }),
   'refresh-failed': {
     route: 'OrderDetail',

@@ -1,10 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { HttpStatusCode } from 'axios';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { getErrorMessage } from '../../services/api/errors';
+import { getApiError, getErrorMessage } from '../../services/api/errors';
 import { EmptyState } from './EmptyState';
 
 type ErrorStateProps = { error: unknown; onRetry: () => void; isCompact?: boolean };
+
+function NotFoundState({ message, isCompact }: { message: string; isCompact?: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      illustration="search"
+      title={t('common.notFoundTitle')}
+      message={message}
+      action={{ label: t('common.goBack'), onPress: navigation.goBack }}
+      isCompact={isCompact}
+    />
+  );
+}
 
 export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps) {
   const { t } = useTranslation();
@@ -20,6 +36,9 @@ export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps) {
         isCompact={isCompact}
       />
     );
+  }
+  if (getApiError(error)?.status === HttpStatusCode.NotFound) {
+    return <NotFoundState message={getErrorMessage(error)} isCompact={isCompact} />;
   }
   return (
     <EmptyState

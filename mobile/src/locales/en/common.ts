@@ -45,6 +45,7 @@ export const common = {
     stateTitle: 'No connection',
     stateMessage: 'Check your Wi-Fi or mobile data. This page loads as soon as you are back online.',
   },
+  notFoundTitle: 'Not available',
   errorTitle: 'We could not load this',
   time: {
     today: 'Today',

@@ -47,6 +47,7 @@ export const common: typeof englishCommon = {
     stateTitle: 'Tidak ada koneksi',
     stateMessage: 'Cek Wi-Fi atau data selulermu. Halaman ini dimuat begitu kamu online lagi.',
   },
+  notFoundTitle: 'Tidak tersedia',
   errorTitle: 'Gagal memuat',
   time: {
     today: 'Hari ini',

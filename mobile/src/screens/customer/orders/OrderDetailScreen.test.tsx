@@ -1,8 +1,9 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { fakeApi, fakeSocket, renderScreen } from '../../../../test';
+import { fakeApi, FakeApiError, fakeSocket, renderScreen } from '../../../../test';
 import { buildOrder, buildOrderInStatus } from '../../../../test/factories/orders';
+import { pressButton } from '../../../../test/forms';
 import type { ScreenProps } from '../../../navigation/types';
 import { useOrders } from '../../../queries/orders';
 import type { OrderResponse } from '../../../services/api/generated';
@@ -170,4 +171,13 @@ test("shows the server's message for an unknown order", async () => {
   await renderScreen(OrderDetailScreen, { params: { orderId: 'order-9' } });
 
   expect(await screen.findByText('We could not find that.')).toBeOnTheScreen();
+});
+
+test('leads back from an order that does not exist', async () => {
+  fakeApi.failOnce('getOrder', new FakeApiError(404, { message: 'We could not find that order.' }));
+  const { getCurrentRoute } = await renderOrder(buildOrder());
+
+  await pressButton('Go back');
+
+  expect(getCurrentRoute().name).toBe('Previous');
 });
