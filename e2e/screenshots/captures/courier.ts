@@ -13,6 +13,7 @@ import {
   recordArrival,
   requestReweigh,
   startPayment,
+  suspendCourier,
 } from '../scenarios/orders';
 import { createDetailBuilder } from './orderDetail';
 
@@ -57,6 +58,7 @@ export const courierCaptures: Captures = {
   'job-payment-due': buildJob('weighed'),
   'job-payment-pending': buildJob('weighed', { update: startPayment }),
   'job-payment-failed': buildJob('weighed', { update: failPayment }),
+  'job-on-hold': buildJob('weighed', { update: suspendCourier }),
   'job-to-drop-off': buildJob('paid'),
   'job-drop-off': { ...buildJob('paid'), steps: [pressButton(actions.dropOff)] },
   'job-dropped-off': buildJob('at_partner'),
@@ -75,6 +77,11 @@ export const courierCaptures: Captures = {
     route: 'Weigh',
     arrange: arrangeArrived,
     steps: [fillField(weigh.weight, '0.3'), pressButton(weigh.confirmWeight)],
+  },
+  'weigh-no-photo': {
+    route: 'Weigh',
+    arrange: arrangeArrived,
+    steps: [fillField(weigh.weight, '40,0'), pressButton(weigh.confirmWeight)],
   },
   'weigh-items': { route: 'Weigh', arrange: arrangeItemOrder },
   'deliver-code': { route: 'Deliver', arrange: arrangeDelivery, hasDataStates: true },

@@ -3,7 +3,7 @@ import { enterQuery, pressButton, selectOption, toggleSwitch } from '../harness/
 import type { Captures } from '../harness/types';
 import { arrangeAccount, type Arrange } from '../scenarios/accounts';
 import { arrangeMainShop, createOpenShop } from '../scenarios/marketplace';
-import { arrangeOrder, arrangeSeededOrder, cancelOrder } from '../scenarios/orders';
+import { arrangeOrder, arrangeSeededOrder, cancelOrder, failDelivery } from '../scenarios/orders';
 import { arrangeSeededTransaction } from '../scenarios/wallet';
 import { createDetailBuilder } from './orderDetail';
 
@@ -46,6 +46,7 @@ export const partnerCaptures: Captures = {
   'order-washing': buildDetail('washing'),
   'order-ready': buildDetail('ready'),
   'order-out-for-delivery': buildDetail('out_for_delivery'),
+  'order-delivery-failed': buildDetail('out_for_delivery', { update: failDelivery }),
   'order-delivered': buildDetail('delivered'),
   'order-cancelled': buildDetail('accepted', { update: cancelOrder }),
   'order-completed': { route: 'OrderDetail', arrange: arrangeSeededOrder('partner', 'completed') },

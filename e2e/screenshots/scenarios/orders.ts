@@ -72,6 +72,11 @@ export const reassignJob: OrderUpdate = async ({ path }) => {
   await api.assignCourier({ path, body: { courierId: courier.user.id } });
 };
 
+export const suspendCourier: OrderUpdate = async ({ courier }) => {
+  const { api } = await signIn('operator', 1);
+  await api.suspendUser({ path: { id: courier.user.id }, body: { note: 'Missed pickups.' } });
+};
+
 export const recordArrival: OrderUpdate = ({ courier, path }) => courier.api.recordArrival({ path });
 
 export const failDelivery: OrderUpdate = async ({ courier, path }) => {
