@@ -70,7 +70,7 @@ export const account = {
     action: 'Sign out',
     title: 'Sign out of Lipat?',
     confirm: 'Yes, sign out',
-    message: 'Your orders and balance stay in your account. This phone stops getting your notifications.',
+    message: 'Everything stays in your account. This phone stops getting your notifications.',
   },
   deletion: {
     title: 'Delete account',

@@ -21,11 +21,11 @@ export const address = {
     },
     blocked: {
       title: 'Location is off for Lipat',
-      message: "Allow location access in your phone's settings, or search for the place instead.",
+      message: 'Allow location access in your phone’s settings, or search for the place instead.',
     },
     servicesOff: {
-      title: "Your phone's location is off",
-      message: "Turn on Location in your phone's settings and try again, or search for the place instead.",
+      title: 'Your phone’s location is off',
+      message: 'Turn on Location in your phone’s settings and try again, or search for the place instead.',
     },
     timeout: {
       title: 'We could not find you',
@@ -60,7 +60,7 @@ export const address = {
     label: 'Save as',
     labels: { home: 'Home', boardingHouse: 'Kos', office: 'Office', other: 'Other' },
     customLabel: 'Address name',
-    customLabelPlaceholder: "e.g. Mom's house",
+    customLabelPlaceholder: 'e.g. Mom’s house',
     text: 'Street and house number',
     textHint: 'Add the number, block or room so the courier finds you.',
     note: 'Landmark (optional)',

@@ -217,7 +217,7 @@ export const courier = {
     codeIncomplete: 'Enter all 4 digits.',
     attemptsLeft_one: '{{count}} try left',
     attemptsLeft_other: '{{count}} tries left',
-    codeLocked: "Too many wrong codes. Deliver with a photo and the recipient's name instead.",
+    codeLocked: 'Too many wrong codes. Deliver with a photo and the recipient’s name instead.',
     photo: 'Photo of the handover',
     photoHint: 'Show the bag at the address',
     recipient: 'Who received it?',

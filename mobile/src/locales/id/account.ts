@@ -72,7 +72,7 @@ export const account: typeof english = {
     action: 'Keluar',
     title: 'Keluar dari Lipat?',
     confirm: 'Ya, keluar',
-    message: 'Pesanan dan saldo tetap ada di akunmu. HP ini tidak akan menerima notifikasimu lagi.',
+    message: 'Semua datamu tetap ada di akunmu. HP ini tidak akan menerima notifikasimu lagi.',
   },
   deletion: {
     title: 'Hapus akun',

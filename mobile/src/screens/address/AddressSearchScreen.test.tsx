@@ -59,7 +59,7 @@ test("keeps the device's position when the reverse lookup fails", async () => {
 test.each([
   ['Location permission denied', { locationPermission: 'denied' }],
   ['Location is off for Lipat', { locationPermission: 'blocked' }],
-  ["Your phone's location is off", { hasLocationServices: false }],
+  ['Your phone’s location is off', { hasLocationServices: false }],
 ])('explains "%s" and keeps typed search working', async (explanation, deviceState) => {
   Object.assign(fakeDevice, deviceState);
   await renderScreen(AddressSearchScreen);

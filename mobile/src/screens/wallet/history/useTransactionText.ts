@@ -7,7 +7,7 @@ import { joinDetails } from '../../../utils/joinDetails';
 
 export function useTransactionText(transaction: TransactionResponse) {
   const { t } = useTranslation();
-  const { formatQuantity, formatRupiah, formatSignedRupiah } = useFormat();
+  const { formatQuantity, formatRupiah, formatSignedRupiah, formatWeight } = useFormat();
   const { formatService } = useOrderText();
   const { type, state, order, leg, failureReason } = transaction;
 
@@ -15,7 +15,8 @@ export function useTransactionText(transaction: TransactionResponse) {
     if (!order) return transaction.bankName ?? t(`wallet.methods.${transaction.method}`);
     if (type !== 'earning') return order.shopName;
     if (leg) return joinDetails(t(`courier.legs.${leg}`), order.shopName);
-    const quantity = formatQuantity(order.quantity, { kind: order.serviceKind, unit: order.unit });
+    const { serviceKind: kind, unit } = order;
+    const quantity = unit === 'kg' ? formatWeight(order.quantity) : formatQuantity(order.quantity, { kind, unit });
     return joinDetails(formatService(order), quantity);
   }
 
