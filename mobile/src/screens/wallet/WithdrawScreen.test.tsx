@@ -47,6 +47,20 @@ test.each([
   expect(screen.queryByRole('button', { name: 'Yes, withdraw' })).not.toBeOnTheScreen();
 });
 
+test('retries a withdrawal that timed out after lowering the balance', async () => {
+  const { getCurrentRoute } = await renderScreen(WithdrawScreen);
+  await screen.findByText('Rp20,000 available');
+  fakeApi.failOnce('createWithdrawal', 'timeout');
+  fakeApi.state.wallet = { ...fakeApi.state.wallet, balance: 0 };
+  await withdrawBalance();
+  await screen.findByText('Rp0 available');
+
+  await pressButton('Continue');
+  await pressButton('Yes, withdraw');
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('TransactionDetail'));
+});
+
 test('asks for a bank', async () => {
   await renderScreen(WithdrawScreen);
   await pressButton('Continue');

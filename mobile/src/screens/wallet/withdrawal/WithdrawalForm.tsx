@@ -54,7 +54,9 @@ export function WithdrawalForm({ balance, banks, lastWithdrawal, onCreated }: Wi
   function validateAmount(text: string): string | true {
     const amount = parseRupiah(text);
     if (!amount) return t('wallet.withdrawal.amountRequired');
-    return amount <= balance || t('wallet.withdrawal.overBalance', { balance: formatRupiah(balance) });
+    // A request that timed out may have lowered `balance`, and its retry returns that same withdrawal.
+    const isRetry = amount === createWithdrawal.variables?.amount;
+    return isRetry || amount <= balance || t('wallet.withdrawal.overBalance', { balance: formatRupiah(balance) });
   }
 
   const submitForm = form.handleSubmit((values) => {
@@ -100,7 +102,7 @@ export function WithdrawalForm({ balance, banks, lastWithdrawal, onCreated }: Wi
         <Button
           label={t('common.continue')}
           onPress={submitForm}
-          disabledReason={balance === 0 ? t('wallet.withdrawal.noBalance') : undefined}
+          disabledReason={balance === 0 && createWithdrawal.isIdle ? t('wallet.withdrawal.noBalance') : undefined}
           requiresConnection
         />
       </Footer>
