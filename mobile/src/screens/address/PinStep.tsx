@@ -7,7 +7,7 @@ import { PinPicker } from '../../components/map/PinPicker';
 import { useConfig } from '../../queries/config';
 import { useNearestPlace } from '../../queries/places';
 import { getApiError } from '../../services/api/errors';
-import type { Point, SelectedPlace } from '../../utils/point';
+import { containsPoint, type Point, type SelectedPlace } from '../../utils/point';
 
 type PinStepProps = {
   purpose: 'pickup' | 'shop';
@@ -17,14 +17,16 @@ type PinStepProps = {
 
 export function PinStep({ purpose, initialPlace, onConfirm }: PinStepProps) {
   const { t } = useTranslation();
-  const city = useConfig()?.region.name;
+  const region = useConfig()?.region;
   const [movedPoint, setMovedPoint] = useState<Point>();
   const { data: nearestPlace, error, isFetching } = useNearestPlace(movedPoint ?? initialPlace);
-  const isOutsideRegion = getApiError(error)?.code === 'outside_region';
   const nearestName = nearestPlace ? appendHouseNumber(nearestPlace, initialPlace.name) : '';
   const place = movedPoint
     ? { ...movedPoint, name: nearestName, district: nearestPlace?.district ?? '' }
     : initialPlace;
+  // The API also reports `outside_region` far from any known place, where it still accepts a shop.
+  const isOutsideRegion =
+    purpose === 'shop' ? region && !containsPoint(region.bounds, place) : getApiError(error)?.code === 'outside_region';
 
   return (
     <>
@@ -35,7 +37,7 @@ export function PinStep({ purpose, initialPlace, onConfirm }: PinStepProps) {
             <Notice
               tone="warning"
               title={t(`address.pin.outside.${purpose}.title`)}
-              message={t(`address.pin.outside.${purpose}.message`, { city })}
+              message={t(`address.pin.outside.${purpose}.message`, { city: region?.name })}
             />
           ) : (
             <ListRow

@@ -33,10 +33,10 @@ test('shows the refusal of a pin outside the region beside the address', async (
 });
 
 test('explains why a pin outside the region cannot be confirmed', async () => {
-  fakeApi.failOnce('findNearestPlace', new FakeApiError(404, { code: 'outside_region', message: 'Outside' }));
   await renderScreen(ShopLocationScreen, { user });
-
   await pressButton('Move pin');
+
+  await sendMapMessage('Map with a movable pin', { type: 'pinMoved', point: { lat: -6.175, lng: 106.827 } });
 
   expect(await screen.findByText('Lipat serves Bandung. Your shop must be in that area.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Confirm location' })).toBeDisabled();
