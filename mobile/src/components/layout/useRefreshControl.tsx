@@ -37,7 +37,7 @@ export function useRefreshControl(
       colors={[colors.link]}
       progressBackgroundColor={colors.surface}
       progressViewOffset={topOffset}
-      // iOS draws the indicator behind the content, which would cover it in these two cases.
+      // iOS draws the indicator behind the content, which covers it at a `topOffset` above 0 or with `isOnHeader`.
       style={(topOffset > 0 || isOnHeader) && { zIndex: 1 }}
     />
   );

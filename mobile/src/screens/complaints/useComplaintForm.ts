@@ -1,12 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ComponentRef } from 'react';
+import { useState } from 'react';
 import { useController, useForm, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { LayoutChangeEvent } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
-import { showSuccessToast, type ScrollBody } from '../../components';
-import { spacing } from '../../constants/theme';
+import { showSuccessToast } from '../../components';
+import { useFormScroll } from '../../components/layout/useFormScroll';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFileComplaint } from '../../queries/complaints';
 import { useCurrentUser } from '../../queries/session';
@@ -31,9 +29,7 @@ export function useComplaintForm(orderId: string) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useForm({ defaultValues: DEFAULT_VALUES, shouldFocusError: false });
-  const scrollRef = useRef<ComponentRef<typeof ScrollBody>>(null);
-  const photosOffsetRef = useRef(0);
-  const isMotionReduced = useReducedMotion();
+  const { scrollRef, saveAnchorOffset, scrollToTop, scrollToAnchor } = useFormScroll();
   const { control } = form;
   const category = useController({
     control,
@@ -53,24 +49,16 @@ export function useComplaintForm(orderId: string) {
     navigation.dispatch(StackActions.replace('ComplaintDetail', { complaintId: id }));
   }
 
-  function savePhotosOffset(event: LayoutChangeEvent): void {
-    photosOffsetRef.current = event.nativeEvent.layout.y - spacing.lg;
-  }
-
-  function scrollToOffset(offset: number): void {
-    scrollRef.current?.scrollTo({ y: offset, animated: !isMotionReduced });
-  }
-
   function revealInvalidField(errors: FieldErrors<ComplaintValues>): void {
-    if (errors.category) scrollToOffset(0);
+    if (errors.category) scrollToTop();
     else form.setFocus('description');
   }
 
   function showRefusal(error: unknown): void {
     showFormErrors(error, form);
     const fieldErrors = getApiError(error)?.fields;
-    if (fieldErrors?.isClaim) scrollToOffset(0);
-    if (fieldErrors?.photoUrls) scrollToOffset(photosOffsetRef.current);
+    if (fieldErrors?.isClaim) scrollToTop();
+    if (fieldErrors?.photoUrls) scrollToAnchor();
   }
 
   function sendValues(values: ComplaintValues): void {
@@ -92,7 +80,7 @@ export function useComplaintForm(orderId: string) {
     setIsUploading,
     isSending: filing.isPending,
     scrollRef,
-    savePhotosOffset,
+    savePhotosOffset: saveAnchorOffset,
     submitForm: () => form.handleSubmit(sendValues, revealInvalidField)(),
   };
 }

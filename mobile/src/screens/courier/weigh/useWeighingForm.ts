@@ -1,10 +1,8 @@
-import { useEffect, useMemo, useRef, type ComponentRef } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useForm, useWatch, type FieldErrors } from 'react-hook-form';
-import { Keyboard, type LayoutChangeEvent } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { Keyboard } from 'react-native';
 
-import type { ScrollBody } from '../../../components';
-import { spacing } from '../../../constants/theme';
+import { useFormScroll } from '../../../components/layout/useFormScroll';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { usePricePreview, useWeighOrder } from '../../../queries/jobs';
 import { getApiError, showFormErrors } from '../../../services/api/errors';
@@ -50,9 +48,7 @@ export function useWeighingForm({ order, onSuccess }: JobFormProps) {
   const [weight, itemCount] = useWatch({ control, name: ['weight', 'itemCount'] });
   const preview = useMeasurementPreview(order, weight, itemCount);
   const { mutate, isPending } = useWeighOrder(order.id);
-  const scrollRef = useRef<ComponentRef<typeof ScrollBody>>(null);
-  const fieldsOffsetRef = useRef(0);
-  const isMotionReduced = useReducedMotion();
+  const { scrollRef, saveAnchorOffset, scrollToAnchor } = useFormScroll();
 
   useEffect(
     () =>
@@ -63,15 +59,11 @@ export function useWeighingForm({ order, onSuccess }: JobFormProps) {
     [subscribe, order.id],
   );
 
-  function saveFieldsOffset(event: LayoutChangeEvent): void {
-    fieldsOffsetRef.current = event.nativeEvent.layout.y - spacing.sm;
-  }
-
   /** The photo field cannot take focus, so the keyboard or the footer can cover its error. */
   function revealPhotoError(errors: FieldErrors<WeighingValues>): void {
     if (errors.weight) return;
     Keyboard.dismiss();
-    scrollRef.current?.scrollTo({ y: fieldsOffsetRef.current, animated: !isMotionReduced });
+    scrollToAnchor();
   }
 
   function sendValues(values: WeighingValues): void {
@@ -90,7 +82,7 @@ export function useWeighingForm({ order, onSuccess }: JobFormProps) {
     preview,
     isPending,
     scrollRef,
-    saveFieldsOffset,
+    saveFieldsOffset: saveAnchorOffset,
     submitForm: () => handleSubmit(sendValues, revealPhotoError)(),
   };
 }

@@ -1,11 +1,9 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { Card, ConfirmSheet, Footer, ScrollBody, SectionLabel, triggerHaptic } from '../../../components';
+import { useFormScroll } from '../../../components/layout/useFormScroll';
 import { DiscardSheet } from '../../../components/forms/DiscardSheet';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormat } from '../../../hooks/useFormat';
@@ -25,15 +23,14 @@ export function OrderForm({ partner, prefill }: { partner: PartnerResponse; pref
   const { t } = useTranslation();
   const { formatRupiah } = useFormat();
   const navigation = useNavigation();
-  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const isMotionReduced = useReducedMotion();
+  const { scrollRef, scrollToTop } = useFormScroll();
   const draft = useOrderDraft(partner, prefill);
   const { form, service, quote } = draft;
   const { field: loadField } = useController({ control: form.control, name: 'load' });
   const guard = useDiscardGuard(Boolean(form.formState.dirtyFields.notes));
   const { changedTotal, ...submission } = useOrderSubmission(draft, {
     onCreated: openConfirmation,
-    onSlotError: () => scrollViewRef.current?.scrollTo({ y: 0, animated: !isMotionReduced }),
+    onSlotError: scrollToTop,
   });
 
   /** Keeps only the tabs below the confirmation, so that Back cannot return to the booking screens. */
@@ -51,7 +48,7 @@ export function OrderForm({ partner, prefill }: { partner: PartnerResponse; pref
 
   return (
     <>
-      <ScrollBody ref={scrollViewRef}>
+      <ScrollBody ref={scrollRef}>
         <Card isDivided>
           <ServiceField draft={draft} services={partner.services} />
           <AddressField draft={draft} />

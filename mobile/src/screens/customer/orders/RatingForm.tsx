@@ -1,7 +1,6 @@
-import { useRef, useState, type ComponentRef } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import {
   Avatar,
@@ -18,6 +17,7 @@ import {
   TextField,
   triggerHaptic,
 } from '../../../components';
+import { useFormScroll } from '../../../components/layout/useFormScroll';
 import { DiscardSheet } from '../../../components/forms/DiscardSheet';
 import { useOrderText } from '../../../components/orders/useOrderText';
 import limits from '../../../constants/limits.generated.json';
@@ -38,8 +38,7 @@ export function RatingForm({ order }: { order: OrderSummary }) {
   const [stars, setStars] = useState(0);
   const [comment, setComment] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const scrollRef = useRef<ComponentRef<typeof ScrollBody>>(null);
-  const isMotionReduced = useReducedMotion();
+  const { scrollRef, scrollToTop } = useFormScroll();
   const review = useReviewOrder(order.id);
   const guard = useDiscardGuard(comment.trim() !== '');
   const question = t('orders.rate.question', { shop: order.partner.name });
@@ -47,7 +46,7 @@ export function RatingForm({ order }: { order: OrderSummary }) {
 
   function revealStars(): void {
     Keyboard.dismiss();
-    scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
+    scrollToTop();
   }
 
   function submitRating(): void {
