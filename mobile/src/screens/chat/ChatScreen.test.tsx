@@ -187,7 +187,7 @@ describe('under reduced motion', () => {
   });
 });
 
-test('a failed history can be retried after sending a message', async () => {
+test('a failed history can be retried while a message is queued', async () => {
   fakeApi.state.messages = [buildMessage()];
   fakeApi.failOnce('listMessages', 'timeout');
   await renderChat();
@@ -196,6 +196,17 @@ test('a failed history can be retried after sending a message', async () => {
   await sendMessage('Green gate');
 
   await pressButton('Try again');
+
+  expect(await screen.findByLabelText('Budi: I am nearby')).toBeOnTheScreen();
+});
+
+test('a delivered message reloads a failed history', async () => {
+  fakeApi.state.messages = [buildMessage()];
+  fakeApi.failOnce('listMessages', 'timeout');
+  await renderChat();
+  await screen.findByText('We could not load this');
+
+  await sendMessage('Green gate');
 
   expect(await screen.findByLabelText('Budi: I am nearby')).toBeOnTheScreen();
 });
