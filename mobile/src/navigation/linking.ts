@@ -21,9 +21,9 @@ export async function consumePendingUrl(): Promise<string | null> {
   return url;
 }
 
-/** Makes the next `consumePendingUrl` call read the launch URL again. */
+/** Makes the next `consumePendingUrl` call read the launch URL again, unless a deferred link is waiting. */
 export function resetPendingUrl(): void {
-  pendingUrl = undefined;
+  if (pendingUrl === null) pendingUrl = undefined;
 }
 
 export function createLinkingOptions(screenGroup: ScreenGroup): LinkingOptions<ParamListBase> {

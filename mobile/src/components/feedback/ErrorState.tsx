@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { NavigationContext } from '@react-navigation/native';
 import { HttpStatusCode } from 'axios';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -8,23 +9,11 @@ import { EmptyState } from './EmptyState';
 
 type ErrorStateProps = { error: unknown; onRetry: () => void; isCompact?: boolean };
 
-function NotFoundState({ message, isCompact }: { message: string; isCompact?: boolean }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <EmptyState
-      illustration="search"
-      title={t('common.notFoundTitle')}
-      message={message}
-      action={{ label: t('common.goBack'), onPress: navigation.goBack }}
-      isCompact={isCompact}
-    />
-  );
-}
-
 export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  // Undefined in `LaunchScreen`, which precedes the navigator.
+  const navigation = useContext(NavigationContext);
 
   // Queries resume on reconnection, so the offline state needs no retry button.
   if (!isOnline) {
@@ -37,8 +26,16 @@ export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps) {
       />
     );
   }
-  if (getApiError(error)?.status === HttpStatusCode.NotFound) {
-    return <NotFoundState message={getErrorMessage(error)} isCompact={isCompact} />;
+  if (getApiError(error)?.status === HttpStatusCode.NotFound && navigation?.canGoBack()) {
+    return (
+      <EmptyState
+        illustration="search"
+        title={t('common.notFoundTitle')}
+        message={getErrorMessage(error)}
+        action={{ label: t('common.goBack'), onPress: navigation.goBack }}
+        isCompact={isCompact}
+      />
+    );
   }
   return (
     <EmptyState
