@@ -39,19 +39,19 @@ describe.each([
 
   afterEach(() => void map.remove());
 
-  test("pans to the scene's pin", () => {
+  test("a pan to the scene's pin follows the setting", () => {
     const applyScene = createPinViewport(map, POINT);
     applyScene({ ...EMPTY_SCENE, pin: NEARBY_POINT });
     expect(isPanAnimating(map)).toBe(isAnimationExpected);
   });
 
-  test('pans to a tapped point', () => {
+  test('a pan to a tapped point follows the setting', () => {
     createPinViewport(map, POINT);
     map.fire('click', { latlng: NEARBY_POINT });
     expect(isPanAnimating(map)).toBe(isAnimationExpected);
   });
 
-  test('pans to a selected marker outside the viewport', () => {
+  test('a pan to a selected marker follows the setting', () => {
     const applyScene = createFittedViewport(map);
     applyScene({ ...EMPTY_SCENE, markers: [SHOP_MARKER] });
     map.panTo(NEARBY_POINT, { animate: false });

@@ -103,7 +103,7 @@ async def test_a_rejection_sends_the_note_and_pays_nothing(customer, operator, c
 
 
 @pytest.mark.parametrize(
-    ("decision", "expected_title"), [("approve", "Support has answered"), ("reject", "Report closed")]
+    ("decision", "expected_title"), [("approve", "Support has answered"), ("reject", "Report rejected")]
 )
 async def test_deciding_a_problem_report_notifies_its_author(partner, operator, orders, decision, expected_title):
     report = read_json(await post_problem_report(partner, await orders.create_order("accepted")))

@@ -47,7 +47,7 @@ export const account = {
     setPassword: 'Set a password',
     changePassword: 'Change password',
     passwordHeading: 'Choose a new password',
-    passwordMessage: 'You stay signed in here. Your other devices are signed out.',
+    passwordMessage: 'You stay signed in here. Your other devices will be signed out.',
     passwordSaved: 'Password saved',
     forgotPassword: 'Forgot your current password? Sign out and choose “Forgot password?” to reset it.',
   },
@@ -78,7 +78,7 @@ export const account = {
     blockedMessage: 'You can delete your account once everything below is settled.',
     blockedReason: 'Settle everything above first',
     blockers: {
-      active_order: { title: 'Order {{orderCode}} is active', subtitle: 'Open it to see what is left' },
+      active_order: { title: 'Order {{orderCode}} is active', subtitle: 'It ends within 3 days of delivery' },
       open_complaint: { title: 'A problem with {{orderCode}} is open', subtitle: 'Wait for our decision' },
       pending_transaction: { title: '{{amount}} is pending', subtitle: 'Wait until it is settled' },
       balance: { title: 'Balance of {{amount}}', subtitle: 'Withdraw it to your bank account' },

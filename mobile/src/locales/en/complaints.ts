@@ -42,7 +42,7 @@ export const complaints = {
       open: 'We have received it',
       in_review: 'We are looking into it',
       resolved: 'Resolved',
-      rejected: 'Not approved',
+      rejected: 'Rejected',
     },
     waiting: 'We will notify you as soon as we decide.',
     decidedOn: 'Decided {{time}}',

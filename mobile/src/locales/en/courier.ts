@@ -26,7 +26,7 @@ export const courier = {
     fromArea: '{{distance}} away',
     approximately: 'About {{distance}}',
     shopOpenAllDay: 'Laundry open 24 hours',
-    shopOpenUntil: 'Laundry open until {{time}}',
+    shopOpenUntil: 'Laundry closes {{time}}',
     shopOpensAt: 'Laundry closed, opens {{time}}',
     shopClosed: 'Laundry closed',
     accept: 'Accept job',

@@ -2,7 +2,7 @@ export const faq = {
   price: {
     question: 'How is the price worked out?',
     answer:
-      'The courier weighs your laundry at your door. You pay the laundry’s price for at least {{minWeight}}, plus pickup and return from {{baseFee}}. If the result is more than {{approvalPercent}}% away from your estimate, we ask you first.',
+      'The courier weighs your laundry at your door. You pay the laundry’s price for at least {{minWeight}}, plus pickup and return from {{baseFee}}. Per-item services are counted instead, with no minimum. If the result is more than {{approvalPercent}}% away from your estimate, we ask you first.',
   },
   payment: {
     question: 'When do I pay?',
@@ -46,7 +46,7 @@ export const faq = {
   withdrawal: {
     question: 'How do I withdraw my balance?',
     answer:
-      'Open your balance, choose Withdraw and enter your bank account. We hold the amount and tell you when it has been transferred.',
+      'Open Wallet or Earnings, choose Withdraw and enter your bank account. We hold the amount and tell you when it has been transferred.',
   },
   resetCode: {
     question: 'Someone without an e-mail forgot their password',

@@ -42,7 +42,7 @@ export const operator = {
   },
   history: {
     title: 'Past decisions',
-    outcomes: { approved: 'Approved', rejected: 'Rejected', resolved: 'Closed', expired: 'Expired' },
+    outcomes: { approved: 'Approved', rejected: 'Rejected', resolved: 'Removed from the queue', expired: 'Expired' },
     outcomeBy: '{{outcome}} by {{name}}',
     emptyTitle: 'No decisions yet',
     emptyMessage: 'Requests are listed here once they are decided.',

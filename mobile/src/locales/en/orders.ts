@@ -89,7 +89,7 @@ export const orders = {
     declined: 'Declined',
     cancelled: 'Cancelled',
     courier_assigned: 'Courier assigned',
-    courier_released: 'Courier withdrew',
+    courier_released: 'Courier unassigned',
     courier_arrived: 'Courier at the door',
     weighed: 'Weighed',
     reweigh_requested: 'Recheck requested',
@@ -145,7 +145,7 @@ export const orders = {
     completed: { title: 'All done', message: 'Thanks for choosing {{shop}}' },
     cancelled: { title: 'Order cancelled', message: '{{shop}}\n{{closeTime}}' },
     declined: { title: 'Order declined', message: 'Another laundry nearby may be able to take it' },
-    request_expired: { title: 'Request expired', message: 'Another laundry nearby may be able to take it' },
+    request_expired: { title: 'Order expired', message: 'Another laundry nearby may be able to take it' },
     closed: { title: 'Order closed', message: '{{shop}}\n{{closeTime}}' },
   },
   deadlines: {

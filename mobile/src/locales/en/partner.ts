@@ -74,10 +74,10 @@ export const partner = {
     courierComing: '{{name}} is coming',
   },
   inbound: {
-    title: 'On the way in',
-    summary_one: '{{count}} order on the way in',
-    summary_other: '{{count}} orders on the way in',
-    emptyTitle: 'Nothing on the way',
+    title: 'Upcoming orders',
+    summary_one: '{{count}} upcoming order',
+    summary_other: '{{count}} upcoming orders',
+    emptyTitle: 'No upcoming orders',
     emptyMessage: 'Orders you accept are listed here until the courier brings the bag.',
   },
   history: {
@@ -111,7 +111,7 @@ export const partner = {
     completed: { title: 'All done', message: 'The customer has the laundry, and you have been paid' },
     cancelled: { title: 'Order cancelled', message: '{{closeTime}}' },
     declined: { title: 'Order declined', message: '{{closeTime}}' },
-    request_expired: { title: 'Request expired', message: '{{closeTime}}' },
+    request_expired: { title: 'Order expired', message: '{{closeTime}}' },
     closed: { title: 'Order closed', message: '{{closeTime}}' },
   },
   order: {
@@ -221,7 +221,7 @@ export const partner = {
     title: 'Reviews',
     count_one: '{{count}} review',
     count_other: '{{count}} reviews',
-    formerCustomer: 'Former customer',
+    formerCustomer: 'Deleted account',
     emptyTitle: 'No reviews yet',
     emptyMessage: 'Customers can rate you once their laundry is delivered.',
   },

@@ -8,7 +8,7 @@ export const reports = {
   onTimeRate: 'Ready on time',
   rateDetail_one: '{{successCount}} of {{totalCount}} order',
   rateDetail_other: '{{successCount}} of {{totalCount}} orders',
-  noRate: 'No orders yet',
+  noRate: 'No data yet',
   reconciliation: {
     title: 'Reconciliation',
     balanced: 'Every rupiah is accounted for',

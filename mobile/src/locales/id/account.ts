@@ -80,7 +80,10 @@ export const account: typeof english = {
     blockedMessage: 'Akun bisa dihapus setelah semuanya beres.',
     blockedReason: 'Selesaikan dulu hal-hal di atas',
     blockers: {
-      active_order: { title: 'Pesanan {{orderCode}} masih aktif', subtitle: 'Buka untuk melihat langkah berikutnya' },
+      active_order: {
+        title: 'Pesanan {{orderCode}} masih aktif',
+        subtitle: 'Selesai paling lama 3 hari setelah cucian sampai',
+      },
       open_complaint: { title: 'Masalah {{orderCode}} masih diproses', subtitle: 'Tunggu keputusan kami' },
       pending_transaction: { title: '{{amount}} masih diproses', subtitle: 'Tunggu sampai selesai' },
       balance: { title: 'Saldo {{amount}}', subtitle: 'Tarik ke rekening bankmu' },

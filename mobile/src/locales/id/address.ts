@@ -48,7 +48,7 @@ export const address: typeof english = {
     unnamed: 'Lokasi pin',
     outside: {
       pickup: {
-        title: 'Belum ada mitra di dekatmu',
+        title: 'Belum ada laundry di dekatmu',
         message: 'Lipat melayani {{city}}. Alamat ini bisa disimpan, tapi kami belum bisa menjemput di sini.',
       },
       shop: {

@@ -19,7 +19,7 @@ export const booking: typeof english = {
     message: 'Tentukan di mana cucianmu dijemput, lalu lihat harga laundry di sekitarmu.',
   },
   noPartners: {
-    title: 'Belum ada mitra di dekatmu',
+    title: 'Belum ada laundry di dekatmu',
     message: 'Belum ada laundry dalam jarak {{distance}} km dari alamat ini. Lipat melayani {{city}}.',
   },
   map: {

@@ -11,7 +11,7 @@ export const chat: typeof english = {
   historyFailed: 'Pesan sebelumnya gagal dimuat.',
   loadEarlier: 'Muat pesan sebelumnya',
   scrollToLatest: 'Ke pesan terbaru',
-  closesAt: 'Chat ini ditutup {{time}}.',
+  closesAt: 'Chat ini akan ditutup {{time}}.',
   empty: { title: 'Belum ada pesan', message: 'Kirim pesan atau foto tentang pesanan ini ke {{name}}.' },
   privacy: 'Setiap chat hanya untuk kalian berdua. Tim bantuan membacanya hanya jika ada komplain atau laporan.',
   unavailable: 'Chat tidak tersedia',

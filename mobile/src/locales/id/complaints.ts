@@ -44,7 +44,7 @@ export const complaints: typeof english = {
       open: 'Sudah kami terima',
       in_review: 'Sedang kami periksa',
       resolved: 'Sudah diselesaikan',
-      rejected: 'Tidak disetujui',
+      rejected: 'Ditolak',
     },
     waiting: 'Kami akan mengabarimu begitu ada keputusan.',
     decidedOn: 'Diputuskan {{time}}',

@@ -4,7 +4,7 @@ export const faq: typeof english = {
   price: {
     question: 'Bagaimana harganya dihitung?',
     answer:
-      'Kurir menimbang cucian di rumahmu. Kamu membayar tarif laundry untuk minimal {{minWeight}}, ditambah antar jemput mulai {{baseFee}}. Kalau selisihnya lebih dari {{approvalPercent}}% dari perkiraan, kami minta persetujuanmu dulu.',
+      'Kurir menimbang cucian di rumahmu. Kamu membayar tarif laundry untuk minimal {{minWeight}}, ditambah antar jemput mulai {{baseFee}}. Layanan satuan dihitung per barang, tanpa jumlah minimal. Kalau selisihnya lebih dari {{approvalPercent}}% dari perkiraan, kami minta persetujuanmu dulu.',
   },
   payment: {
     question: 'Kapan saya bayar?',
@@ -49,7 +49,7 @@ export const faq: typeof english = {
   withdrawal: {
     question: 'Bagaimana cara menarik saldo?',
     answer:
-      'Buka saldomu, pilih “Tarik saldo”, lalu isi rekening bank. Dananya kami tahan dan kamu dikabari setelah ditransfer.',
+      'Buka Dompet atau Pendapatan, pilih “Tarik saldo”, lalu isi rekening bank. Dananya kami tahan dan kamu dikabari setelah ditransfer.',
   },
   resetCode: {
     question: 'Pengguna tanpa email lupa kata sandi',

@@ -43,7 +43,12 @@ export const operator: typeof english = {
   },
   history: {
     title: 'Riwayat keputusan',
-    outcomes: { approved: 'Disetujui', rejected: 'Ditolak', resolved: 'Ditutup', expired: 'Kedaluwarsa' },
+    outcomes: {
+      approved: 'Disetujui',
+      rejected: 'Ditolak',
+      resolved: 'Dikeluarkan dari antrean',
+      expired: 'Kedaluwarsa',
+    },
     outcomeBy: '{{outcome}} oleh {{name}}',
     emptyTitle: 'Belum ada keputusan',
     emptyMessage: 'Permintaan yang sudah diputuskan tercatat di sini.',
@@ -123,7 +128,7 @@ export const operator: typeof english = {
     people: 'Pihak terkait',
     weighing: 'Berat dan jumlah potong',
     payment: 'Pembayaran',
-    timeline: 'Riwayat pesanan',
+    timeline: 'Riwayat status',
     countMismatch: 'Kedua hitungan berbeda.',
     cases: 'Kasus di pesanan ini',
     otherCases: 'Kasus lain di pesanan ini',

@@ -10,7 +10,7 @@ export const reports: typeof english = {
   onTimeRate: 'Tepat waktu',
   rateDetail_one: '{{successCount}} dari {{totalCount}} pesanan',
   rateDetail_other: '{{successCount}} dari {{totalCount}} pesanan',
-  noRate: 'Belum ada pesanan',
+  noRate: 'Belum ada data',
   reconciliation: {
     title: 'Rekonsiliasi',
     balanced: 'Setiap rupiah tercatat',

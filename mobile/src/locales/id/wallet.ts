@@ -44,7 +44,7 @@ export const wallet: typeof english = {
       withdrawal: 'Penarikan',
     },
     lateCredit: 'Dana masuk terlambat',
-    lateCreditNotice: 'Dana ini terlambat kami terima, jadi kami masukkan ke saldomu.',
+    lateCreditNotice: 'Dana ini terkonfirmasi belakangan dan sudah masuk ke saldomu.',
     states: { pending: 'Menunggu', done: 'Berhasil', rejected: 'Ditolak' },
     failures: { declined: 'Gagal', cancelled: 'Dibatalkan', expired: 'Kedaluwarsa', operator_rejected: 'Ditolak' },
     heldForPayment: 'Saldo ini ditahan sampai sisa tagihan dibayar.',
@@ -120,7 +120,7 @@ export const wallet: typeof english = {
   },
   payment: {
     title: 'Pembayaran',
-    toPay: 'Sisa',
+    toPay: 'Sisa tagihan',
     leftToPay: 'Sisa tagihan',
     totalToPay: 'Total tagihan',
     fromBalance: 'Dari saldo',

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildUser, fakeApi, fakeDevice, fakeSocket, renderScreen } from '../../../test';
 import { buildApplication } from '../../../test/factories/account';
@@ -38,7 +38,13 @@ test('a resubmitted application is waiting again', async () => {
   await pressButton('Send again');
 
   expect(await screen.findByText('We are reviewing your application')).toBeOnTheScreen();
-  expect(fakeDevice.hapticEffects).toEqual(['success']);
+});
+
+test('confirms a resubmission with a haptic effect', async () => {
+  fakeApi.state.application = buildApplication({ status: 'rejected' });
+  await renderScreen(AccountStatusScreen, { user: applicant });
+  await pressButton('Send again');
+  await waitFor(() => expect(fakeDevice.hapticEffects).toEqual(['success']));
 });
 
 test('a suspended user reads the reason', async () => {

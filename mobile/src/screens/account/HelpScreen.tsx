@@ -26,7 +26,7 @@ const TOPICS_BY_ROLE: Record<Role, Topic[]> = {
   customer: ['price', 'payment', 'cancellation', 'damage', 'topup', 'withdrawal', 'codes'],
   partner: ['acceptance', 'partnerEarnings', 'withdrawal', 'codes'],
   courier: ['courierEarnings', 'absentCustomer', 'wrongWeight', 'withdrawal', 'codes'],
-  operator: ['resetCode', 'price', 'damage', 'topup', 'codes'],
+  operator: ['resetCode', 'codes'],
 };
 
 function Answer({ topic }: { topic: Topic }) {

@@ -22,6 +22,6 @@ test('shows the reason for a rejection', async () => {
     buildComplaint({ status: 'rejected', resolutionNote: 'The stain is older', decidedAt: DECIDED_AT }),
   ];
   await renderScreen(ComplaintDetailScreen, { params: { complaintId: 'complaint-1' } });
-  expect(await screen.findByRole('heading', { name: 'Not approved' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Rejected' })).toBeOnTheScreen();
   expect(screen.getByText('The stain is older')).toBeOnTheScreen();
 });

@@ -77,7 +77,14 @@ test('cancels the pickup of an absent customer', async () => {
 
   expect(await screen.findByText('This job was cancelled')).toBeOnTheScreen();
   expect(fakeApi.getRequests('cancelOrder')[0]?.body).toEqual({ reason: 'Nobody came to the door' });
-  expect(fakeDevice.hapticEffects).toEqual(['success']);
+});
+
+test('confirms a cancellation with a haptic effect', async () => {
+  await renderJob(buildOrderInStatus('courier_assigned', { ...waitEnded, allowedActions: ['cancel'] }));
+  await pressButton('Customer is not answering');
+  await selectRadio('Nobody came to the door');
+  await pressButton('Cancel the pickup');
+  await waitFor(() => expect(fakeDevice.hapticEffects).toEqual(['success']));
 });
 
 test('closes the job when an unpaid bag is handed back', async () => {
@@ -85,7 +92,13 @@ test('closes the job when an unpaid bag is handed back', async () => {
   await pressButton('Hand the bag back');
   await pressButton('I handed it back');
   expect(await screen.findByText('This job was closed')).toBeOnTheScreen();
-  expect(fakeDevice.hapticEffects).toEqual(['success']);
+});
+
+test('confirms a returned bag with a haptic effect', async () => {
+  await renderJob(buildOverdueUnpaidOrder());
+  await pressButton('Hand the bag back');
+  await pressButton('I handed it back');
+  await waitFor(() => expect(fakeDevice.hapticEffects).toEqual(['success']));
 });
 
 test('closes the hand-back confirmation when the customer pays', async () => {
@@ -99,17 +112,28 @@ test('closes the hand-back confirmation when the customer pays', async () => {
   expect(screen.queryByRole('button', { name: 'I handed it back' })).toBeNull();
 });
 
-test('records a failed delivery with its reason', async () => {
+async function recordFailedDelivery() {
   await renderJob(buildOrderInStatus('out_for_delivery'));
   await pressButton('Something wrong?');
   await pressButton(/I could not deliver/);
   await selectRadio('Nobody is home');
-
   await pressButton('Record the attempt');
+}
 
+test('tells the courier to keep the bag after a failed delivery', async () => {
+  await recordFailedDelivery();
+  expect(await screen.findByText('Keep the bag for now')).toBeOnTheScreen();
+});
+
+test('records a failed delivery with its reason', async () => {
+  await recordFailedDelivery();
   await waitFor(() => expect(screen.queryByText('Record the attempt')).toBeNull());
   expect(fakeApi.getRequests('recordFailedDelivery')[0]?.body).toEqual({ reason: 'Nobody is home' });
-  expect(fakeDevice.hapticEffects).toEqual(['success']);
+});
+
+test('confirms a failed delivery with a haptic effect', async () => {
+  await recordFailedDelivery();
+  await waitFor(() => expect(fakeDevice.hapticEffects).toEqual(['success']));
 });
 
 test('opens the report form', async () => {

@@ -14,7 +14,7 @@ test('charts each day’s revenue and orders', async () => {
 test('shows a rate with its counts, and none without orders', async () => {
   await renderScreen(ReportsScreen, { user: OPERATOR });
   expect(await screen.findByLabelText('Accepted')).toHaveTextContent('Accepted80%4 of 5 orders');
-  expect(screen.getByLabelText('Ready on time')).toHaveTextContent('Ready on time–No orders yet');
+  expect(screen.getByLabelText('Ready on time')).toHaveTextContent('Ready on time–No data yet');
 });
 
 test('one retry reloads both reports after both failed', async () => {

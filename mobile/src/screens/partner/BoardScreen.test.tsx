@@ -94,7 +94,7 @@ test('links to the orders on their way in', async () => {
   fakeApi.state.orders = [buildOrderInStatus('accepted'), buildOrderInStatus('picked_up', { id: 'order-2' })];
   const { getCurrentRoute } = await renderScreen(BoardScreen, { user });
 
-  await pressButton(/2 orders on the way in/);
+  await pressButton(/2 upcoming orders/);
 
   expect(getCurrentRoute().name).toBe('InboundOrders');
 });

@@ -30,7 +30,14 @@ test('a quick amount and a bank lead to the transfer instructions', async () => 
     method: 'bank_transfer',
     bankCode: '008',
   });
-  expect(fakeDevice.hapticEffects).toEqual(['success']);
+});
+
+test('confirms a top-up with a haptic effect', async () => {
+  await renderScreen(TopUpScreen);
+  await selectRadio('100,000');
+  await selectRadio(/Mandiri/);
+  await submitForm();
+  await waitFor(() => expect(fakeDevice.hapticEffects).toEqual(['success']));
 });
 
 test('shows the server message beside the amount and keeps the text', async () => {

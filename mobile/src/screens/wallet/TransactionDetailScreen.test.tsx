@@ -50,7 +50,13 @@ test('cancels a pending transfer after confirmation', async () => {
   await pressButton('Cancel top-up');
   await pressButton('Yes, cancel');
   expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
-  expect(fakeDevice.hapticEffects).toEqual(['success']);
+});
+
+test('confirms a cancellation with a haptic effect', async () => {
+  await renderTransaction(buildPendingTransfer());
+  await pressButton('Cancel top-up');
+  await pressButton('Yes, cancel');
+  await waitFor(() => expect(fakeDevice.hapticEffects).toEqual(['success']));
 });
 
 test("a rejected transfer shows the operator's note and offers another top-up", async () => {

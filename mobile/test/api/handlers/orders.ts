@@ -98,5 +98,5 @@ export const ordersHandlers: Handlers = {
   deliverToCustomer: ({ path }, state) =>
     applyOrderAction(state, path.id, 'deliver_to_customer', { deliveredAt: new Date().toISOString(), leg: null }),
   recordFailedDelivery: ({ path }, state) =>
-    applyOrderAction(state, path.id, 'record_failed_delivery', { arrivedAt: null }),
+    applyOrderAction(state, path.id, 'record_failed_delivery', { arrivedAt: null, hasFailedDelivery: true }),
 };

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildUser, fakeApi, FakeApiError, fakeDevice, renderScreen, setOnline } from '../../../../test';
 import { buildOrder, buildOrderInStatus } from '../../../../test/factories/orders';
@@ -70,7 +70,12 @@ test('requests a reweigh', async () => {
   await pressButton('Ask to reweigh');
 
   expect(await screen.findByText('We asked Budi to check it once more')).toBeOnTheScreen();
-  expect(fakeDevice.hapticEffects).toEqual(['success']);
+});
+
+test('confirms a reweigh request with a haptic effect', async () => {
+  await renderOrder(buildOrderAwaitingApproval());
+  await pressButton('Ask to reweigh');
+  await waitFor(() => expect(fakeDevice.hapticEffects).toEqual(['success']));
 });
 
 test('cancels with the typed reason after a confirmation', async () => {

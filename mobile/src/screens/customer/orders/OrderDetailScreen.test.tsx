@@ -44,7 +44,7 @@ test.each([
   ['delivered', 'Back with you', /^Delivered .*, 12:00$/],
   ['completed', 'All done', 'Thanks for choosing Dago Bersih'],
   ['cancelled', 'Order cancelled', 'You cancelled this order.'],
-  ['declined', 'Request expired', 'The laundry did not answer in time.'],
+  ['declined', 'Order expired', 'The laundry did not answer in time.'],
 ] as const)('describes status %s', async (status, title, message) => {
   await renderOrder(buildOrderInStatus(status));
 

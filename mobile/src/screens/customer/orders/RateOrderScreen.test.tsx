@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { fakeApi, FakeApiError, fakeDevice, renderScreen } from '../../../../test';
@@ -24,7 +24,12 @@ test('sends the stars and the trimmed comment', async () => {
 
   expect(await screen.findByText('Thanks for your rating')).toBeOnTheScreen();
   expect(fakeApi.getRequests('reviewOrder')[0]?.body).toEqual({ stars: 4, comment: 'Neatly folded' });
-  expect(fakeDevice.hapticEffects).toEqual(['selection', 'success']);
+});
+
+test('confirms a rating with a haptic effect', async () => {
+  await renderRating();
+  await submitRating('4 stars', 'Neatly folded');
+  await waitFor(() => expect(fakeDevice.hapticEffects).toEqual(['selection', 'success']));
 });
 
 test('leaves without a discard prompt after the comment is sent', async () => {

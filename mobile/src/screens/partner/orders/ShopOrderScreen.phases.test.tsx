@@ -38,7 +38,7 @@ test('reports a failed delivery attempt', async () => {
 
 test.each([
   ['partner_declined', 'Order declined'],
-  ['partner_timeout', 'Request expired'],
+  ['partner_timeout', 'Order expired'],
 ] as const)('a request with closeReason %s has the title "%s"', async (closeReason, title) => {
   await renderOrder(buildOrderInStatus('declined', { closeReason }));
 

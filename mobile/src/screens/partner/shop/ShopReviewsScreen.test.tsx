@@ -5,7 +5,7 @@ import { ShopReviewsScreen } from './ShopReviewsScreen';
 
 test.each([
   ['Sari', 'Sari'],
-  [null, 'Former customer'],
+  [null, 'Deleted account'],
 ])('a review whose customerName is %s is attributed to %s', async (customerName, expected) => {
   const review = {
     id: 'review-1',
