@@ -70,6 +70,7 @@ body,
   max-width: 120px;
   padding: 2px 8px;
   overflow: hidden;
+  border: 1px solid var(--borderStrong);
   border-radius: 12px;
   background: var(--surface);
   box-shadow: 0 1px 4px rgb(0 0 0 / 25%);

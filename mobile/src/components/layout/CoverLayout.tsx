@@ -22,6 +22,8 @@ type CoverLayoutProps = {
   /** `undefined` while the content loads, which also disables scrolling. */
   title?: string;
   cover?: ReactNode;
+  /** Stays behind the status bar while `cover` scrolls. */
+  scrim?: ReactNode;
   /** Excludes the status bar. */
   coverHeight: number;
   isCoverDark: boolean;
@@ -44,7 +46,16 @@ function ContentSheet({ children }: { children: ReactNode }) {
 }
 
 /** Scrolls `cover` and `children`, and shows a header with `title` once `cover` has scrolled away. */
-export function CoverLayout({ title, cover, coverHeight, isCoverDark, onRefresh, footer, children }: CoverLayoutProps) {
+export function CoverLayout({
+  title,
+  cover,
+  scrim,
+  coverHeight,
+  isCoverDark,
+  onRefresh,
+  footer,
+  children,
+}: CoverLayoutProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -74,6 +85,7 @@ export function CoverLayout({ title, cover, coverHeight, isCoverDark, onRefresh,
         <View style={[styles.cover, { height: topInset + coverHeight }]}>{cover}</View>
         <ContentSheet>{children}</ContentSheet>
       </ScrollView>
+      {scrim}
       {footer}
     </Screen>
   );

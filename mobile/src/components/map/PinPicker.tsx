@@ -36,7 +36,9 @@ export function PinPicker({ point, onChange }: PinPickerProps) {
   return (
     <MapView accessibilityLabel={t('address.map.pinPicker')} pin={point} onPinMove={onChange}>
       {failure ? (
-        <LocationFailureNotice failure={failure} message={t('address.map.dragHint')} />
+        <View style={[styles.outline, styles.notice]}>
+          <LocationFailureNotice failure={failure} message={t('address.map.dragHint')} />
+        </View>
       ) : (
         <View style={[styles.outline, styles.hint]}>
           <Text variant="captionStrong" align="center">
@@ -59,6 +61,7 @@ export function PinPicker({ point, onChange }: PinPickerProps) {
 const useStyles = createStyles(({ colors }) => ({
   // A shadow alone is invisible on the dark map.
   outline: { borderWidth: 1, borderColor: colors.borderStrong },
+  notice: { borderRadius: radii.field, backgroundColor: colors.accentTint, boxShadow: shadows.floating },
   hint: {
     alignSelf: 'center',
     paddingHorizontal: spacing.md,

@@ -57,15 +57,17 @@ export function RouteLayout({ order, homePoint, title, message, onRefresh, foote
   const home = { kind: 'home', ...homePoint } as const;
   const shop = { kind: 'shop', lat: order.partner.lat, lng: order.partner.lng } as const;
   const [origin, destination] = order.leg === 'return' ? [shop, home] : [home, shop];
-  const map = (
-    <>
-      <RouteMap origin={origin} destination={destination} insets={{ top: topInset, bottom: radii.sheet }} />
-      <StatusBarScrim />
-    </>
-  );
+  const map = <RouteMap origin={origin} destination={destination} insets={{ top: topInset, bottom: radii.sheet }} />;
 
   return (
-    <CoverLayout {...coverProps} title={order.code} cover={map} onRefresh={onRefresh} footer={footer}>
+    <CoverLayout
+      {...coverProps}
+      title={order.code}
+      cover={map}
+      scrim={<StatusBarScrim />}
+      onRefresh={onRefresh}
+      footer={footer}
+    >
       <Column gap="xs">
         <Row gap="xs" isWrapping>
           <Text

@@ -39,7 +39,7 @@ function MapSkeleton() {
 function OverlaySkeleton() {
   const bottomInset = useBottomInset();
   return (
-    <Column style={[styles.overlay, { paddingBottom: bottomInset + spacing.lg }]}>
+    <Column style={[styles.overlay, { bottom: bottomInset + spacing.lg }]}>
       <IconRowsSkeleton count={1} />
     </Column>
   );
@@ -49,7 +49,7 @@ const SKELETON_PROPS = { skeleton: <MapSkeleton />, footerSkeleton: <OverlaySkel
 
 function PartnerMap({ address }: { address: AddressResponse }) {
   const { t } = useTranslation();
-  const bottomInset = useBottomInset();
+  const overlayBottom = useBottomInset() + spacing.lg;
   const query = useNearbyPartners(address);
   const [selectedId, setSelectedId] = useState<string>();
   const [overlayHeight, setOverlayHeight] = useState(0);
@@ -83,12 +83,12 @@ function PartnerMap({ address }: { address: AddressResponse }) {
         accessibilityLabel={t('booking.map.label')}
         markers={[homeMarker, ...shopMarkers]}
         onMarkerPress={setSelectedId}
-        insets={{ top: 0, bottom: overlayHeight }}
+        insets={{ top: 0, bottom: overlayBottom + overlayHeight }}
       />
       <Column
         gap="sm"
         onLayout={(event) => setOverlayHeight(event.nativeEvent.layout.height)}
-        style={[styles.overlay, { paddingBottom: bottomInset + spacing.lg }]}
+        style={[styles.overlay, { bottom: overlayBottom }]}
       >
         {query.hasNextPage && (
           <Button
@@ -130,7 +130,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    bottom: 0,
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.gutter,
     pointerEvents: 'box-none',
