@@ -156,3 +156,11 @@ test('shows a suspended courier that the job is on hold, with no countdown', asy
   expect(await screen.findByRole('heading', { name: 'This job is on hold' })).toBeOnTheScreen();
   expect(screen.queryByText('Time left to wait')).toBeNull();
 });
+
+test('leads a suspended courier to support', async () => {
+  const { getCurrentRoute } = await renderJob(buildOrderInStatus('picked_up'), buildCourier({ status: 'suspended' }));
+
+  await pressButton('Contact support');
+
+  expect(getCurrentRoute().name).toBe('Help');
+});

@@ -22,6 +22,7 @@ import { ProblemMenuSheet } from './ProblemMenuSheet';
 import { CancelPickupSheet, FailedDeliverySheet, ReleaseSheet, ReturnUnpaidSheet } from './ProblemSheets';
 import type { JobSheetName, JobSheetProps } from './sheetProps';
 import { StopCards } from './StopCards';
+import { SupportFooter } from './SupportFooter';
 import { WaitCard } from './WaitCard';
 
 const SHEET_BY_NAME: Record<JobSheetName, ComponentType<JobSheetProps>> = {
@@ -49,6 +50,7 @@ export function ActiveJob({ order, leg, homePoint, query }: ActiveJobProps) {
   if (sheet && sheet.phase !== phase) setSheet(null);
   const openSheet = (name: JobSheetName) => setSheet({ name, phase });
   const OpenSheet = sheet && SHEET_BY_NAME[sheet.name];
+  const jobFooter = hasActions && <JobFooter order={order} onOpenSheet={openSheet} hasLinks={!isLargeText} />;
 
   return (
     <>
@@ -58,7 +60,7 @@ export function ActiveJob({ order, leg, homePoint, query }: ActiveJobProps) {
         title={title}
         message={message}
         onRefresh={query.refetch}
-        footer={hasActions && <JobFooter order={order} onOpenSheet={openSheet} hasLinks={!isLargeText} />}
+        footer={isSuspended ? <SupportFooter /> : jobFooter}
       >
         <JobProgress leg={leg} phase={phase} unit={order.unit} />
         <RefreshFailureNotice query={query} />
