@@ -23,7 +23,7 @@ export const auth = {
       },
       done: {
         title: 'Back clean and folded',
-        message: 'Follow every step, and chat with your laundry and courier.',
+        message: 'Follow every step, and chat with the shop and your courier.',
       },
     },
   },
@@ -65,7 +65,7 @@ export const auth = {
     link: 'Forgot password?',
     title: 'Reset password',
     heading: 'Let’s get you back in',
-    message: 'We send a code to your account’s e-mail address. Then you choose a new password.',
+    message: 'We will send a code to your account’s e-mail address. Then you choose a new password.',
     submit: 'Save and sign in',
   },
 };

@@ -174,8 +174,12 @@ export const courier = {
     },
   },
   outcomes: {
-    dropped_off: { label: 'Dropped off', title: 'Pickup done', message: '{{shop}} received the bag. Thank you!' },
-    delivered: { label: 'Delivered', title: 'Delivery done', message: 'The customer has the laundry back. Thank you!' },
+    dropped_off: { label: 'Dropped off', title: 'Pickup done', message: '{{shop}} received the bag.' },
+    delivered: {
+      label: 'Delivered',
+      title: 'Delivery done',
+      message: 'The customer has the laundry back.',
+    },
     cancelled: { label: 'Cancelled', title: 'This job was cancelled', message: 'There is nothing more for you to do.' },
     closed: { label: 'Closed', title: 'This job was closed', message: 'There is nothing more for you to do.' },
     reassigned: {

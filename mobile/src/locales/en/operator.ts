@@ -161,7 +161,7 @@ export const operator = {
     },
     close: {
       action: 'Close order',
-      hint: 'If the bag is lost or went back unwashed',
+      hint: 'If the bag was lost or returned unwashed',
       message: 'This ends the order without a delivery and refunds what was paid.',
       unpaidMessage: 'This ends the order without a delivery. The customer has not paid.',
       reasons: { returned_unwashed: 'Returned unwashed', returned_unpaid: 'Handed back unpaid', lost: 'Lost' },
@@ -191,7 +191,7 @@ export const operator = {
     search: 'Name or plate',
     filter: 'Availability',
     online: 'Online',
-    offline: 'Offline',
+    offline: 'Off duty',
     current: 'Current',
     idle: 'No jobs',
     jobCount_one: '{{count}} job',
@@ -203,6 +203,6 @@ export const operator = {
     done: 'Courier assigned',
     emptyTitle: 'No couriers found',
     emptyMessage: 'Only couriers with an active account are listed.',
-    emptyOnlineMessage: 'You can also assign a courier who is offline.',
+    emptyOnlineMessage: 'You can also assign a courier who is off duty.',
   },
 };

@@ -140,7 +140,7 @@ export const orders = {
     return_assigned: { title: 'Coming back soon', message: '{{courier}} is collecting it from {{shop}}' },
     out_for_delivery: { title: 'On its way back', message: 'Have your delivery code ready' },
     return_arrived: { title: 'Your laundry is here', message: 'Meet {{courier}} with your delivery code' },
-    delivery_failed: { title: 'Not delivered yet', message: 'Chat with {{courier}} to agree on a new time' },
+    delivery_failed: { title: 'Delivery failed', message: 'Chat with {{courier}} to agree on a new time' },
     delivered: { title: 'Back with you', message: 'Delivered {{deliveryTime}}' },
     completed: { title: 'All done', message: 'Thanks for choosing {{shop}}' },
     cancelled: { title: 'Order cancelled', message: '{{shop}}\n{{closeTime}}' },

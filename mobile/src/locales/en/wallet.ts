@@ -23,7 +23,6 @@ export const wallet = {
     noMatchTitle: 'Nothing here yet',
     noMatchMessage: 'You have no transactions of this kind.',
     firstTopup: 'Top up now',
-    showAll: 'Show all',
   },
   transaction: {
     title: 'Transaction',
@@ -57,6 +56,7 @@ export const wallet = {
     amountRequired: 'Choose or type an amount.',
     quickAmounts: 'Quick amounts',
     instant: 'Instant',
+    transferFootnote: 'A bank transfer is added to your balance once we confirm it.',
     unavailableTitle: 'Top-ups are not available',
     unavailableMessage: 'We cannot take payments right now. Please contact support.',
     cancel: 'Cancel top-up',

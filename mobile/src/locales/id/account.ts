@@ -115,7 +115,7 @@ export const account: typeof english = {
     submitted: { title: 'Pendaftaranmu sedang ditinjau', message: 'Kamu bisa mulai begitu disetujui.' },
     rejected: { title: 'Pendaftaranmu perlu diperbaiki', message: 'Perbarui datamu, lalu kirim ulang.' },
     approved: { title: 'Kamu sudah disetujui', message: 'Lipat sedang dibuka.' },
-    note: 'Dari tim kami',
+    note: 'Catatan dari tim bantuan',
     incomplete: 'Sambil menunggu, lengkapi data di bawah ini. Kamu bisa mulai begitu disetujui.',
     progress: 'Datamu · {{doneCount}} dari {{stepCount}}',
     resubmit: 'Kirim ulang',

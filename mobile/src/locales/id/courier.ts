@@ -176,12 +176,12 @@ export const courier: typeof english = {
     dropped_off: {
       label: 'Diserahkan',
       title: 'Penjemputan selesai',
-      message: 'Cucian sudah diterima {{shop}}. Terima kasih!',
+      message: 'Cucian sudah diterima {{shop}}.',
     },
     delivered: {
       label: 'Sudah sampai',
       title: 'Pengantaran selesai',
-      message: 'Cucian sudah kembali ke pelanggan. Terima kasih!',
+      message: 'Cucian sudah kembali ke pelanggan.',
     },
     cancelled: {
       label: 'Dibatalkan',

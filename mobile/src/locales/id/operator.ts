@@ -201,7 +201,7 @@ export const operator: typeof english = {
     search: 'Nama atau pelat nomor',
     filter: 'Ketersediaan',
     online: 'Online',
-    offline: 'Offline',
+    offline: 'Istirahat',
     current: 'Saat ini',
     idle: 'Luang',
     jobCount_one: '{{count}} tugas',
@@ -213,6 +213,6 @@ export const operator: typeof english = {
     done: 'Kurir ditugaskan',
     emptyTitle: 'Kurir tidak ditemukan',
     emptyMessage: 'Hanya kurir dengan akun aktif yang ditampilkan.',
-    emptyOnlineMessage: 'Kamu juga bisa menugaskan kurir yang sedang offline.',
+    emptyOnlineMessage: 'Kamu juga bisa menugaskan kurir yang sedang istirahat.',
   },
 };

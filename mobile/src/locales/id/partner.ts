@@ -123,10 +123,10 @@ export const partner: typeof english = {
     earning: 'Pendapatanmu',
     earned: 'Masuk ke saldomu',
     earningHint: 'Masuk ke saldo setelah cucian diantar',
-    readyBy: 'Harus siap',
+    readyBy: 'Target siap',
     deliveredAt: 'Sudah sampai',
     note: 'Catatan pelanggan',
-    people: 'Kontak',
+    people: 'Pihak terkait',
     timeline: 'Riwayat status',
     price: 'Tagihan pelanggan',
     closeReasons: {

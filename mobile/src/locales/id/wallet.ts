@@ -31,7 +31,6 @@ export const wallet: typeof english = {
     noMatchTitle: 'Masih kosong',
     noMatchMessage: 'Kamu belum punya transaksi jenis ini.',
     firstTopup: 'Isi saldo pertamamu',
-    showAll: 'Tampilkan semua',
   },
   transaction: {
     title: 'Transaksi',
@@ -65,6 +64,7 @@ export const wallet: typeof english = {
     amountRequired: 'Pilih atau ketik jumlahnya.',
     quickAmounts: 'Pilihan jumlah',
     instant: 'Langsung masuk',
+    transferFootnote: 'Transfer bank masuk ke saldomu setelah kami konfirmasi.',
     unavailableTitle: 'Isi saldo belum tersedia',
     unavailableMessage: 'Kami belum bisa menerima pembayaran. Silakan hubungi tim bantuan.',
     cancel: 'Batalkan isi saldo',

@@ -30,8 +30,8 @@ export function SoundSetting() {
   return (
     <>
       <SectionLabel title={t('account.settings.sound')} />
-      <Card>
-        <Column gap="sm" role="radiogroup" aria-label={t('account.settings.sound')}>
+      <Column role="radiogroup" aria-label={t('account.settings.sound')}>
+        <Card isDivided>
           {OPTIONS.map(({ sound, icon }) => (
             <RadioRow
               key={sound}
@@ -43,9 +43,9 @@ export function SoundSetting() {
               onPress={() => selectSound(sound)}
             />
           ))}
-        </Column>
-        <Footnote icon="volume-medium-outline" message={offlineReason ?? t('account.settings.soundHint')} />
-      </Card>
+        </Card>
+      </Column>
+      <Footnote icon="volume-medium-outline" message={offlineReason ?? t('account.settings.soundHint')} />
     </>
   );
 }

@@ -61,7 +61,7 @@ export function AddressCard({
           onPress={onEdit}
         />
         <Button
-          variant="outline"
+          variant="danger"
           size="small"
           icon="trash-outline"
           label={t('address.list.delete')}

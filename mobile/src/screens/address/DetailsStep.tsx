@@ -34,26 +34,28 @@ export function DetailsStep({ form, place, isSaving, onMovePin, onSubmit }: Deta
             />
           </View>
         </Card>
-        <LabelField control={form.control} />
-        <FormTextField
-          control={form.control}
-          name="text"
-          rules={{ required: t('common.field.required') }}
-          label={t('address.form.text')}
-          hint={t('address.form.textHint')}
-          autoComplete="street-address"
-          autoCapitalize="words"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('note')}
-        />
-        <FormTextField
-          control={form.control}
-          name="note"
-          label={t('address.form.note')}
-          placeholder={t('address.form.notePlaceholder')}
-          returnKeyType="done"
-        />
+        <Card gap="lg">
+          <LabelField control={form.control} />
+          <FormTextField
+            control={form.control}
+            name="text"
+            rules={{ required: t('common.field.required') }}
+            label={t('address.form.text')}
+            hint={t('address.form.textHint')}
+            autoComplete="street-address"
+            autoCapitalize="words"
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('note')}
+          />
+          <FormTextField
+            control={form.control}
+            name="note"
+            label={t('address.form.note')}
+            placeholder={t('address.form.notePlaceholder')}
+            returnKeyType="done"
+          />
+        </Card>
       </ScrollBody>
       <Footer>
         <Button label={t('address.form.save')} onPress={onSubmit} isPending={isSaving} requiresConnection />

@@ -5,7 +5,7 @@ import { Linking, ScrollView } from 'react-native';
 
 import { buildUser, createDeferred, fakeApi, fakeDevice, fakeSocket, setOnline } from '../../../test';
 import { getMessageLabels, renderChat, sendMessage, typeMessage } from '../../../test/chatScreen';
-import { getSendRequests } from '../../../test/chatServer';
+import { acknowledgeLastMessage, getSendRequests } from '../../../test/chatServer';
 import { buildMessage, buildThread } from '../../../test/factories/chat';
 import { pressButton } from '../../../test/forms';
 
@@ -205,8 +205,9 @@ test('a delivered message reloads a failed history', async () => {
   fakeApi.failOnce('listMessages', 'timeout');
   await renderChat();
   await screen.findByText('We could not load this');
-
   await sendMessage('Green gate');
+
+  await acknowledgeLastMessage();
 
   expect(await screen.findByLabelText('Budi: I am nearby')).toBeOnTheScreen();
 });

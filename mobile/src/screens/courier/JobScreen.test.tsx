@@ -123,8 +123,8 @@ test('hides the cached address of a job that was reassigned', async () => {
 
 test.each([
   ['Take it to Dago Bersih. Rina has paid. You are good to go.', [buildPaidOrder()]],
-  ['Pickup done. Dago Bersih received the bag. Thank you!', [buildOrderInStatus('at_partner')]],
-  ['Delivery done. The customer has the laundry back. Thank you!', [buildOrderInStatus('delivered')]],
+  ['Pickup done. Dago Bersih received the bag.', [buildOrderInStatus('at_partner')]],
+  ['Delivery done. The customer has the laundry back.', [buildOrderInStatus('delivered')]],
   ['This job was cancelled. There is nothing more for you to do.', [buildOrderInStatus('cancelled')]],
   [
     'This job is no longer yours. It was released or given to another courier. If you have the bag, hand it to the new courier.',

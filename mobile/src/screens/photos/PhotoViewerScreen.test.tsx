@@ -18,7 +18,7 @@ test('loads the photo again after a failure', async () => {
   fireEvent(screen.getByLabelText('Photo'), 'error', { nativeEvent: { error: 'offline' } });
   expect(screen.getByRole('alert')).toHaveTextContent('We could not load this photo.');
 
-  await pressButton('Retry');
+  await pressButton('Try again');
 
   expect(screen.getByLabelText('Photo')).toBeOnTheScreen();
 });

@@ -23,7 +23,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
             <Text role="alert" variant="strong" color="onPrimary" align="center">
               {t('photos.viewer.loadFailed')}
             </Text>
-            <Button icon="refresh" label={t('photos.retry')} onPress={() => setStatus('loading')} />
+            <Button icon="refresh" label={t('common.retry')} onPress={() => setStatus('loading')} />
           </Column>
         ) : (
           <ZoomableView>

@@ -10,10 +10,12 @@ import { PendingCheckout } from './shared/PendingCheckout';
 import { CancelTopupButton } from './topup/CancelTopupButton';
 import { TransferInstructions } from './topup/TransferInstructions';
 
+function isPendingTopup(transaction: TransactionResponse | undefined): boolean {
+  return transaction?.type === 'topup' && transaction.state === 'pending';
+}
+
 function renderTransaction(transaction: TransactionResponse) {
-  if (transaction.type !== 'topup' || transaction.state !== 'pending') {
-    return <TransactionSummary transaction={transaction} />;
-  }
+  if (!isPendingTopup(transaction)) return <TransactionSummary transaction={transaction} />;
   if (transaction.method === 'bank_transfer') return <TransferInstructions topup={transaction} />;
   return <PendingCheckout {...transaction} cancelButton={<CancelTopupButton topupId={transaction.id} />} />;
 }
@@ -23,7 +25,7 @@ export function TransactionDetailScreen({ route }: ScreenProps<'TransactionDetai
   const query = useTransaction(route.params.transactionId);
   return (
     <Screen
-      header={<StackHeader title={t(query.data?.type === 'topup' ? 'wallet.topUp' : 'wallet.transaction.title')} />}
+      header={<StackHeader title={t(isPendingTopup(query.data) ? 'wallet.topUp' : 'wallet.transaction.title')} />}
     >
       <QueryView query={query} skeleton={<TransactionSkeleton />}>
         {renderTransaction}

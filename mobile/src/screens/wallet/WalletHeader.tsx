@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { AnimatedAmount, Button, Column, Row, TabHeader, Text } from '../../components';
+import { AnimatedAmount, Button, Column, Row, TabHeader, Text, TextSkeleton } from '../../components';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { useIsNarrowWindow } from '../../components/primitives/useIsNarrowWindow';
 import type { WalletResponse } from '../../services/api/generated';
 import { HeldAmount } from './shared/HeldAmount';
 
-export function WalletHeader({ wallet }: { wallet: WalletResponse | undefined }) {
+export function WalletHeader({ wallet, isLoading }: { wallet: WalletResponse | undefined; isLoading: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const amountVariant = useIsNarrowWindow() ? 'title' : 'display';
@@ -16,12 +16,14 @@ export function WalletHeader({ wallet }: { wallet: WalletResponse | undefined })
       <Row justify="space-between" isWrapping>
         <Column style={{ maxWidth: '100%' }}>
           <Text color="onPrimaryMuted">{t('wallet.balance')}</Text>
-          {wallet ? (
+          {isLoading && <TextSkeleton variant={amountVariant} width={140} color="onPrimaryFill" />}
+          {wallet && (
             <>
               <AnimatedAmount amount={wallet.balance} variant={amountVariant} color="onPrimary" />
               <HeldAmount amount={wallet.heldAmount} color="onPrimaryMuted" />
             </>
-          ) : (
+          )}
+          {!wallet && !isLoading && (
             <Text variant={amountVariant} color="onPrimaryMuted">
               –
             </Text>

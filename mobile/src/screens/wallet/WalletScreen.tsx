@@ -66,13 +66,13 @@ export function WalletScreen() {
         illustration="search"
         title={t('wallet.history.noMatchTitle')}
         message={t('wallet.history.noMatchMessage')}
-        action={{ label: t('wallet.history.showAll'), onPress: () => setFilter('all') }}
+        action={{ label: t('common.seeAll'), onPress: () => setFilter('all') }}
         isCompact
       />
     );
 
   return (
-    <Screen header={<WalletHeader wallet={wallet} />}>
+    <Screen header={<WalletHeader wallet={wallet} isLoading={isWalletLoading} />}>
       <TransactionList types={TYPES_BY_FILTER[filter]} header={listHeader} empty={emptyState} />
     </Screen>
   );

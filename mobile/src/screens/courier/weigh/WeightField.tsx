@@ -62,7 +62,7 @@ export function WeightField({ control, estimatedKg, previewError }: WeightFieldP
             value={value}
             onChangeText={onChange}
             placeholder={placeholder}
-            placeholderTextColor={colors.borderStrong}
+            placeholderTextColor={colors.textMuted}
             inputMode="decimal"
             returnKeyType="done"
             allowFontScaling={false}

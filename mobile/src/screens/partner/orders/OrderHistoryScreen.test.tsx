@@ -30,7 +30,7 @@ test('searches for the trimmed text within the chosen statuses', async () => {
   await selectRadio('Finished');
   await userEvent.paste(screen.getByLabelText('Order code or customer'), ' 9zzz ');
 
-  await screen.findByText('No matching order');
+  await screen.findByText('No orders found');
   expect(fakeApi.getRequests('listOrders').at(-1)?.query).toEqual({
     status: ['delivered', 'completed'],
     query: '9zzz',

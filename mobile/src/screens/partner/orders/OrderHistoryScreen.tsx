@@ -20,7 +20,7 @@ export function OrderHistoryScreen({ navigation }: ScreenProps<'OrderHistory'>) 
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim()) || undefined;
   const emptyKind = getEmptyKind(query, filter);
-  const resetAction = { label: t('common.seeAll'), onPress: clearFilters };
+  const resetAction = { label: t(query ? 'common.field.clearSearch' : 'common.seeAll'), onPress: clearFilters };
   const incomingAction = {
     label: t('partner.incoming.view'),
     onPress: () => navigation.popTo('Tabs', { screen: 'Incoming' }),

@@ -45,7 +45,7 @@ test.each([
 test('a ready order has no deadline', async () => {
   await renderOrder(buildOrderInStatus('ready'));
 
-  expect(await screen.findByText('You earn')).toBeOnTheScreen();
+  expect(await screen.findByText('Your earnings')).toBeOnTheScreen();
   expect(screen.queryByText('Ready by')).toBeNull();
 });
 

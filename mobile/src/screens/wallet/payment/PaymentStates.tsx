@@ -49,6 +49,7 @@ export function PendingPayment({ order: { id, payment } }: { order: Order }) {
       expiresAt={payment.expiresAt}
       cancelButton={
         <CancelButton
+          variant="outline"
           label={t('wallet.payment.abandon')}
           title={t('wallet.payment.abandonTitle')}
           message={t('wallet.payment.abandonMessage')}

@@ -10,6 +10,7 @@ import {
   Icon,
   ListRow,
   MoneyField,
+  Row,
   ScrollBody,
   SectionLabel,
   SwitchRow,
@@ -59,7 +60,7 @@ export function SplitPaymentForm({ split, error, onSubmit }: PaymentFormProps) {
               trailing={!isLargeText && maxAmountButton}
             />
           )}
-          {split.isBalanceUsed && isLargeText && maxAmountButton}
+          {split.isBalanceUsed && isLargeText && <Row>{maxAmountButton}</Row>}
         </Card>
         {externalAmount > 0 && (
           <>

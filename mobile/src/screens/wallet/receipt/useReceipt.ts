@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOrderText } from '../../../components/orders/useOrderText';
+import type { ColorName } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import type { Order } from '../../../queries/orders';
 
-export type ReceiptRow = { label: string; value: string; hint?: string; isTotal?: boolean };
+export type ReceiptRow = { label: string; value: string; hint?: string; valueColor?: ColorName; isTotal?: boolean };
 
 /** Returns the rows of a paid order's receipt, which the screen and the PDF both render. */
 export function useReceipt(order: Order) {
@@ -31,10 +32,13 @@ export function useReceipt(order: Order) {
     ...buildAmountRows(t('wallet.receipt.insurance'), order.insuranceFee),
     totalRow,
   ];
+  const refundRows: ReceiptRow[] = refundedAmount
+    ? [{ label: t('wallet.receipt.refunded'), value: formatRupiah(-refundedAmount), valueColor: 'success' }]
+    : [];
   const paymentRows = [
     ...buildAmountRows(t('orders.price.paidFromBalance'), walletAmount),
     ...buildAmountRows(t('wallet.methods.external'), externalAmount, externalRef ?? undefined),
-    ...buildAmountRows(t('wallet.receipt.refunded'), -(refundedAmount ?? 0)),
+    ...refundRows,
   ];
   return { sections: [orderRows, priceRows, paymentRows], paymentRows, totalRow };
 }

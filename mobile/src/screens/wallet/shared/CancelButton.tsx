@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, triggerHaptic } from '../../../components';
 
 type CancelButtonProps = {
+  variant: 'outline' | 'danger';
   label: string;
   title: string;
   message: string;
@@ -12,12 +13,12 @@ type CancelButtonProps = {
 };
 
 /** Runs `mutation` after confirmation. The parent unmounts it once there is nothing left to cancel. */
-export function CancelButton({ label, title, message, mutation }: CancelButtonProps) {
+export function CancelButton({ variant, label, title, message, mutation }: CancelButtonProps) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <Button variant="outline" label={label} onPress={() => setIsConfirming(true)} />
+      <Button variant={variant} label={label} onPress={() => setIsConfirming(true)} />
       <ConfirmSheet
         isVisible={isConfirming}
         onClose={() => setIsConfirming(false)}

@@ -7,6 +7,7 @@ export function CancelTopupButton({ topupId }: { topupId: string }) {
   const { t } = useTranslation();
   return (
     <CancelButton
+      variant="danger"
       label={t('wallet.topup.cancel')}
       title={t('wallet.topup.cancelTitle')}
       message={t('wallet.topup.cancelMessage')}

@@ -103,7 +103,7 @@ export function TopupForm({ config, hasGateway, suggestedAmount, suggestedMethod
                 />
               ))}
             </Card>
-            <Footnote icon="time-outline" message={t('wallet.methods.transferHint')} />
+            <Footnote icon="time-outline" message={t('wallet.topup.transferFootnote')} />
           </>
         )}
       </ScrollBody>
