@@ -53,7 +53,7 @@ export { ChipGroup, type ChipOption } from './inputs/ChipGroup';
 export { FieldError } from './inputs/FieldError';
 export { FormMoneyField, FormTextField } from './inputs/FormFields';
 export { MoneyField } from './inputs/MoneyField';
-export { RadioRow } from './inputs/RadioRow';
+export { RadioIndicator, RadioRow } from './inputs/RadioRow';
 export { SearchField } from './inputs/SearchField';
 export { Stepper } from './inputs/Stepper';
 export { HeaderSwitchSkeleton, SwitchRow, SwitchSkeleton } from './inputs/Switch';

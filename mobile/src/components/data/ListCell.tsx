@@ -24,7 +24,9 @@ export function ListCell({ variant, groupLabel, isFirstInGroup, isLastInGroup, c
       {variant === 'cards' ? (
         children
       ) : (
-        <View style={[styles.row, isFirstInGroup && styles.firstRow, isLastInGroup && styles.lastRow]}>
+        <View
+          style={[styles.row, isFirstInGroup && styles.firstRow, isLastInGroup ? styles.lastRow : styles.continuedRow]}
+        >
           {children}
           {!isLastInGroup && <Divider />}
         </View>
@@ -45,6 +47,8 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   firstRow: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  // Extends under the next cell, because FlashList ignores a height difference of one pixel and leaves a gap.
+  continuedRow: { paddingBottom: 1, marginBottom: -1 },
   lastRow: {
     paddingBottom: spacing.md,
     borderBottomWidth: 1,

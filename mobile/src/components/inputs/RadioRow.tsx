@@ -7,6 +7,11 @@ import { Touchable } from '../primitives/Touchable';
 
 type RadioRowProps = ListRowContent & { isSelected: boolean; onPress: () => void; isDisabled?: boolean };
 
+export function RadioIndicator({ isSelected }: { isSelected: boolean }) {
+  const styles = useStyles();
+  return <View style={[styles.indicator, isSelected && styles.selected]} />;
+}
+
 export function RadioRow({ isSelected, onPress, isDisabled = false, ...content }: RadioRowProps) {
   const styles = useStyles();
   return (
@@ -17,7 +22,7 @@ export function RadioRow({ isSelected, onPress, isDisabled = false, ...content }
       onPress={() => onPress()}
       style={isDisabled && styles.disabled}
     >
-      <ListRow {...content} trailing={<View style={[styles.indicator, isSelected && styles.selected]} />} />
+      <ListRow {...content} trailing={<RadioIndicator isSelected={isSelected} />} />
     </Touchable>
   );
 }

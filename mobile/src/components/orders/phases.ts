@@ -33,7 +33,6 @@ export const PHASES = {
   completed: { step: 'done', illustration: 'done' },
   cancelled: { step: null, illustration: 'cancelled' },
   declined: { step: null, illustration: 'cancelled' },
-  request_expired: { step: null, illustration: 'cancelled' },
   closed: { step: null, illustration: 'cancelled' },
 } satisfies Record<string, PhaseAppearance>;
 
@@ -66,8 +65,6 @@ export function getOrderPhase(order: OrderSummary, isLate: boolean): OrderPhase 
     case 'out_for_delivery':
       if (order.arrivedAt) return 'return_arrived';
       return order.hasFailedDelivery ? 'delivery_failed' : status;
-    case 'declined':
-      return order.closeReason === 'partner_timeout' ? 'request_expired' : status;
     default:
       return status;
   }

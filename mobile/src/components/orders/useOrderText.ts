@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
+import { useCurrentUser } from '../../queries/session';
 import type { OrderSummary } from '../../services/api/generated';
 import { joinDetails } from '../../utils/joinDetails';
 import { getDisplayStatus, type StatusFields } from './displayStatus';
@@ -10,6 +11,7 @@ type SubtotalFields = Pick<OrderSummary, 'billableQuantity' | 'serviceKind' | 'u
 
 export function useOrderText() {
   const { t } = useTranslation();
+  const { role } = useCurrentUser();
   const { formatQuantity, formatRupiah, formatWeight } = useFormat();
 
   function formatService({ serviceKind, isExpress }: Pick<OrderSummary, 'serviceKind' | 'isExpress'>): string {
@@ -28,10 +30,11 @@ export function useOrderText() {
     return weightKg ? formatWeight(weightKg) : t('orders.aboutQuantity', { quantity: formatEstimate(order) });
   }
 
-  /** `4.2 kg · 18 pieces`. */
+  /** `4.2 kg · 18 pieces`; `About 4 kg` before weighing. */
   function formatLoad(order: OrderSummary, measurement: Measurement = order): string {
     const count = measurement.garmentCount;
-    return joinDetails(formatOrderQuantity(order, measurement), count !== null && t('common.pieces', { count }));
+    const text = joinDetails(formatOrderQuantity(order, measurement), count !== null && t('common.pieces', { count }));
+    return text.charAt(0).toUpperCase() + text.slice(1);
   }
 
   /** `5.0 kg × Rp6,000` when `measuredKg` is billed; `3 kg × Rp6,000` for an estimate or the minimum. */
@@ -43,6 +46,7 @@ export function useOrderText() {
   }
 
   function formatStatus(order: StatusFields): string {
+    if (order.status === 'at_partner' && role === 'partner') return t('partner.board.columns.at_partner');
     if (order.status === 'washing' && order.serviceKind === 'iron_only') return t('orders.statuses.ironing');
     return t(`orders.statuses.${getDisplayStatus(order)}`);
   }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
@@ -16,6 +17,7 @@ type ReviewListProps = { partner: PartnerIdentity; emptyMessage: string };
 
 export function ReviewList({ partner: { id, ratingAvg, ratingCount }, emptyMessage }: ReviewListProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatRating } = useFormat();
   const summary = (
     <Card>
@@ -34,7 +36,14 @@ export function ReviewList({ partner: { id, ratingAvg, ratingCount }, emptyMessa
       query={usePartnerReviews(id)}
       header={ratingCount > 0 && summary}
       skeleton={<ReviewRowsSkeleton />}
-      empty={<EmptyState illustration="reviews" title={t('partner.reviews.emptyTitle')} message={emptyMessage} />}
+      empty={
+        <EmptyState
+          illustration="reviews"
+          title={t('partner.reviews.emptyTitle')}
+          message={emptyMessage}
+          action={{ label: t('common.goBack'), onPress: navigation.goBack }}
+        />
+      }
       renderItem={(review) => <ReviewRow review={review} />}
     />
   );

@@ -31,6 +31,8 @@ type PhotoFieldProps = {
   hint?: string;
   error?: string;
   facing?: CameraType;
+  /** Pass `false` when the parent shows the uploaded photo. */
+  hasThumbnail?: boolean;
 };
 
 function UploadStatus({ upload }: { upload: PhotoUpload | undefined }) {
@@ -46,7 +48,16 @@ function UploadStatus({ upload }: { upload: PhotoUpload | undefined }) {
   );
 }
 
-export function PhotoField({ label, value, onChange, onPendingChange, hint, error, facing }: PhotoFieldProps) {
+export function PhotoField({
+  label,
+  value,
+  onChange,
+  onPendingChange,
+  hint,
+  error,
+  facing,
+  hasThumbnail = true,
+}: PhotoFieldProps) {
   const { t } = useTranslation();
   const isNarrowWindow = useIsNarrowWindow();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -67,7 +78,7 @@ export function PhotoField({ label, value, onChange, onPendingChange, hint, erro
             upload ? (
               <UploadPreview upload={upload} {...PREVIEW_SIZE} />
             ) : (
-              value && <PhotoThumbnail url={value} {...PREVIEW_SIZE} />
+              hasThumbnail && value && <PhotoThumbnail url={value} {...PREVIEW_SIZE} />
             )
           }
           title={label}

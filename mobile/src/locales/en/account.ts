@@ -41,7 +41,7 @@ export const account = {
     newEmail: 'New e-mail',
     confirmEmail: 'Confirm e-mail',
     emailHeading: 'Where should codes go?',
-    emailMessage: 'We will send a code to confirm the address. You can then use it to sign in or reset your password.',
+    emailMessage: 'Use this address to sign in or reset your password. We will send a code to confirm it first.',
     emailRequired: 'Enter an e-mail address such as name@example.com.',
     emailSaved: 'E-mail saved',
     setPassword: 'Set a password',

@@ -23,7 +23,7 @@ export const auth = {
       },
       done: {
         title: 'Back clean and folded',
-        message: 'Follow every step, and chat with the shop and your courier.',
+        message: 'Follow every step, and chat with your courier and the laundry staff.',
       },
     },
   },

@@ -46,7 +46,7 @@ export const chat = {
     fiveMinutes: 'About 5 minutes away',
     atDoor: 'I am at your door',
     needLandmark: 'Is there a landmark near you?',
-    atShop: 'I am at the shop',
+    atShop: 'I am at the laundry',
     isBagReady: 'Is the bag ready?',
     late: 'Sorry, I am running late',
   },

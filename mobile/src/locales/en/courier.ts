@@ -23,7 +23,7 @@ export const courier = {
     title: 'Jobs near you',
     card: '{{leg}} from {{origin}} to {{destination}}',
     fromYou: '{{distance}} from you',
-    fromArea: '{{distance}} away',
+    fromArea: '{{distance}} from this area',
     approximately: 'About {{distance}}',
     shopOpenAllDay: 'Laundry open 24 hours',
     shopOpenUntil: 'Laundry closes {{time}}',
@@ -43,6 +43,7 @@ export const courier = {
     outsideRegion: 'You are outside {{city}}, where Lipat runs. Choose the area you will work in.',
     choose: 'Choose an area',
     change: 'Change area',
+    fallbackHint: 'You can choose an area instead.',
   },
   active: {
     title: 'Your jobs',

@@ -53,7 +53,7 @@ export const operator = {
     approveTopup: {
       title: 'Approve {{amount}}?',
       message: 'Check that {{reference}} is on the {{bank}} statement. {{name}} gets the balance at once.',
-      note: 'Note they will see (optional)',
+      note: 'Note to {{name}} (optional)',
       confirm: 'Approve top-up',
       done: 'Top-up approved',
     },
@@ -68,14 +68,14 @@ export const operator = {
     creditLateTopup: {
       title: 'Credit {{amount}}?',
       message: 'Check that {{reference}} is on the {{bank}} statement. {{name}} gets it as a new top-up.',
-      note: 'Note they will see (optional)',
+      note: 'Note to {{name}} (optional)',
       confirm: 'Credit balance',
       done: 'Late transfer credited',
     },
     approveWithdrawal: {
       title: 'Have you sent {{amount}}?',
       message: 'Transfer it to this account first. {{name}} is then told that it was sent.',
-      note: 'Note they will see (optional)',
+      note: 'Note to {{name}} (optional)',
       confirm: 'Record transfer',
       done: 'Withdrawal recorded',
     },

@@ -19,7 +19,7 @@ export const partner = {
   },
   incoming: {
     title: 'Incoming orders',
-    view: 'View new orders',
+    view: 'Go to Incoming',
     offline: 'New orders cannot reach you.',
     order: 'Order',
     pickup: 'Pickup',
@@ -106,12 +106,11 @@ export const partner = {
     ready: { title: 'Ready to go', message: 'We are finding a courier to collect it' },
     return_assigned: { title: 'Courier coming', message: 'Have the bag at the counter for {{courier}}' },
     out_for_delivery: { title: 'On its way back', message: '{{courier}} is taking it to {{customer}}' },
-    delivery_failed: { title: 'Delivery failed', message: '{{courier}} could not hand it to {{customer}}' },
+    delivery_failed: { title: 'Delivery failed', message: '{{courier}} will arrange a new time with {{customer}}' },
     delivered: { title: 'Delivered', message: 'Your earnings are in your balance' },
     completed: { title: 'All done', message: 'The customer has the laundry, and you have been paid' },
     cancelled: { title: 'Order cancelled', message: '{{closeTime}}' },
     declined: { title: 'Order declined', message: '{{closeTime}}' },
-    request_expired: { title: 'Order expired', message: '{{closeTime}}' },
     closed: { title: 'Order closed', message: '{{closeTime}}' },
   },
   order: {
@@ -129,7 +128,7 @@ export const partner = {
     price: 'Customer’s bill',
     closeReasons: {
       partner_declined: 'You declined this order.',
-      partner_timeout: 'This order expired before you answered.',
+      partner_timeout: 'You did not answer in time, so it was declined automatically.',
       partner_cancelled: 'You cancelled this order.',
     },
   },

@@ -10,7 +10,7 @@ export const reports = {
   rateDetail_other: '{{successCount}} of {{totalCount}} orders',
   noRate: 'No data yet',
   reconciliation: {
-    title: 'Reconciliation',
+    title: 'Reconciliation · all time',
     balanced: 'Every rupiah is accounted for',
     unbalanced: 'The records do not add up',
     checkedAt: 'Checked {{time}}',

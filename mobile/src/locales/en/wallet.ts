@@ -56,7 +56,7 @@ export const wallet = {
     amountRequired: 'Choose or type an amount.',
     quickAmounts: 'Quick amounts',
     instant: 'Instant',
-    transferFootnote: 'A bank transfer is added to your balance once we confirm it.',
+    transferFootnote: 'A bank transfer is added once we confirm it.',
     unavailableTitle: 'Top-ups are not available',
     unavailableMessage: 'We cannot take payments right now. Please contact support.',
     cancel: 'Cancel top-up',

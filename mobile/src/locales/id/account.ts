@@ -43,7 +43,7 @@ export const account: typeof english = {
     confirmEmail: 'Konfirmasi email',
     emailHeading: 'Kode dikirim ke mana?',
     emailMessage:
-      'Kami kirim kode untuk memastikan alamatnya. Email ini lalu bisa dipakai untuk masuk atau mengatur ulang kata sandi.',
+      'Kami kirim kode untuk memastikan alamatnya. Setelah itu, email ini bisa dipakai untuk masuk atau mengatur ulang kata sandi.',
     emailRequired: 'Masukkan alamat email, misalnya nama@example.com.',
     emailSaved: 'Email disimpan',
     setPassword: 'Buat kata sandi',

@@ -58,8 +58,8 @@ export const booking: typeof english = {
     pickup: 'Dijemput mulai',
     ready: 'Siap',
     detailsKept: '{{name}} tidak bisa menerima pesananmu. Pilih laundry lain, rinciannya kami isikan lagi.',
-    emptyTitle: 'Belum ada laundry untuk ini',
-    emptyMessage: 'Belum ada laundry di dekat alamat ini yang menerima layanan ini. Coba layanan atau alamat lain.',
+    emptyTitle: 'Layanan belum tersedia',
+    emptyMessage: 'Belum ada laundry di dekatmu yang menyediakannya. Coba layanan atau alamat lain.',
   },
   load: {
     titles: { kg: 'Perkiraan berat', item: 'Jumlah barang' },

@@ -32,7 +32,7 @@ export const complaints: typeof english = {
   },
   list: {
     filter: 'Status',
-    emptyTitle: 'Belum ada masalah',
+    emptyTitle: 'Belum ada yang dilaporkan',
     emptyMessage: 'Kalau ada yang tidak beres, buka pesanannya dan laporkan dari sana.',
     viewOrders: 'Lihat pesanan saya',
     noMatchTitle: 'Tidak ada yang berstatus ini',

@@ -45,6 +45,7 @@ export const courier: typeof english = {
     outsideRegion: 'Kamu berada di luar {{city}}, wilayah layanan Lipat. Pilih area tempatmu bertugas.',
     choose: 'Pilih area',
     change: 'Ganti area',
+    fallbackHint: 'Kamu tetap bisa memilih area sendiri.',
   },
   active: {
     title: 'Tugasmu',
@@ -174,7 +175,7 @@ export const courier: typeof english = {
   },
   outcomes: {
     dropped_off: {
-      label: 'Diserahkan',
+      label: 'Sudah dijemput',
       title: 'Penjemputan selesai',
       message: 'Cucian sudah diterima {{shop}}.',
     },

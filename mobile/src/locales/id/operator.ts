@@ -59,7 +59,7 @@ export const operator: typeof english = {
     approveTopup: {
       title: 'Setujui {{amount}}?',
       message: 'Pastikan {{reference}} ada di mutasi {{bank}}. Saldo {{name}} langsung bertambah.',
-      note: 'Catatan untuk pengguna (opsional)',
+      note: 'Catatan untuk {{name}} (opsional)',
       confirm: 'Setujui isi saldo',
       done: 'Isi saldo disetujui',
     },
@@ -74,14 +74,14 @@ export const operator: typeof english = {
     creditLateTopup: {
       title: 'Masukkan {{amount}} ke saldo?',
       message: 'Pastikan {{reference}} ada di mutasi {{bank}}. {{name}} menerimanya sebagai isi saldo baru.',
-      note: 'Catatan untuk pengguna (opsional)',
+      note: 'Catatan untuk {{name}} (opsional)',
       confirm: 'Masukkan ke saldo',
       done: 'Transfer susulan diterima',
     },
     approveWithdrawal: {
       title: 'Sudah mengirim {{amount}}?',
       message: 'Transfer dulu ke rekening ini. Setelah itu {{name}} dikabari bahwa dananya sudah dikirim.',
-      note: 'Catatan untuk pengguna (opsional)',
+      note: 'Catatan untuk {{name}} (opsional)',
       confirm: 'Catat transfer',
       done: 'Penarikan dicatat',
     },

@@ -1,7 +1,7 @@
 import type { orders as english } from '../en/orders';
 
 export const orders: typeof english = {
-  expressService: '{{service}} ekspres',
+  expressService: '{{service}} Ekspres',
   aboutQuantity: 'sekitar {{quantity}}',
   unreadMessages_one: '{{count}} pesan baru',
   unreadMessages_other: '{{count}} pesan baru',
@@ -65,10 +65,15 @@ export const orders: typeof english = {
   weighing: {
     photo: 'Lihat foto penjemputan',
     insured: '{{total}} · berasuransi',
-    notInsured: '{{total}} · tanpa asuransi',
+    notInsured: '{{total}} · tanpa\u00A0asuransi',
     estimate: 'Perkiraanmu {{quantity}}',
   },
-  garments: { atPickup: 'Hitungan kurir', atShop: 'Hitungan laundry', notCounted: 'Tidak dihitung' },
+  garments: {
+    atPickup: 'Hitungan kurir',
+    atShop: 'Hitungan laundry',
+    notCounted: 'Tidak dihitung',
+    notCountedYet: 'Belum dihitung',
+  },
   timeline: {
     title: 'Riwayat status',
     photo: 'Lihat foto pukul {{time}}',
@@ -102,7 +107,7 @@ export const orders: typeof english = {
     washing_started: 'Mulai dicuci',
     ready: 'Siap diantar',
     collected: 'Diambil dari laundry',
-    delivery_failed: 'Pengantaran belum berhasil',
+    delivery_failed: 'Gagal diantar',
     delivered: 'Sudah sampai',
     completed: 'Pesanan selesai',
     closed: 'Ditutup',
@@ -136,7 +141,7 @@ export const orders: typeof english = {
     pickup_late: { title: 'Kurirmu terlambat', message: '{{courier}} seharusnya tiba {{slot}}' },
     pickup_arrived: { title: 'Kurirmu sudah tiba', message: 'Bawa cucianmu ke depan, ya' },
     approval_pending: { title: 'Setujui harga baru', message: 'Harga berubah dari perkiraan. Pembatalan gratis.' },
-    reweigh_requested: { title: 'Sedang dicek ulang', message: '{{courier}} diminta mengecek sekali lagi' },
+    reweigh_requested: { title: 'Sedang dicek ulang', message: '{{courier}} diminta menimbang atau menghitung ulang' },
     payment_due: { title: 'Saatnya membayar', message: '{{courier}} berangkat setelah kamu membayar' },
     payment_pending: { title: 'Selesaikan pembayaran', message: '{{courier}} berangkat setelah pembayaran berhasil' },
     picked_up: { title: 'Menuju laundry', message: '{{courier}} sedang membawanya ke {{shop}}' },
@@ -156,7 +161,6 @@ export const orders: typeof english = {
     completed: { title: 'Semua beres', message: 'Terima kasih sudah memilih {{shop}}' },
     cancelled: { title: 'Pesanan dibatalkan', message: '{{shop}}\n{{closeTime}}' },
     declined: { title: 'Pesanan ditolak', message: 'Laundry lain di dekatmu mungkin bisa menerimanya' },
-    request_expired: { title: 'Pesanan kedaluwarsa', message: 'Laundry lain di dekatmu mungkin bisa menerimanya' },
     closed: { title: 'Pesanan ditutup', message: '{{shop}}\n{{closeTime}}' },
   },
   deadlines: {

@@ -108,12 +108,11 @@ export const partner: typeof english = {
     ready: { title: 'Siap diantar', message: 'Kami sedang mencari kurir untuk mengambilnya' },
     return_assigned: { title: 'Kurir menuju toko', message: 'Siapkan cuciannya untuk {{courier}}' },
     out_for_delivery: { title: 'Sedang diantar', message: '{{courier}} sedang mengantarnya ke {{customer}}' },
-    delivery_failed: { title: 'Gagal diantar', message: '{{courier}} belum bisa menyerahkannya ke {{customer}}' },
+    delivery_failed: { title: 'Gagal diantar', message: '{{courier}} akan mengatur waktu baru dengan {{customer}}' },
     delivered: { title: 'Sudah sampai', message: 'Pendapatanmu sudah masuk ke saldo' },
     completed: { title: 'Semua beres', message: 'Cucian diterima pelanggan, dan kamu sudah dibayar' },
     cancelled: { title: 'Pesanan dibatalkan', message: '{{closeTime}}' },
     declined: { title: 'Pesanan ditolak', message: '{{closeTime}}' },
-    request_expired: { title: 'Pesanan kedaluwarsa', message: '{{closeTime}}' },
     closed: { title: 'Pesanan ditutup', message: '{{closeTime}}' },
   },
   order: {
@@ -131,7 +130,7 @@ export const partner: typeof english = {
     price: 'Tagihan pelanggan',
     closeReasons: {
       partner_declined: 'Kamu menolak pesanan ini.',
-      partner_timeout: 'Pesanan ini kedaluwarsa sebelum kamu jawab.',
+      partner_timeout: 'Pesanan ini ditolak otomatis karena tidak dijawab tepat waktu.',
       partner_cancelled: 'Kamu membatalkan pesanan ini.',
     },
   },

@@ -64,6 +64,6 @@ export const people: typeof english = {
     message: 'Pemegang kode bisa mengambil alih akun ini. Berikan hanya saat kamu sendiri menelepon {{phone}}.',
     confirm: 'Buat kode',
     issuedTitle: 'Bacakan kode ini ke {{name}}',
-    issuedMessage: 'Minta ia memilih “Lupa kata sandi?”, mengisi nomor HP, lalu kode ini. Berlaku sampai {{time}}.',
+    issuedMessage: 'Minta dia memilih “Lupa kata sandi?”, lalu mengisi nomor HP dan kode ini. Berlaku sampai {{time}}.',
   },
 };

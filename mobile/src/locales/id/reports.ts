@@ -12,7 +12,7 @@ export const reports: typeof english = {
   rateDetail_other: '{{successCount}} dari {{totalCount}} pesanan',
   noRate: 'Belum ada data',
   reconciliation: {
-    title: 'Rekonsiliasi',
+    title: 'Rekonsiliasi · sejak awal',
     balanced: 'Setiap rupiah tercatat',
     unbalanced: 'Ada catatan yang tidak cocok',
     checkedAt: 'Diperiksa {{time}}',

@@ -13,7 +13,7 @@ export function DeletionBlockerRow({ blocker: { kind, id, orderCode, amount } }:
   const openTransaction = () => navigate('TransactionDetail', { transactionId: id });
   const linkByKind: Record<DeletionBlockerKind, { icon: IconName; onPress: () => void }> = {
     active_order: { icon: 'receipt', onPress: openOrder },
-    open_complaint: { icon: 'chatbox-ellipses', onPress: () => navigate('ComplaintDetail', { complaintId: id }) },
+    open_complaint: { icon: 'flag', onPress: () => navigate('ComplaintDetail', { complaintId: id }) },
     pending_transaction: { icon: 'time', onPress: orderCode ? openOrder : openTransaction },
     balance: { icon: 'wallet', onPress: () => navigate('Withdraw') },
   };

@@ -49,7 +49,7 @@ export function ProfileScreen() {
           )}
           {user.role !== 'operator' && (
             <ListRow
-              icon="chatbox-ellipses"
+              icon="flag"
               title={t(user.role === 'customer' ? 'account.profile.complaints' : 'account.profile.reports')}
               onPress={() => navigation.navigate('Complaints')}
             />

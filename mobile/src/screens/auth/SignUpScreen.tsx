@@ -7,6 +7,7 @@ import { CodeEntry } from '../../components/account/CodeEntry';
 import { IdentifierField, NameField, NewPasswordField } from '../../components/account/AccountFields';
 import { FormScreen } from '../../components/account/FormScreen';
 import { LegalLinks } from '../../components/account/LegalLinks';
+import { useIsLargeText } from '../../components/primitives/FontScaleLimit';
 import { spacing } from '../../constants/theme';
 import { isEmail } from '../../utils/isEmail';
 import { RoleField } from './RoleField';
@@ -14,6 +15,7 @@ import { useSignUpForm } from './useSignUpForm';
 
 export function SignUpScreen() {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { form, sentCode, scrollRef, saveFieldOffset, submitForm, isPending } = useSignUpForm();
   const { control } = form;
   const [role, identifier] = useWatch({ control, name: ['role', 'identifier'] });
@@ -48,7 +50,7 @@ export function SignUpScreen() {
             />
           </View>
           {role !== 'customer' && <Notice message={t('auth.signUp.reviewNotice')} />}
-          <View style={styles.legalLinks}>
+          <View style={!isLargeText && styles.legalLinks}>
             <LegalLinks />
           </View>
         </>

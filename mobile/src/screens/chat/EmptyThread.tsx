@@ -33,6 +33,7 @@ export function EmptyThread({ thread }: { thread: ChatThreadResponse | undefined
       illustration={state === 'awaiting_acceptance' ? 'waiting' : 'chat'}
       title={t(`chat.states.${state}.title`)}
       message={t(`chat.states.${state}.message`)}
+      action={{ label: t('common.goBack'), onPress: navigation.goBack }}
     />
   );
 }

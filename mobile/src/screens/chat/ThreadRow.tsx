@@ -26,7 +26,7 @@ export function ThreadRow({ thread, onPress }: { thread: ChatThreadResponse; onP
       accessibilityLabel={hasUnread ? t('common.labelWithNewCount', { label, newCount: unreadCount }) : label}
     >
       <Row gap="md">
-        <Avatar name={peer.name} photoUrl={peer.photoUrl} size={48} />
+        <Avatar name={peer.name} photoUrl={peer.photoUrl} size={48} isShop={peer.role === 'partner'} />
         <Column flex={1}>
           <Text variant="strong" numberOfLines={1}>
             {peer.name}

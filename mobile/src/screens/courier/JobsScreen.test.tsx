@@ -180,7 +180,7 @@ test('shows offers while the position request is pending', async () => {
   fakeDevice.currentPoint = position.promise;
   await renderJobs();
 
-  expect(await screen.findByText('About 1.2 km away · about 4 kg')).toBeOnTheScreen();
+  expect(await screen.findByText('About 1.2 km from this area · about 4 kg')).toBeOnTheScreen();
 
   position.resolve(DEVICE_POINT);
   await expectSearchOrigin(DEVICE_POINT);

@@ -9,7 +9,7 @@ import type { Role } from '../../services/api/generated';
 type Party = { id: string; role: Role; name: string; phone: string | null; photoUrl?: string | null };
 
 /** Opens the account of `party`, with a call button beside it. */
-export function PartyRow({ party: { id, role, name, phone, photoUrl } }: { party: Party }) {
+export function PartyRow({ party: { id, role, name, phone, photoUrl }, isShop }: { party: Party; isShop?: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPhone } = useFormat();
@@ -18,7 +18,7 @@ export function PartyRow({ party: { id, role, name, phone, photoUrl } }: { party
     <Row>
       <Column flex={1}>
         <ListRow
-          leading={<Avatar name={name} photoUrl={photoUrl} />}
+          leading={<Avatar name={name} photoUrl={photoUrl} isShop={isShop} />}
           title={name}
           titleLines={2}
           subtitle={phone ? `${roleLabel}\n${formatPhone(phone)}` : roleLabel}

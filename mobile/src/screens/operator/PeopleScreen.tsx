@@ -48,6 +48,7 @@ function PersonRow({ user }: { user: PersonSummary }) {
       subtitle={details}
       trailing={user.status !== 'active' && <StatusBadge status={user.status} />}
       onPress={() => navigation.navigate('Person', { userId: user.id })}
+      hasChevron
     />
   );
 }

@@ -40,7 +40,7 @@ async function pressApproveOnCard(cardLabel: string) {
 test('an approved top-up leaves the queue', async () => {
   await renderQueue(TOPUP);
   await pressButton('Approve');
-  await fillField('Note they will see (optional)', 'Line 14');
+  await fillField('Note to Rina (optional)', 'Line 14');
 
   await pressButton('Approve top-up');
 
@@ -53,7 +53,7 @@ test('an approved top-up leaves the queue', async () => {
 test('a note typed for one item is not sent for another', async () => {
   await renderQueue(TOPUP, buildQueueItem({ id: 'transaction-2', user: buildQueueUser({ name: 'Agus' }) }));
   await pressApproveOnCard('Bank top-up, Rina');
-  await fillField('Note they will see (optional)', 'For Rina');
+  await fillField('Note to Rina (optional)', 'For Rina');
   await pressButton('Close');
   await pressButton('Discard');
 

@@ -51,7 +51,7 @@ export function BoardScreen() {
           action={
             <IconButton
               variant="header"
-              icon="search"
+              icon="search-outline"
               label={t('partner.history.title')}
               onPress={() => navigation.navigate('OrderHistory')}
             />

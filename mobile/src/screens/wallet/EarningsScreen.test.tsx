@@ -83,7 +83,7 @@ test('omits the chart when there are no transactions', async () => {
 
 test.each([
   ['courier', 'Find jobs', 'Jobs'],
-  ['partner', 'View new orders', 'Incoming'],
+  ['partner', 'Go to Incoming', 'Incoming'],
 ] as const)('offers a %s without transactions "%s", which opens the %s tab', async (role, label, expectedTab) => {
   fakeApi.state.transactions = [];
   const { getCurrentRoute } = await renderScreen(EarningsScreen, { user: buildUser({ role }) });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ChipGroup, EmptyState, IconRowsSkeleton, ListRow, Screen } from '../../components';
+import { useIsShortWindow } from '../../components/primitives/useIsShortWindow';
 import { getPageItems } from '../../queries/cursorQuery';
 import { useTransactions, useWallet } from '../../queries/wallet';
 import type { TransactionType } from '../../services/api/generated';
@@ -24,6 +25,7 @@ const TYPES_BY_FILTER: Record<Filter, TransactionType[] | undefined> = {
 export function WalletScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isShortWindow = useIsShortWindow();
   const [filter, setFilter] = useState<Filter>('all');
   const { data: wallet, isLoading: isWalletLoading } = useWallet();
   const hasNoTransactions = useTransactions({}).data?.pages[0]?.items.length === 0;
@@ -66,7 +68,8 @@ export function WalletScreen() {
         illustration="search"
         title={t('wallet.history.noMatchTitle')}
         message={t('wallet.history.noMatchMessage')}
-        action={{ label: t('common.seeAll'), onPress: () => setFilter('all') }}
+        // In a short window the tab bar would cover the button, and the chips above reset the filter too.
+        action={isShortWindow ? undefined : { label: t('common.seeAll'), onPress: () => setFilter('all') }}
         isCompact
       />
     );

@@ -21,6 +21,7 @@ type Stop = {
   point: Point | null;
   phone?: string | null;
   landmark?: string | null;
+  isShop?: boolean;
 };
 
 function getCustomerStop({ id, customer, address }: OrderSummary): Stop {
@@ -38,7 +39,15 @@ function getCustomerStop({ id, customer, address }: OrderSummary): Stop {
 
 function getShopStop({ id, partner }: OrderSummary): Stop {
   const { ownerUserId, name, photoUrl, addressText, lat, lng } = partner;
-  return { orderId: id, userId: ownerUserId, name, photoUrl, addressText, point: { lat, lng } };
+  return {
+    isShop: true,
+    orderId: id,
+    userId: ownerUserId,
+    name,
+    photoUrl,
+    addressText,
+    point: { lat, lng },
+  };
 }
 
 function ContactButtons({ stop: { orderId, userId, name, phone } }: { stop: Stop }) {
@@ -56,7 +65,7 @@ function CurrentStopCard({ stop }: { stop: Stop }) {
   return (
     <Card>
       <ListRow
-        leading={<Avatar name={name} photoUrl={photoUrl} />}
+        leading={<Avatar name={name} photoUrl={photoUrl} isShop={stop.isShop} />}
         title={name}
         titleVariant="strong"
         titleLines={2}
@@ -90,7 +99,7 @@ function CompactStopCard({ stop }: { stop: Stop }) {
   return (
     <Card>
       <ListRow
-        leading={<Avatar name={stop.name} photoUrl={stop.photoUrl} />}
+        leading={<Avatar name={stop.name} photoUrl={stop.photoUrl} isShop={stop.isShop} />}
         title={stop.name}
         titleLines={2}
         subtitle={stop.addressText}

@@ -60,11 +60,12 @@ function OriginRow({ origin: { areaName, isLocating, followDevice } }: { origin:
 }
 
 export function SearchOriginBar({ origin, city }: SearchOriginBarProps) {
+  const { t } = useTranslation();
   const needsOrigin = !origin.areaName && !origin.isDevice && !origin.isLocating;
   return (
     <>
       {needsOrigin ? <LocationPrompt origin={origin} city={city} /> : <OriginRow origin={origin} />}
-      {origin.failure && <LocationFailureNotice failure={origin.failure} />}
+      {origin.failure && <LocationFailureNotice failure={origin.failure} message={t('courier.area.fallbackHint')} />}
     </>
   );
 }

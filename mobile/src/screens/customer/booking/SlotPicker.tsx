@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Card, ChipGroup, FieldError, Icon } from '../../../components';
 import { DateTimePicker } from '../../../components/forms/DateTimePicker';
 import { radii } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
+import { createStyles } from '../../../hooks/useTheme';
 import type { SlotResponse } from '../../../services/api/generated';
 import { usePickupDays } from './usePickupDays';
 
@@ -15,6 +15,7 @@ type SlotPickerProps = { slots: SlotResponse[]; value: string; onChange: (slotSt
 
 export function SlotPicker({ slots, value, onChange }: SlotPickerProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatSlotRange, formatTime } = useFormat();
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
   const [isDateUnavailable, setIsDateUnavailable] = useState(false);
@@ -85,6 +86,12 @@ export function SlotPicker({ slots, value, onChange }: SlotPickerProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  calendarButton: { minWidth: 68, alignItems: 'center', justifyContent: 'center', borderRadius: radii.field },
-});
+const useStyles = createStyles(({ colors }) => ({
+  calendarButton: {
+    minWidth: 68,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.field,
+    borderColor: colors.buttonBorder,
+  },
+}));

@@ -44,7 +44,7 @@ function PartnerRow({ order }: { order: OrderSummary }) {
     <Row>
       <Column flex={1}>
         <ListRow
-          leading={<Avatar name={name} photoUrl={photoUrl} />}
+          leading={<Avatar name={name} photoUrl={photoUrl} isShop />}
           title={name}
           titleLines={2}
           subtitle={addressText}

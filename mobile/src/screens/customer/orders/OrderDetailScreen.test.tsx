@@ -35,7 +35,7 @@ afterEach(() => {
 test.each([
   ['requested', 'Waiting for an answer', 'We sent your order to Dago Bersih'],
   ['accepted', 'Finding your courier', 'Pickup today, 10:00–11:00'],
-  ['courier_assigned', 'Your pickup is set', 'Budi comes today, 10:00–11:00'],
+  ['courier_assigned', 'Your pickup is set', 'Budi is coming today, 10:00–11:00'],
   ['picked_up', 'Time to pay', 'Budi sets off once you have paid'],
   ['at_partner', 'At the laundry', 'Ready tomorrow by 10:30 at Dago Bersih'],
   ['washing', 'Being washed', 'Ready tomorrow by 10:30 at Dago Bersih'],
@@ -44,7 +44,7 @@ test.each([
   ['delivered', 'Back with you', /^Delivered .*, 12:00$/],
   ['completed', 'All done', 'Thanks for choosing Dago Bersih'],
   ['cancelled', 'Order cancelled', 'You cancelled this order.'],
-  ['declined', 'Order expired', 'The laundry did not answer in time.'],
+  ['declined', 'Order declined', 'The laundry did not answer in time.'],
 ] as const)('describes status %s', async (status, title, message) => {
   await renderOrder(buildOrderInStatus(status));
 
@@ -64,7 +64,7 @@ test('counts down to the acceptance deadline', async () => {
 test("distinguishes the partner's refusal from a timeout", async () => {
   await renderOrder(buildOrderInStatus('declined', { closeReason: 'partner_declined' }));
 
-  expect(await screen.findByRole('heading', { name: 'Order declined' })).toBeOnTheScreen();
+  expect(await screen.findByText('The laundry could not take this order.')).toBeOnTheScreen();
 });
 
 test('asks the customer to agree on a new time after a failed delivery', async () => {

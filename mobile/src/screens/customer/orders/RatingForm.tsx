@@ -63,7 +63,7 @@ export function RatingForm({ order }: { order: OrderSummary }) {
       <ScrollBody ref={scrollRef}>
         <Card padding="lg">
           <Column align="center" gap="sm">
-            <Avatar name={order.partner.name} photoUrl={order.partner.photoUrl} size={72} />
+            <Avatar name={order.partner.name} photoUrl={order.partner.photoUrl} size={72} isShop />
             <Column>
               <Text role="heading" variant="heading" align="center">
                 {question}

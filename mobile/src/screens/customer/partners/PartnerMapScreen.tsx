@@ -17,7 +17,7 @@ import {
 } from '../../../components';
 import { MapView } from '../../../components/map/MapView';
 import type { MapMarker } from '../../../components/map/messages';
-import { ShortWindowFontScaleLimit } from '../../../components/primitives/FontScaleLimit';
+import { FontScaleLimit } from '../../../components/primitives/FontScaleLimit';
 import { spacing } from '../../../constants/theme';
 import { useActiveAddress } from '../../../hooks/useActiveAddress';
 import { getPageItems } from '../../../queries/cursorQuery';
@@ -100,7 +100,7 @@ function PartnerMap({ address }: { address: AddressResponse }) {
             style={styles.nextPageButton}
           />
         )}
-        <ShortWindowFontScaleLimit>
+        <FontScaleLimit>
           {selectedPartner ? (
             <PartnerCard variant="elevated" partner={selectedPartner} />
           ) : (
@@ -108,7 +108,7 @@ function PartnerMap({ address }: { address: AddressResponse }) {
               <ListRow icon="storefront" title={t('booking.map.hintTitle')} subtitle={t('booking.map.hintMessage')} />
             </Card>
           )}
-        </ShortWindowFontScaleLimit>
+        </FontScaleLimit>
       </Column>
     </Column>
   );

@@ -13,7 +13,7 @@ export function OrderParties({ order: { customer, partner, courier }, partnerPho
       <SectionLabel title={t('operator.evidence.people')} />
       <Card isDivided>
         <PartyRow party={{ ...customer, role: 'customer' }} />
-        <PartyRow party={{ ...partner, role: 'partner', id: partner.ownerUserId, phone: partnerPhone }} />
+        <PartyRow party={{ ...partner, role: 'partner', id: partner.ownerUserId, phone: partnerPhone }} isShop />
         {courier && <PartyRow party={{ ...courier, role: 'courier' }} />}
       </Card>
     </>

@@ -14,7 +14,7 @@ function ShopSection({ shop }: { shop: PersonShop }) {
       <SectionLabel title={t('account.people.shop')} />
       <Card isDivided>
         <ListRow
-          leading={<Avatar name={shop.name} photoUrl={shop.photoUrl} />}
+          leading={<Avatar name={shop.name} photoUrl={shop.photoUrl} isShop />}
           title={shop.name}
           subtitle={shop.addressText || t('partner.shop.noAddress')}
         />

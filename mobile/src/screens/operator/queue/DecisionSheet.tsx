@@ -75,7 +75,11 @@ export function DecisionSheet({ decision: { name, subjectId, userName, transfer 
       hasCancelButton={false}
     >
       {transfer?.type === 'withdrawal' && <PayeeCard withdrawal={transfer} />}
-      <TextField label={t(`operator.decisions.${name}.note`)} value={approvalNote} onChangeText={setApprovalNote} />
+      <TextField
+        label={t(`operator.decisions.${name}.note`, textValues)}
+        value={approvalNote}
+        onChangeText={setApprovalNote}
+      />
     </ConfirmSheet>
   );
 }

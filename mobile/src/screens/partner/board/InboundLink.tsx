@@ -34,6 +34,7 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radii.field,
     backgroundColor: colors.primaryTint,
   },

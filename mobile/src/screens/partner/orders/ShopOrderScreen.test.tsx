@@ -128,7 +128,7 @@ test('an open cancellation sheet does not carry over to another order', async ()
 test('an expired request addresses the partner in the second person', async () => {
   await renderOrder(buildOrderInStatus('declined', { closeReason: 'partner_timeout' }));
 
-  expect(await screen.findByText('This order expired before you answered.')).toBeOnTheScreen();
+  expect(await screen.findByText('You did not answer in time, so it was declined automatically.')).toBeOnTheScreen();
 });
 
 test('announces a status that arrives by socket', async () => {

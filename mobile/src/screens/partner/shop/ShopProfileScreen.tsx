@@ -56,6 +56,7 @@ function ProfileForm({ shop }: { shop: ShopResponse }) {
             onChange={photo.field.onChange}
             onPendingChange={setIsUploading}
             error={photo.fieldState.error?.message}
+            hasThumbnail={false}
           />
         </MediaCard>
       </ScrollBody>

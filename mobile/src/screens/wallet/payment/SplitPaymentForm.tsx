@@ -7,9 +7,9 @@ import {
   ErrorNotice,
   Footer,
   Footnote,
-  Icon,
   ListRow,
   MoneyField,
+  RadioIndicator,
   Row,
   ScrollBody,
   SectionLabel,
@@ -70,7 +70,7 @@ export function SplitPaymentForm({ split, error, onSubmit }: PaymentFormProps) {
                 icon="qr-code-outline"
                 title={t('wallet.methods.external')}
                 subtitle={t('wallet.methods.externalHint')}
-                trailing={<Icon name="checkmark-circle" size={26} color="link" />}
+                trailing={<RadioIndicator isSelected />}
               />
               <ListRow
                 icon="business-outline"
