@@ -1,5 +1,6 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, type LayoutRectangle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { spacing } from '../../constants/theme';
 import { Row } from '../primitives/Flex';
@@ -18,6 +19,10 @@ type ChipGroupProps<Value> = {
   children?: ReactNode;
 };
 
+function getCenteringOffset({ x, width }: LayoutRectangle, visibleWidth: number): number {
+  return Math.max(0, x - (visibleWidth - width) / 2);
+}
+
 export function ChipGroup<const Value>({
   label,
   options,
@@ -28,11 +33,23 @@ export function ChipGroup<const Value>({
 }: ChipGroupProps<Value>) {
   const scrollViewRef = useRef<ScrollView>(null);
   const visibleWidth = useWindowDimensions().width - 2 * spacing.gutter;
+  const layoutByValueRef = useRef(new Map<unknown, LayoutRectangle>());
+  const isMotionReduced = useReducedMotion();
 
-  /** Centers a preselected chip that is laid out beyond the screen's edge. */
-  function revealChip({ x, width }: LayoutRectangle): void {
-    if (x + width > visibleWidth)
-      scrollViewRef.current?.scrollTo({ x: x - (visibleWidth - width) / 2, animated: false });
+  const centerChip = useEffectEvent((chipValue: unknown) => {
+    const layout = layoutByValueRef.current.get(chipValue);
+    if (!layout) return;
+    scrollViewRef.current?.scrollTo({ x: getCenteringOffset(layout, visibleWidth), animated: !isMotionReduced });
+  });
+
+  useEffect(() => centerChip(value), [value]);
+
+  /** Also centers a preselected chip that is laid out beyond the screen's edge. */
+  function saveChipLayout(optionValue: Value, layout: LayoutRectangle): void {
+    layoutByValueRef.current.set(optionValue, layout);
+    if (optionValue === value && layout.x + layout.width > visibleWidth) {
+      scrollViewRef.current?.scrollTo({ x: getCenteringOffset(layout, visibleWidth), animated: false });
+    }
   }
 
   const chips = (
@@ -44,7 +61,7 @@ export function ChipGroup<const Value>({
           label={count ? `${content.label} ${count}` : content.label}
           isSelected={optionValue === value}
           onPress={() => onChange(optionValue)}
-          onLayout={(event) => optionValue === value && revealChip(event.nativeEvent.layout)}
+          onLayout={(event) => saveChipLayout(optionValue, event.nativeEvent.layout)}
         />
       ))}
       {children}
