@@ -189,3 +189,11 @@ describe.each([1, 2])('at a font scale of %d', (fontScale) => {
     expect(screen.getByRole('button', { name: 'Something wrong?' })).toBeOnTheScreen();
   });
 });
+
+test('warns that the shop of a return job is closed', async () => {
+  fakeApi.state.partner = { ...fakeApi.state.partner, openingStatus: { isWithinHours: false, changesAt: null } };
+
+  await renderJob(buildOrderInStatus('ready', { leg: 'return' }));
+
+  expect(await screen.findByText(/^Laundry closed/)).toBeOnTheScreen();
+});

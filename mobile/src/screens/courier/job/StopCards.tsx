@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Button, Card, ListRow, Row, SectionLabel, Text } from '../../../components';
@@ -5,12 +6,14 @@ import { CallButton } from '../../../components/chat/CallButton';
 import { ChatButton } from '../../../components/chat/ChatButton';
 import { getAddressPoint } from '../../../components/orders/getAddressPoint';
 import { InlineIcon } from '../../../components/primitives/InlineIcon';
+import { usePartner } from '../../../queries/partners';
 import type { OrderSummary } from '../../../services/api/generated';
 import { joinDetails } from '../../../utils/joinDetails';
 import type { Point } from '../../../utils/point';
 import { openDirections } from '../shared/directions';
 import type { JobPhase } from '../shared/jobPhase';
 import { OrderNotes } from '../shared/OrderNotes';
+import { ShopHours } from '../shared/ShopHours';
 
 type Stop = {
   orderId: string;
@@ -59,7 +62,7 @@ function ContactButtons({ stop: { orderId, userId, name, phone } }: { stop: Stop
   );
 }
 
-function CurrentStopCard({ stop }: { stop: Stop }) {
+function CurrentStopCard({ stop, children }: { stop: Stop; children: ReactNode }) {
   const { t } = useTranslation();
   const { name, photoUrl, addressText, landmark, point } = stop;
   return (
@@ -77,6 +80,7 @@ function CurrentStopCard({ stop }: { stop: Stop }) {
           <Text color="warning">{t('courier.job.landmark', { landmark })}</Text>
         </Row>
       ) : null}
+      {children}
       <Row>
         {point && (
           <Button
@@ -110,6 +114,11 @@ function CompactStopCard({ stop }: { stop: Stop }) {
   );
 }
 
+function CollectionHours({ partnerId }: { partnerId: string }) {
+  const openingStatus = usePartner(partnerId, undefined).data?.openingStatus;
+  return openingStatus ? <ShopHours {...openingStatus} /> : null;
+}
+
 export function StopCards({ order, phase }: { order: OrderSummary; phase: JobPhase }) {
   const { t } = useTranslation();
   const isShopCurrent = phase === 'to_drop_off' || phase === 'to_collection';
@@ -125,7 +134,9 @@ export function StopCards({ order, phase }: { order: OrderSummary; phase: JobPha
       {isWithCustomer ? (
         <CompactStopCard stop={customer} />
       ) : (
-        <CurrentStopCard stop={isShopCurrent ? shop : customer} />
+        <CurrentStopCard stop={isShopCurrent ? shop : customer}>
+          {phase === 'to_collection' && <CollectionHours partnerId={order.partner.id} />}
+        </CurrentStopCard>
       )}
       <OrderNotes order={order} />
       <SectionLabel title={t(isOtherStopAhead ? 'courier.job.nextStop' : 'courier.job.previousStop')} />

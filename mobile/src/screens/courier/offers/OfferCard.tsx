@@ -1,34 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Footnote, Notice } from '../../../components';
+import { Button, Card } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
-import type { JobResponse, OpeningStatusResponse } from '../../../services/api/generated';
+import type { JobResponse } from '../../../services/api/generated';
 import { joinDetails } from '../../../utils/joinDetails';
 import { JobHeadline } from '../shared/JobHeadline';
 import { RouteStops, sortStops } from '../shared/RouteStops';
+import { ShopHours } from '../shared/ShopHours';
 
 type OfferCardProps = { job: JobResponse; isFromDevice: boolean; isAccepting: boolean; onAccept: () => void };
-
-function ShopHours({ isWithinHours, changesAt }: OpeningStatusResponse) {
-  const { t } = useTranslation();
-  const { formatDayTime } = useFormat();
-  const time = changesAt && formatDayTime(changesAt, { isMidSentence: true });
-  if (isWithinHours) {
-    return (
-      <Footnote
-        icon="time-outline"
-        message={time ? t('courier.offers.shopOpenUntil', { time }) : t('courier.offers.shopOpenAllDay')}
-      />
-    );
-  }
-  return (
-    <Notice
-      tone="warning"
-      icon="time"
-      message={time ? t('courier.offers.shopOpensAt', { time }) : t('courier.offers.shopClosed')}
-    />
-  );
-}
 
 export function OfferCard({ job, isFromDevice, isAccepting, onAccept }: OfferCardProps) {
   const { t } = useTranslation();
