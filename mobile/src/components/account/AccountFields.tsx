@@ -14,7 +14,7 @@ export function NameField<Values extends FieldValues>(props: AccountFieldProps<V
   return (
     <FormTextField
       label={t('auth.name')}
-      icon="id-card-outline"
+      icon="person-circle-outline"
       rules={{ required: t('auth.nameRequired') }}
       autoComplete="name"
       autoCapitalize="words"

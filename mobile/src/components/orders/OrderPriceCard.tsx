@@ -28,8 +28,8 @@ function PaymentRows({ payment: { walletAmount, externalAmount, refundedAmount }
 
 export function OrderPriceCard({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();
-  const { payment, closeReason, weighedAt } = order;
-  const isAwaitingApproval = order.priceApproval === 'pending' && !closeReason;
+  const { payment, closeReason, priceApproval, weighedAt } = order;
+  const isAwaitingApproval = (priceApproval === 'pending' || priceApproval === 'reweigh_requested') && !closeReason;
   const totalLabel = t(weighedAt ? 'common.total' : 'orders.price.estimatedTotal');
 
   return (

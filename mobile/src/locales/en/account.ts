@@ -138,7 +138,6 @@ export const account = {
     orders: 'Order history',
     noOrdersTitle: 'No orders',
     noOrdersMessage: 'This account has no past orders.',
-    balance: 'Balance and transactions',
     withdraw: 'Withdraw balance',
     appeal: 'Think this is a mistake?',
   },

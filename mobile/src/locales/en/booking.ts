@@ -18,7 +18,7 @@ export const booking = {
   },
   noPartners: {
     title: 'No partners nearby',
-    message: 'No laundry picks up within {{distance}} km of this address yet. Lipat serves {{city}}.',
+    message: 'There are no laundries within {{distance}} km of this address yet. Lipat serves {{city}}.',
   },
   map: {
     label: 'Map of nearby laundries',

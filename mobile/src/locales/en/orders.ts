@@ -133,7 +133,7 @@ export const orders = {
     pickup_late: { title: 'Your pickup is late', message: '{{courier}} was due {{slot}}' },
     pickup_arrived: { title: 'Your courier is here', message: 'Bring your laundry to the door' },
     approval_pending: { title: 'Approve the new price', message: 'The price changed at pickup. Cancelling is free.' },
-    reweigh_requested: { title: 'Checking it again', message: 'We asked {{courier}} to weigh or count it once more' },
+    reweigh_requested: { title: 'Rechecking your bag', message: 'We sent your request to {{courier}}' },
     payment_due: { title: 'Time to pay', message: '{{courier}} sets off once you have paid' },
     payment_pending: { title: 'Finish your payment', message: '{{courier}} sets off once it goes through' },
     picked_up: { title: 'Off to be cleaned', message: '{{courier}} is taking it to {{shop}}' },

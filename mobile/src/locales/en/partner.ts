@@ -11,7 +11,7 @@ export const partner = {
   openSwitch: {
     title: 'Open for orders',
     today: 'Today {{hours}}',
-    allDay: 'Today, all day',
+    allDay: 'Today, 24 hours',
     closedToday: 'Closed today. Customers can book other days',
     paused: 'Off. Customers cannot book',
     incomplete: 'Finish setup so customers can book',

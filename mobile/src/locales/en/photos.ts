@@ -28,6 +28,6 @@ export const photos = {
     photo: 'Photo',
     zoomHint: 'Pinch or double-tap to zoom',
     close: 'Close photo',
-    loadFailed: 'We could not load this photo.',
+    loadFailed: 'We could not load this photo',
   },
 };

@@ -56,7 +56,7 @@ export const wallet = {
     amountRequired: 'Choose or type an amount.',
     quickAmounts: 'Quick amounts',
     instant: 'Instant',
-    transferFootnote: 'A bank transfer is added once we confirm it.',
+    transferFootnote: 'A transfer reaches your balance once we confirm it.',
     unavailableTitle: 'Top-ups are not available',
     unavailableMessage: 'We cannot take payments right now. Please contact support.',
     cancel: 'Cancel top-up',
@@ -145,7 +145,7 @@ export const wallet = {
     paidMessage: 'Your order at {{shop}} is paid in full.',
     viewReceipt: 'View receipt',
     notDueTitle: 'Nothing to pay right now',
-    notDueMessage: 'You pay for an open order once the courier has weighed or counted it.',
+    notDueMessage: 'You pay for an active order once the courier has weighed or counted it.',
   },
   checkout: {
     waitingTitle: 'Waiting for your payment',

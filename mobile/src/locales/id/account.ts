@@ -140,7 +140,6 @@ export const account: typeof english = {
     orders: 'Riwayat pesanan',
     noOrdersTitle: 'Tidak ada pesanan',
     noOrdersMessage: 'Akun ini belum punya riwayat pesanan.',
-    balance: 'Saldo dan transaksi',
     withdraw: 'Tarik saldo',
     appeal: 'Merasa ini keliru?',
   },

@@ -75,7 +75,7 @@ export const booking: typeof english = {
     chooseService: 'Pilih layanan',
     changeService: 'Ganti layanan',
     serviceWithdrawn: 'Layanan ini sudah tidak tersedia. Pilih layanan lain.',
-    minimum: 'min. {{quantity}}',
+    minimum: 'min.\u00A0{{quantity}}',
     closedNow: '{{name}} sedang tutup dan mungkin tidak sempat menjawab. Kamu tetap bisa memesan untuk nanti.',
     insurance: 'Asuransikan',
     insuranceScope: 'Ganti rugi jika hilang atau rusak',

@@ -85,7 +85,7 @@ export const courier: typeof english = {
     to_pickup: { title: 'Menuju {{customer}}', message: 'Jemput {{slot}}' },
     at_pickup: { title: '{{measureVerb}} cucian', message: '{{customer}} sudah tahu kamu tiba.' },
     approval_pending: { title: 'Tunggu persetujuan', message: '{{customer}} perlu menyetujui {{total}} di aplikasi.' },
-    reweigh_requested: { title: 'Cek sekali lagi', message: '{{customer}} minta dicek ulang.' },
+    reweigh_requested: { title: 'Cek sekali lagi', message: '{{customer}} minta cuciannya dicek ulang.' },
     payment_due: {
       title: 'Tunggu sampai lunas',
       message: '{{customer}} perlu membayar {{total}} lewat aplikasi. Jangan terima tunai.',
@@ -175,7 +175,7 @@ export const courier: typeof english = {
   },
   outcomes: {
     dropped_off: {
-      label: 'Sudah dijemput',
+      label: 'Tiba di laundry',
       title: 'Penjemputan selesai',
       message: 'Cucian sudah diterima {{shop}}.',
     },

@@ -141,7 +141,7 @@ export const orders: typeof english = {
     pickup_late: { title: 'Kurirmu terlambat', message: '{{courier}} seharusnya tiba {{slot}}' },
     pickup_arrived: { title: 'Kurirmu sudah tiba', message: 'Bawa cucianmu ke depan, ya' },
     approval_pending: { title: 'Setujui harga baru', message: 'Harga berubah dari perkiraan. Pembatalan gratis.' },
-    reweigh_requested: { title: 'Sedang dicek ulang', message: '{{courier}} diminta menimbang atau menghitung ulang' },
+    reweigh_requested: { title: 'Sedang dicek ulang', message: 'Permintaanmu sudah dikirim ke {{courier}}' },
     payment_due: { title: 'Saatnya membayar', message: '{{courier}} berangkat setelah kamu membayar' },
     payment_pending: { title: 'Selesaikan pembayaran', message: '{{courier}} berangkat setelah pembayaran berhasil' },
     picked_up: { title: 'Menuju laundry', message: '{{courier}} sedang membawanya ke {{shop}}' },

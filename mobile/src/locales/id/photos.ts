@@ -30,6 +30,6 @@ export const photos: typeof english = {
     photo: 'Foto',
     zoomHint: 'Cubit atau ketuk dua kali untuk memperbesar',
     close: 'Tutup foto',
-    loadFailed: 'Foto ini gagal dimuat.',
+    loadFailed: 'Foto ini gagal dimuat',
   },
 };

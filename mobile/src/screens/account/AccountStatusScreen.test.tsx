@@ -55,7 +55,7 @@ test('a suspended user reads the reason', async () => {
 
 test.each([
   [/Order history/, 'AccountOrders'],
-  [/Balance and transactions/, 'Transactions'],
+  [/Wallet/, 'Transactions'],
   [/Withdraw balance/, 'Withdraw'],
 ])('a suspended user can open %s', async (name, routeName) => {
   fakeApi.setHandler('getWallet', () => ({ balance: 20_000, heldAmount: 0 }));

@@ -16,7 +16,7 @@ function HistoryLinks() {
   return (
     <Card isDivided>
       <ListRow icon="receipt" title={t('account.suspension.orders')} onPress={() => navigate('AccountOrders')} />
-      <ListRow icon="wallet" title={t('account.suspension.balance')} onPress={() => navigate('Transactions')} />
+      <ListRow icon="wallet" title={t('wallet.title')} onPress={() => navigate('Transactions')} />
       {balance ? (
         <ListRow
           icon="arrow-up"

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildUser, fakeApi, renderScreen } from '../../../test';
 import { fillField, pressButton, selectRadio } from '../../../test/forms';
@@ -55,7 +55,7 @@ test('an empty result offers to clear the search', async () => {
   await renderScreen(PeopleScreen, { user: operator });
   await fillField('Name, contact or shop', 'nobody');
 
-  await pressButton('Show everyone');
+  await userEvent.press(await screen.findByText('Clear search'));
 
   expect(await screen.findByText('Budi Santoso')).toBeOnTheScreen();
 });

@@ -80,10 +80,9 @@ export function PeopleScreen() {
         empty={
           <EmptyState
             illustration="search"
-            isCompact
             title={t('account.people.emptyTitle')}
             message={t(query ? 'account.people.emptyMessage' : 'account.people.emptyFilterMessage')}
-            action={{ label: t('account.people.clearFilters'), onPress: clearFilters }}
+            action={{ label: t(query ? 'common.field.clearSearch' : 'common.seeAll'), onPress: clearFilters }}
           />
         }
       />

@@ -16,7 +16,7 @@ test('requests the photo with the bearer token', async () => {
 test('loads the photo again after a failure', async () => {
   await renderViewer();
   fireEvent(screen.getByLabelText('Photo'), 'error', { nativeEvent: { error: 'offline' } });
-  expect(screen.getByRole('alert')).toHaveTextContent('We could not load this photo.');
+  expect(screen.getByRole('alert')).toHaveTextContent('We could not load this photo');
 
   await pressButton('Try again');
 

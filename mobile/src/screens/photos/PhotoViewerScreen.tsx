@@ -20,10 +20,15 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
         {status === 'failed' ? (
           <Column flex={1} gap="lg" align="center" justify="center" style={styles.failure}>
             <Illustration name="error" hasBackdrop={false} />
-            <Text role="alert" variant="strong" color="onPrimary" align="center">
+            <Text role="alert" variant="heading" color="onPrimary" align="center">
               {t('photos.viewer.loadFailed')}
             </Text>
-            <Button icon="refresh" label={t('common.retry')} onPress={() => setStatus('loading')} />
+            <Button
+              icon="refresh"
+              label={t('common.retry')}
+              onPress={() => setStatus('loading')}
+              style={styles.retryButton}
+            />
           </Column>
         ) : (
           <ZoomableView>
@@ -56,6 +61,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
 
 // The viewer is dark in both themes.
 const styles = StyleSheet.create({
+  retryButton: { minWidth: 216 },
   container: { flex: 1, backgroundColor: darkTheme.colors.background },
   failure: { padding: spacing.xl },
   image: { flex: 1 },

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryView, Screen, SkeletonCard, StackHeader } from '../../components';
+import { EmptyState, QueryView, Screen, StackHeader } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { useWallet } from '../../queries/wallet';
 import { TransactionGroupsSkeleton, TransactionList } from './history/TransactionList';
-import { AvailableBalanceCard } from './shared/AvailableBalanceCard';
+import { AvailableBalanceCard, AvailableBalanceSkeleton } from './shared/AvailableBalanceCard';
 
 function TransactionsSkeleton() {
   return (
     <>
-      <SkeletonCard lineCount={0} />
+      <AvailableBalanceSkeleton />
       <TransactionGroupsSkeleton />
     </>
   );

@@ -47,7 +47,7 @@ export function PhotoProofForm({ order, onSuccess, children }: PropsWithChildren
             rules={{ required: t('common.field.required') }}
             label={t('courier.deliver.recipient')}
             placeholder={t('courier.deliver.recipientPlaceholder')}
-            icon="person-outline"
+            icon="person-circle-outline"
             autoCapitalize="words"
             autoComplete="off"
             returnKeyType="done"

@@ -29,7 +29,7 @@ import { useOrder } from '../../../queries/orders';
 import type { OrderSummary } from '../../../services/api/generated';
 import { joinDetails } from '../../../utils/joinDetails';
 
-const ILLUSTRATION_SIZE = 132;
+const ILLUSTRATION_SIZE = 112;
 
 function ConfirmationSkeleton() {
   return (
@@ -47,7 +47,7 @@ function ConfirmationSkeleton() {
 function Confirmation({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();
   const { formatRupiah, formatSlot } = useFormat();
-  const { formatEstimate, formatService } = useOrderText();
+  const { formatOrderQuantity, formatService } = useOrderText();
   const { formatTurnaround } = useServiceText();
   return (
     <StatusBody
@@ -58,13 +58,13 @@ function Confirmation({ order }: { order: OrderSummary }) {
       <Card gap="sm">
         <KeyValueRow
           label={t('booking.compare.service')}
-          value={joinDetails(formatService(order), formatEstimate(order))}
+          value={joinDetails(formatService(order), formatOrderQuantity(order))}
         />
-        <KeyValueRow label={t('booking.slots.title')} value={formatSlot(order.slotStart)} />
+        <KeyValueRow label={t('orders.steps.pickup')} value={formatSlot(order.slotStart)} />
         <KeyValueRow label={t('orders.price.estimatedTotal')} value={formatRupiah(order.total)} />
       </Card>
       <SectionLabel title={t('booking.confirmation.nextSteps')} />
-      <Card>
+      <Card isDivided>
         <ListRow
           icon="storefront-outline"
           tone="warning"

@@ -69,7 +69,7 @@ test('requests a reweigh', async () => {
 
   await pressButton('Ask to reweigh');
 
-  expect(await screen.findByText('We asked Budi to weigh or count it once more')).toBeOnTheScreen();
+  expect(await screen.findByText('We sent your request to Budi')).toBeOnTheScreen();
 });
 
 test('confirms a reweigh request with a haptic effect', async () => {

@@ -4,17 +4,19 @@ import { StyleSheet } from 'react-native';
 import {
   Avatar,
   Card,
+  CircleSkeleton,
   Column,
   EmptyState,
-  IconRowsSkeleton,
   PagedList,
   Row,
   Screen,
+  Skeleton,
   StackHeader,
   Text,
+  TextSkeleton,
 } from '../../../components';
 import { PhotoThumbnail } from '../../../components/photos/PhotoThumbnail';
-import { spacing } from '../../../constants/theme';
+import { radii, spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import type { ScreenProps } from '../../../navigation/types';
 import { useTranscript } from '../../../queries/operatorOrders';
@@ -48,6 +50,23 @@ function MessageRow({ message }: { message: TranscriptMessage }) {
   );
 }
 
+function TranscriptSkeleton() {
+  return (
+    <Card isDivided>
+      {Array.from({ length: 3 }, (_, index) => (
+        <Row key={index} align="flex-start">
+          <CircleSkeleton size={AVATAR_SIZE} />
+          <Column flex={1} gap="xs">
+            <TextSkeleton variant="caption" width="80%" />
+            <Skeleton height={64} radius={radii.card} />
+            <TextSkeleton variant="caption" width="25%" />
+          </Column>
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
 export function TranscriptScreen({ navigation, route }: ScreenProps<'Transcript'>) {
   const { t } = useTranslation();
   const { orderId, orderCode } = route.params;
@@ -56,7 +75,7 @@ export function TranscriptScreen({ navigation, route }: ScreenProps<'Transcript'
       <PagedList
         query={useTranscript(orderId)}
         variant="rows"
-        skeleton={<IconRowsSkeleton count={4} />}
+        skeleton={<TranscriptSkeleton />}
         empty={
           <EmptyState
             illustration="chat"

@@ -38,7 +38,9 @@ export function OrderOverview({ order }: { order: OrderSummary }) {
       {address.note ? (
         <Footnote icon="flag-outline" message={t('courier.job.landmark', { landmark: address.note })} />
       ) : null}
-      {order.notes ? <Footnote icon="document-text-outline" message={order.notes} /> : null}
+      {order.notes ? (
+        <ListRow icon="document-text-outline" title={t('partner.order.note')} subtitle={order.notes} />
+      ) : null}
     </Card>
   );
 }

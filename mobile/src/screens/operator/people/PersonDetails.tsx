@@ -51,9 +51,12 @@ export function PersonDetails({ person }: { person: PersonResponse }) {
         emailLabel={t('account.email')}
       />
       {user.vehiclePlate ? (
-        <Card>
-          <ListRow icon="bicycle" title={t('account.vehiclePlate')} subtitle={user.vehiclePlate} />
-        </Card>
+        <>
+          <SectionLabel title={t('account.people.vehicle')} />
+          <Card>
+            <ListRow icon="bicycle" title={t('account.vehiclePlate')} subtitle={user.vehiclePlate} />
+          </Card>
+        </>
       ) : null}
       {shop && <ShopSection shop={shop} />}
       {application && (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Button, Card, Footnote, KeyValueRow, ListRow, Row, ServiceTile, Text } from '../../../components';
+import { useIsNarrowWindow } from '../../../components/primitives/useIsNarrowWindow';
 import { useFormat } from '../../../hooks/useFormat';
 import type { DecisionName } from '../../../queries/queue';
 import type { QueueItemResponse } from '../../../services/api/generated';
@@ -14,6 +15,7 @@ type QueueCardProps = { item: QueueItemResponse; onSelectDecision: (name: Decisi
 function CardBody({ item, onSelectDecision }: QueueCardProps) {
   const { t } = useTranslation();
   const { formatRupiah, formatPhone } = useFormat();
+  const isNarrowWindow = useIsNarrowWindow();
   const { icon, openSubject } = useQueueItem(item);
   const { complaint, transfer, order, user } = item;
 
@@ -41,6 +43,7 @@ function CardBody({ item, onSelectDecision }: QueueCardProps) {
           subtitle={transfer.bankName}
           trailing={<Text variant="strong">{formatRupiah(transfer.amount)}</Text>}
           onPress={openSubject}
+          hasChevron={!isNarrowWindow}
         />
         <KeyValueRow label={t('wallet.transaction.reference')} value={transfer.reference} />
         {transfer.receiptPhotoUrl !== null && <Footnote icon="attach" message={t('operator.queue.hasReceipt')} />}

@@ -33,7 +33,6 @@ function EarningRow({ order: { deliveredAt, weighedAt, subtotal } }: { order: Or
       label={t(weighedAt ? 'partner.order.earning' : 'partner.order.estimatedEarning')}
       hint={t('partner.order.earningHint')}
       value={amount}
-      valueColor="success"
     />
   );
 }
