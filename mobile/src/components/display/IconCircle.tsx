@@ -5,6 +5,11 @@ import { Icon, type IconName } from '../primitives/Icon';
 
 type IconCircleProps = { name: IconName; tone?: Tone; size?: number };
 
+function getFilledName(name: IconName): IconName {
+  return name.replace(/-outline$/, '') as IconName;
+}
+
+/** Always draws the filled form of `name`, so that a row can share its icon with a button, which is outlined. */
 export function IconCircle({ name, tone = 'neutral', size = sizes.touchTarget }: IconCircleProps) {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
@@ -14,7 +19,7 @@ export function IconCircle({ name, tone = 'neutral', size = sizes.touchTarget }:
       justify="center"
       style={{ width: size, height: size, borderRadius: radii.full, backgroundColor: colors[background] }}
     >
-      <Icon name={name} size={Math.round(size * 0.48)} color={foreground} />
+      <Icon name={getFilledName(name)} size={Math.round(size * 0.48)} color={foreground} />
     </Column>
   );
 }
