@@ -161,7 +161,6 @@ export const wallet = {
     order: 'Order',
     paidOn: 'Paid on',
     quantity: 'Quantity',
-    delivery: 'Pickup and return',
     insurance: 'Insurance',
     refunded: 'Refunded to balance',
     share: 'Share receipt',

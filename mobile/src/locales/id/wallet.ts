@@ -169,7 +169,6 @@ export const wallet: typeof english = {
     order: 'Pesanan',
     paidOn: 'Dibayar',
     quantity: 'Cucian',
-    delivery: 'Antar jemput',
     insurance: 'Asuransi',
     refunded: 'Dikembalikan ke saldo',
     share: 'Bagikan struk',

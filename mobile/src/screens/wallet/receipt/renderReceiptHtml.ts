@@ -10,7 +10,7 @@ const STYLES = `
   td { padding: 4px 0; vertical-align: top; overflow-wrap: anywhere; }
   td + td { text-align: right; font-weight: 700; }
   .total { font-size: 20px; font-weight: 700; }
-  small, p { display: block; color: ${colors.textMuted}; }
+  small, p { display: block; white-space: pre-line; color: ${colors.textMuted}; }
 `;
 
 type ReceiptDocument = { title: string; sections: ReceiptRow[][]; footer: string };

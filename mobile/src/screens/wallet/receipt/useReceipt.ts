@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOrderText } from '../../../components/orders/useOrderText';
+import { usePriceHints } from '../../../components/orders/usePriceHints';
 import type { ColorName } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import type { Order } from '../../../queries/orders';
@@ -12,6 +13,8 @@ export function useReceipt(order: Order) {
   const { t } = useTranslation();
   const { formatRupiah, formatDistance, formatDate, formatTime } = useFormat();
   const { formatService, formatLoad, formatSubtotalCalculation } = useOrderText();
+  const hints = usePriceHints(order, { measuredKg: order.weightKg });
+  const deliveryLabel = t('orders.price.delivery', { distance: formatDistance(order.distanceKm) });
   const { paidAt, walletAmount, externalAmount, externalRef, refundedAmount } = order.payment;
 
   function buildAmountRows(label: string, amount: number | null | undefined, hint?: string): ReceiptRow[] {
@@ -28,8 +31,8 @@ export function useReceipt(order: Order) {
   const totalRow: ReceiptRow = { label: t('common.total'), value: formatRupiah(order.total), isTotal: true };
   const priceRows = [
     ...buildAmountRows(formatService(order), order.subtotal, formatSubtotalCalculation(order, order.weightKg)),
-    ...buildAmountRows(t('wallet.receipt.delivery'), order.deliveryFee, formatDistance(order.distanceKm)),
-    ...buildAmountRows(t('wallet.receipt.insurance'), order.insuranceFee),
+    ...buildAmountRows(deliveryLabel, order.deliveryFee, hints.delivery),
+    ...buildAmountRows(t('wallet.receipt.insurance'), order.insuranceFee, hints.insurance),
     totalRow,
   ];
   const refundRows: ReceiptRow[] = refundedAmount
