@@ -22,3 +22,7 @@ test.each(['Rp20,000 available', 'by 13:35 at the shop'])('leaves %s unchanged',
 test('joins the parts of a vehicle plate', () => {
   expect(insertNoBreakSpaces('Courier D 4821 ABK')).toBe('Courier D\u00A04821\u00A0ABK');
 });
+
+test('joins a day to its month', () => {
+  expect(insertNoBreakSpaces('Tue, 19 Jan')).toBe('Tue, 19\u00A0Jan');
+});

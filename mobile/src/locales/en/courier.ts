@@ -124,7 +124,7 @@ export const courier = {
     beforeCancel: 'After that, you can cancel the pickup.',
     beforeReturn: 'After that, you can hand the bag back.',
     endedTitle: 'You have waited long enough',
-    endedMessage: 'Try calling once more before you leave.',
+    endedMessage: 'Give the customer one last reminder.',
     notApproved: 'Not approved yet',
     notPaid: 'Not paid yet',
   },

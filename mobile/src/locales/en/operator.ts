@@ -148,6 +148,7 @@ export const operator = {
     pickup: 'Pickup',
     readyBy: 'Ready by',
     deliveredAt: 'Delivered',
+    landmark: 'Landmark',
     actions: 'Actions',
     assign: 'Assign a courier',
     reassign: 'Change courier',

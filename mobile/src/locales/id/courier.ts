@@ -56,7 +56,7 @@ export const courier: typeof english = {
     emptyTitle: 'Tidak ada tugas berjalan',
     emptyMessage: 'Tugas yang kamu ambil ada di sini sampai cuciannya diserahkan.',
     finishedEmptyTitle: 'Belum ada tugas selesai',
-    finishedEmptyMessage: 'Riwayat jemput dan antarmu akan tampil di sini.',
+    finishedEmptyMessage: 'Riwayat tugasmu akan tampil di sini.',
   },
   job: {
     title: 'Tugas',
@@ -120,10 +120,10 @@ export const courier: typeof english = {
   late: { title: 'Jadwal jemput sudah lewat', message: 'Kabari {{customer}} kapan kamu tiba.' },
   wait: {
     title: 'Sisa waktu tunggu',
-    beforeCancel: 'Setelah itu, kamu boleh membatalkan.',
+    beforeCancel: 'Setelah itu, penjemputan boleh dibatalkan.',
     beforeReturn: 'Setelah itu, cucian boleh dikembalikan.',
     endedTitle: 'Waktu tunggu sudah habis',
-    endedMessage: 'Coba telepon sekali lagi sebelum pergi.',
+    endedMessage: 'Ingatkan pelanggan sekali lagi.',
     notApproved: 'Belum disetujui',
     notPaid: 'Belum dibayar',
   },

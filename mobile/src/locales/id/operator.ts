@@ -154,6 +154,7 @@ export const operator: typeof english = {
     pickup: 'Jemput',
     readyBy: 'Target siap',
     deliveredAt: 'Sudah sampai',
+    landmark: 'Patokan',
     actions: 'Tindakan',
     assign: 'Tugaskan kurir',
     reassign: 'Ganti kurir',

@@ -157,7 +157,7 @@ export const orders: typeof english = {
     out_for_delivery: { title: 'Sedang diantar', message: 'Siapkan kode pengantaranmu' },
     return_arrived: { title: 'Cucianmu sudah tiba', message: 'Temui {{courier}} dan sebutkan kode pengantaran' },
     delivery_failed: { title: 'Gagal diantar', message: 'Chat {{courier}} untuk mengatur waktu baru' },
-    delivered: { title: 'Cucian sudah sampai', message: 'Diterima {{deliveryTime}}' },
+    delivered: { title: 'Cucian sudah sampai', message: 'Tiba {{deliveryTime}}' },
     completed: { title: 'Semua beres', message: 'Terima kasih sudah memilih {{shop}}' },
     cancelled: { title: 'Pesanan dibatalkan', message: '{{shop}}\n{{closeTime}}' },
     declined: { title: 'Pesanan ditolak', message: 'Laundry lain di dekatmu mungkin bisa menerimanya' },

@@ -71,7 +71,7 @@ export const partner: typeof english = {
     moved: { start_washing: '{{code}} mulai dikerjakan', mark_ready: '{{code}} siap. Kami sedang mencari kurir.' },
     dropHere: 'Pindah ke {{column}}',
     late: 'Telat {{duration}}',
-    due: 'Batas {{time}}',
+    due: 'Target {{time}}',
     findingCourier: 'Mencari kurir',
     courierComing: '{{name}} menuju toko',
   },

@@ -114,7 +114,7 @@ function CompactStopCard({ stop }: { stop: Stop }) {
   );
 }
 
-function CollectionHours({ partnerId }: { partnerId: string }) {
+function PartnerHours({ partnerId }: { partnerId: string }) {
   const openingStatus = usePartner(partnerId, undefined).data?.openingStatus;
   return openingStatus ? <ShopHours {...openingStatus} /> : null;
 }
@@ -135,7 +135,7 @@ export function StopCards({ order, phase }: { order: OrderSummary; phase: JobPha
         <CompactStopCard stop={customer} />
       ) : (
         <CurrentStopCard stop={isShopCurrent ? shop : customer}>
-          {phase === 'to_collection' && <CollectionHours partnerId={order.partner.id} />}
+          {isShopCurrent && <PartnerHours partnerId={order.partner.id} />}
         </CurrentStopCard>
       )}
       <OrderNotes order={order} />

@@ -44,7 +44,12 @@ export function WeightField({ control, estimatedKg, previewError }: WeightFieldP
   return (
     <Column gap="sm">
       <Row gap="xs" style={[styles.box, Boolean(error) && styles.invalid]}>
-        <IconButton icon="remove" label={t('common.field.decrease', { label })} onPress={() => stepWeight(-STEP_KG)} />
+        <IconButton
+          icon="remove"
+          label={t('common.field.decrease', { label })}
+          isDisabled={!parseWeight(value)}
+          onPress={() => stepWeight(-STEP_KG)}
+        />
         <View style={styles.value}>
           {/* A transparent copy of the text positions the unit beside the centered digits of the input. */}
           <Row aria-hidden gap="none" align="baseline" justify="center">

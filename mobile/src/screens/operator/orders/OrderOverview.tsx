@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, Footnote, KeyValueRow, ListRow, ServiceTile } from '../../../components';
+import { Card, Column, KeyValueRow, ListRow, ServiceTile } from '../../../components';
 import { useOrderText } from '../../../components/orders/useOrderText';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OrderSummary } from '../../../services/api/generated';
@@ -35,9 +35,7 @@ export function OrderOverview({ order }: { order: OrderSummary }) {
         title={addressText}
         subtitle={addressText === address.district ? undefined : address.district}
       />
-      {address.note ? (
-        <Footnote icon="flag-outline" message={t('courier.job.landmark', { landmark: address.note })} />
-      ) : null}
+      {address.note ? <ListRow icon="flag" title={t('operator.order.landmark')} subtitle={address.note} /> : null}
       {order.notes ? (
         <ListRow icon="document-text-outline" title={t('partner.order.note')} subtitle={order.notes} />
       ) : null}

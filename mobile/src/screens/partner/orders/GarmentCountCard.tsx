@@ -14,7 +14,7 @@ export function GarmentCountCard({ order }: { order: OrderSummary }) {
   if (!canCount && !isCounted) return null;
 
   return (
-    <Card>
+    <Card gap="sm">
       <GarmentCounts order={order} mismatchMessage={t('partner.garments.mismatch')} />
       {canCount && (
         <Button
