@@ -88,6 +88,23 @@ test('labels a group once when it spans two pages', async () => {
   expect(screen.getAllByRole('heading').map((heading) => heading.props.children)).toEqual(['Today', 'Yesterday']);
 });
 
+test('repeats a page request that an invalidation cancelled', async () => {
+  const firstPage = buildResponse([FIRST_ITEM], 'page-2');
+  const fetchPage = jest
+    .fn()
+    .mockResolvedValueOnce(firstPage)
+    .mockReturnValueOnce(new Promise(() => {}))
+    .mockResolvedValueOnce(firstPage)
+    .mockResolvedValue(buildResponse([{ id: 'LP-0002', day: 'Today' }]));
+  await renderList(fetchPage);
+  await waitFor(() => expect(fetchPage).toHaveBeenCalledTimes(2));
+  await screen.findByLabelText('Loading');
+
+  await act(() => queryClient.invalidateQueries());
+
+  expect(await screen.findByText('LP-0002')).toBeVisible();
+});
+
 test('ignores a layout event that was measured before the list shrank', async () => {
   const lastItem = { id: 'LP-0002', day: 'Today' };
   const fetchPage = jest.fn().mockResolvedValue(buildResponse([FIRST_ITEM, lastItem]));

@@ -14,6 +14,7 @@ import { Column } from '../primitives/Flex';
 import { FlashListCell } from './FlashListCell';
 import { ListCell } from './ListCell';
 import { QueryFallback } from './QueryFallback';
+import { useNextPageRequest } from './useNextPageRequest';
 
 type PagedListProps<Item> = {
   query: UseInfiniteQueryResult<InfiniteData<CursorPage<Item>>, unknown>;
@@ -33,7 +34,7 @@ type PagedListProps<Item> = {
 function NextPageStatus({ query }: { query: UseInfiniteQueryResult<unknown, unknown> }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  if (query.isFetchingNextPage) {
+  if (query.hasNextPage && query.isFetching) {
     return (
       <ActivityIndicator
         accessible
@@ -61,6 +62,7 @@ export function PagedList<Item extends { id: string | number }>({
 }: PagedListProps<Item>) {
   const paddingBottom = useContentBottomPadding();
   const refreshControl = useRefreshControl(onRefresh, { isOnHeader: isRefreshOnHeader });
+  const requestNextPage = useNextPageRequest(query);
   const items = useMemo(() => getPageItems(query.data), [query.data]);
 
   function renderCell({ item, index }: ListRenderItemInfo<Item>): ReactElement {
@@ -78,10 +80,6 @@ export function PagedList<Item extends { id: string | number }>({
     );
   }
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
-
   return (
     <FlashList
       data={items}
@@ -97,7 +95,7 @@ export function PagedList<Item extends { id: string | number }>({
       }
       ListEmptyComponent={query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />}
       ListFooterComponent={<NextPageStatus query={query} />}
-      onEndReached={loadNextPage}
+      onEndReached={requestNextPage}
       refreshControl={refreshControl}
       // When enabled, an item inserted at index 0 is positioned above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}

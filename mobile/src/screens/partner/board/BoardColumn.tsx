@@ -4,6 +4,7 @@ import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { EmptyState, useBottomInset, useRefreshControl, type IllustrationName } from '../../../components';
 import { QueryFallback } from '../../../components/data/QueryFallback';
+import { useNextPageRequest } from '../../../components/data/useNextPageRequest';
 import { durations, radii, spacing } from '../../../constants/theme';
 import { createStyles } from '../../../hooks/useTheme';
 import { getPageItems } from '../../../queries/cursorQuery';
@@ -26,6 +27,7 @@ export function BoardColumn({ status, drag }: { status: BoardStatus; drag: Board
   const styles = useStyles();
   const layout = { width: useColumnWidth(), marginBottom: useBottomInset() + spacing.md };
   const query = useOrders({ status: [status], sort: 'ready_by' });
+  const requestNextPage = useNextPageRequest(query);
   // A moved order stays in this cached list, with its new status, until the refetch.
   const orders = getPageItems(query.data).filter((order) => order.status === status);
 
@@ -42,10 +44,6 @@ export function BoardColumn({ status, drag }: { status: BoardStatus; drag: Board
     <QueryFallback query={query} skeleton={<BoardCardsSkeleton />} isCompact />
   );
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
-
   return (
     <View
       role="group"
@@ -58,7 +56,7 @@ export function BoardColumn({ status, drag }: { status: BoardStatus; drag: Board
         renderItem={({ item }) => <DraggableCard order={item} drag={drag} />}
         itemLayoutAnimation={LinearTransition.duration(durations.normal)}
         ListEmptyComponent={emptyContent}
-        onEndReached={loadNextPage}
+        onEndReached={requestNextPage}
         refreshControl={useRefreshControl(() => invalidateTags('orders'))}
         windowSize={5}
         showsVerticalScrollIndicator={false}
