@@ -12,7 +12,7 @@ import { typography, type ColorName, type TextVariant } from '../../constants/th
 import { useTheme } from '../../hooks/useTheme';
 import { insertEmailBreaks } from '../../utils/insertEmailBreaks';
 import { insertNoBreakSpaces } from '../../utils/insertNoBreakSpaces';
-import { insertWordJoiners } from '../../utils/insertWordJoiners';
+import { insertWordJoiners, joinTimeRanges } from '../../utils/insertWordJoiners';
 import { useMaxFontScale } from './FontScaleLimit';
 import { useIsNarrowWindow } from './useIsNarrowWindow';
 
@@ -24,6 +24,10 @@ type TextProps = NativeTextProps & {
   color?: ColorName;
   align?: TextStyle['textAlign'];
 };
+
+function formatForRegularLines(text: string): string {
+  return joinTimeRanges(insertNoBreakSpaces(text));
+}
 
 function formatForShortLines(text: string): string {
   return insertEmailBreaks(insertWordJoiners(insertNoBreakSpaces(text)));
@@ -46,7 +50,7 @@ function replaceLineHeightWithMargin(style: StyleProp<TextStyle>): TextStyle {
 export function Text({ variant = 'body', color = 'text', align, style, children, ...textProps }: TextProps) {
   const { colors } = useTheme();
   const maxFontScale = useMaxFontScale(variant);
-  const formatText = useIsNarrowWindow() ? formatForShortLines : insertNoBreakSpaces;
+  const formatText = useIsNarrowWindow() ? formatForShortLines : formatForRegularLines;
   // Selectable text is left unchanged, because it can be copied.
   const content = textProps.selectable ? children : formatChildren(children, formatText);
   const textStyle = [typography[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style];

@@ -30,7 +30,7 @@ beforeEach(() => {
 test('shows the leg, slot, pay, distances and load of an offer', async () => {
   await renderJobs();
   expect(await screen.findByLabelText('Pickup from Coblong to Dago Bersih')).toHaveTextContent(
-    /Pickup.*10:00–11:00Rp2,500.*About 1\.2 km from you · about 4 kg.*2\.0 km by road/,
+    /Pickup.*10:00–\u206011:00Rp2,500.*About 1\.2 km from you · about 4 kg.*2\.0 km by road/,
   );
 });
 

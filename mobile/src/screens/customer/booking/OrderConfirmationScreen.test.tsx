@@ -17,7 +17,7 @@ test('summarizes the order and the time left for the shop to answer', async () =
   await renderScreen(OrderConfirmationScreen, { params });
   await screen.findByRole('heading', { name: 'Pickup requested' });
 
-  for (const text of ['LP-4K7Q', 'Wash & fold · about 4 kg', 'Today, 10:00–11:00', 'Rp33,000', '15:00']) {
+  for (const text of ['LP-4K7Q', 'Wash & fold · about 4 kg', 'Today, 10:00–\u206011:00', 'Rp33,000', '15:00']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
 });

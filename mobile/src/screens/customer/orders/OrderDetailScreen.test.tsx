@@ -34,8 +34,8 @@ afterEach(() => {
 
 test.each([
   ['requested', 'Waiting for an answer', 'We sent your order to Dago Bersih'],
-  ['accepted', 'Finding your courier', 'Pickup today, 10:00–11:00'],
-  ['courier_assigned', 'Your pickup is set', 'Budi is coming today, 10:00–11:00'],
+  ['accepted', 'Finding your courier', 'Pickup today, 10:00–\u206011:00'],
+  ['courier_assigned', 'Your pickup is set', 'Budi is coming today, 10:00–\u206011:00'],
   ['picked_up', 'Time to pay', 'Budi sets off once you have paid'],
   ['at_partner', 'At the laundry', 'Ready tomorrow by 10:30 at Dago Bersih'],
   ['washing', 'Being washed', 'Ready tomorrow by 10:30 at Dago Bersih'],
