@@ -25,6 +25,7 @@ export function ComplaintLinks({ title, complaints, onOpen }: ComplaintLinksProp
             key={id}
             title={t(`complaints.kinds.${kind}`)}
             subtitle={joinDetails(t(`complaints.categories.${category}`), formatDayTime(createdAt))}
+            minTitleWidth={104}
             trailing={<ComplaintStatusBadge status={status} />}
             onPress={() => onOpen(id)}
             hasChevron

@@ -23,6 +23,8 @@ type OrderCardProps = {
   order: OrderSummary;
   title: string;
   onPress: () => void;
+  /** Pass `false` where `createdAt` could be read as the pickup date. */
+  hasCreationDate?: boolean;
   /** Rendered outside the pressable area, so it may contain buttons. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -53,7 +55,7 @@ function OrderTotal({ order }: { order: OrderSummary }) {
   );
 }
 
-export function OrderCard({ order, title, onPress, footer, children }: OrderCardProps) {
+export function OrderCard({ order, title, onPress, hasCreationDate = true, footer, children }: OrderCardProps) {
   const { formatDay } = useFormat();
   const { formatService, formatOrderQuantity } = useOrderText();
 
@@ -62,7 +64,7 @@ export function OrderCard({ order, title, onPress, footer, children }: OrderCard
       <Touchable onPress={() => onPress()} style={styles.summary}>
         <Row justify="space-between" isWrapping>
           <Text variant="captionStrong" color="textMuted">
-            {joinDetails(order.code, formatDay(order.createdAt))}
+            {joinDetails(order.code, hasCreationDate && formatDay(order.createdAt))}
           </Text>
           <OrderStatusBadge order={order} />
         </Row>

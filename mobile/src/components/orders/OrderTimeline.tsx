@@ -30,7 +30,7 @@ function getMarker(order: Order, event: OrderEventResponse): TimelineMarker {
 function TimelineFallback({ orderId }: { orderId: string }) {
   const { t } = useTranslation();
   const isFetching = useIsOrderFetching(orderId);
-  if (!isFetching) return <Notice tone="muted" icon="time-outline" message={t('orders.timeline.unavailable')} />;
+  if (!isFetching) return <Notice tone="muted" icon="time" message={t('orders.timeline.unavailable')} />;
   return (
     <SkeletonGroup>
       <SkeletonList variant="rows" count={3} />

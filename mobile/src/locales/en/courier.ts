@@ -89,7 +89,7 @@ export const courier = {
     reweigh_requested: { title: 'Check it once more', message: '{{customer}} asked for a second check.' },
     payment_due: {
       title: 'Stay until it is paid',
-      message: '{{customer}} pays {{total}} in the app. Do not take cash.',
+      message: '{{customer}} needs to pay {{total}} in the app. Do not take cash.',
     },
     payment_pending: { title: '{{customer}} is paying', message: 'Stay until the order shows as paid.' },
     payment_failed: {

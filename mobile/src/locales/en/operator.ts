@@ -52,7 +52,7 @@ export const operator = {
     rejectApplication: people.reject,
     approveTopup: {
       title: 'Approve {{amount}}?',
-      message: 'Check that {{reference}} is on the {{bank}} statement. {{name}} gets the balance at once.',
+      message: 'Check that {{reference}} is on the {{bank}} statement. {{name}} gets the top-up at once.',
       note: 'Note to {{name}} (optional)',
       confirm: 'Approve top-up',
       done: 'Top-up approved',

@@ -44,7 +44,7 @@ export const people = {
     action: 'Suspend account',
     title: 'Suspend {{name}}?',
     message:
-      'They will see your reason and can only view their history and withdraw. Check the queue for their unfinished orders.',
+      'They will see your reason and can only view their history and withdraw their balance. Check the queue for their unfinished orders.',
     operatorMessage: 'They will see your reason and lose access until they are reinstated.',
     confirm: 'Suspend',
     done: 'Account suspended',

@@ -3,7 +3,7 @@ import type { reports as english } from '../en/reports';
 export const reports: typeof english = {
   period: 'Periode',
   revenue: 'Omzet',
-  revenueHint: 'Pembayaran pelanggan dikurangi pengembalian dana, menurut tanggal pesan.',
+  revenueHint: 'Pembayaran pelanggan dikurangi pengembalian dana, menurut tanggal pemesanan.',
   orders: 'Pesanan',
   bestDay: 'Hari terbaik, {{date}}',
   acceptanceRate: 'Diterima',

@@ -83,7 +83,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>) {
         {hasRows && thread && thread.state !== 'open' && (
           <ChatFooter>
             <Notice
-              icon="lock-closed-outline"
+              icon="lock-closed"
               title={t(`chat.states.${thread.state}.title`)}
               message={t(`chat.states.${thread.state}.message`)}
             />

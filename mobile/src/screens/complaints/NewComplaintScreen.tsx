@@ -12,8 +12,10 @@ import { ComplaintFormSkeleton } from './ComplaintFormSkeleton';
 export function NewComplaintScreen({ route }: ScreenProps<'NewComplaint'> | ScreenProps<'ReportProblem'>) {
   const { t } = useTranslation();
   const orderQuery = useOrder(route.params.orderId);
-  const subtitle = orderQuery.data && joinDetails(orderQuery.data.code, orderQuery.data.partner.name);
-  const title = t(useCurrentUser().role === 'customer' ? 'complaints.form.customerTitle' : 'complaints.form.title');
+  const { role } = useCurrentUser();
+  const counterparty = role === 'partner' ? orderQuery.data?.customer : orderQuery.data?.partner;
+  const subtitle = joinDetails(orderQuery.data?.code, counterparty?.name);
+  const title = t(role === 'customer' ? 'complaints.form.customerTitle' : 'complaints.form.title');
   return (
     <Screen header={<StackHeader title={title} subtitle={subtitle} />}>
       <QueryView query={orderQuery} skeleton={<ComplaintFormSkeleton />} footerSkeleton={<FooterSkeleton />}>

@@ -44,7 +44,7 @@ export function HomeOrders() {
   if (activeOrders.length === 0 && !lastDeliveredOrder) return null;
 
   return (
-    <Column gap="sm">
+    <Column gap="md">
       {activeOrders.slice(0, MAX_ACTIVE_CARD_COUNT).map((order) => (
         <ActiveOrderCard key={order.id} order={order} />
       ))}

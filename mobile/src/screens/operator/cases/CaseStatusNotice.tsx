@@ -31,5 +31,5 @@ export function CaseStatusNotice({ complaint }: { complaint: CaseResponse }) {
   if (!reviewStartedAt) return <ReviewStarter caseId={id} />;
   if (operatorId === currentUser.id) return null;
   const time = formatDayTime(reviewStartedAt, { isMidSentence: true });
-  return <Notice icon="eye-outline" message={t('operator.cases.reviewedByOther', { name: operatorName, time })} />;
+  return <Notice icon="eye" message={t('operator.cases.reviewedByOther', { name: operatorName, time })} />;
 }

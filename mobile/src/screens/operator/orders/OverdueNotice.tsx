@@ -15,5 +15,5 @@ export function OverdueNotice({ order }: { order: Order }) {
   const summary = t(`operator.overdueReasons.${order.overdueReason}`);
   const reason = getDeliveryFailureReason(order);
   const text = reason ? { title: summary, message: t('orders.reason', { reason }) } : { message: summary };
-  return <Notice tone="danger" icon="alarm-outline" {...text} />;
+  return <Notice tone="danger" icon="alarm" {...text} />;
 }

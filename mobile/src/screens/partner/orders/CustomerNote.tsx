@@ -16,7 +16,7 @@ export function CustomerNote({ text, numberOfLines }: { text: string; numberOfLi
       align="flex-start"
       style={styles.note}
     >
-      <InlineIcon name="document-text-outline" color="warning" textVariant="body" />
+      <InlineIcon name="document-text" color="warning" textVariant="body" />
       <Text numberOfLines={numberOfLines} style={styles.text}>
         {text}
       </Text>

@@ -36,6 +36,7 @@ export function InboundOrdersScreen({ navigation }: ScreenProps<'InboundOrders'>
           <OrderCard
             order={order}
             title={order.customer.name}
+            hasCreationDate={false}
             onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
           >
             {order.status !== 'picked_up' && (
