@@ -162,6 +162,7 @@ export const operator = {
     },
     close: {
       action: 'Close order',
+      confirmTitle: 'Close this order?',
       hint: 'If the bag was lost or returned unwashed',
       message: 'This ends the order without a delivery and refunds what was paid.',
       unpaidMessage: 'This ends the order without a delivery. The customer has not paid.',
@@ -180,6 +181,7 @@ export const operator = {
       title: 'Review',
       hidden: 'Hidden {{time}}. It does not count in the rating.',
       action: 'Hide review',
+      confirmTitle: 'Hide this review?',
       message: 'This removes it from the shop’s profile and rating. It cannot be undone.',
       abusive: 'Abusive language',
       personalData: 'It shows personal data',

@@ -168,6 +168,7 @@ export const operator: typeof english = {
     },
     close: {
       action: 'Tutup pesanan',
+      confirmTitle: 'Tutup pesanan ini?',
       hint: 'Jika hilang atau dikembalikan tanpa dicuci',
       message: 'Pesanan berakhir tanpa pengantaran, dan pembayarannya dikembalikan.',
       unpaidMessage: 'Pesanan berakhir tanpa pengantaran. Pelanggan belum membayar.',
@@ -190,6 +191,7 @@ export const operator: typeof english = {
       title: 'Ulasan',
       hidden: 'Disembunyikan {{time}}. Tidak dihitung dalam penilaian.',
       action: 'Sembunyikan ulasan',
+      confirmTitle: 'Sembunyikan ulasan ini?',
       message: 'Ulasan ini dihapus dari profil dan penilaian toko, dan tidak bisa ditampilkan lagi.',
       abusive: 'Bahasanya kasar',
       personalData: 'Memuat data pribadi',

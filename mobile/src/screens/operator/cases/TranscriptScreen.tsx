@@ -20,22 +20,25 @@ import { radii, spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import type { ScreenProps } from '../../../navigation/types';
 import { useTranscript } from '../../../queries/operatorOrders';
-import type { TranscriptMessage } from '../../../services/api/generated';
+import { useOrder } from '../../../queries/orders';
+import type { OrderPartner, TranscriptMessage } from '../../../services/api/generated';
 
 const AVATAR_SIZE = 32;
 
-function MessageRow({ message }: { message: TranscriptMessage }) {
+function MessageRow({ message, shop }: { message: TranscriptMessage; shop: OrderPartner | undefined }) {
   const { t } = useTranslation();
   const { formatDayTime } = useFormat();
+  const senderName = message.senderId === shop?.ownerUserId ? shop.name : message.senderName;
+  const recipientName = message.recipientId === shop?.ownerUserId ? shop.name : message.recipientName;
   return (
     <Row align="flex-start">
-      <Avatar name={message.senderName} size={AVATAR_SIZE} />
+      <Avatar name={senderName} size={AVATAR_SIZE} />
       <Column flex={1} gap="xs" align="flex-start">
         <Text variant="captionStrong" color="link">
           {t('operator.transcript.direction', {
-            sender: message.senderName,
+            sender: senderName,
             role: t(`common.roles.${message.senderRole}`),
-            recipient: message.recipientName,
+            recipient: recipientName,
           })}
         </Text>
         <Card variant="muted" padding="md" gap="sm" style={styles.bubble}>
@@ -70,6 +73,7 @@ function TranscriptSkeleton() {
 export function TranscriptScreen({ navigation, route }: ScreenProps<'Transcript'>) {
   const { t } = useTranslation();
   const { orderId, orderCode } = route.params;
+  const shop = useOrder(orderId).data?.partner;
   return (
     <Screen header={<StackHeader title={t('operator.transcript.title')} subtitle={orderCode} />}>
       <PagedList
@@ -84,7 +88,7 @@ export function TranscriptScreen({ navigation, route }: ScreenProps<'Transcript'
             action={{ label: t('common.goBack'), onPress: navigation.goBack }}
           />
         }
-        renderItem={(message) => <MessageRow message={message} />}
+        renderItem={(message) => <MessageRow message={message} shop={shop} />}
       />
     </Screen>
   );

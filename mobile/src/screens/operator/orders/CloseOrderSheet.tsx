@@ -32,7 +32,7 @@ export function CloseOrderSheet({ isPaid, onConfirm, ...sheetProps }: CloseOrder
   return (
     <ReasonSheet
       {...sheetProps}
-      title={t('operator.order.close.action')}
+      title={t('operator.order.close.confirmTitle')}
       message={t(isPaid ? 'operator.order.close.message' : 'operator.order.close.unpaidMessage')}
       fieldLabel={t('operator.order.close.note')}
       confirmLabel={t('operator.order.close.confirm')}

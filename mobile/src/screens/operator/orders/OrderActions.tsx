@@ -65,7 +65,7 @@ export function OrderActions({ order, remainingRefund }: { order: OrderSummary; 
       />
       <ReasonSheet
         {...cancellation.sheetProps}
-        title={t('operator.order.cancel.action')}
+        title={t('orders.cancel.title')}
         message={t('operator.order.cancel.message')}
         reasons={[t('operator.order.cancel.customerRequest'), t('operator.order.cancel.noCourier')]}
         confirmLabel={t('operator.order.cancel.confirm')}

@@ -35,7 +35,7 @@ export function ReviewSection({ order, review }: { order: OrderSummary; review: 
       </Card>
       <ReasonSheet
         {...hiding.sheetProps}
-        title={t('operator.order.review.action')}
+        title={t('operator.order.review.confirmTitle')}
         message={t('operator.order.review.message')}
         reasons={[t('operator.order.review.abusive'), t('operator.order.review.personalData')]}
         confirmLabel={t('operator.order.review.confirm')}
