@@ -92,7 +92,9 @@ export function createDateFormatters({
     const today = convertToRegionTime(getCurrentTime()).startOf('day');
     const relativeDayName = getRelativeDayName(day.diff(today, 'day'));
     if (relativeDayName) return isMidSentence ? relativeDayName.toLowerCase() : relativeDayName;
-    return day.format(template ?? (day.year() === today.year() ? 'ddd, D MMM' : 'D MMM YYYY'));
+    // Indonesian abbreviations such as "Sen" and "Min" read as other words inside a sentence.
+    const weekdayToken = isMidSentence && language === 'id' ? 'dddd' : 'ddd';
+    return day.format(template ?? (day.year() === today.year() ? `${weekdayToken}, D MMM` : 'D MMM YYYY'));
   }
 
   function formatSlotRange(slotStart: Timestamp): string {

@@ -69,7 +69,7 @@ export function RouteLayout({ order, homePoint, title, message, onRefresh, foote
       footer={footer}
     >
       <Column gap="xs">
-        <Row gap="xs" isWrapping>
+        <Row isWrapping>
           <Text
             role="heading"
             variant="title"

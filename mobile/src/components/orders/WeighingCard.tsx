@@ -21,7 +21,7 @@ export function WeighingCard({ order }: { order: OrderSummary }) {
   if (!order.scalePhotoUrl) return null;
 
   return (
-    <Card padding="md">
+    <Card>
       <ListRow
         leading={<PhotoThumbnail url={order.scalePhotoUrl} label={t('orders.weighing.photo')} width={76} height={56} />}
         title={formatLoad(order)}

@@ -14,6 +14,7 @@ export function useEventText(order: OrderSummary) {
   function formatEventTitle({ kind, status }: OrderEventResponse): string {
     if (kind === 'declined' && order.closeReason === 'partner_timeout') return t('orders.timeline.autoDeclined');
     if (kind === 'washing_started' && order.serviceKind === 'iron_only') return t('orders.timeline.ironingStarted');
+    if (kind === 'courier_arrived' && role !== 'customer') return t('orders.timeline.arrivedAtCustomer');
     if (kind !== 'weighed') return t(`orders.events.${kind}`);
     const isPickedUp = status === 'picked_up';
     if (order.unit === 'item') return t(isPickedUp ? 'orders.timeline.countedAndPickedUp' : 'orders.timeline.counted');

@@ -83,7 +83,7 @@ export const courier = {
     to_pickup: { title: 'Head to {{customer}}', message: 'Pickup {{slot}}' },
     at_pickup: { title: '{{measureVerb}} the laundry', message: '{{customer}} knows you are at the door.' },
     approval_pending: {
-      title: 'Stay for the approval',
+      title: 'Wait for approval',
       message: '{{customer}} needs to approve {{total}} in the app.',
     },
     reweigh_requested: { title: 'Check it once more', message: '{{customer}} asked for a second check.' },
@@ -124,7 +124,7 @@ export const courier = {
     beforeCancel: 'After that, you can cancel the pickup.',
     beforeReturn: 'After that, you can hand the bag back.',
     endedTitle: 'You have waited long enough',
-    endedMessage: 'Give the customer one last reminder.',
+    endedMessage: 'Remind the customer once more before you end this job.',
     notApproved: 'Not approved yet',
     notPaid: 'Not paid yet',
   },

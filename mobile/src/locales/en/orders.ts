@@ -86,6 +86,7 @@ export const orders = {
     counted: 'Counted',
     countedAndPickedUp: 'Counted and picked up',
     ironingStarted: 'Ironing started',
+    arrivedAtCustomer: 'Courier at the customer’s door',
     autoDeclined: 'Declined automatically',
   },
   events: {

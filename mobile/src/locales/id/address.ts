@@ -13,7 +13,7 @@ export const address: typeof english = {
     dragHint: 'Geser peta untuk mengatur pin',
   },
   location: {
-    use: 'Pakai lokasi saya',
+    use: 'Lokasi saya',
     purpose: 'Hanya untuk mencari posisimu saat ini',
     locating: 'Mencari lokasimu…',
     openSettings: 'Buka pengaturan',

@@ -83,7 +83,7 @@ export const booking: typeof english = {
     addNote: 'Tambah catatan untuk laundry',
     note: 'Catatan untuk laundry',
     notePlaceholder: 'Tanpa pelembut, batik dicuci terpisah',
-    estimates: { kg: 'Perkiraan · bayar saat jemput', item: 'Perkiraan · bayar saat jemput' },
+    estimates: { kg: 'Perkiraan · bayar nanti', item: 'Perkiraan · bayar nanti' },
     approvalRule: 'Jika harga saat dijemput berbeda lebih dari {{percent}}%, kami minta persetujuanmu dulu.',
     submit: 'Pesan jemput',
     shortfall: 'Pesanan dibayar dengan saldo. Saldomu kurang {{amount}} dari perkiraan ini.',
@@ -117,7 +117,7 @@ export const booking: typeof english = {
     confirm: 'Simpan dan pesan',
   },
   confirmation: {
-    title: 'Pesanan terkirim',
+    title: 'Pesanan dibuat',
     message: 'Pesananmu sudah dikirim ke {{name}}. Belum ada yang perlu dibayar.',
     header: 'Pesananmu',
     nextSteps: 'Selanjutnya',

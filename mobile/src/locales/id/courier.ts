@@ -123,7 +123,7 @@ export const courier: typeof english = {
     beforeCancel: 'Setelah itu, penjemputan boleh dibatalkan.',
     beforeReturn: 'Setelah itu, cucian boleh dikembalikan.',
     endedTitle: 'Waktu tunggu sudah habis',
-    endedMessage: 'Ingatkan pelanggan sekali lagi.',
+    endedMessage: 'Ingatkan pelanggan sekali lagi sebelum mengakhiri tugas ini.',
     notApproved: 'Belum disetujui',
     notPaid: 'Belum dibayar',
   },

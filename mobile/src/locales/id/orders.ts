@@ -88,6 +88,7 @@ export const orders: typeof english = {
     counted: 'Dihitung',
     countedAndPickedUp: 'Dihitung dan dijemput',
     ironingStarted: 'Mulai disetrika',
+    arrivedAtCustomer: 'Kurir tiba di alamat pelanggan',
     autoDeclined: 'Ditolak otomatis',
   },
   events: {

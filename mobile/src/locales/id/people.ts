@@ -29,7 +29,7 @@ export const people: typeof english = {
   suspensionNote: 'Alasan penangguhan',
   approve: {
     title: 'Setujui {{name}}?',
-    message: 'Ia bisa langsung mulai memakai Lipat.',
+    message: 'Dia bisa langsung mulai memakai Lipat.',
     note: 'Catatan untuk tim (opsional)',
     confirm: 'Setujui pendaftaran',
     done: 'Pendaftaran disetujui',
@@ -46,15 +46,15 @@ export const people: typeof english = {
     action: 'Tangguhkan akun',
     title: 'Tangguhkan {{name}}?',
     message:
-      'Ia akan membaca alasanmu, dan hanya bisa melihat riwayat serta menarik saldo. Cek antrean untuk pesanannya yang belum selesai.',
-    operatorMessage: 'Ia akan membaca alasanmu dan kehilangan akses sampai diaktifkan kembali.',
+      'Dia akan membaca alasanmu, dan hanya bisa melihat riwayat serta menarik saldo. Cek antrean untuk pesanannya yang belum selesai.',
+    operatorMessage: 'Dia akan membaca alasanmu dan kehilangan akses sampai diaktifkan kembali.',
     confirm: 'Tangguhkan',
     done: 'Akun ditangguhkan',
   },
   reinstate: {
     action: 'Aktifkan kembali',
     title: 'Aktifkan kembali {{name}}?',
-    message: 'Ia bisa langsung memakai Lipat lagi.',
+    message: 'Dia bisa langsung memakai Lipat lagi.',
     confirm: 'Aktifkan',
     done: 'Akun diaktifkan kembali',
   },

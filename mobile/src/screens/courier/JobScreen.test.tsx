@@ -42,7 +42,7 @@ test.each([
 
 test.each([
   [
-    'Stay for the approval',
+    'Wait for approval',
     'Waiting for approval',
     buildOrderInStatus('courier_assigned', { ...weighedAtDoor, priceApproval: 'pending' }),
   ],

@@ -19,7 +19,11 @@ export function JobHeadline({ leg, slotStart, pay, hasBag = false }: JobHeadline
   const isSingleLine = width >= MIN_SINGLE_LINE_WIDTHS[leg] * fontScale;
   const isPickup = leg === 'pickup';
   const collectionTime = isPickup ? formatSlot(slotStart) : t('courier.readyNow');
-  const time = <Text variant="bodyStrong">{hasBag ? t('courier.bagCollected') : collectionTime}</Text>;
+  const time = (
+    <Text variant="bodyStrong" numberOfLines={isSingleLine ? 1 : undefined} adjustsFontSizeToFit={isSingleLine}>
+      {hasBag ? t('courier.bagCollected') : collectionTime}
+    </Text>
+  );
 
   return (
     <Column gap="xs">

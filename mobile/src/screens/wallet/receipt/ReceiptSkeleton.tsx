@@ -10,7 +10,8 @@ export function ReceiptSkeleton() {
         <BadgeSkeleton />
       </Column>
       <KeyValueRowsSkeleton count={5} />
-      <KeyValueRowsSkeleton count={4} />
+      <KeyValueRowsSkeleton count={3} />
+      <KeyValueRowsSkeleton count={1} />
       <KeyValueRowsSkeleton count={2} />
     </Card>
   );

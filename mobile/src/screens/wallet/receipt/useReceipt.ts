@@ -33,7 +33,6 @@ export function useReceipt(order: Order) {
     ...buildAmountRows(formatService(order), order.subtotal, formatSubtotalCalculation(order, order.weightKg)),
     ...buildAmountRows(deliveryLabel, order.deliveryFee, hints.delivery),
     ...buildAmountRows(t('wallet.receipt.insurance'), order.insuranceFee, hints.insurance),
-    totalRow,
   ];
   const refundRows: ReceiptRow[] = refundedAmount
     ? [{ label: t('wallet.receipt.refunded'), value: formatRupiah(-refundedAmount), valueColor: 'success' }]
@@ -43,5 +42,5 @@ export function useReceipt(order: Order) {
     ...buildAmountRows(t('wallet.methods.external'), externalAmount, externalRef ?? undefined),
     ...refundRows,
   ];
-  return { sections: [orderRows, priceRows, paymentRows], paymentRows, totalRow };
+  return { sections: [orderRows, priceRows, [totalRow], paymentRows], paymentRows, totalRow };
 }
