@@ -28,11 +28,12 @@ const AVATAR_SIZE = 32;
 function MessageRow({ message, shop }: { message: TranscriptMessage; shop: OrderPartner | undefined }) {
   const { t } = useTranslation();
   const { formatDayTime } = useFormat();
-  const senderName = message.senderId === shop?.ownerUserId ? shop.name : message.senderName;
+  const senderShop = message.senderId === shop?.ownerUserId ? shop : null;
+  const senderName = senderShop?.name ?? message.senderName;
   const recipientName = message.recipientId === shop?.ownerUserId ? shop.name : message.recipientName;
   return (
     <Row align="flex-start">
-      <Avatar name={senderName} size={AVATAR_SIZE} />
+      <Avatar name={senderName} photoUrl={senderShop?.photoUrl} size={AVATAR_SIZE} isShop={senderShop !== null} />
       <Column flex={1} gap="xs" align="flex-start">
         <Text variant="captionStrong" color="link">
           {t('operator.transcript.direction', {
