@@ -36,7 +36,7 @@ test('5 kg against an estimate of 3 kg is picked up only after approval', async 
   const customerPage = await openApp(customer, { path: `orders/${order.id}` });
 
   await submitWeighing(courierPage, '5');
-  await expectHeading(courierPage, 'Stay for the approval');
+  await expectHeading(courierPage, 'Wait for approval');
   expect(await getStatus()).toBe('courier_assigned');
 
   await pressButtons(customerPage, 'Approve Rp40,000');
@@ -48,7 +48,7 @@ test('a requested reweigh replaces a mistyped weight', async ({ orders, openApp 
   const { order, courier, customer } = await orders.arrangeOrder('weighed', { weightKg: 42 });
   const path = { id: order.id };
   const page = await openApp(courier, { path: `orders/${order.id}` });
-  await expectHeading(page, 'Stay for the approval');
+  await expectHeading(page, 'Wait for approval');
   await customer.api.requestReweigh({ path });
   await expectHeading(page, 'Check it once more');
 
