@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import type { CursorPage } from '../../queries/cursorQuery';
 
 /**
- * Returns a list's `onEndReached`. The request is kept until its page arrives, because an invalidation
+ * Returns a list's `onEndReached`. The request is kept until `nextCursor` changes, because an invalidation
  * cancels `fetchNextPage` and FlashList does not report the end again for unchanged data.
  */
 export function useNextPageRequest(
@@ -20,5 +20,8 @@ export function useNextPageRequest(
     if (shouldFetch) void fetchNextPage();
   }, [shouldFetch, requestedCursor, fetchNextPage]);
 
-  return () => setRequestedCursor(nextCursor);
+  return () => {
+    setRequestedCursor(nextCursor);
+    if (query.isFetchNextPageError && !query.isFetching) void fetchNextPage();
+  };
 }
