@@ -89,6 +89,13 @@ test('a 401 returns to the sign-in screen', async () => {
   expect(await screen.findByText('Signed out')).toBeOnTheScreen();
 });
 
+test('a 404 at launch can be retried', async () => {
+  fakeApi.failOnce('getMe', new FakeApiError(404, { message: 'We could not find that.' }));
+  await renderApp({ user: rina });
+  await pressButton('Try again');
+  expect(await screen.findByText('Signed in as Rina')).toBeOnTheScreen();
+});
+
 test('signing out revokes the token and closes the socket', async () => {
   await renderApp({ user: rina });
 

@@ -3,27 +3,31 @@ import { Linking } from 'react-native';
 
 import type { ScreenGroup } from './types';
 
-// undefined means that the launch URL has not been consumed yet.
-let pendingUrl: string | null | undefined;
+let isLaunchUrlConsumed = false;
+let deferredUrl: string | null = null;
 
 /** Stores links that arrive while signed out, until the returned function is called. */
 export function deferIncomingLinks(): () => void {
   const subscription = Linking.addEventListener('url', ({ url }) => {
-    pendingUrl = url;
+    deferredUrl = url;
+    // `url` is newer than the launch URL.
+    isLaunchUrlConsumed = true;
   });
   return () => subscription.remove();
 }
 
-/** Returns the deferred link or the launch URL once, so that a later session does not open it again. */
+/** Returns the launch URL or the deferred link once, so that a later session does not open it again. */
 export async function consumePendingUrl(): Promise<string | null> {
-  const url = pendingUrl === undefined ? await Linking.getInitialURL() : pendingUrl;
-  pendingUrl = null;
+  const launchUrl = isLaunchUrlConsumed ? null : await Linking.getInitialURL();
+  const url = launchUrl ?? deferredUrl;
+  isLaunchUrlConsumed = true;
+  deferredUrl = null;
   return url;
 }
 
-/** Makes the next `consumePendingUrl` call read the launch URL again, unless a deferred link is waiting. */
+/** Makes the next `consumePendingUrl` call read the launch URL again. */
 export function resetPendingUrl(): void {
-  if (pendingUrl === null) pendingUrl = undefined;
+  isLaunchUrlConsumed = false;
 }
 
 export function createLinkingOptions(screenGroup: ScreenGroup): LinkingOptions<ParamListBase> {
