@@ -10,6 +10,8 @@ import {
 import type { Point } from '../utils/point';
 import { createCursorQueryOptions, getPageItems, mapPages } from './cursorQuery';
 
+const OPENING_STATUS_REFETCH_INTERVAL_MS = 60_000;
+
 export function useNearbyPartners({ lat, lng }: Point) {
   return useInfiniteQuery(
     createCursorQueryOptions(listPartnersQueryKey({ query: { lat, lng } }), ({ cursor, signal }) =>
@@ -34,6 +36,15 @@ export function useOffers(query: ListOffersData['query'], excludedPartnerId: str
 /** `origin` is the point from which the distance and the delivery fee are measured. */
 export function usePartner(id: string, origin: Point | undefined) {
   return useQuery(getPartnerOptions({ path: { id }, query: { lat: origin?.lat, lng: origin?.lng } }));
+}
+
+/** Polls, because no event reports that a shop's opening hours began or ended. */
+export function useOpeningStatus(id: string) {
+  return useQuery({
+    ...getPartnerOptions({ path: { id } }),
+    select: (partner) => partner.openingStatus,
+    refetchInterval: OPENING_STATUS_REFETCH_INTERVAL_MS,
+  });
 }
 
 export function usePartnerSlots(id: string) {

@@ -6,7 +6,7 @@ import { CallButton } from '../../../components/chat/CallButton';
 import { ChatButton } from '../../../components/chat/ChatButton';
 import { getAddressPoint } from '../../../components/orders/getAddressPoint';
 import { InlineIcon } from '../../../components/primitives/InlineIcon';
-import { usePartner } from '../../../queries/partners';
+import { useOpeningStatus } from '../../../queries/partners';
 import type { OrderSummary } from '../../../services/api/generated';
 import { joinDetails } from '../../../utils/joinDetails';
 import type { Point } from '../../../utils/point';
@@ -115,7 +115,7 @@ function CompactStopCard({ stop }: { stop: Stop }) {
 }
 
 function PartnerHours({ partnerId }: { partnerId: string }) {
-  const openingStatus = usePartner(partnerId, undefined).data?.openingStatus;
+  const openingStatus = useOpeningStatus(partnerId).data;
   return openingStatus ? <ShopHours {...openingStatus} /> : null;
 }
 
