@@ -1,7 +1,7 @@
 import { useCallback, useRef } from 'react';
 import { v4 as createUuid } from 'uuid';
 
-import { getApiError } from '../services/api/errors';
+import { isRefusal } from '../services/api/errors';
 
 type SendRequest<Result> = (idempotencyKey: string) => Promise<Result>;
 
@@ -18,8 +18,7 @@ export function useIdempotencyKey(): <Result>(sendRequest: SendRequest<Result>) 
       keyRef.current = null;
       return result;
     } catch (error) {
-      const apiError = getApiError(error);
-      if (apiError && apiError.status < 500) keyRef.current = null;
+      if (isRefusal(error)) keyRef.current = null;
       throw error;
     }
   }, []);

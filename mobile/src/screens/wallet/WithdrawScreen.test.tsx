@@ -59,6 +59,8 @@ test('retries a withdrawal that timed out after lowering the balance', async () 
   await pressButton('Yes, withdraw');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('TransactionDetail'));
+  const keys = fakeApi.getRequests('createWithdrawal').map(({ headers }) => headers['Idempotency-Key']);
+  expect(keys).toEqual([expect.any(String), keys[0]]);
 });
 
 test('asks for a bank', async () => {

@@ -13,6 +13,12 @@ export function getApiError(error: unknown): ApiError | undefined {
   return { ...error.response.data, status: error.response.status };
 }
 
+/** Returns `true` for a 4xx response. After any other `error`, the request may still have taken effect. */
+export function isRefusal(error: unknown): boolean {
+  const apiError = getApiError(error);
+  return apiError !== undefined && apiError.status < 500;
+}
+
 /** Returns user-facing text in the current language. */
 export function getErrorMessage(error: unknown): string {
   const apiError = getApiError(error);

@@ -20,7 +20,7 @@ import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormat } from '../../../hooks/useFormat';
 import { useCurrentUser } from '../../../queries/session';
 import { useCreateWithdrawal } from '../../../queries/wallet';
-import { showFormErrors } from '../../../services/api/errors';
+import { isRefusal, showFormErrors } from '../../../services/api/errors';
 import type { Bank, TransactionResponse, WithdrawalRequest } from '../../../services/api/generated';
 import { parseRupiah } from '../../../utils/parseRupiah';
 import { BankAccountRows } from '../shared/BankAccountRows';
@@ -39,6 +39,7 @@ export function WithdrawalForm({ balance, banks, lastWithdrawal, onCreated }: Wi
   const { formatRupiah, formatInteger } = useFormat();
   const user = useCurrentUser();
   const createWithdrawal = useCreateWithdrawal();
+  const isOutcomeUnknown = createWithdrawal.isError && !isRefusal(createWithdrawal.error);
   const [unconfirmedRequest, setUnconfirmedRequest] = useState<WithdrawalRequest>();
   const form = useForm<WithdrawalValues>({
     values: {
@@ -55,7 +56,7 @@ export function WithdrawalForm({ balance, banks, lastWithdrawal, onCreated }: Wi
     const amount = parseRupiah(text);
     if (!amount) return t('wallet.withdrawal.amountRequired');
     // A request that timed out may have lowered `balance`, and its retry returns that same withdrawal.
-    const isRetry = amount === createWithdrawal.variables?.amount;
+    const isRetry = isOutcomeUnknown && amount === createWithdrawal.variables?.amount;
     return isRetry || amount <= balance || t('wallet.withdrawal.overBalance', { balance: formatRupiah(balance) });
   }
 
@@ -102,7 +103,7 @@ export function WithdrawalForm({ balance, banks, lastWithdrawal, onCreated }: Wi
         <Button
           label={t('common.continue')}
           onPress={submitForm}
-          disabledReason={balance === 0 && createWithdrawal.isIdle ? t('wallet.withdrawal.noBalance') : undefined}
+          disabledReason={balance === 0 && !isOutcomeUnknown ? t('wallet.withdrawal.noBalance') : undefined}
           requiresConnection
         />
       </Footer>
