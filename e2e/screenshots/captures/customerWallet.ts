@@ -35,6 +35,7 @@ export const customerWalletCaptures: Captures = {
   'payment-not-due': { route: 'Payment', arrange: arrangeOrder('customer', 'requested') },
   receipt: { route: 'Receipt', arrange: arrangeSeededOrder('customer', 'delivered'), hasDataStates: true },
   'receipt-unpaid': { route: 'Receipt', arrange: arrangeUnpaid },
+  'receipt-minimum': { route: 'Receipt', arrange: arrangeOrder('customer', 'paid', { estimatedKg: 3, weightKg: 2.5 }) },
   'top-up': { route: 'TopUp', hasDataStates: true },
   'top-up-no-gateway': { route: 'TopUp', responseFieldsByPath: NO_GATEWAY },
   'top-up-unavailable': {

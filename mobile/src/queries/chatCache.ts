@@ -26,7 +26,7 @@ async function restartQuery(queryKey: QueryKey): Promise<void> {
 function updateThread(userId: string, event: ThreadEvent, updatePage: PageUpdater): void {
   const queryKey = getMessagesQueryKey(userId, event);
   queryClient.setQueryData(queryKey, (data) => data && mapPages(data, updatePage));
-  // A response in flight may predate `event` and would overwrite the update. A failed query had nothing to update.
+  // A response in flight may predate `event` and would overwrite the update. A failed query may have no data.
   if (queryClient.isFetching({ queryKey }) > 0 || queryClient.getQueryState(queryKey)?.error)
     void restartQuery(queryKey);
   if (event.recipientId === userId) void restartQuery(countUnreadMessagesQueryKey());

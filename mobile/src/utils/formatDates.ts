@@ -12,7 +12,10 @@ const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 /** An ISO 8601 string, epoch milliseconds or a `Date`. */
 type Timestamp = string | number | Date;
 
-/** `isMidSentence` lowercases "Today", "Tomorrow" and "Yesterday"; the dayjs `template` formats every other day. */
+/**
+ * `isMidSentence` lowercases "Today", "Tomorrow" and "Yesterday", and spells out an Indonesian weekday.
+ * The dayjs `template` formats every day but those three.
+ */
 type DayOptions = { isMidSentence?: boolean; template?: string };
 
 type DateFormatterOptions = {

@@ -17,7 +17,7 @@ const DIGIT_FONT = { fontFamily: fonts.extraBold, fontSize: 52 };
 
 type WeightFieldProps = {
   control: Control<WeighingValues>;
-  /** The steppers start from it while the field is empty. */
+  /** The increment button starts from it while the field is empty. */
   estimatedKg: number;
   previewError?: string;
 };

@@ -5,6 +5,7 @@ import { pressAndroidBack } from '../../../../test/androidBack';
 import { buildEmptyShop } from '../../../../test/factories/shop';
 import { pressButton } from '../../../../test/forms';
 import { sendMapMessage } from '../../../../test/mapPage';
+import { queryClient } from '../../../queries/queryClient';
 import { ShopLocationScreen } from './ShopLocationScreen';
 
 const user = buildUser({ role: 'partner' });
@@ -40,6 +41,17 @@ test('explains why a pin outside the region cannot be confirmed', async () => {
 
   expect(await screen.findByText('Lipat serves Bandung. Your shop must be in that area.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Confirm location' })).toBeDisabled();
+});
+
+test('confirms a pin inside the region that is far from any known place', async () => {
+  fakeApi.failOnce('findNearestPlace', new FakeApiError(404, { code: 'outside_region', message: 'Outside' }));
+  await renderScreen(ShopLocationScreen, { user });
+  await pressButton('Move pin');
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+  await pressButton('Confirm location');
+
+  expect(await screen.findByRole('button', { name: 'Save location' })).toBeOnTheScreen();
 });
 
 test('Android Back returns from the search to the saved location', async () => {

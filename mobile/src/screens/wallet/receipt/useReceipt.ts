@@ -5,6 +5,7 @@ import { usePriceHints } from '../../../components/orders/usePriceHints';
 import type { ColorName } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import type { Order } from '../../../queries/orders';
+import { joinDetails } from '../../../utils/joinDetails';
 
 export type ReceiptRow = { label: string; value: string; hint?: string; valueColor?: ColorName; isTotal?: boolean };
 
@@ -14,6 +15,7 @@ export function useReceipt(order: Order) {
   const { formatRupiah, formatDistance, formatDate, formatTime } = useFormat();
   const { formatService, formatLoad, formatSubtotalCalculation } = useOrderText();
   const hints = usePriceHints(order, { measuredKg: order.weightKg });
+  const subtotalHint = joinDetails(formatSubtotalCalculation(order, order.weightKg), hints.subtotal);
   const deliveryLabel = t('orders.price.delivery', { distance: formatDistance(order.distanceKm) });
   const { paidAt, walletAmount, externalAmount, externalRef, refundedAmount } = order.payment;
 
@@ -30,7 +32,7 @@ export function useReceipt(order: Order) {
   ];
   const totalRow: ReceiptRow = { label: t('common.total'), value: formatRupiah(order.total), isTotal: true };
   const priceRows = [
-    ...buildAmountRows(formatService(order), order.subtotal, formatSubtotalCalculation(order, order.weightKg)),
+    ...buildAmountRows(formatService(order), order.subtotal, subtotalHint),
     ...buildAmountRows(deliveryLabel, order.deliveryFee, hints.delivery),
     ...buildAmountRows(t('wallet.receipt.insurance'), order.insuranceFee, hints.insurance),
   ];
