@@ -9,6 +9,11 @@ export function getDisplayStatus({ status, closeReason }: StatusFields): Display
   return status === 'completed' && closeReason ? 'closed' : status;
 }
 
+/** The `washing` status of such an order is displayed as ironing. */
+export function isIronOnly({ serviceKind }: StatusFields): boolean {
+  return serviceKind === 'iron_only';
+}
+
 /** Reads `payment.state`, because the API withholds `payment.paidAt` from partners. */
 export function hasBeenPaid({ payment: { state } }: OrderSummary): boolean {
   return state === 'paid' || state === 'refunded';

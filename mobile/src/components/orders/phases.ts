@@ -1,6 +1,6 @@
 import type { OrderSummary } from '../../services/api/generated';
 import type { IllustrationName } from '../illustrations/Illustration';
-import { getDisplayStatus, hasBeenPaid } from './displayStatus';
+import { getDisplayStatus, hasBeenPaid, isIronOnly } from './displayStatus';
 
 export const STEPS = ['booked', 'pickup', 'cleaning', 'return', 'done'] as const;
 
@@ -59,7 +59,7 @@ export function getOrderPhase(order: OrderSummary, isLate: boolean): OrderPhase 
     case 'at_partner':
     case 'washing':
       if (isLate) return 'cleaning_late';
-      return status === 'washing' && order.serviceKind === 'iron_only' ? 'ironing' : status;
+      return status === 'washing' && isIronOnly(order) ? 'ironing' : status;
     case 'ready':
       return order.leg ? 'return_assigned' : status;
     case 'out_for_delivery':

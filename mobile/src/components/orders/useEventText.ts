@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../queries/session';
 import type { OrderEventResponse, OrderSummary } from '../../services/api/generated';
 import { joinDetails } from '../../utils/joinDetails';
+import { isIronOnly } from './displayStatus';
 import { useOrderText } from './useOrderText';
 
 /** Returns formatters for the events of `order`, worded for a reader of any role. */
@@ -13,7 +14,7 @@ export function useEventText(order: OrderSummary) {
 
   function formatEventTitle({ kind, status }: OrderEventResponse): string {
     if (kind === 'declined' && order.closeReason === 'partner_timeout') return t('orders.timeline.autoDeclined');
-    if (kind === 'washing_started' && order.serviceKind === 'iron_only') return t('orders.timeline.ironingStarted');
+    if (kind === 'washing_started' && isIronOnly(order)) return t('orders.timeline.ironingStarted');
     if (kind === 'courier_arrived' && role !== 'customer') return t('orders.timeline.arrivedAtCustomer');
     if (kind !== 'weighed') return t(`orders.events.${kind}`);
     const isPickedUp = status === 'picked_up';

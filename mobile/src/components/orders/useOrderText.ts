@@ -4,7 +4,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useCurrentUser } from '../../queries/session';
 import type { OrderSummary } from '../../services/api/generated';
 import { joinDetails } from '../../utils/joinDetails';
-import { getDisplayStatus, type StatusFields } from './displayStatus';
+import { getDisplayStatus, isIronOnly, type StatusFields } from './displayStatus';
 
 type Measurement = Pick<OrderSummary, 'weightKg' | 'itemCount' | 'garmentCount'>;
 type SubtotalFields = Pick<OrderSummary, 'billableQuantity' | 'serviceKind' | 'unit' | 'unitPrice'>;
@@ -47,7 +47,7 @@ export function useOrderText() {
 
   function formatStatus(order: StatusFields): string {
     if (order.status === 'at_partner' && role === 'partner') return t('partner.board.columns.at_partner');
-    if (order.status === 'washing' && order.serviceKind === 'iron_only') return t('orders.statuses.ironing');
+    if (order.status === 'washing' && isIronOnly(order)) return t('orders.statuses.ironing');
     return t(`orders.statuses.${getDisplayStatus(order)}`);
   }
 
